@@ -1,0 +1,10 @@
+export const LOCALES = /** @type {const} */ (['fr', 'ar', 'en']);
+export const DEFAULT_LOCALE = 'fr';
+export const BUSINESS_TYPES = /** @type {const} */ (['grocery', 'restaurant', 'handcraft', 'other']);
+export const DISCOUNT_KINDS = /** @type {const} */ (['percent', 'fixed']);
+export const FULFILMENTS = /** @type {const} */ (['pickup', 'delivery']);
+export const PAYMENT_METHODS = /** @type {const} */ (['cash', 'card_on_delivery']);
+export const ADJUSTMENT_REASONS = /** @type {const} */ (['restock', 'damage', 'correction']);
+
+/** The Android notification channel that the app makes and the server's pushes name. */
+export const PUSH_CHANNEL = 'orders';

@@ -1,0 +1,51 @@
+/** Why one field was refused: the `code` in the `details` of an `invalid` reply. */
+export const FIELD_CODES = /** @type {const} */ ([
+  'required',
+  'wrong_type',
+  'not_allowed',
+  'too_short',
+  'too_long',
+  'too_small',
+  'too_large',
+  'too_many',
+  'not_whole',
+  'bad_character',
+  'bad_number',
+  'unclear_number',
+  'too_many_decimals',
+  'bad_email',
+  'bad_phone',
+  'bad_date',
+  'bad_image',
+  'ends_before_start',
+  'not_below_price',
+  'inactive_product',
+]);
+
+/** Every error that the API gives, with its HTTP status. */
+export const ERROR_STATUS = /** @type {const} */ ({
+  bad_request: 400,
+  unauthorized: 401,
+  invalid_credentials: 401,
+  not_found: 404,
+  insufficient_stock: 409,
+  invalid_transition: 409,
+  stock_changed: 409,
+  price_changed: 409,
+  email_taken: 409,
+  store_exists: 409,
+  too_large: 413,
+  invalid: 422,
+  idempotency_mismatch: 422,
+  rate_limited: 429,
+  internal: 500,
+  busy: 503,
+});
+
+/** The WebSocket close code for a bad token or an ended session. */
+export const SOCKET_UNAUTHORIZED = 4401;
+export const SOCKET_PING_MS = 20_000;
+
+/** @typedef {(typeof FIELD_CODES)[number]} FieldCode */
+/** @typedef {keyof typeof ERROR_STATUS} ErrorCode */
+/** @typedef {{ field: string, code: FieldCode, limit?: number }} FieldError */

@@ -1,0 +1,129 @@
+// What each request may hold. Forms and routes check against the same schemas.
+import {
+  ADJUSTMENT_REASONS,
+  BUSINESS_TYPES,
+  DISCOUNT_KINDS,
+  FULFILMENTS,
+  LOCALES,
+  PAYMENT_METHODS,
+} from './choices.js';
+import {
+  choice,
+  email,
+  flag,
+  id,
+  instant,
+  list,
+  optionalText,
+  password,
+  phone,
+  record,
+  requiredText,
+  whole,
+} from './fields.js';
+import { LIMITS } from './limits.js';
+import { singleSpaced } from './text.js';
+
+export const signUpSchema = record({
+  displayName: requiredText(LIMITS.name),
+  email: email(),
+  password: password(LIMITS.passwordMin),
+  locale: choice(LOCALES).nullable(),
+});
+
+export const signInSchema = record({ email: email(), password: password(1) });
+
+export const profileChangeSchema = record({
+  displayName: requiredText(LIMITS.name).optional(),
+  locale: choice(LOCALES),
+});
+
+export const deviceSchema = record({
+  token: requiredText(LIMITS.deviceToken),
+  platform: choice(['android']).defined('required'),
+});
+
+export const storeSchema = record({
+  name: requiredText(LIMITS.name),
+  businessType: choice(BUSINESS_TYPES).defined('required'),
+  phone: phone(),
+  address: requiredText(LIMITS.note),
+});
+
+export const storeChangeSchema = storeSchema.partial();
+
+const discountSchema = record({
+  kind: choice(DISCOUNT_KINDS).defined('required'),
+  value: whole(1, LIMITS.price)
+    .defined('required')
+    .when('kind', { is: 'percent', then: (value) => value.max(LIMITS.percent, 'too_large') }),
+  startsAt: instant(),
+  endsAt: instant().test({
+    message: 'ends_before_start',
+    test: (end, { parent }) =>
+      typeof parent.startsAt !== 'string' || !(Date.parse(end) <= Date.parse(parent.startsAt)),
+  }),
+});
+
+/** `discountErrors` in `pricing.js` completes this: it needs the clock and, for a change, the stored product. */
+export const productSchema = record({
+  name: requiredText(LIMITS.name),
+  description: optionalText(LIMITS.description),
+  category: optionalText(LIMITS.category, singleSpaced),
+  price: whole(1, LIMITS.price).defined('required'),
+  stock: whole(0, LIMITS.stock).defined('required'),
+  lowStockThreshold: whole(0, LIMITS.stock),
+  active: flag(),
+  imageIds: list(id().defined('required'), LIMITS.photos),
+  discounts: list(discountSchema, LIMITS.discounts),
+});
+
+export const productChangeSchema = productSchema.partial().shape({
+  // No upper limit: a cancelled order returns its stock even to a full shelf.
+  stockSeen: whole(0, Number.MAX_SAFE_INTEGER).when('stock', ([stock], seen) =>
+    stock === undefined ? seen : seen.defined('required'),
+  ),
+});
+
+export const movementSchema = record({
+  delta: whole(-LIMITS.stock, LIMITS.stock).defined('required').notOneOf([0], 'not_allowed'),
+  reason: choice(ADJUSTMENT_REASONS).defined('required'),
+});
+
+const orderLineSchema = record({
+  productId: id().defined('required'),
+  qty: whole(1, LIMITS.quantity).defined('required'),
+});
+
+export const orderSchema = record({
+  items: list(orderLineSchema, LIMITS.orderLines).defined('required').min(1, 'required'),
+  fulfilment: choice(FULFILMENTS).defined('required'),
+  paymentMethod: choice(PAYMENT_METHODS).defined('required'),
+  customerId: id().nullable(),
+  customer: record({ name: requiredText(LIMITS.name), phone: phone() })
+    .notRequired()
+    .default(undefined)
+    .test({ message: 'not_allowed', test: (customer, { parent }) => !(customer && parent.customerId) })
+    .test({
+      message: 'required',
+      test: (customer, { parent }) =>
+        parent.fulfilment !== 'delivery' || Boolean(customer ?? parent.customerId),
+    }),
+  address: optionalText(LIMITS.note).when('fulfilment', {
+    is: 'delivery',
+    then: (address) => address.required('required'),
+  }),
+  notes: optionalText(LIMITS.note),
+  expectedTotal: whole(0, Number.MAX_SAFE_INTEGER).nullable(),
+  handOver: flag().nullable(),
+});
+
+export const rejectionSchema = record({ reason: requiredText(LIMITS.note) });
+
+/** @typedef {import('yup').InferType<typeof signUpSchema>} SignUpInput */
+/** @typedef {import('yup').InferType<typeof signInSchema>} SignInInput */
+/** @typedef {import('yup').InferType<typeof storeSchema>} StoreInput */
+/** @typedef {import('yup').InferType<typeof productSchema>} ProductInput */
+/** @typedef {import('yup').InferType<typeof productChangeSchema>} ProductChange */
+/** @typedef {import('yup').InferType<typeof movementSchema>} MovementInput */
+/** @typedef {import('yup').InferType<typeof orderSchema>} OrderInput */
