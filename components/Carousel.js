@@ -1,0 +1,32 @@
+import { useEffect, useRef } from 'react';
+import { Carousel as ReanimatedCarousel } from 'react-native-reanimated-carousel';
+
+/**
+ * @template Item
+ * @typedef {object} CarouselProps
+ * @property {Item[]} items
+ * @property {number} index The slide to show.
+ * @property {number} height
+ * @property {(index: number) => void} onSwipe
+ * @property {(item: Item, index: number) => import('react').ReactElement} renderSlide
+ */
+
+/** @template Item @param {CarouselProps<Item>} props */
+export function Carousel({ items, index, height, onSwipe, renderSlide }) {
+  const carousel = useRef(
+    /** @type {import('react-native-reanimated-carousel').CarouselRef | null} */ (null),
+  );
+  useEffect(() => carousel.current?.scrollTo({ index, animated: true }), [index]);
+  return (
+    <ReanimatedCarousel
+      ref={carousel}
+      data={items}
+      loop={false}
+      style={{ height }}
+      onSnapToItem={onSwipe}
+      // An upward drag belongs to the form around it.
+      onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}
+      renderItem={(slide) => renderSlide(slide.item, slide.index)}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { createContext, useCallback, useContext, useState } from 'react';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+
+/**
+ * @typedef {object} Question
+ * @property {string} title
+ * @property {string} [figure] An amount to check at a glance.
+ * @property {string} message
+ * @property {string} yes
+ * @property {string} [no] Without it the dialog only informs.
+ * @property {boolean} [danger]
+ */
+
+const ConfirmContext = createContext(/** @type {((question: Question) => Promise<boolean>) | null} */ (null));
+
+export const useConfirm = () =>
+  /** @type {(question: Question) => Promise<boolean>} */ (useContext(ConfirmContext));
+
+/** @param {{ children: import('react').ReactNode }} props */
+export function ConfirmProvider({ children }) {
+  const [asked, setAsked] = useState(
+    /** @type {(Question & { resolve: (yes: boolean) => void }) | null} */ (null),
+  );
+  const confirm = useCallback(
+    /** @param {Question} question @returns {Promise<boolean>} */
+    (question) => new Promise((resolve) => setAsked({ ...question, resolve })),
+    [],
+  );
+
+  /** @param {boolean} yes */
+  const answer = (yes) => {
+    setAsked(null);
+    asked?.resolve(yes);
+  };
+
+  return (
+    <ConfirmContext.Provider value={confirm}>
+      {children}
+      {asked && (
+        <Dialog
+          title={asked.title}
+          onClose={() => answer(false)}
+          actions={
+            <>
+              <Button
+                label={asked.yes}
+                kind={asked.danger ? 'danger' : 'primary'}
+                onPress={() => answer(true)}
+              />
+              {asked.no !== undefined && (
+                <Button label={asked.no} kind="quiet" onPress={() => answer(false)} />
+              )}
+            </>
+          }
+        >
+          {asked.figure !== undefined && (
+            <Text size="display" strong color="primary">
+              {asked.figure}
+            </Text>
+          )}
+          <Text color="muted">{asked.message}</Text>
+        </Dialog>
+      )}
+    </ConfirmContext.Provider>
+  );
+}

@@ -1,0 +1,56 @@
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DirectionRoot } from './Direction';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { column, radius, space, themed } from './theme';
+
+/** @import { ReactNode } from 'react' */
+
+const useStyles = themed((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  holder: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    ...column,
+    maxHeight: '90%',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  content: { padding: space.lg, paddingTop: space.xl, gap: space.md },
+  actions: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+}));
+
+/**
+ * A sheet at the bottom, under the thumb. It is open while it is mounted.
+ * @param {{ title: string, onClose: () => void, actions: ReactNode, children?: ReactNode }} props
+ */
+export function Dialog({ title, onClose, actions, children }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <DirectionRoot style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={styles.holder}>
+          <View style={[styles.sheet, { paddingBottom: bottom }]}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Text role="heading" size="title" strong>
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
+            <Stack gap="sm" style={styles.actions}>
+              {actions}
+            </Stack>
+          </View>
+        </KeyboardAvoidingView>
+      </DirectionRoot>
+    </Modal>
+  );
+}

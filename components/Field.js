@@ -1,0 +1,53 @@
+import { Row, Stack } from './Stack';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { height, radius, space, themed } from './theme';
+
+/** The box that every kind of input sits in. */
+export const useBoxStyles = themed((colors) => ({
+  box: {
+    minHeight: height.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  padded: { paddingHorizontal: space.md, gap: space.sm },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+}));
+
+/** @typedef {{ label: string, hint?: string, error?: string }} FieldProps */
+
+/** A label above an input, and its error or hint below. @param {FieldProps & { children: import('react').ReactNode }} props */
+export function Field({ label, hint, error, children }) {
+  return (
+    <Stack gap="xs">
+      <Text size="small" strong>
+        {label}
+      </Text>
+      {children}
+      <FieldError error={error} />
+      {!error && hint !== undefined && (
+        <Text size="small" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** @param {{ error?: string }} props */
+export function FieldError({ error }) {
+  if (!error) return null;
+  return (
+    <Row gap="xs" role="alert" aria-live="polite" accessible>
+      <Icon name="alert-circle" size={16} color="error" />
+      <Text size="small" color="error" flex="grow">
+        {error}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './Button';
+import { useBoxStyles } from './Field';
+import { Input } from './Input';
+import { font, height } from './theme';
+
+const styles = StyleSheet.create({
+  stepper: { minHeight: height.touch, width: 168 },
+  count: { textAlign: 'center', paddingHorizontal: 0, fontFamily: font.strong },
+});
+
+/**
+ * A count that is typed, or stepped up and down.
+ * @param {object} props
+ * @param {{ count: string, less: string, more: string }} props.labels
+ * @param {string} props.value
+ * @param {boolean} props.invalid
+ * @param {(text: string) => void} props.onChange
+ * @param {(step: 1 | -1) => void} props.onStep
+ */
+export function Stepper({ labels, value, invalid, onChange, onStep }) {
+  const box = useBoxStyles();
+  return (
+    <View style={[box.box, styles.stepper, invalid && box.invalid]}>
+      <IconButton icon="minus" color="primary" label={labels.less} onPress={() => onStep(-1)} />
+      <Input
+        aria-label={labels.count}
+        inputMode="numeric"
+        selectTextOnFocus
+        value={value}
+        onChangeText={onChange}
+        style={styles.count}
+      />
+      <IconButton icon="plus" color="primary" label={labels.more} onPress={() => onStep(1)} />
+    </View>
+  );
+}
