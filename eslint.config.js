@@ -52,6 +52,8 @@ export default [
   {
     files: ['server/**', 'scripts/**', 'tests/**', '*.config.*'],
     languageOptions: { globals: globals.node },
+    // Metro, which inlines variables one by one, never sees these files.
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   { files: ['tests/app/**'], languageOptions: { globals: globals.jest } },
 ];

@@ -1,0 +1,45 @@
+import { Button } from '../components/Button';
+import { Field } from '../components/Field';
+import { Notice } from '../components/Notice';
+import { FailureNotice } from '../src/components/forms/FailureNotice';
+import { EmailField, PasswordField } from '../src/components/forms/fields';
+import { useForm } from '../src/components/forms/useForm';
+import { LanguageChoice } from '../src/components/LanguageChoice';
+import { useWords } from '../src/i18n/useWords';
+import { useSignInMutation } from '../src/state/accountApi';
+import { useAppDispatch, useAppSelector } from '../src/state/hooks';
+import { chooseLanguage } from '../src/state/language';
+import { asFailure } from '../src/state/views';
+import { check } from '../utils/fields.js';
+import { signInSchema } from '../utils/schemas.js';
+import { Shopfront } from './Shopfront';
+
+/** @param {import('./EntryNavigator').EntryProps} props */
+export function SignInScreen({ navigation }) {
+  const { t } = useWords();
+  const dispatch = useAppDispatch();
+  const expired = useAppSelector((state) => state.session.expired);
+  const [signIn] = useSignInMutation();
+  const form = useForm({ email: '', password: '' }, (values) => check(signInSchema, values));
+  const submit = () => form.submit(async (credentials) => asFailure((await signIn(credentials)).error));
+
+  return (
+    <Shopfront
+      title={t('account.welcome')}
+      footer={
+        <>
+          <FailureNotice failure={form.failure} />
+          <Button label={t('account.signIn')} busy={form.saving} onPress={submit} />
+          <Button kind="quiet" label={t('account.signUp')} onPress={() => navigation.navigate('SignUp')} />
+        </>
+      }
+    >
+      {expired && <Notice tone="attention" text={t('failure.unauthorized')} />}
+      <EmailField {...form.field('email')} />
+      <PasswordField autoComplete="current-password" onSubmitEditing={submit} {...form.field('password')} />
+      <Field label={t('common.language')}>
+        <LanguageChoice onChoose={(locale) => dispatch(chooseLanguage(locale))} />
+      </Field>
+    </Shopfront>
+  );
+}

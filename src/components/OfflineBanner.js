@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { column, space, themed } from '../../components/theme';
+import { useWords } from '../i18n/useWords';
+
+const useStyles = themed((colors) => ({
+  band: { backgroundColor: colors.attentionGround },
+  content: { ...column, paddingHorizontal: space.lg, paddingVertical: space.xs },
+}));
+
+/** @param {{ syncedAt: number | null }} props */
+export function OfflineBanner({ syncedAt }) {
+  const { t, format } = useWords();
+  const styles = useStyles();
+  return (
+    <View role="alert" aria-live="polite" accessible style={styles.band}>
+      <Row gap="md" style={styles.content}>
+        <Icon name="wifi-off" color="attention" />
+        <Stack grow>
+          <Text size="small" strong color="attention">
+            {t('offline.title')}
+          </Text>
+          {syncedAt !== null && (
+            <Text size="small" color="attention">
+              {t('offline.since', { time: format.dateTime(syncedAt) })}
+            </Text>
+          )}
+        </Stack>
+      </Row>
+    </View>
+  );
+}

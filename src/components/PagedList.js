@@ -1,0 +1,95 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { Scroll } from '../../components/keyboard';
+import { Text } from '../../components/Text';
+import { height, space } from '../../components/theme';
+import { useWords } from '../i18n/useWords';
+import { Pending } from './Pending';
+
+/**
+ * @template Item
+ * @typedef {object} Paged
+ * @property {Item[]} items
+ * @property {boolean} complete Every page has loaded.
+ * @property {boolean} hasMore
+ * @property {boolean} fetching
+ * @property {import('../../utils/failure.js').Failure | undefined} failure
+ * @property {() => unknown} fetchMore
+ * @property {() => PromiseLike<unknown>} refetch
+ */
+
+const styles = StyleSheet.create({
+  end: { paddingBottom: height.field + space.xl },
+  note: { paddingHorizontal: space.xl, paddingVertical: space.md },
+});
+
+/** @param {{ id: string }} item */
+const keyOf = (item) => item.id;
+
+// At the top of the list, a new row should come into view rather than push the view down.
+const POSITION = { autoscrollToTopThreshold: height.row };
+
+/**
+ * An endless list with its loading, failed and empty states.
+ * @template {{ id: string }} Item
+ * @param {object} props
+ * @param {Paged<Item>} props.list
+ * @param {unknown} [props.filter] When this changes, the list starts again from its top.
+ * @param {import('@shopify/flash-list').ListRenderItem<Item>} props.renderItem
+ * @param {import('../../components/EmptyState').EmptyStateProps} props.empty
+ * @param {import('react').ReactElement} [props.header]
+ */
+export function PagedList({ list, filter, renderItem, empty, header }) {
+  const { t } = useWords();
+  const { items, complete, hasMore, fetching, failure, fetchMore, refetch } = list;
+  const [pulled, setPulled] = useState(false);
+
+  // The end can be reached during a refetch, when a request for more would be dropped.
+  const [endReached, setEndReached] = useState({ filter, length: 0 });
+  const endReachedAt = endReached.filter === filter ? endReached.length : 0;
+  const wantsMore = hasMore && !fetching && !failure && items.length <= endReachedAt;
+  useEffect(() => {
+    if (wantsMore) fetchMore();
+  }, [wantsMore, fetchMore]);
+
+  const view = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Item> | null} */ (null));
+  useEffect(() => view.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+
+  async function refresh() {
+    setPulled(true);
+    await refetch();
+    setPulled(false);
+  }
+
+  function ending() {
+    if (items.length > 0 && failure?.code === 'offline') {
+      return complete ? null : (
+        <Text center size="small" color="muted" style={styles.note}>
+          {t('list.restNotKept')}
+        </Text>
+      );
+    }
+    if (!complete || failure) return <Pending failure={failure} onRetry={refetch} />;
+    return items.length === 0 ? <EmptyState {...empty} /> : null;
+  }
+
+  return (
+    <FlashList
+      ref={view}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      renderScrollComponent={Scroll}
+      maintainVisibleContentPosition={POSITION}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={() => setEndReached({ filter, length: items.length })}
+      onEndReachedThreshold={2}
+      refreshing={pulled}
+      onRefresh={refresh}
+      ListHeaderComponent={header}
+      ListFooterComponent={<View style={styles.end}>{ending()}</View>}
+    />
+  );
+}

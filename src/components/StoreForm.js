@@ -1,0 +1,44 @@
+import { Select } from '../../components/Select';
+import { TextField } from '../../components/TextField';
+import { BUSINESS_TYPES } from '../../utils/choices.js';
+import { check } from '../../utils/fields.js';
+import { formatPhone } from '../../utils/phone.js';
+import { storeSchema } from '../../utils/schemas.js';
+import { useWords } from '../i18n/useWords';
+import { PhoneField } from './forms/fields';
+import { useForm } from './forms/useForm';
+
+/** @param {import('../../utils/types.js').Store} [store] */
+const storeValues = (store) => ({
+  name: store?.name ?? '',
+  businessType: store?.businessType ?? '',
+  phone: store ? formatPhone(store.phone) : '',
+  address: store?.address ?? '',
+});
+
+/** @param {import('../../utils/types.js').Store} [store] */
+export const useStoreForm = (store) =>
+  useForm(storeValues(store), (values) =>
+    check(storeSchema, { ...values, businessType: values.businessType || undefined }),
+  );
+
+/** @param {{ form: ReturnType<typeof useStoreForm> }} props */
+export function StoreForm({ form }) {
+  const { t } = useWords();
+  return (
+    <>
+      <TextField label={t('store.name')} autoCapitalize="words" {...form.field('name')} />
+      <Select
+        label={t('store.businessType')}
+        emptyLabel={t('common.choose')}
+        doneLabel={t('common.done')}
+        options={BUSINESS_TYPES.map((value) => ({ value, label: t(`store.types.${value}`) }))}
+        value={form.values.businessType}
+        error={form.errorAt('businessType')}
+        onChange={(type) => form.set('businessType', type)}
+      />
+      <PhoneField label={t('store.phone')} autoComplete="tel" {...form.field('phone')} />
+      <TextField label={t('store.address')} multiline {...form.field('address')} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { IconButton } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { Row, Stack } from '../../../components/Stack';
+import { Tap } from '../../../components/Tap';
+import { Text } from '../../../components/Text';
+import { column, radius, space, themed } from '../../../components/theme';
+import { useWords } from '../../i18n/useWords';
+
+const useStyles = themed((colors) => ({
+  // It floats, so that nothing moves under a thumb that is on its way.
+  layer: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'box-none' },
+  margin: { ...column, padding: space.xs },
+  banner: {
+    backgroundColor: colors.attentionGround,
+    borderRadius: radius.card,
+    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)',
+  },
+  open: { flex: 1, paddingStart: space.md, paddingVertical: space.xs },
+}));
+
+/** @param {{ order: import('../../../utils/types.js').Order, onOpen: () => void, onDismiss: () => void }} props */
+export function NewOrderBanner({ order, onOpen, onDismiss }) {
+  const { t, format } = useWords();
+  const styles = useStyles();
+  return (
+    <View style={styles.layer}>
+      <View style={styles.margin}>
+        <Row role="alert" aria-live="assertive" style={styles.banner}>
+          <Tap onPress={onOpen} style={styles.open}>
+            <Row gap="md">
+              <Icon name="bell" size={24} color="attention" />
+              <Stack grow>
+                <Text strong color="attention">
+                  {t('orders.arrived', { number: order.number })}
+                </Text>
+                <Row>
+                  <Text size="small" strong color="attention" flex="fixed">
+                    {format.money(order.total)}
+                  </Text>
+                  <Text size="small" color="attention" typed numberOfLines={1}>
+                    {order.customer?.name}
+                  </Text>
+                </Row>
+              </Stack>
+            </Row>
+          </Tap>
+          <IconButton icon="x" color="attention" label={t('orders.dismiss')} onPress={onDismiss} />
+        </Row>
+      </View>
+    </View>
+  );
+}

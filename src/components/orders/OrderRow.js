@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { RowCard } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Row, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useWords } from '../../i18n/useWords';
+import { StatusBadge } from './StatusBadge';
+
+export const FULFILMENT_ICONS = /** @type {const} */ ({ pickup: 'shopping-bag', delivery: 'truck' });
+
+/** @param {{ order: import('../../../utils/types.js').Order, onOpen: (id: string) => void }} props */
+function Order({ order, onOpen }) {
+  const { t, format } = useWords();
+  return (
+    <RowCard marked={order.status === 'new'} onPress={() => onOpen(order.id)}>
+      <Stack gap="xs">
+        <Row>
+          <Text strong flex="fixed" color="primary">
+            {t('order.number', { number: order.number })}
+          </Text>
+          <Text typed flex="grow" numberOfLines={1}>
+            {order.customer?.name ?? t('order.walkIn')}
+          </Text>
+          <Text strong flex="fixed">
+            {format.money(order.total)}
+          </Text>
+        </Row>
+        <Row spread wrap>
+          <Row>
+            <Icon name={FULFILMENT_ICONS[order.fulfilment]} size={16} color="muted" />
+            <Text size="small" color="muted">
+              {format.dateTime(order.createdAt)}
+            </Text>
+          </Row>
+          <StatusBadge status={order.status} />
+        </Row>
+      </Stack>
+    </RowCard>
+  );
+}
+
+export const OrderRow = memo(Order);

@@ -1,0 +1,58 @@
+import { Card, Divider } from '../../../components/Card';
+import { Row, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useWords } from '../../i18n/useWords';
+
+/** @param {{ item: import('../../../utils/types.js').OrderItem }} props */
+function Line({ item }) {
+  const { t, format } = useWords();
+  return (
+    <Stack>
+      <Text typed strong>
+        {item.nameSnapshot}
+      </Text>
+      <Row spread wrap>
+        <Text color="muted">
+          {t('order.times', { qty: format.whole(item.qty), price: format.money(item.unitPrice) })}
+        </Text>
+        <Text>{format.money(item.unitPrice * item.qty)}</Text>
+      </Row>
+      {item.lineDiscount > 0 && (
+        <Row spread wrap>
+          <Text color="primary">{t('order.discount')}</Text>
+          <Text color="primary">{format.money(-item.lineDiscount)}</Text>
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+/** @param {{ label: string, total: number }} props */
+export function Total({ label, total }) {
+  const { format } = useWords();
+  return (
+    <Row spread wrap>
+      <Text strong>{label}</Text>
+      <Text strong size="title">
+        {format.money(total)}
+      </Text>
+    </Row>
+  );
+}
+
+/** The order as a till receipt: its column of amounts adds up to the total. @param {{ order: import('../../../utils/types.js').Order }} props */
+export function OrderTicket({ order }) {
+  const { t } = useWords();
+  return (
+    <Card title={t('order.items')}>
+      {order.items.map((item, index) => (
+        <Line key={index} item={item} />
+      ))}
+      <Divider />
+      <Total
+        label={`${t('common.total')} · ${t(`order.payment.${order.paymentMethod}`)}`}
+        total={order.total}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { Card, Divider } from '../../../components/Card';
+import { Choice } from '../../../components/Choice';
+import { Field, FieldError } from '../../../components/Field';
+import { Icon } from '../../../components/Icon';
+import { Row, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { ADJUSTMENT_REASONS } from '../../../utils/choices.js';
+import { readAdjustment, withDelta, withDirection, withReason } from '../../../utils/forms/stockForm.js';
+import { useWords } from '../../i18n/useWords';
+import { CountField } from '../forms/fields';
+
+/** @param {{ label: string, stock: number, color?: import('../../../components/theme').Color }} props */
+function Figure({ label, stock, color }) {
+  const { format } = useWords();
+  return (
+    <Stack grow>
+      <Text center size="small" color="muted">
+        {label}
+      </Text>
+      <Text center size={Math.abs(stock) < 100_000 ? 'display' : 'title'} strong color={color}>
+        {format.whole(stock)}
+      </Text>
+    </Stack>
+  );
+}
+
+/**
+ * @param {object} props
+ * @param {import('../../../utils/types.js').Product} props.product
+ * @param {import('../forms/useForm').Form<import('../../../utils/forms/stockForm.js').StockValues>} props.form
+ */
+export function AdjustmentForm({ product, form }) {
+  const { t, format } = useWords();
+  const after = product.stock + (readAdjustment(form.values).value?.delta ?? 0);
+  return (
+    <Card>
+      <Text typed strong>
+        {product.name}
+      </Text>
+      <Row aria-live="polite">
+        <Figure label={t('stock.now')} stock={product.stock} />
+        <Icon name="chevron-right" color="muted" />
+        <Figure label={t('stock.after')} stock={after} color={after < 0 ? 'error' : 'primary'} />
+      </Row>
+      {after < 0 && <FieldError error={t('stock.belowZero', { stock: format.whole(product.stock) })} />}
+      <Divider />
+      <Choice
+        label={t('stock.direction')}
+        value={form.values.direction}
+        options={[
+          { value: 'add', icon: 'plus', label: t('stock.directions.add') },
+          { value: 'remove', icon: 'minus', label: t('stock.directions.remove') },
+        ]}
+        onChange={(direction) => form.update((values) => withDirection(values, direction))}
+      />
+      <CountField
+        label={t('stock.amount')}
+        {...form.field('delta')}
+        onChange={(delta) => form.update((values) => withDelta(values, delta))}
+      />
+      <Field label={t('stock.reason')}>
+        <Choice
+          label={t('stock.reason')}
+          value={form.values.reason}
+          options={ADJUSTMENT_REASONS.map((value) => ({ value, label: t(`stock.reasons.${value}`) }))}
+          onChange={(reason) => form.update((values) => withReason(values, reason))}
+        />
+      </Field>
+    </Card>
+  );
+}

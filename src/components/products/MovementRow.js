@@ -1,0 +1,27 @@
+import { RowCard } from '../../../components/Card';
+import { Row, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useWords } from '../../i18n/useWords';
+
+/** @param {{ movement: import('../../../utils/types.js').Movement }} props */
+export function MovementRow({ movement: { delta, reason, orderNumber, at } }) {
+  const { t, format } = useWords();
+  return (
+    <RowCard>
+      <Row gap="md">
+        <Stack grow>
+          <Text strong>
+            {t(`stock.reasons.${reason}`)}
+            {orderNumber !== null && ` · ${t('order.number', { number: orderNumber })}`}
+          </Text>
+          <Text size="small" color="muted">
+            {format.dateTime(at)}
+          </Text>
+        </Stack>
+        <Text size="title" strong flex="fixed" color={delta > 0 ? 'primary' : 'error'}>
+          {format.signed(delta)}
+        </Text>
+      </Row>
+    </RowCard>
+  );
+}

@@ -1,0 +1,30 @@
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { effectivePrice } from '../../../utils/pricing.js';
+import { useWords } from '../../i18n/useWords';
+import { usePriceClock } from './usePriceClock';
+
+/** The price that holds now, beside the list price struck through. @param {{ product: import('../../../utils/pricing.js').Priced }} props */
+export function Price({ product }) {
+  const { t, format } = useWords();
+  const price = effectivePrice(product, usePriceClock(product.discounts));
+  const reduced = price < product.price;
+  return (
+    <Row wrap>
+      <Text strong color={reduced ? 'primary' : 'ink'}>
+        {format.money(price)}
+      </Text>
+      {reduced && (
+        <Text
+          size="small"
+          color="muted"
+          struck
+          aria-label={t('products.was', { price: format.money(product.price) })}
+          role="img"
+        >
+          {format.money(product.price)}
+        </Text>
+      )}
+    </Row>
+  );
+}

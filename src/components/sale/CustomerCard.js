@@ -1,0 +1,105 @@
+import { IconButton } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Choice } from '../../../components/Choice';
+import { FieldError } from '../../../components/Field';
+import { Icon } from '../../../components/Icon';
+import { SearchField } from '../../../components/SearchField';
+import { Row, Stack } from '../../../components/Stack';
+import { Tap } from '../../../components/Tap';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import { LIMITS } from '../../../utils/limits.js';
+import { useWords } from '../../i18n/useWords';
+import { FailureNotice } from '../forms/FailureNotice';
+import { PhoneField } from '../forms/fields';
+
+/** @import { Customer } from '../../../utils/types.js' */
+/** @typedef {import('../forms/useForm').Form<import('../../../utils/forms/saleForm.js').SaleValues>} SaleForm */
+
+/**
+ * @typedef {object} CustomerSearch
+ * @property {string} text
+ * @property {(text: string) => void} onChange
+ * @property {Customer[] | undefined} found
+ * @property {import('../../../utils/failure.js').Failure | undefined} failure
+ */
+
+const MODES = /** @type {const} */ (['none', 'existing', 'new']);
+
+/** @param {{ customer: Customer, children: import('react').ReactNode }} props */
+function CustomerLine({ customer, children }) {
+  const { format } = useWords();
+  return (
+    <Row>
+      <Stack grow>
+        <Text typed strong numberOfLines={2}>
+          {customer.name}
+        </Text>
+        <Text size="small" color="muted">
+          {format.phone(customer.phone)}
+        </Text>
+      </Stack>
+      {children}
+    </Row>
+  );
+}
+
+/** @param {{ search: CustomerSearch, onChoose: (customer: Customer) => void }} props */
+function CustomerFinder({ search: { text, onChange, found, failure }, onChoose }) {
+  const { t } = useWords();
+  return (
+    <>
+      <SearchField
+        label={t('sale.findCustomer')}
+        clearLabel={t('common.clearSearch')}
+        maxLength={LIMITS.name}
+        value={text}
+        onChange={onChange}
+      />
+      <FailureNotice failure={failure} />
+      {found?.length === 0 && <Text color="muted">{t('sale.noCustomer')}</Text>}
+      {found?.map((customer) => (
+        <Tap key={customer.id} onPress={() => onChoose(customer)}>
+          <CustomerLine customer={customer}>
+            <Icon name="chevron-right" color="muted" />
+          </CustomerLine>
+        </Tap>
+      ))}
+    </>
+  );
+}
+
+/** @param {{ form: SaleForm, search: CustomerSearch }} props */
+export function CustomerCard({ form, search }) {
+  const { t } = useWords();
+  const { customerMode, chosenCustomer } = form.values;
+  return (
+    <Card title={t('order.customer')}>
+      <Choice
+        label={t('order.customer')}
+        value={customerMode}
+        options={MODES.map((value) => ({ value, label: t(`sale.customerModes.${value}`) }))}
+        onChange={(mode) => form.set('customerMode', mode)}
+      />
+      <FieldError error={form.errorAt('customer') && t('sale.customerNeeded')} />
+      {customerMode === 'new' && (
+        <>
+          <TextField label={t('sale.customerName')} autoCapitalize="words" {...form.field('customer.name')} />
+          <PhoneField label={t('sale.customerPhone')} {...form.field('customer.phone')} />
+        </>
+      )}
+      {customerMode === 'existing' &&
+        (chosenCustomer ? (
+          <CustomerLine customer={chosenCustomer}>
+            <IconButton
+              icon="x"
+              label={t('sale.changeCustomer')}
+              onPress={() => form.set('chosenCustomer', null)}
+            />
+          </CustomerLine>
+        ) : (
+          <CustomerFinder search={search} onChoose={(customer) => form.set('chosenCustomer', customer)} />
+        ))}
+    </Card>
+  );
+}

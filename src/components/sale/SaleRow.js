@@ -1,0 +1,57 @@
+import { memo } from 'react';
+import { RowCard } from '../../../components/Card';
+import { FieldError } from '../../../components/Field';
+import { Row, Stack } from '../../../components/Stack';
+import { Stepper } from '../../../components/Stepper';
+import { Tap } from '../../../components/Tap';
+import { Text } from '../../../components/Text';
+import { basketTotal } from '../../../utils/forms/saleForm.js';
+import { useWords } from '../../i18n/useWords';
+import { ProductSummary } from '../products/ProductSummary';
+import { usePriceClock } from '../products/usePriceClock';
+
+/** @import { Product } from '../../../utils/types.js' */
+
+/**
+ * @typedef {object} Props
+ * @property {Product} product
+ * @property {string | undefined} qty As typed; undefined while the product is not in the basket.
+ * @property {string | undefined} error
+ * @property {(product: Product, step: 1 | -1) => void} onStep
+ * @property {(product: Product, qty: string) => void} onType
+ */
+
+/** A tap adds one. Once in the basket, the row shows its quantity and what that comes to. @param {Props} props */
+function Sale({ product, qty, error, onStep, onType }) {
+  const { t, format } = useWords();
+  const now = usePriceClock(product.discounts);
+  const { name } = product;
+  return (
+    <RowCard marked={qty !== undefined}>
+      <Stack gap="sm">
+        <Tap disabled={!product.active} onPress={() => onStep(product, 1)}>
+          <ProductSummary product={product} />
+        </Tap>
+        {qty !== undefined && (
+          <Row spread wrap>
+            <Stepper
+              labels={{
+                count: t('sale.quantity', { name }),
+                less: t('sale.less', { name }),
+                more: t('sale.more', { name }),
+              }}
+              value={qty}
+              invalid={error !== undefined}
+              onChange={(text) => onType(product, text)}
+              onStep={(step) => onStep(product, step)}
+            />
+            <Text strong>{format.money(basketTotal([{ product, qty }], now))}</Text>
+          </Row>
+        )}
+        <FieldError error={error} />
+      </Stack>
+    </RowCard>
+  );
+}
+
+export const SaleRow = memo(Sale);

@@ -1,0 +1,35 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { DEFAULT_LOCALE, LOCALES } from '../../utils/choices.js';
+import { ar } from './ar';
+import { en } from './en';
+import { fr } from './fr';
+
+/** @import { Locale } from '../../utils/types.js' */
+
+/** Each language under its own name, so that anyone can find theirs. */
+export const LANGUAGE_NAMES = { fr: 'Français', ar: 'العربية', en: 'English' };
+
+/** @param {string | null | undefined} code */
+export const asLocale = (code) => LOCALES.find((locale) => locale === code);
+
+export const deviceLocale = () => asLocale(getLocales()[0].languageCode) ?? DEFAULT_LOCALE;
+
+/** @param {Locale} locale */
+export const directionOf = (locale) => (locale === 'ar' ? 'rtl' : 'ltr');
+
+export const i18n = createInstance();
+
+export const currentLocale = () => /** @type {Locale} */ (i18n.language);
+
+/** Keeps a number, a phone or a French name in its own order inside Arabic text. @param {string} text */
+export const isolate = (text) => (currentLocale() === 'ar' ? `\u2068${text}\u2069` : text);
+
+i18n.use(initReactI18next).init({
+  resources: { fr: { translation: fr }, ar: { translation: ar }, en: { translation: en } },
+  lng: deviceLocale(),
+  initAsync: false,
+  // React shows values as text, so the only escape that they need is for direction.
+  interpolation: { escape: isolate },
+});

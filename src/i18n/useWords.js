@@ -1,0 +1,31 @@
+import memoize from 'lodash/memoize';
+import { useTranslation } from 'react-i18next';
+import { formatAmount } from '../../utils/money.js';
+import { formatWhole } from '../../utils/numbers.js';
+import { formatPhone } from '../../utils/phone.js';
+import { formatDateTime, formatDay } from '../../utils/time.js';
+import { currentLocale, i18n, isolate } from './index';
+
+const formatsFor = memoize((/** @type {import('../../utils/types.js').Locale} */ locale) => ({
+  locale,
+  /** @param {number} centimes */
+  money: (centimes) => i18n.t('common.money', { amount: formatAmount(centimes, locale) }),
+  /** @param {number} count */
+  whole: (count) => isolate(formatWhole(count)),
+  /** @param {number} count */
+  signed: (count) => isolate(`${count > 0 ? '+' : ''}${formatWhole(count)}`),
+  /** A number broken across lines would be read in the wrong order. @param {string} e164 */
+  phone: (e164) => isolate(formatPhone(e164).replaceAll(' ', '\u00a0')),
+  /** @param {string | number} instant */
+  dateTime: (instant) => formatDateTime(instant, locale, Date.now()),
+  /** @param {string} day */
+  day: (day) => formatDay(day, locale),
+}));
+
+/** Texts and formats in the owner's language. The caller draws again when that changes. */
+export function useWords() {
+  const { t } = useTranslation();
+  return { t, format: formatsFor(currentLocale()) };
+}
+
+/** @typedef {ReturnType<typeof useWords>} Words */

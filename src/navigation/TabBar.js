@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { column, height, radius, space, themed } from '../../components/theme';
+import { useWords } from '../i18n/useWords';
+import { useNewOrdersQuery } from '../state/ordersApi';
+
+const TABS = /** @type {const} */ ({
+  Orders: { icon: 'shopping-bag', title: 'orders.title' },
+  Products: { icon: 'package', title: 'products.title' },
+  More: { icon: 'menu', title: 'more.title' },
+});
+
+const LARGEST_COUNT = 99;
+
+const useStyles = themed((colors) => ({
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
+  tabs: { ...column, flexDirection: 'row' },
+  tab: { flex: 1, minHeight: height.field, alignItems: 'center', paddingVertical: 6 },
+  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.round },
+  current: { backgroundColor: colors.successGround },
+  count: {
+    position: 'absolute',
+    top: -4,
+    start: 36,
+    minWidth: 22,
+    paddingHorizontal: 6,
+    borderRadius: radius.round,
+    backgroundColor: colors.error,
+  },
+}));
+
+/** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useWords();
+  const styles = useStyles();
+  const newCount = useNewOrdersQuery(undefined, { refetchOnMountOrArgChange: false }).data?.newCount ?? 0;
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const { icon, title } = TABS[/** @type {keyof typeof TABS} */ (name)];
+          const current = index === state.index;
+          const waiting = name === 'Orders' && newCount > 0;
+          return (
+            <Tap
+              key={key}
+              role="tab"
+              aria-selected={current}
+              aria-label={waiting ? t('orders.tabWithNew', { new: newCount }) : t(title)}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, current && styles.current]}>
+                <Icon name={icon} size={22} color={current ? 'success' : 'muted'} />
+                {waiting && (
+                  <View style={styles.count}>
+                    <Text size="small" strong center color="card" flex="fixed">
+                      {newCount > LARGEST_COUNT ? `${LARGEST_COUNT}+` : newCount}
+                    </Text>
+                  </View>
+                )}
+              </View>
+              <Text size="small" center strong={current} color={current ? 'success' : 'muted'}>
+                {t(title)}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

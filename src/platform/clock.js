@@ -1,0 +1,14 @@
+// Discounts are judged by the server's clock, and a cheap phone's can be hours out.
+
+/** A reply's date is cut to the second and takes time to arrive, so a small gap says nothing. */
+const NOISE_MS = 20_000;
+
+let offset = 0;
+
+export const serverNow = () => Date.now() + offset;
+
+/** @param {string | undefined} dateHeader */
+export function correctClock(dateHeader) {
+  const gap = Date.parse(dateHeader ?? '') - Date.now();
+  if (!Number.isNaN(gap)) offset = Math.abs(gap) > NOISE_MS ? gap : 0;
+}

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { Header } from '../../components/Header';
+import { useWords } from '../i18n/useWords';
+import { useStoreQuery } from '../state/accountApi';
+
+/** @param {{ title: string }} props */
+export function TabHeader({ title }) {
+  const { data: store } = useStoreQuery(undefined, { refetchOnMountOrArgChange: false });
+  return <Header title={title} caption={store?.name ?? ' '} />;
+}
+
+/** @param {{ title: string }} props */
+export function BackHeader({ title }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return <Header title={title} back={{ label: t('common.back'), onPress: () => navigation.goBack() }} />;
+}

@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { useConfirm } from '../../../components/Confirm';
+import { Page, Screen } from '../../../components/Screen';
+import { Row } from '../../../components/Stack';
+import { useToast } from '../../../components/Toast';
+import { Detail } from '../../components/Detail';
+import { FailureNotice } from '../../components/forms/FailureNotice';
+import { LanguageChoice } from '../../components/LanguageChoice';
+import { Pending } from '../../components/Pending';
+import { StoreForm, useStoreForm } from '../../components/StoreForm';
+import { useWords } from '../../i18n/useWords';
+import { useChangeStoreMutation, useStoreQuery } from '../../state/accountApi';
+import { useAppDispatch, useOnline, useProfile } from '../../state/hooks';
+import { chooseLanguage } from '../../state/language';
+import { signedOut } from '../../state/session';
+import { asFailure } from '../../state/views';
+import { TabHeader } from '../headers';
+import { useAskToLeave } from '../useLeaveGuard';
+
+/** @import { Store } from '../../../utils/types.js' */
+
+/** @param {{ store: Store, onDone: () => void }} props */
+function StoreEditor({ store, onDone }) {
+  const { t } = useWords();
+  const toast = useToast();
+  const online = useOnline();
+  const [changeStore] = useChangeStoreMutation();
+  const form = useStoreForm(store);
+  const mayLeave = useAskToLeave(form.dirty);
+
+  /** @param {import('../../../utils/schemas.js').StoreInput} details */
+  async function save(details) {
+    const { error } = await changeStore(details);
+    if (error) return asFailure(error);
+    toast(t('more.saved'));
+    return onDone();
+  }
+
+  return (
+    <Screen
+      inTabs
+      header={<TabHeader title={t('more.store')} />}
+      footer={
+        <>
+          <FailureNotice failure={form.failure} />
+          <Row wrap>
+            <Button
+              grow
+              kind="secondary"
+              label={t('common.cancel')}
+              onPress={async () => (await mayLeave()) && onDone()}
+            />
+            <Button
+              grow
+              label={t('common.save')}
+              busy={form.saving}
+              disabled={!online}
+              onPress={() => form.submit(save)}
+            />
+          </Row>
+        </>
+      }
+    >
+      <Page>
+        <Card>
+          <StoreForm form={form} />
+        </Card>
+      </Page>
+    </Screen>
+  );
+}
+
+export function MoreScreen() {
+  const { t, format } = useWords();
+  const confirm = useConfirm();
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const profile = useProfile();
+  const { data: store, error, refetch } = useStoreQuery();
+  const [editing, setEditing] = useState(false);
+
+  async function signOut() {
+    const question = {
+      title: t('more.signOutTitle'),
+      message: t('more.signOutMessage'),
+      yes: t('more.signOut'),
+      no: t('common.cancel'),
+      danger: true,
+    };
+    if (await confirm(question)) dispatch(signedOut({ expired: false }));
+  }
+
+  if (store && editing) return <StoreEditor store={store} onDone={() => setEditing(false)} />;
+  return (
+    <Screen inTabs header={<TabHeader title={t('more.title')} />}>
+      <Page>
+        <Card title={t('more.store')}>
+          {store ? (
+            <>
+              <Detail icon="home" label={t(`store.types.${store.businessType}`)} value={store.name} />
+              <Detail icon="phone" label={t('store.phone')} value={format.phone(store.phone)} />
+              <Detail icon="map-pin" label={t('store.address')} value={store.address} />
+              <Button
+                kind="secondary"
+                icon="edit-2"
+                label={t('more.edit')}
+                disabled={!online}
+                onPress={() => setEditing(true)}
+              />
+            </>
+          ) : (
+            <Pending failure={asFailure(error)} onRetry={refetch} />
+          )}
+        </Card>
+        <Card title={t('common.language')}>
+          <LanguageChoice onChoose={(locale) => dispatch(chooseLanguage(locale))} />
+        </Card>
+        <Card title={t('more.account')}>
+          {profile && <Detail icon="user" label={profile.displayName} value={profile.email} />}
+          <Button kind="danger" icon="log-out" label={t('more.signOut')} onPress={signOut} />
+        </Card>
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { FieldError } from '../../../components/Field';
+import { Notice } from '../../../components/Notice';
+import { Page } from '../../../components/Screen';
+import { space } from '../../../components/theme';
+import { CustomerCard } from '../../components/sale/CustomerCard';
+import { SaleRow } from '../../components/sale/SaleRow';
+import { TermsCard } from '../../components/sale/TermsCard';
+import { useWords } from '../../i18n/useWords';
+import { useCustomersQuery } from '../../state/ordersApi';
+import { asFailure } from '../../state/views';
+import { useSearch } from '../useSearch';
+
+// Rows bring their own margins, as in a list.
+const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg, marginBottom: -space.sm } });
+
+/** The part of a manual order that holds its terms, its customer and its lines. @param {{ form: import('../../components/sale/CustomerCard').SaleForm, basket: import('./useBasket').Basket }} props */
+export function SaleDetails({ form, basket }) {
+  const { t } = useWords();
+  const { items, customerMode } = form.values;
+  const { text, query, onChange } = useSearch();
+  const { data, error } = useCustomersQuery(query, { skip: customerMode !== 'existing' });
+
+  return (
+    <Page>
+      {items.length === 0 ? (
+        <Notice tone="neutral" text={t('sale.emptyBasket')} />
+      ) : (
+        <View style={styles.rows}>
+          {items.map(({ product }) => (
+            <SaleRow key={product.id} {...basket.rowOf(product)} />
+          ))}
+          <FieldError error={form.errorAt('items')} />
+        </View>
+      )}
+      <TermsCard form={form} />
+      <CustomerCard form={form} search={{ text, onChange, found: data?.items, failure: asFailure(error) }} />
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+import { useCallback } from 'react';
+import { withProducts, withQuantity, withStep } from '../../../utils/forms/saleForm.js';
+import { useAppDispatch } from '../../state/hooks';
+import { productsApi } from '../../state/productsApi';
+
+/** @import { BasketLine } from '../../../utils/forms/saleForm.js' */
+/** @import { Product } from '../../../utils/types.js' */
+
+/** The changes that a sale's basket takes. They stay the same functions, so that one tap redraws one row. @param {import('../../components/sale/CustomerCard').SaleForm} form */
+export function useBasket({ values: { items }, update, errorAt }) {
+  const dispatch = useAppDispatch();
+  const change = useCallback(
+    (/** @type {(lines: BasketLine[]) => BasketLine[]} */ next) =>
+      update((values) => ({ ...values, items: next(values.items) })),
+    [update],
+  );
+  const onStep = useCallback(
+    (/** @type {Product} */ product, /** @type {1 | -1} */ step) =>
+      change((lines) => withStep(lines, product, step)),
+    [change],
+  );
+  const onType = useCallback(
+    (/** @type {Product} */ product, /** @type {string} */ qty) =>
+      change((lines) => withQuantity(lines, product, qty)),
+    [change],
+  );
+  const freshen = useCallback(
+    (/** @type {Product[]} */ products) => change((lines) => withProducts(lines, products)),
+    [change],
+  );
+
+  /** A deleted product comes back as inactive, which the form points out. @param {BasketLine} line */
+  async function fetchProduct({ product }) {
+    const { data, error } = await dispatch(
+      productsApi.endpoints.product.initiate(product.id, { subscribe: false, forceRefetch: true }),
+    );
+    return error?.code === 'not_found' ? { ...product, active: false } : (data ?? product);
+  }
+
+  return {
+    freshen,
+    refetch: async () => freshen(await Promise.all(items.map(fetchProduct))),
+
+    /** The props of a product's `SaleRow`. @param {Product} product */
+    rowOf(product) {
+      const index = items.findIndex((line) => line.product.id === product.id);
+      const error = errorAt(`items[${index}].qty`) ?? errorAt(`items[${index}].productId`);
+      return { product: items[index]?.product ?? product, qty: items[index]?.qty, error, onStep, onType };
+    },
+  };
+}
+
+/** @typedef {ReturnType<typeof useBasket>} Basket */

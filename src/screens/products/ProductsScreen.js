@@ -1,0 +1,83 @@
+import { useCallback, useMemo, useState } from 'react';
+import { Chip, Chips } from '../../../components/Chips';
+import { FloatingButton } from '../../../components/FloatingButton';
+import { Body, Screen } from '../../../components/Screen';
+import { PagedList } from '../../components/PagedList';
+import { ProductRow } from '../../components/products/ProductRow';
+import { ProductSearch, noProducts } from '../../components/products/ProductSearch';
+import { useWords } from '../../i18n/useWords';
+import { useOnline } from '../../state/hooks';
+import { useCategories, useProducts } from '../../state/views';
+import { TabHeader } from '../headers';
+import { useSearch } from '../useSearch';
+
+/** @param {import('../routes').TabProps} props */
+export function ProductsScreen({ navigation }) {
+  const words = useWords();
+  const { t } = words;
+  const online = useOnline();
+  const search = useSearch();
+  const categories = useCategories();
+  const [lowStock, setLowStock] = useState(false);
+  const [chosen, setChosen] = useState('');
+  // A category goes with its last product, and its filter with it.
+  const category = categories.find((name) => name === chosen);
+
+  const filter = useMemo(
+    () => ({ q: search.query || undefined, category, lowStock: lowStock || undefined }),
+    [search.query, category, lowStock],
+  );
+  const products = useProducts(filter);
+  const filtered = Object.values(filter).some(Boolean);
+  const noneYet = products.complete && products.items.length === 0 && !filtered;
+
+  const add = () => navigation.navigate('ProductEdit');
+  const open = useCallback(
+    (/** @type {string} */ id) => navigation.navigate('ProductEdit', { id }),
+    [navigation],
+  );
+  const renderItem = useCallback(
+    (/** @type {{ item: import('../../../utils/types.js').Product }} */ { item }) => (
+      <ProductRow product={item} onOpen={open} />
+    ),
+    [open],
+  );
+
+  function clear() {
+    search.onChange('');
+    setChosen('');
+    setLowStock(false);
+  }
+
+  return (
+    <Screen inTabs header={<TabHeader title={t('products.title')} />}>
+      <Body>
+        <ProductSearch value={search.text} onChange={search.onChange} />
+        <Chips>
+          <Chip
+            role="checkbox"
+            label={t('products.lowStock')}
+            on={lowStock}
+            onPress={() => setLowStock(!lowStock)}
+          />
+          {categories.map((name) => (
+            <Chip
+              key={name}
+              role="checkbox"
+              label={name}
+              on={name === category}
+              onPress={() => setChosen(name === category ? '' : name)}
+            />
+          ))}
+        </Chips>
+        <PagedList
+          list={products}
+          filter={filter}
+          renderItem={renderItem}
+          empty={noProducts(words, { filtered, online, onClear: clear, onAdd: add })}
+        />
+        {!noneYet && <FloatingButton label={t('products.add')} disabled={!online} onPress={add} />}
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import throttle from 'lodash/throttle';
+import { useMemo, useState } from 'react';
+
+/** A weak link gets a few requests for a word, not one for each letter. */
+const PACE_MS = 150;
+
+/** The text of a search field, and the query that follows it. */
+export function useSearch() {
+  const [text, setText] = useState('');
+  const [query, setQuery] = useState('');
+  const follow = useMemo(() => throttle(setQuery, PACE_MS), []);
+
+  /** @param {string} typed */
+  function onChange(typed) {
+    setText(typed);
+    follow(typed.trim());
+  }
+
+  return { text, query, onChange };
+}

@@ -1,0 +1,103 @@
+import isEqual from 'lodash/isEqual.js';
+import { formatAmount, parseAmount } from '../money.js';
+import { parsePercent, parseWhole } from '../numbers.js';
+import { discountErrors, discountedPrice } from '../pricing.js';
+import { productSchema } from '../schemas.js';
+import { isBlank } from '../text.js';
+import { addDays, dayOf, endOfDay, startOfDay } from '../time.js';
+import { LIMITS } from '../limits.js';
+import { readForm, withErrors } from './readForm.js';
+
+/** @import { ProductChange, ProductInput } from '../schemas.js' */
+/** @import { DiscountKind, Locale, Product } from '../types.js' */
+
+/** @typedef {{ kind: DiscountKind, value: string, startsAt: string, endsAt: string }} DiscountValues */
+/** A stored photo's key is its id; a photo just picked gets its id once it is sent. @typedef {{ key: string, uri: string, thumbnailUri: string }} PhotoValue */
+/** @typedef {ReturnType<typeof productValues>} ProductValues */
+
+const DEFAULT_DISCOUNT_DAYS = 7;
+
+/** What the form shows for a product, or for a new one. @param {Product | undefined} product @param {Locale} locale */
+export const productValues = (product, locale) => ({
+  name: product?.name ?? '',
+  price: product ? formatAmount(product.price, locale) : '',
+  stock: product ? String(product.stock) : '',
+  description: product?.description ?? '',
+  category: product?.category ?? '',
+  lowStockThreshold: product?.lowStockThreshold ? String(product.lowStockThreshold) : '',
+  active: product?.active ?? true,
+  /** @type {PhotoValue[]} */
+  photos: (product?.images ?? []).map(({ id, url, thumbnailUrl }) => ({
+    key: id,
+    uri: url,
+    thumbnailUri: thumbnailUrl,
+  })),
+  /** @type {DiscountValues[]} */
+  discounts: (product?.discounts ?? []).map(({ kind, value, startsAt, endsAt }) => ({
+    kind,
+    value: kind === 'percent' ? String(value) : formatAmount(value, locale),
+    startsAt,
+    endsAt,
+  })),
+});
+
+/** @param {number} now @returns {DiscountValues} */
+export const newDiscount = (now) => ({
+  kind: 'percent',
+  value: '',
+  startsAt: startOfDay(dayOf(now)),
+  endsAt: endOfDay(addDays(dayOf(now), DEFAULT_DISCOUNT_DAYS - 1)),
+});
+
+/** @param {DiscountValues} discount */
+const parseSaving = ({ kind, value }) => (kind === 'percent' ? parsePercent(value) : parseAmount(value));
+
+/**
+ * The price as far as the form can be read, for its live preview. Each discount that cannot apply is null.
+ * @param {Pick<ProductValues, 'price' | 'discounts'>} values
+ */
+export function previewPrices(values) {
+  const { value: price = 0 } = parseAmount(values.price);
+  const discounts = values.discounts.map((discount) => {
+    const { value = 0 } = parseSaving(discount);
+    const applies =
+      price > 0 && value > 0 && value <= (discount.kind === 'percent' ? LIMITS.percent : price - 1);
+    return applies
+      ? { ...discount, value, price: discountedPrice(price, { kind: discount.kind, value }) }
+      : null;
+  });
+  return { price, discounts };
+}
+
+/** @param {ProductValues} values @param {number} now */
+export function readProduct(values, now) {
+  const reading = readForm(productSchema, (number) => ({
+    ...values,
+    price: number('price', parseAmount(values.price)),
+    stock: number('stock', parseWhole(values.stock)),
+    lowStockThreshold: isBlank(values.lowStockThreshold)
+      ? 0
+      : number('lowStockThreshold', parseWhole(values.lowStockThreshold)),
+    discounts: values.discounts.map((discount, index) => ({
+      ...discount,
+      value: number(`discounts[${index}].value`, parseSaving(discount)),
+    })),
+  }));
+  const { price = 0, discounts = [] } = reading.value ?? {};
+  return withErrors(reading, discountErrors({ price, discounts }, now));
+}
+
+/**
+ * Only what the owner changed, so that saving undoes nothing done elsewhere while the form was open.
+ * @param {ProductInput} product The whole form, read.
+ * @param {ProductValues} values
+ * @param {ProductValues} seen What the form showed before the owner's changes.
+ * @returns {ProductChange}
+ */
+export function productChange(product, values, seen) {
+  const changed = Object.entries(product).filter(([field]) => {
+    const shownAs = /** @type {keyof ProductValues} */ (field === 'imageIds' ? 'photos' : field);
+    return !isEqual(values[shownAs], seen[shownAs]);
+  });
+  return { ...Object.fromEntries(changed), stockSeen: Number(seen.stock) };
+}

@@ -1,0 +1,53 @@
+import { LIMITS } from '../limits.js';
+import { parseWhole } from '../numbers.js';
+import { movementSchema } from '../schemas.js';
+import { plainText } from '../text.js';
+import { readForm, withErrors } from './readForm.js';
+
+/** @typedef {{ direction: 'add' | 'remove', delta: string, reason: import('../types.js').AdjustmentReason }} StockValues */
+
+/** @type {StockValues} */
+export const NO_ADJUSTMENT = { direction: 'add', delta: '', reason: 'restock' };
+
+const SIGN = /^[-+−–]/;
+const USUAL_REASON = /** @type {const} */ ({ add: 'restock', remove: 'damage' });
+
+/** @param {StockValues} values @param {StockValues['direction']} direction @returns {StockValues} */
+const turned = (values, direction) => ({
+  ...values,
+  direction,
+  reason: values.reason === 'correction' ? values.reason : USUAL_REASON[direction],
+});
+
+// Direction, reason and a typed sign can each say which way stock moves. The last one touched wins.
+
+/** @param {StockValues} values @param {StockValues['direction']} direction */
+export const withDirection = (values, direction) =>
+  direction === values.direction
+    ? values
+    : turned({ ...values, delta: plainText(values.delta).replace(SIGN, '') }, direction);
+
+/** @param {StockValues} values @param {StockValues['reason']} reason */
+export const withReason = (values, reason) =>
+  reason === 'correction'
+    ? { ...values, reason }
+    : withDirection({ ...values, reason }, reason === 'restock' ? 'add' : 'remove');
+
+/** @param {StockValues} values @param {string} delta */
+export function withDelta(values, delta) {
+  const [sign] = SIGN.exec(plainText(delta)) ?? [];
+  return sign ? turned({ ...values, delta }, sign === '+' ? 'add' : 'remove') : { ...values, delta };
+}
+
+/** @param {StockValues} values */
+export function readAdjustment({ direction, delta, reason }) {
+  const amount = parseWhole(delta);
+  const reading = readForm(movementSchema, (number) => ({
+    reason,
+    delta: Math.abs(number('delta', amount) ?? 0) * (direction === 'add' ? 1 : -1),
+  }));
+  // The owner typed a quantity, so its limits are told without the sign.
+  if (amount.value === 0) return withErrors(reading, [{ field: 'delta', code: 'too_small', limit: 1 }]);
+  const tooLarge = Math.abs(amount.value ?? 0) > LIMITS.stock;
+  return withErrors(reading, tooLarge ? [{ field: 'delta', code: 'too_large', limit: LIMITS.stock }] : []);
+}
