@@ -1,0 +1,52 @@
+import { deviceSchema, profileChangeSchema, signInSchema, signUpSchema } from '../../utils/schemas.js';
+import { Refusal } from '../errors.js';
+import { ANYONE, SIGNED_IN } from '../http/access.js';
+import { validBody } from '../http/input.js';
+import { registerDevice } from '../push/devices.js';
+import { signIn, signUp } from './passwords.js';
+import { changeProfile, readProfile } from './profiles.js';
+import { endSessions } from './sessions.js';
+
+/**
+ * @param {import('fastify').FastifyInstance} api
+ * @param {{ database: import('../db/database.js').Database, limits: import('../http/rateLimits.js').RateLimits }} services
+ */
+export async function accountRoutes(api, { database, limits }) {
+  const entry = { ...ANYONE, onRequest: limits.countEntry };
+
+  api.post('/auth/sign-up', entry, async (request, reply) => {
+    reply.code(201);
+    return signUp(database, validBody(signUpSchema, request));
+  });
+
+  api.post('/auth/sign-in', entry, async (request) => {
+    const input = validBody(signInSchema, request);
+    const uncount = limits.countGuess(request, input.email);
+    try {
+      const admitted = await signIn(database, input);
+      uncount();
+      return admitted;
+    } catch (error) {
+      if (!(error instanceof Refusal)) uncount();
+      throw error;
+    }
+  });
+
+  api.post('/auth/sign-out', SIGNED_IN, async ({ session }, reply) => {
+    await database.write((tx) => endSessions(tx, session));
+    reply.code(204);
+  });
+
+  api.get('/profile', SIGNED_IN, ({ session }) => readProfile(database.db, session.profileId));
+
+  api.patch('/profile', SIGNED_IN, async (request) => {
+    const change = validBody(profileChangeSchema, request);
+    return database.write((tx) => changeProfile(tx, request.session.profileId, change));
+  });
+
+  api.put('/device', SIGNED_IN, async (request, reply) => {
+    const { token } = validBody(deviceSchema, request);
+    await database.write((tx) => registerDevice(tx, request.session.id, token));
+    reply.code(204);
+  });
+}

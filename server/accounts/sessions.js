@@ -1,0 +1,61 @@
+import { randomBytes } from 'node:crypto';
+import { sha256 } from '../hash.js';
+import { DAY_MS, HOUR_MS, timeAgo, timeNow } from '../time.js';
+
+/** @import { Database, Transaction } from '../db/database.js' */
+/** @import { Db } from '../db/tables.js' */
+
+/** @typedef {{ id: string, profileId: string, storeId: string | null, lastUsedAt: string }} Session */
+
+const IDLE_LIMIT_MS = 60 * DAY_MS;
+
+/** A session last used before this has ended. */
+export const idleCutoff = () => timeAgo(IDLE_LIMIT_MS);
+
+/** @param {Db} db */
+export const liveSessions = (db) => db.selectFrom('sessions').where('last_used_at', '>', idleCutoff());
+
+/** Gives the token, of which only the hash is stored. @param {Transaction} tx @param {string} profileId */
+export async function startSession({ db }, profileId) {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ id: sha256(token), profile_id: profileId, last_used_at: timeNow() })
+    .execute();
+  return token;
+}
+
+/** @param {Db} db @param {string} token @returns {Promise<Session | undefined>} */
+export const findSession = (db, token) =>
+  liveSessions(db)
+    .leftJoin('stores', 'stores.owner_id', 'sessions.profile_id')
+    .select(['sessions.id', 'profile_id as profileId', 'stores.id as storeId', 'last_used_at as lastUsedAt'])
+    .where('sessions.id', '=', sha256(token))
+    .executeTakeFirst();
+
+/**
+ * Notes that a session is in use, at most once an hour. No request waits for it.
+ * @param {Database} database @param {Session} session @param {import('../repeat.js').Log} log
+ */
+export function keepAlive(database, { id, lastUsedAt }, log) {
+  if (Date.now() - Date.parse(lastUsedAt) < HOUR_MS) return;
+  database
+    .write(({ db }) =>
+      db.updateTable('sessions').set({ last_used_at: timeNow() }).where('id', '=', id).execute(),
+    )
+    .catch((err) => log.warn({ err }, "A session's last use was not saved"));
+}
+
+/**
+ * Ends one session, or all of a profile's, with their sockets and push tokens.
+ * @param {Transaction} tx @param {{ profileId: string, id?: string }} which
+ */
+export async function endSessions({ db, announce }, { profileId, id }) {
+  const all = db.deleteFrom('sessions').where('profile_id', '=', profileId);
+  await (id ? all.where('id', '=', id) : all).execute();
+  await announce({ type: 'sessions.ended', profileId });
+}
+
+/** @param {Db} db */
+export const removeIdleSessions = (db) =>
+  db.deleteFrom('sessions').where('last_used_at', '<=', idleCutoff()).execute();

@@ -1,0 +1,60 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import { run } from './commands/run.js';
+import { OperatorError, messageOf } from './errors.js';
+
+const HELP = `Usage:
+  store-owner [serve]               Serve the API and the web app
+  store-owner backup FILE           Copy the SQLite store to FILE, also while it is being served
+  store-owner reset-password EMAIL  Give an owner a new password, and sign them out everywhere
+      --stdin                       Read the password from standard input, instead of making one up
+  store-owner --help
+
+Settings, as environment variables:
+  PORT, HOST       Where to listen (4000, 127.0.0.1)
+  DATA_DIR         The folder of the SQLite file, store.db (./data)
+  DATABASE_URL     A PostgreSQL database to use instead
+  RATE_LIMIT       Requests a minute for one user (6000); 0 turns every rate limit off
+  TRUST_PROXY      The address of the reverse proxy
+  FCM_CREDENTIALS  The path of a Firebase service-account file, for push
+  FCM_URL          Where pushes are sent (https://fcm.googleapis.com)`;
+
+/** @param {string} problem */
+const misuse = (problem) => new OperatorError(`${problem}\n\n${HELP}`);
+
+function readArguments() {
+  try {
+    return parseArgs({
+      allowPositionals: true,
+      options: { help: { type: 'boolean', short: 'h' }, stdin: { type: 'boolean' } },
+    });
+  } catch (error) {
+    throw misuse(messageOf(error).split('. ')[0]);
+  }
+}
+
+await run(async () => {
+  const { values, positionals } = readArguments();
+  if (values.help) return console.log(HELP);
+
+  const [command = 'serve', ...operands] = positionals;
+  /** @param {...string} names */
+  function expect(...names) {
+    if (operands.length !== names.length)
+      throw misuse(`Expected: store-owner ${[command, ...names].join(' ')}`);
+  }
+
+  switch (command) {
+    case 'serve':
+      expect();
+      return (await import('./commands/serve.js')).serve();
+    case 'backup':
+      expect('FILE');
+      return (await import('./commands/backup.js')).backup(operands[0]);
+    case 'reset-password':
+      expect('EMAIL');
+      return (await import('./commands/resetPassword.js')).resetPassword(operands[0], values);
+    default:
+      throw misuse(`There is no command "${command}".`);
+  }
+});

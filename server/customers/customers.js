@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { phoneSearchDigits } from '../../utils/phone.js';
+import { holds, nameAfter, nameKey, nameMatches } from '../db/names.js';
+import { found } from '../errors.js';
+import { nameCursor, readNameCursor, readPage } from '../http/paging.js';
+
+/** @import { ShopReader, ShopWriter } from '../db/shop.js' */
+
+/** @param {ShopReader} shop */
+const customers = (shop) => shop.selectFrom('customers').select(['id', 'name', 'phone']);
+
+/** @param {ShopReader} shop @param {string} id */
+export const readCustomer = async (shop, id) =>
+  found(await customers(shop).where('id', '=', id).executeTakeFirst());
+
+/** One phone number is one customer, who is never renamed. @param {ShopWriter} shop @param {{ name: string, phone: string }} customer */
+export async function findOrAddCustomer(shop, { name, phone }) {
+  await shop
+    .insertInto('customers', [{ id: randomUUID(), name, name_key: nameKey(name), phone }])
+    .onConflict((conflict) => conflict.columns(['store_id', 'phone']).doNothing())
+    .execute();
+  return customers(shop).where('phone', '=', phone).executeTakeFirstOrThrow();
+}
+
+/** @param {ShopReader} shop @param {import('../http/paging.js').PageQuery & { q?: string | null }} filters */
+export function listCustomers(shop, { q, cursor, limit }) {
+  let query = customers(shop)
+    .select('name_key as nameKey')
+    .where('name_key', 'is not', null)
+    .orderBy('name_key')
+    .orderBy('id');
+  if (q) {
+    const digits = phoneSearchDigits(q);
+    const byName = nameMatches('customers', q);
+    query = query.where((eb) => (digits === null ? byName : eb.or([byName, holds('phone', digits)])));
+  }
+  if (cursor) query = query.where(nameAfter('customers', readNameCursor(cursor)));
+  return readPage(query, {
+    limit,
+    toItem: ({ id, name, phone }) => ({ id, name, phone }),
+    toCursor: nameCursor,
+  });
+}

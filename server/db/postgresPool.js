@@ -1,0 +1,66 @@
+import pg from 'pg';
+import { DatabaseBusy, PATIENCE_MS } from './busy.js';
+import { statementCache } from './statements.js';
+
+/** Lost connections, shutdowns, too many clients, and locks that were not got in time. */
+const BUSY_CODES = /^(08|57|53300|55P03|40P01|25P03)/;
+
+const { INT8, JSON: JSON_TYPE, TIMESTAMPTZ } = pg.types.builtins;
+const readTime = pg.types.getTypeParser(TIMESTAMPTZ);
+
+// Values come back as they do from SQLite.
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(JSON_TYPE, String);
+types.setTypeParser(TIMESTAMPTZ, (text) => new Date(readTime(text)).toJSON() ?? text);
+
+/** @param {string} url @returns {pg.ClientConfig} */
+export const clientConfig = (url) => ({
+  connectionString: url,
+  application_name: 'store-owner',
+  types,
+  keepAlive: true,
+  connectionTimeoutMillis: PATIENCE_MS,
+  lock_timeout: PATIENCE_MS,
+  query_timeout: 2 * PATIENCE_MS,
+  // A frozen server must not keep its locks from the others.
+  idle_in_transaction_session_timeout: 3 * PATIENCE_MS,
+});
+
+let statementCount = 0;
+const nameOf = statementCache((_sql, kept) => (kept ? `s${++statementCount}` : undefined));
+
+/** What Kysely needs of a client, with prepared statements and one error for every kind of outage. @param {pg.PoolClient} client */
+function lease(client) {
+  let broken = false;
+  return {
+    /** @param {string} text @param {unknown[]} values */
+    async query(text, values) {
+      if (broken) throw new DatabaseBusy(new Error('The database connection was lost'));
+      try {
+        return await client.query({ name: values.length > 0 ? nameOf(text) : undefined, text, values });
+      } catch (error) {
+        const answered = error instanceof pg.DatabaseError;
+        broken = !answered || error.severity === 'FATAL';
+        throw broken || (answered && BUSY_CODES.test(error.code ?? ''))
+          ? new DatabaseBusy(/** @type {Error} */ (error))
+          : error;
+      }
+    },
+    release: () => client.release(broken),
+  };
+}
+
+/** @param {pg.PoolConfig} config */
+export function createPool(config) {
+  const pool = new pg.Pool(config);
+  // The next query on a dropped connection reports it. Unheard, these events would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  const leasing = {
+    connect: () => pool.connect().then(lease, (error) => Promise.reject(new DatabaseBusy(error))),
+    end: () => pool.end(),
+  };
+  return /** @type {import('kysely').PostgresPool} */ (/** @type {unknown} */ (leasing));
+}

@@ -1,0 +1,93 @@
+/** @import { DeleteQueryBuilder, DeleteResult, Insertable, InsertQueryBuilder, InsertResult } from 'kysely' */
+/** @import { Kysely, SelectQueryBuilder, UpdateQueryBuilder, UpdateResult } from 'kysely' */
+/** @import { Connection, OrderSignal, Transaction } from './database.js' */
+/** @import { Db, StoreTables, Tables } from './tables.js' */
+
+/** @typedef {{ storeId: string, ownerId: string }} ShopIdentity */
+/** Kysely cannot work out types for a table that is itself a type parameter. @typedef {Kysely<Record<string, Record<string, unknown>>>} Untyped */
+
+/** @param {keyof StoreTables} table */
+const storeColumn = (table) => (table === 'stores' ? 'stores.id' : `${table}.store_id`);
+
+/** One store's view of the database: every query that starts here is already bound to that store. */
+export class ShopReader {
+  #db;
+
+  /** @param {Db} db @param {string} storeId */
+  constructor(db, storeId) {
+    this.#db = /** @type {Untyped} */ (/** @type {unknown} */ (db));
+    this.id = storeId;
+  }
+
+  /** @template {keyof StoreTables} Table @param {Table} table @returns {SelectQueryBuilder<Tables, Table, {}>} */
+  selectFrom(table) {
+    const query = this.#db.selectFrom(/** @type {string} */ (table));
+    return /** @type {never} */ (query.where(storeColumn(table), '=', this.id));
+  }
+}
+
+/** The same view inside a transaction, where it can also write. */
+export class ShopWriter extends ShopReader {
+  #db;
+  #announce;
+
+  /** @param {Transaction} tx @param {ShopIdentity} identity */
+  constructor({ db, announce }, { storeId, ownerId }) {
+    super(db, storeId);
+    this.#db = /** @type {Untyped} */ (/** @type {unknown} */ (db));
+    this.#announce = announce;
+    this.ownerId = ownerId;
+  }
+
+  /**
+   * @template {Exclude<keyof StoreTables, 'stores'>} Table
+   * @param {Table} table
+   * @param {Omit<Insertable<Tables[Table]>, 'store_id'>[]} rows
+   * @returns {InsertQueryBuilder<Tables, Table, InsertResult>}
+   */
+  insertInto(table, rows) {
+    const query = this.#db.insertInto(/** @type {string} */ (table));
+    return /** @type {never} */ (query.values(rows.map((row) => ({ ...row, store_id: this.id }))));
+  }
+
+  /** @template {keyof StoreTables} Table @param {Table} table @returns {UpdateQueryBuilder<Tables, Table, Table, UpdateResult>} */
+  updateTable(table) {
+    const query = this.#db.updateTable(/** @type {string} */ (table));
+    return /** @type {never} */ (query.where(storeColumn(table), '=', this.id));
+  }
+
+  /** @template {keyof StoreTables} Table @param {Table} table @returns {DeleteQueryBuilder<Tables, Table, DeleteResult>} */
+  deleteFrom(table) {
+    const query = this.#db.deleteFrom(/** @type {string} */ (table));
+    return /** @type {never} */ (query.where(storeColumn(table), '=', this.id));
+  }
+
+  /** Tells the owner's sockets, on every server, after the commit. @param {OrderSignal['type']} type @param {OrderSignal['order']} order */
+  announce(type, { id, status, courierId, updatedAt }) {
+    const order = { id, status, courierId, updatedAt };
+    return this.#announce({ type, storeId: this.id, ownerId: this.ownerId, order });
+  }
+}
+
+/** What a route is given in place of the database. */
+export class Shop extends ShopReader {
+  #connection;
+  #identity;
+
+  /** @param {Connection} connection @param {ShopIdentity} identity */
+  constructor(connection, identity) {
+    super(connection.db, identity.storeId);
+    this.#connection = connection;
+    this.#identity = identity;
+  }
+
+  /**
+   * Runs one command as one transaction. To rule out deadlocks, a command takes its locks in this order:
+   * idempotency key, order, customer, products by id, category, images by id, the store's row.
+   * @template Result
+   * @param {(shop: ShopWriter) => Promise<Result>} command
+   */
+  write(command) {
+    return this.#connection.write((tx) => command(new ShopWriter(tx, this.#identity)));
+  }
+}

@@ -1,0 +1,65 @@
+// Queries are written in PostgreSQL's words. This says them in SQLite's.
+import { SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
+import { statementCache } from './statements.js';
+
+/** @type {Record<string, string>} */
+const FUNCTIONS = {
+  json_agg: 'json_group_array',
+  json_build_object: 'json_object',
+  strpos: 'instr',
+};
+
+/** @template {{ func: string }} Node @param {Node} node */
+const renamed = (node) => ({ ...node, func: FUNCTIONS[node.func] ?? node.func });
+
+class Compiler extends SqliteQueryCompiler {
+  /** Row locks are dropped: a transaction holds the whole file. @param {import('kysely').SelectQueryNode} node */
+  visitSelectQuery(node) {
+    super.visitSelectQuery({ ...node, endModifiers: undefined });
+  }
+
+  /** @param {import('kysely').FunctionNode} node */
+  visitFunction(node) {
+    super.visitFunction(renamed(node));
+  }
+
+  /** @param {import('kysely').AggregateFunctionNode} node */
+  visitAggregateFunction(node) {
+    super.visitAggregateFunction(renamed(node));
+  }
+
+  /** @param {unknown} value */
+  addParameter(value) {
+    super.addParameter(typeof value === 'boolean' ? Number(value) : value);
+  }
+}
+
+class Adapter extends SqliteAdapter {
+  // Otherwise Kysely migrates outside a transaction, and a crash would leave half a schema.
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export class Dialect extends SqliteDialect {
+  /** @param {import('better-sqlite3').Database} file */
+  constructor(file) {
+    const database = {
+      // A plain BEGIN fails on its first write whenever another program has written since its first read.
+      prepare: statementCache((sql) => file.prepare(sql === 'begin' ? 'begin immediate' : sql)),
+      close: () => void file.close(),
+      get inTransaction() {
+        return file.inTransaction;
+      },
+    };
+    super({ database });
+  }
+
+  createQueryCompiler() {
+    return new Compiler();
+  }
+
+  createAdapter() {
+    return new Adapter();
+  }
+}

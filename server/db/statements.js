@@ -1,0 +1,21 @@
+const MOST_PARAMETERS = 48;
+
+/**
+ * Remembers `make(sql)` for each statement, so that the engine parses and plans it once.
+ * Statements with long lists come in too many shapes to keep; the others are a small, closed set.
+ * @template Made
+ * @param {(sql: string, kept: boolean) => Made} make
+ * @returns {(sql: string) => Made}
+ */
+export function statementCache(make) {
+  /** @type {Map<string, Made>} */
+  const cache = new Map();
+  return (sql) => {
+    const known = cache.get(sql);
+    if (known) return known;
+    const kept = (sql.match(/[?$]/g)?.length ?? 0) <= MOST_PARAMETERS;
+    const made = make(sql, kept);
+    if (kept) cache.set(sql, made);
+    return made;
+  };
+}

@@ -1,0 +1,141 @@
+// The tables as queries see them, on either engine. Times are ISO 8601 text.
+/** @import { Generated, GeneratedAlways } from 'kysely' */
+/** @import * as Api from '../../utils/types.js' */
+
+/** SQLite reads a boolean back as 0 or 1. @typedef {import('kysely').ColumnType<boolean | number, boolean, boolean>} Flag */
+
+/**
+ * @typedef {object} Profiles
+ * @property {string} id
+ * @property {string} email
+ * @property {string} password_hash
+ * @property {string} display_name
+ * @property {Api.Locale} locale
+ * @property {Generated<string>} created_at
+ */
+
+/** @typedef {{ id: string, profile_id: string, last_used_at: string }} Sessions `id` is the token's hash. */
+/** @typedef {{ id: string, session_id: string, token: string }} Devices `id` is the push token's hash. */
+
+/**
+ * @typedef {object} Stores
+ * @property {string} id
+ * @property {string} owner_id
+ * @property {string} name
+ * @property {Api.BusinessType} business_type
+ * @property {string} phone
+ * @property {string} address
+ * @property {Generated<number>} last_order_number
+ * @property {Generated<string>} created_at
+ */
+
+/** @typedef {{ id: string, store_id: string, key: string, name: string }} Categories */
+
+/**
+ * @typedef {object} Products
+ * @property {string} id
+ * @property {string} store_id
+ * @property {string} name
+ * @property {string} name_key
+ * @property {string | null} description
+ * @property {string | null} category_id
+ * @property {number} price
+ * @property {string} discounts JSON. Kept in the row, so that one lock holds all that makes a price.
+ * @property {number} stock
+ * @property {number} low_stock_threshold
+ * @property {GeneratedAlways<boolean | number>} low_stock
+ * @property {Flag} active
+ * @property {string} updated_at
+ * @property {string | null} deleted_at
+ */
+
+/** @typedef {{ id: string, store_id: string, touched_at: string, thumbnail: Buffer, picture: Buffer }} Images */
+/** @typedef {{ store_id: string, product_id: string, position: number, image_id: string }} ProductImages */
+
+/**
+ * @typedef {object} StockMovements
+ * @property {GeneratedAlways<number>} seq
+ * @property {string} id
+ * @property {string} store_id
+ * @property {string} product_id
+ * @property {number} delta
+ * @property {Api.Movement['reason']} reason
+ * @property {string | null} order_id
+ * @property {string} at
+ */
+
+/**
+ * @typedef {object} Customers
+ * @property {string} id
+ * @property {string} store_id
+ * @property {string} name
+ * @property {string | null} name_key Null until intake has seen a customer that the channel wrote.
+ * @property {string} phone
+ * @property {Generated<string>} created_at
+ */
+
+/**
+ * @typedef {object} Orders
+ * @property {string} id
+ * @property {string} store_id
+ * @property {number | null} number Null until the order is taken in.
+ * @property {string | null} customer_id
+ * @property {Api.OrderStatus} status
+ * @property {Api.Order['source']} source
+ * @property {Api.Fulfilment} fulfilment
+ * @property {string | null} address
+ * @property {string | null} notes
+ * @property {Api.PaymentMethod} payment_method
+ * @property {string | null} reject_reason
+ * @property {string | null} courier_id
+ * @property {number} subtotal
+ * @property {number} discount_total
+ * @property {number} delivery_fee
+ * @property {number} total
+ * @property {string} created_at
+ * @property {string} updated_at
+ * @property {string | null} taken_in_at
+ * @property {string | null} set_aside_reason
+ */
+
+/**
+ * @typedef {object} OrderItems
+ * @property {GeneratedAlways<number>} seq
+ * @property {string} id
+ * @property {string | null} store_id Null until the line is taken in with its order.
+ * @property {string} order_id
+ * @property {string} product_id
+ * @property {number} qty
+ * @property {string | null} name_snapshot
+ * @property {number | null} unit_price
+ * @property {number | null} line_discount
+ */
+
+/**
+ * @typedef {object} IdempotencyKeys
+ * @property {string} store_id
+ * @property {string} key
+ * @property {string} fingerprint
+ * @property {string | null} reply
+ * @property {Generated<string>} created_at
+ */
+
+/**
+ * The tables whose rows belong to one store.
+ * @typedef {object} StoreTables
+ * @property {Stores} stores
+ * @property {Categories} categories
+ * @property {Products} products
+ * @property {Images} images
+ * @property {ProductImages} product_images
+ * @property {StockMovements} stock_movements
+ * @property {Customers} customers
+ * @property {Orders} orders
+ * @property {OrderItems} order_items
+ * @property {IdempotencyKeys} idempotency_keys
+ */
+
+/** @typedef {StoreTables & { profiles: Profiles, sessions: Sessions, devices: Devices }} Tables */
+/** @typedef {import('kysely').Kysely<Tables>} Db */
+
+export {};

@@ -1,0 +1,50 @@
+import { ERROR_STATUS } from '../utils/errorCodes.js';
+
+/** @import { ErrorCode, FieldError } from '../utils/errorCodes.js' */
+
+/** @type {Record<ErrorCode, string>} */
+const MESSAGES = {
+  bad_request: 'The request cannot be read',
+  unauthorized: 'There is no live session',
+  invalid_credentials: 'The email or the password is wrong',
+  not_found: 'Not found',
+  insufficient_stock: 'There is not enough stock',
+  invalid_transition: "The order's status does not allow this",
+  stock_changed: 'The stock has changed since it was read',
+  price_changed: 'The total is not the expected one',
+  email_taken: 'This email already has an account',
+  store_exists: 'This account already has a store',
+  too_large: 'The request is over its size limit',
+  invalid: 'Some fields are not valid',
+  idempotency_mismatch: 'This Idempotency-Key was used for another request',
+  rate_limited: 'Too many requests',
+  internal: 'Something went wrong on the server',
+  busy: 'The database is busy or out of reach',
+};
+
+/** A refusal that the caller is told about. Thrown inside a command, it undoes the command. */
+export class Refusal extends Error {
+  /** @param {ErrorCode} code @param {unknown} [details] @param {number} [retryAfter] In seconds. */
+  constructor(code, details = null, retryAfter = undefined) {
+    super(MESSAGES[code]);
+    this.code = code;
+    this.statusCode = ERROR_STATUS[code];
+    this.details = details;
+    this.retryAfter = retryAfter;
+  }
+}
+
+/** @param {FieldError[]} errors */
+export const invalid = (errors) => new Refusal('invalid', errors);
+
+/** @template Thing @param {Thing | undefined} thing @returns {Thing} */
+export function found(thing) {
+  if (thing === undefined) throw new Refusal('not_found');
+  return thing;
+}
+
+/** A problem that the operator can put right. Its message is printed as it is, with no stack. */
+export class OperatorError extends Error {}
+
+/** @param {unknown} error */
+export const messageOf = (error) => (error instanceof Error ? error.message : String(error));

@@ -1,0 +1,73 @@
+import websocket from '@fastify/websocket';
+import { SOCKET_PING_MS, SOCKET_UNAUTHORIZED } from '../../utils/errorCodes.js';
+import { findSession, keepAlive } from '../accounts/sessions.js';
+import { Refusal } from '../errors.js';
+import { ANYONE } from '../http/access.js';
+import { repeat } from '../repeat.js';
+import { Audience } from './audience.js';
+
+const AUTH_WAIT_MS = 5_000;
+const MESSAGE_BYTES = 4_096;
+/** A sign-out is signalled at once. This catches the rest: idle sessions, and a reset from the command line. */
+const SESSION_CHECK_MS = 1_000;
+const TRY_AGAIN_LATER = 1013;
+
+/** @param {string} message */
+function tokenIn(message) {
+  try {
+    const { type, token } = JSON.parse(message);
+    return type === 'auth' && typeof token === 'string' ? token : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** @param {import('fastify').FastifyInstance} api @param {{ database: import('../db/database.js').Database }} services */
+export async function eventRoutes(api, { database }) {
+  const { log } = api;
+  await api.register(websocket, {
+    options: { maxPayload: MESSAGE_BYTES },
+    errorHandler: (_error, socket) => socket.terminate(),
+    // A polite close would wait for phones that are out of reach.
+    async preClose() {
+      for (const socket of api.websocketServer.clients) socket.terminate();
+      api.websocketServer.close();
+    },
+  });
+
+  const audience = new Audience(database, log);
+  const pings = setInterval(() => audience.tellEveryone({ type: 'ping' }), SOCKET_PING_MS);
+  const stopChecks = repeat({ name: 'Checking sessions', pauseMs: SESSION_CHECK_MS, log }, () =>
+    audience.dropEnded(),
+  );
+  api.addHook('onClose', async () => {
+    clearInterval(pings);
+    await stopChecks();
+  });
+
+  // The token comes in the first message: browsers cannot set a header here, and addresses end up in logs.
+  api.route({
+    ...ANYONE,
+    method: 'GET',
+    url: '/events',
+    handler: async () => Promise.reject(new Refusal('not_found')),
+    wsHandler(socket) {
+      const silence = setTimeout(() => socket.close(SOCKET_UNAUTHORIZED), AUTH_WAIT_MS);
+      socket.once('close', () => clearTimeout(silence));
+      socket.once('message', async (message) => {
+        clearTimeout(silence);
+        const token = tokenIn(String(message));
+        try {
+          const session = token && (await findSession(database.db, token));
+          if (!session) return socket.close(SOCKET_UNAUTHORIZED);
+          keepAlive(database, session, log);
+          if (socket.readyState === socket.OPEN) audience.admit(socket, session);
+        } catch (err) {
+          // Not 4401: an outage must sign nobody out.
+          log.error({ err }, "A socket's session could not be read");
+          socket.close(TRY_AGAIN_LATER);
+        }
+      });
+    },
+  });
+}

@@ -1,0 +1,34 @@
+import { findSession, keepAlive } from '../accounts/sessions.js';
+import { Shop } from '../db/shop.js';
+import { Refusal } from '../errors.js';
+
+export const ANYONE = /** @type {const} */ ({ config: { access: 'anyone' } });
+export const SIGNED_IN = /** @type {const} */ ({ config: { access: 'signed-in' } });
+
+/**
+ * Closes every route to all but a store's owner, unless it opts out, and gives it `request.shop`.
+ * The session is read on each request, so that a sign-out holds at once on every server.
+ * @param {import('fastify').FastifyInstance} api
+ * @param {import('../db/database.js').Database} database
+ * @param {import('./rateLimits.js').RateLimits} limits
+ */
+export function guardRoutes(api, database, limits) {
+  api.decorateRequest('session');
+  api.decorateRequest('shop');
+
+  api.addHook('onRequest', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access === 'anyone') return;
+
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const session = token && (await findSession(database.db, token));
+    if (!session) throw new Refusal('unauthorized');
+    request.session = session;
+    await limits.countUser(request);
+    keepAlive(database, session, request.log);
+    if (access === 'signed-in') return;
+
+    if (session.storeId === null) throw new Refusal('not_found');
+    request.shop = new Shop(database, { storeId: session.storeId, ownerId: session.profileId });
+  });
+}

@@ -1,0 +1,55 @@
+// A cursor is the sort key of the last row given, so rows added meanwhile shift nothing.
+import { isId, optionalText, record, whole } from '../../utils/fields.js';
+import { LIMITS } from '../../utils/limits.js';
+import { isStorable } from '../../utils/text.js';
+import { invalid } from '../errors.js';
+
+const CURSOR_CHARACTERS = 8_000;
+
+/** @typedef {{ limit: number, cursor?: string | null }} PageQuery */
+
+/** A list's query string: its own filters, and paging. @template {import('yup').ObjectShape} Shape @param {Shape} filters */
+export const listQuery = (filters) =>
+  record({
+    ...filters,
+    cursor: optionalText(CURSOR_CHARACTERS),
+    limit: whole(1, LIMITS.pageMax)
+      .transform((given) =>
+        typeof given === 'string' && /^-?\d+(\.\d+)?$/.test(given) ? Number(given) : given,
+      )
+      .default(LIMITS.pageDefault),
+  });
+
+const badCursor = () => invalid([{ field: 'cursor', code: 'not_allowed' }]);
+
+/** For lists that count down. @param {string} cursor */
+export function readNumberCursor(cursor) {
+  if (!/^\d{1,15}$/.test(cursor)) throw badCursor();
+  return Number(cursor);
+}
+
+/** For lists by name. @param {{ nameKey: string | null, id: string }} row */
+export const nameCursor = ({ nameKey, id }) => `${id}.${Buffer.from(nameKey ?? '').toString('base64url')}`;
+
+/** @param {string} cursor @returns {[nameKey: string, id: string]} */
+export function readNameCursor(cursor) {
+  const [, id = '', encoded = ''] = /^([^.]+)\.([\w-]*)$/.exec(cursor) ?? [];
+  const key = Buffer.from(encoded, 'base64url').toString();
+  if (!isId(id) || !isStorable(key)) throw badCursor();
+  return [key, id];
+}
+
+/**
+ * Reads one row more than the page holds, to learn whether another page follows.
+ * @template Row, Item
+ * @param {{ limit(count: number): { execute(): Promise<Row[]> } }} query
+ * @param {{ limit: number, toItem: (row: Row) => Item, toCursor: (row: Row) => string | number }} page
+ * @returns {Promise<import('../../utils/types.js').Page<Item>>}
+ */
+export async function readPage(query, { limit, toItem, toCursor }) {
+  const rows = await query.limit(limit + 1).execute();
+  return {
+    items: rows.slice(0, limit).map(toItem),
+    nextCursor: rows.length > limit ? String(toCursor(rows[limit - 1])) : null,
+  };
+}

@@ -1,0 +1,41 @@
+import { choice, optionalText } from '../../utils/fields.js';
+import { LIMITS } from '../../utils/limits.js';
+import { productChangeSchema, productSchema } from '../../utils/schemas.js';
+import { createOnce } from '../http/idempotency.js';
+import { pathId, valid, validBody } from '../http/input.js';
+import { listQuery } from '../http/paging.js';
+import { listProducts, readProduct } from './catalogue.js';
+import { listCategories } from './categories.js';
+import { changeProduct, createProduct, deleteProduct } from './commands.js';
+
+const productsQuery = listQuery({
+  q: optionalText(LIMITS.name),
+  category: optionalText(LIMITS.category),
+  lowStock: choice(['true', 'false']),
+});
+
+/** @param {import('fastify').FastifyInstance} api */
+export async function productRoutes(api) {
+  api.get('/products', async ({ shop, query }) => listProducts(shop, valid(productsQuery, query)));
+
+  api.get('/categories', async ({ shop }) => ({ items: await listCategories(shop) }));
+
+  api.post('/products', async (request, reply) => {
+    const input = validBody(productSchema, request);
+    reply.code(201);
+    return createOnce(request, input, (shop) => createProduct(shop, input));
+  });
+
+  api.get('/products/:id', async (request) => readProduct(request.shop, pathId(request)));
+
+  api.patch('/products/:id', async (request) => {
+    const id = pathId(request);
+    const change = validBody(productChangeSchema, request);
+    return request.shop.write((shop) => changeProduct(shop, id, change));
+  });
+
+  api.delete('/products/:id', async (request) => {
+    const id = pathId(request);
+    return request.shop.write((shop) => deleteProduct(shop, id));
+  });
+}

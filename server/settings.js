@@ -1,0 +1,52 @@
+import { isIP } from 'node:net';
+import { resolve } from 'node:path';
+import { OperatorError } from './errors.js';
+
+/** @typedef {ReturnType<typeof readSettings>} Settings */
+
+/** @param {string} text @param {RegExp} protocol */
+const isUrl = (text, protocol) => URL.canParse(text) && protocol.test(new URL(text).protocol);
+
+/** @param {string} text */
+function isAddressRange(text) {
+  const [, address = '', bits = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(text.trim()) ?? [];
+  const family = isIP(address);
+  return family !== 0 && Number(bits) >= 1 && Number(bits) <= (family === 4 ? 32 : 128);
+}
+
+/** An empty variable counts as unset. @param {Record<string, string | undefined>} env */
+export function readSettings(env) {
+  /** @param {string} name @param {string} expected @param {(text: string) => boolean} isGood */
+  function read(name, expected, isGood) {
+    const text = env[name]?.trim() || undefined;
+    // The value is not repeated: it may hold a password.
+    if (text !== undefined && !isGood(text)) throw new OperatorError(`${name} must be ${expected}.`);
+    return text;
+  }
+
+  const port = read(
+    'PORT',
+    'a whole number from 0 to 65535',
+    (text) => /^\d+$/.test(text) && +text <= 65_535,
+  );
+  const rateLimit = read('RATE_LIMIT', 'a whole number of requests a minute', (text) =>
+    /^\d{1,9}$/.test(text),
+  );
+  const fcmUrl = read('FCM_URL', 'an http:// or https:// address', (text) => isUrl(text, /^https?:$/));
+
+  return {
+    port: Number(port ?? 4000),
+    host: env.HOST?.trim() || '127.0.0.1',
+    dataDir: resolve(env.DATA_DIR || 'data'),
+    databaseUrl: read('DATABASE_URL', 'of the form postgres://USER:PASSWORD@HOST:PORT/DATABASE', (text) =>
+      /^postgres(ql)?:\/\//.test(text),
+    ),
+    rateLimit: Number(rateLimit ?? 6000),
+    trustProxy: read('TRUST_PROXY', 'IP addresses or ranges such as 10.0.0.0/8, parted by commas', (text) =>
+      text.split(',').every(isAddressRange),
+    ),
+    fcmCredentials: env.FCM_CREDENTIALS || undefined,
+    fcmUrl: fcmUrl ?? 'https://fcm.googleapis.com',
+    webDir: resolve(import.meta.dirname, '../dist/web'),
+  };
+}

@@ -1,0 +1,90 @@
+// The only code that changes a product's stock, and it always writes the movement too.
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '../../utils/limits.js';
+import { Refusal, found, invalid } from '../errors.js';
+import { readNumberCursor, readPage } from '../http/paging.js';
+import { catalogue } from '../products/catalogue.js';
+import { timeNow } from '../time.js';
+
+/** @import { Movement } from '../../utils/types.js' */
+/** @import { ShopReader, ShopWriter } from '../db/shop.js' */
+/** @typedef {Pick<Movement, 'productId' | 'delta' | 'reason'> & { orderId?: string }} Move */
+
+/**
+ * Changes the stock in one statement that carries its own conditions. Gives the new stock, or nothing if it cannot.
+ * @param {ShopWriter} shop @param {Move} move
+ */
+async function shift(shop, { productId, delta, reason }) {
+  // A cancelled order returns its stock even to a full shelf.
+  const capped = delta > 0 && reason !== 'cancel';
+  const row = await shop
+    .updateTable('products')
+    .set((eb) => ({ stock: eb('stock', '+', delta), updated_at: timeNow() }))
+    .where('id', '=', productId)
+    .where('deleted_at', 'is', null)
+    .where('stock', capped ? '<=' : '>=', capped ? LIMITS.stock - delta : -delta)
+    .returning('stock')
+    .executeTakeFirst();
+  return row?.stock;
+}
+
+/** @param {ShopWriter} shop @param {Move[]} moves */
+async function record(shop, moves) {
+  const at = timeNow();
+  const rows = moves.map(({ productId, delta, reason, orderId = null }) => ({
+    id: randomUUID(),
+    product_id: productId,
+    delta,
+    reason,
+    order_id: orderId,
+    at,
+  }));
+  await shop.insertInto('stock_movements', rows).execute();
+  return rows;
+}
+
+/** A change that the owner makes by hand. @param {ShopWriter} shop @param {Move} move @returns {Promise<Movement & { stock: number }>} */
+export async function moveStock(shop, move) {
+  const { productId, delta, reason } = move;
+  const stock = await shift(shop, move);
+  if (stock === undefined) {
+    const { name, stock: available } = found(
+      await catalogue(shop)
+        .select(['name', 'stock'])
+        .where('id', '=', productId)
+        .forNoKeyUpdate()
+        .executeTakeFirst(),
+    );
+    if (available + delta < 0)
+      throw new Refusal('insufficient_stock', [{ productId, name, requested: -delta, available }]);
+    if (delta > 0 && available + delta > LIMITS.stock) {
+      throw invalid([{ field: 'delta', code: 'too_large', limit: Math.max(0, LIMITS.stock - available) }]);
+    }
+    // Another request made room between the two statements. The row is locked now.
+    return moveStock(shop, move);
+  }
+  const [{ id, at }] = await record(shop, [move]);
+  return { id, productId, delta, reason, orderId: null, orderNumber: null, at, stock };
+}
+
+/** Makes moves that the caller has checked under lock. @param {ShopWriter} shop @param {Move[]} moves In product id order. */
+export async function moveStockForOrder(shop, moves) {
+  for (const move of moves) {
+    if ((await shift(shop, move)) === undefined) throw new Error('Stock changed under its lock');
+  }
+  await record(shop, moves);
+}
+
+/** @param {ShopReader} shop @param {string} productId @param {import('../http/paging.js').PageQuery} page */
+export async function listMovements(shop, productId, { cursor, limit }) {
+  found(await catalogue(shop).select('id').where('id', '=', productId).executeTakeFirst());
+  let query = shop
+    .selectFrom('stock_movements')
+    .leftJoin('orders', 'orders.id', 'order_id')
+    .select(['seq', 'stock_movements.id', 'product_id as productId', 'delta', 'reason'])
+    .select(['order_id as orderId', 'number as orderNumber', 'at'])
+    .where('product_id', '=', productId)
+    .orderBy('seq', 'desc');
+  if (cursor) query = query.where('seq', '<', readNumberCursor(cursor));
+  return readPage(query, { limit, toItem: ({ seq, ...movement }) => movement, toCursor: (row) => row.seq });
+}

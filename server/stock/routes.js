@@ -1,0 +1,20 @@
+import { movementSchema } from '../../utils/schemas.js';
+import { createOnce } from '../http/idempotency.js';
+import { pathId, valid, validBody } from '../http/input.js';
+import { listQuery } from '../http/paging.js';
+import { listMovements, moveStock } from './movements.js';
+
+const movementsQuery = listQuery({});
+
+/** @param {import('fastify').FastifyInstance} api */
+export async function stockRoutes(api) {
+  api.get('/products/:id/stock-movements', async (request) =>
+    listMovements(request.shop, pathId(request), valid(movementsQuery, request.query)),
+  );
+
+  api.post('/products/:id/stock-movements', async (request, reply) => {
+    const move = { productId: pathId(request), ...validBody(movementSchema, request) };
+    reply.code(201);
+    return createOnce(request, move, (shop) => moveStock(shop, move));
+  });
+}
