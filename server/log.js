@@ -5,6 +5,7 @@
  */
 export const logOptions = (stream) => ({
   stream,
+  level: 'warn',
   serializers: {
     req: (/** @type {import('fastify').FastifyRequest} */ { method, routeOptions }) => ({
       method,

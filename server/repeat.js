@@ -18,7 +18,7 @@ export function repeat({ name, pauseMs, log }, job) {
       let more = false;
       try {
         more = (await job()) === true;
-        if (failing) log.info(`${name} works again`);
+        if (failing) log.warn(`${name} works again`);
         failing = false;
       } catch (err) {
         if (!failing) log.error({ err }, `${name} failed, and will be tried again`);

@@ -1,0 +1,175 @@
+// The demo's shop. Everything here is made up: the phone numbers run on from +212 600 000 000.
+
+export const OWNER = { email: 'demo@example.com', password: 'demo-password', displayName: 'Démo' };
+
+export const STORE = {
+  name: 'Épicerie Atlas (démo)',
+  businessType: 'grocery',
+  phone: '+212600000000',
+  address: '1 rue de la Démo, Casablanca',
+};
+
+/**
+ * @typedef {object} SampleProduct
+ * @property {string} name
+ * @property {string} category
+ * @property {number} price
+ * @property {number} stock
+ * @property {number} lowStockThreshold
+ * @property {import('./pictures.js').Picture} picture
+ * @property {string} [description]
+ * @property {{ kind: 'percent' | 'fixed', value: number }} [discount]
+ */
+
+/** @type {SampleProduct[]} */
+export const PRODUCTS = [
+  {
+    name: 'Thé vert à la menthe 200 g',
+    category: 'Boissons',
+    price: 2000,
+    stock: 60,
+    lowStockThreshold: 10,
+    picture: ['box', '#2F7D4F'],
+    description: 'Thé vert en grains, parfumé à la menthe.',
+    discount: { kind: 'percent', value: 25 },
+  },
+  {
+    name: 'Café moulu 250 g',
+    category: 'Boissons',
+    price: 3200,
+    stock: 40,
+    lowStockThreshold: 6,
+    picture: ['bag', '#6B4226'],
+  },
+  {
+    name: 'Eau minérale 1,5 L',
+    category: 'Boissons',
+    price: 600,
+    stock: 180,
+    lowStockThreshold: 24,
+    picture: ['bottle', '#4C9BD6'],
+  },
+  {
+    name: "Jus d'orange 1 L",
+    category: 'Boissons',
+    price: 1450,
+    stock: 36,
+    lowStockThreshold: 6,
+    picture: ['bottle', '#F08A24'],
+  },
+  {
+    name: "Huile d'olive 1 L",
+    category: 'Épicerie',
+    price: 8500,
+    stock: 30,
+    lowStockThreshold: 5,
+    picture: ['bottle', '#8A9A2B'],
+    description: 'Vierge extra, pressée à froid.',
+    discount: { kind: 'fixed', value: 1000 },
+  },
+  {
+    name: 'Couscous moyen 1 kg',
+    category: 'Épicerie',
+    price: 1600,
+    stock: 70,
+    lowStockThreshold: 10,
+    picture: ['bag', '#D9A93D'],
+  },
+  {
+    name: 'Farine de blé 2 kg',
+    category: 'Épicerie',
+    price: 1350,
+    stock: 50,
+    lowStockThreshold: 8,
+    picture: ['bag', '#BFA680'],
+  },
+  {
+    name: 'Pain de sucre 2 kg',
+    category: 'Épicerie',
+    price: 1400,
+    stock: 44,
+    lowStockThreshold: 8,
+    picture: ['box', '#5B4B9A'],
+  },
+  {
+    name: 'Amlou aux amandes 250 g',
+    category: 'Terroir',
+    price: 6500,
+    stock: 3,
+    lowStockThreshold: 5,
+    picture: ['jar', '#A5642D'],
+    description: "Amandes grillées, huile d'argan et miel.",
+  },
+  {
+    name: "Miel d'oranger 500 g",
+    category: 'Terroir',
+    price: 9000,
+    stock: 24,
+    lowStockThreshold: 4,
+    picture: ['jar', '#E3A018'],
+  },
+  {
+    name: 'Dattes Medjool 500 g',
+    category: 'Terroir',
+    price: 5500,
+    stock: 32,
+    lowStockThreshold: 5,
+    picture: ['box', '#7A3420'],
+    discount: { kind: 'percent', value: 10 },
+  },
+  {
+    name: 'زيتون أخضر',
+    category: 'Terroir',
+    price: 1800,
+    stock: 45,
+    lowStockThreshold: 6,
+    picture: ['jar', '#6C8B3C'],
+  },
+  {
+    name: 'Ras el hanout 100 g',
+    category: 'Épices',
+    price: 1500,
+    stock: 38,
+    lowStockThreshold: 5,
+    picture: ['jar', '#B5482A'],
+  },
+  {
+    name: 'Cumin moulu 100 g',
+    category: 'Épices',
+    price: 950,
+    stock: 42,
+    lowStockThreshold: 5,
+    picture: ['jar', '#9C7A3C'],
+  },
+  {
+    name: 'Safran 1 g',
+    category: 'Épices',
+    price: 4000,
+    stock: 0,
+    lowStockThreshold: 2,
+    picture: ['box', '#C0262D'],
+  },
+  {
+    name: 'Lait entier 1 L',
+    category: 'Frais',
+    price: 900,
+    stock: 64,
+    lowStockThreshold: 12,
+    picture: ['box', '#2F6DB5'],
+  },
+];
+
+export const CUSTOMERS = [
+  { name: 'Client démo 1', phone: '+212600000001', address: "12 rue de l'Exemple, Maârif, Casablanca" },
+  { name: 'Cliente démo 2', phone: '+212600000002', address: '8 avenue de la Démo, Gauthier, Casablanca' },
+  { name: 'زبون تجريبي 3', phone: '+212600000003', address: '5 زنقة المثال، الحبوس، الدار البيضاء' },
+  { name: 'Café démo 4', phone: '+212600000004', address: "30 boulevard de l'Essai, Bourgogne, Casablanca" },
+];
+
+export const NOTES = [
+  "Appeler en arrivant, s'il vous plaît.",
+  null,
+  '2e étage, porte de gauche.',
+  null,
+  null,
+];
