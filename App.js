@@ -10,21 +10,23 @@ import { run } from './src/state/lifecycle';
 import { createStore } from './src/state/store';
 
 function Screens() {
+  const { locale } = useWords().format;
   const { started, account } = useAppSelector((state) => state.session);
   if (!started) return null;
-  return account?.profile.storeId ? <ShopNavigator /> : <EntryNavigator signedIn={account !== null} />;
+  return (
+    // The key closes any dialog of a session along with it.
+    <KitRoot key={account?.profile.id} direction={directionOf(locale)}>
+      {account?.profile.storeId ? <ShopNavigator /> : <EntryNavigator signedIn={account !== null} />}
+    </KitRoot>
+  );
 }
 
 export function App() {
   const [store] = useState(createStore);
-  const { locale } = useWords().format;
   useEffect(() => run(store), [store]);
-
   return (
     <Provider store={store}>
-      <KitRoot direction={directionOf(locale)}>
-        <Screens />
-      </KitRoot>
+      <Screens />
     </Provider>
   );
 }

@@ -22,7 +22,7 @@ export function Carousel({ items, index, height, onSwipe, renderSlide }) {
       ref={carousel}
       data={items}
       loop={false}
-      style={{ height }}
+      style={{ width: '100%', height }}
       onSnapToItem={onSwipe}
       // An upward drag belongs to the form around it.
       onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}

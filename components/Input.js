@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   },
   ltr: { textAlign: 'left' },
   rtl: { textAlign: 'right' },
-  multiline: { minHeight: 2 * height.touch, textAlignVertical: 'top' },
+  multiline: { minHeight: height.row, textAlignVertical: 'top' },
 });
 
 /** @typedef {import('react-native').TextInputProps & { ref?: import('react').Ref<TextInput> }} InputProps */

@@ -3,9 +3,9 @@ import { space } from './theme';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  top: { alignItems: 'flex-start' },
   spread: { justifyContent: 'space-between' },
-  wrap: { flexWrap: 'wrap', rowGap: space.xs },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%', rowGap: space.xs },
+  even: { alignItems: 'stretch' },
   grow: { flex: 1, minWidth: 0 },
 });
 
@@ -16,8 +16,8 @@ export function Stack({ gap, grow, style, ...props }) {
   return <View {...props} style={[gap && { gap: space[gap] }, grow && styles.grow, style]} />;
 }
 
-/** Children side by side. @param {StackProps & { top?: boolean, spread?: boolean, wrap?: boolean }} props */
-export function Row({ gap = 'sm', top, spread, wrap, style, ...props }) {
-  const layout = [styles.row, top && styles.top, spread && styles.spread, wrap && styles.wrap];
+/** Children side by side. @param {StackProps & { even?: boolean, spread?: boolean, wrap?: boolean }} props */
+export function Row({ gap = 'sm', even, spread, wrap, style, ...props }) {
+  const layout = [styles.row, even && styles.even, spread && styles.spread, wrap && styles.wrap];
   return <Stack {...props} gap={gap} style={[layout, style]} />;
 }

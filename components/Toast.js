@@ -1,15 +1,40 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Notice } from './Notice';
-import { column, space } from './theme';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from './Icon';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { height, radius, space, themed } from './theme';
 
 const SHOWN_MS = 3_000;
 
-const styles = StyleSheet.create({
-  // Over the header, and taps go through: it never stands between the owner and the next sale.
-  layer: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
-  toast: { ...column, padding: space.sm },
-});
+const useStyles = themed((colors) => ({
+  // Above the tabs and the main action, and taps go through: it never holds up the next sale.
+  layer: {
+    position: 'absolute',
+    bottom: 2 * height.row,
+    start: space.lg,
+    end: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: { maxWidth: '100%', padding: space.md, borderRadius: radius.control, backgroundColor: colors.ink },
+}));
+
+/** @param {{ text: string }} props */
+function Toast({ text }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.layer, { marginBottom: useSafeAreaInsets().bottom }]}>
+      <Row role="alert" aria-live="polite" accessible style={styles.toast}>
+        <Icon name="check-circle" color="page" />
+        <Text size="small" strong color="page">
+          {text}
+        </Text>
+      </Row>
+    </View>
+  );
+}
 
 const ToastContext = createContext(/** @type {((text: string) => void) | null} */ (null));
 
@@ -27,16 +52,18 @@ export function ToastProvider({ children }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  /** The owner's next touch ends it, and goes on to whatever was touched. */
+  function hide() {
+    setToast(null);
+    return false;
+  }
+
   return (
     <ToastContext.Provider value={show}>
-      {children}
-      {toast && (
-        <View style={styles.layer}>
-          <View style={styles.toast}>
-            <Notice tone="success" text={toast.text} />
-          </View>
-        </View>
-      )}
+      <Stack grow onStartShouldSetResponderCapture={hide}>
+        {children}
+      </Stack>
+      {toast && <Toast text={toast.text} />}
     </ToastContext.Provider>
   );
 }

@@ -28,9 +28,6 @@ const styles = StyleSheet.create({
 /** @param {{ id: string }} item */
 const keyOf = (item) => item.id;
 
-// At the top of the list, a new row should come into view rather than push the view down.
-const POSITION = { autoscrollToTopThreshold: height.row };
-
 /**
  * An endless list with its loading, failed and empty states.
  * @template {{ id: string }} Item
@@ -45,6 +42,7 @@ export function PagedList({ list, filter, renderItem, empty, header }) {
   const { t } = useWords();
   const { items, complete, hasMore, fetching, failure, fetchMore, refetch } = list;
   const [pulled, setPulled] = useState(false);
+  const [atTop, setAtTop] = useState(true);
 
   // The end can be reached during a refetch, when a request for more would be dropped.
   const [endReached, setEndReached] = useState({ filter, length: 0 });
@@ -64,15 +62,15 @@ export function PagedList({ list, filter, renderItem, empty, header }) {
   }
 
   function ending() {
-    if (items.length > 0 && failure?.code === 'offline') {
-      return complete ? null : (
-        <Text center size="small" color="muted" style={styles.note}>
-          {t('list.restNotKept')}
-        </Text>
-      );
-    }
-    if (!complete || failure) return <Pending failure={failure} onRetry={refetch} />;
-    return items.length === 0 ? <EmptyState {...empty} /> : null;
+    // The offline banner explains that failure, so what was kept is shown as it is.
+    const offline = failure?.code === 'offline';
+    if (complete && (offline || !failure)) return items.length === 0 ? <EmptyState {...empty} /> : null;
+    if (!offline || items.length === 0) return <Pending failure={failure} onRetry={refetch} />;
+    return (
+      <Text center size="small" color="muted" style={styles.note}>
+        {t('list.restNotKept')}
+      </Text>
+    );
   }
 
   return (
@@ -82,7 +80,9 @@ export function PagedList({ list, filter, renderItem, empty, header }) {
       keyExtractor={keyOf}
       renderItem={renderItem}
       renderScrollComponent={Scroll}
-      maintainVisibleContentPosition={POSITION}
+      // At the top, a new row comes into view. Further down, the rows being read stay still.
+      maintainVisibleContentPosition={{ disabled: atTop }}
+      onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < height.row)}
       keyboardShouldPersistTaps="handled"
       onEndReached={() => setEndReached({ filter, length: items.length })}
       onEndReachedThreshold={2}

@@ -58,7 +58,7 @@ export const en = {
   },
   orders: {
     title: 'Orders',
-    tabWithNew: 'Orders, new: {{new}}',
+    waiting: '{{new}} new',
     add: 'New order',
     empty: 'No orders yet',
     emptyHint: 'Online orders appear here by themselves. Tap + to enter a sale at the counter.',

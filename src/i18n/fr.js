@@ -59,7 +59,7 @@ export const fr = {
   },
   orders: {
     title: 'Commandes',
-    tabWithNew: 'Commandes, nouvelles\u00a0: {{new}}',
+    waiting: '{{new}} à traiter',
     add: 'Nouvelle commande',
     empty: 'Aucune commande pour l’instant',
     emptyHint:

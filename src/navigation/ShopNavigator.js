@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationContainerRef } from '@react-navigation/native';
+import { useIsFocused, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { Navigation, STACK_OPTIONS } from '../../components/Navigation';
 import { Stack } from '../../components/Stack';
 import { useWords } from '../i18n/useWords';
@@ -23,9 +24,23 @@ const Root = /** @type {typeof createStackNavigator<Routes>} */ (createStackNavi
 /** Another order or product is another screen, never new parameters for a form in use. @param {{ params?: { id?: string } }} route */
 const byId = ({ params }) => params?.id ?? 'new';
 
+/** A browser keeps the other tabs in the page, where the keyboard would reach them. @param {{ children: import('react').ReactNode }} props */
+function HiddenWhenAway({ children }) {
+  const away = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <Stack grow style={/** @type {object} */ (away ? { visibility: 'hidden' } : {})}>
+      {children}
+    </Stack>
+  );
+}
+
 function Tabs() {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <HiddenWhenAway>{children}</HiddenWhenAway>}
+    >
       <Tab.Screen name="Orders" component={OrdersScreen} />
       <Tab.Screen name="Products" component={ProductsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
@@ -39,16 +54,18 @@ export function ShopNavigator() {
   return (
     <Stack grow>
       <OfflineNotice />
-      <Navigation ref={navigation} linking={linking} title={t('app.name')}>
-        <Root.Navigator screenOptions={STACK_OPTIONS}>
-          <Root.Screen name="Tabs" component={Tabs} />
-          <Root.Screen name="OrderDetail" component={OrderDetailScreen} getId={byId} />
-          <Root.Screen name="ManualOrder" component={ManualOrderScreen} />
-          <Root.Screen name="ProductEdit" component={ProductEditScreen} getId={byId} />
-          <Root.Screen name="StockAdjust" component={StockAdjustScreen} getId={byId} />
-        </Root.Navigator>
-      </Navigation>
-      <ArrivalNotice onOpen={(id) => navigation.navigate('OrderDetail', { id })} />
+      <Stack grow>
+        <Navigation ref={navigation} linking={linking} title={t('app.name')}>
+          <Root.Navigator screenOptions={STACK_OPTIONS}>
+            <Root.Screen name="Tabs" component={Tabs} />
+            <Root.Screen name="OrderDetail" component={OrderDetailScreen} getId={byId} />
+            <Root.Screen name="ManualOrder" component={ManualOrderScreen} />
+            <Root.Screen name="ProductEdit" component={ProductEditScreen} getId={byId} />
+            <Root.Screen name="StockAdjust" component={StockAdjustScreen} getId={byId} />
+          </Root.Navigator>
+        </Navigation>
+        <ArrivalNotice onOpen={(id) => navigation.navigate('OrderDetail', { id })} />
+      </Stack>
     </Stack>
   );
 }

@@ -12,8 +12,6 @@ const TABS = /** @type {const} */ ({
   More: { icon: 'menu', title: 'more.title' },
 });
 
-const LARGEST_COUNT = 99;
-
 const useStyles = themed((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
   tabs: { ...column, flexDirection: 'row' },
@@ -22,8 +20,9 @@ const useStyles = themed((colors) => ({
   current: { backgroundColor: colors.successGround },
   count: {
     position: 'absolute',
-    top: -4,
-    start: 36,
+    top: 2,
+    start: '50%',
+    marginStart: space.sm,
     minWidth: 22,
     paddingHorizontal: 6,
     borderRadius: radius.round,
@@ -49,23 +48,23 @@ export function TabBar({ state, navigation, insets }) {
               key={key}
               role="tab"
               aria-selected={current}
-              aria-label={waiting ? t('orders.tabWithNew', { new: newCount }) : t(title)}
+
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
               <View style={[styles.pill, current && styles.current]}>
                 <Icon name={icon} size={22} color={current ? 'success' : 'muted'} />
-                {waiting && (
-                  <View style={styles.count}>
-                    <Text size="small" strong center color="card" flex="fixed">
-                      {newCount > LARGEST_COUNT ? `${LARGEST_COUNT}+` : newCount}
-                    </Text>
-                  </View>
-                )}
               </View>
               <Text size="small" center strong={current} color={current ? 'success' : 'muted'}>
                 {t(title)}
               </Text>
+              {waiting && (
+                <View role="img" aria-label={t('orders.waiting', { new: newCount })} style={styles.count}>
+                  <Text size="small" strong center color="card" flex="fixed">
+                    {newCount}
+                  </Text>
+                </View>
+              )}
             </Tap>
           );
         })}

@@ -5,7 +5,6 @@ import { api } from './api';
 import { synced } from './connection';
 import { cachedOrderLists } from './orderCache';
 import { ordersApi } from './ordersApi';
-import { asPages, itemsOf } from './pages';
 import { productsApi } from './productsApi';
 
 /** @import { AppDispatch, RootState } from './store' */
@@ -16,10 +15,21 @@ const KEY = 'account.offlineCopy.1';
 /** Android reads at most about 2 MB from one entry, and a character can take three bytes. */
 const BUDGET_CHARACTERS = 600_000;
 
-/** The first items of a list that fit. @param {import('./api').Pages<unknown>} list @param {number} budget */
-function fitted(list, budget) {
+/**
+ * The first pages of a list that fit, the last perhaps cut short. A restored list is fetched again from its start.
+ * @param {import('./api').Pages<unknown>} list
+ * @param {number} budget
+ */
+function fitted({ pages, pageParams }, budget) {
   let left = budget;
-  return asPages(takeWhile(itemsOf(list), (item) => (left -= JSON.stringify(item).length) >= 0));
+  const kept = [];
+  for (const { items, nextCursor } of pages) {
+    const fitting = takeWhile(items, (item) => (left -= JSON.stringify(item).length) >= 0);
+    // An empty cursor still says that there is more.
+    kept.push({ items: fitting, nextCursor: left < 0 ? '' : nextCursor });
+    if (left < 0) break;
+  }
+  return { pages: kept, pageParams: pageParams.slice(0, kept.length) };
 }
 
 /** The only parts of the cache that reach the disk. @param {RootState} state */

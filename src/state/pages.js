@@ -3,9 +3,6 @@
 /** @template Item @param {Pages<Item> | undefined} list */
 export const itemsOf = (list) => list?.pages.flatMap((page) => page.items) ?? [];
 
-/** @template Item @param {Item[]} items @returns {Pages<Item>} */
-export const asPages = (items) => ({ pages: [{ items, nextCursor: null }], pageParams: [null] });
-
 /**
  * @template Item
  * @param {Pages<Item>} list

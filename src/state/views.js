@@ -1,5 +1,5 @@
 // What screens read: the server's answer, or the nearest thing in the cache until there is one.
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { categoryKey, matchesSearch } from '../../utils/search.js';
 import { isLowStock } from '../../utils/stock.js';
 import { useAppSelector } from './hooks';
@@ -16,9 +16,10 @@ import {
 } from './productsApi';
 
 /** @import { Failure } from '../../utils/failure.js' */
-/** @import { OrderStatus, Product } from '../../utils/types.js' */
+/** @import { Order, OrderStatus, Product } from '../../utils/types.js' */
 /** @import { Pages } from './api' */
 /** @import { ProductFilter } from './productsApi' */
+/** @import { RootState } from './store' */
 
 /** RTK Query also allows for an error thrown by the app's own code. @param {Failure | import('@reduxjs/toolkit').SerializedError | undefined} error @returns {Failure | undefined} */
 export const asFailure = (error) =>
@@ -26,17 +27,40 @@ export const asFailure = (error) =>
 
 /**
  * @template Item
- * @param {{ currentData?: Pages<Item>, error?: Parameters<typeof asFailure>[0], isFetching: boolean, hasNextPage: boolean, fetchNextPage: () => unknown, refetch: () => PromiseLike<unknown> }} query
- * @param {Item[]} [standIn] Shown until the server answers.
+ * @typedef {object} ListQuery
+ * @property {Pages<Item>} [currentData]
+ * @property {Parameters<typeof asFailure>[0]} [error]
+ * @property {boolean} isFetching
+ * @property {boolean} hasNextPage
+ * @property {() => unknown} fetchNextPage
+ * @property {() => PromiseLike<unknown>} refetch
  */
-function useList({ currentData, error, isFetching, hasNextPage, fetchNextPage, refetch }, standIn) {
-  const items = useMemo(() => (currentData ? itemsOf(currentData) : (standIn ?? [])), [currentData, standIn]);
+
+/**
+ * @template Item
+ * @param {ListQuery<Item>} query
+ * @param {(state: RootState) => { data?: Pages<Item> }} [selectWhole] The list with no filter.
+ * @param {(item: Item) => boolean} [passes] Filters that list here, until the server answers.
+ */
+function useList(
+  { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch },
+  selectWhole,
+  passes,
+) {
+  const whole = useAppSelector((state) => (currentData ? undefined : selectWhole?.(state).data));
+  const items = useMemo(
+    () => (passes && whole ? itemsOf(whole).filter(passes) : itemsOf(currentData)),
+    [currentData, whole, passes],
+  );
+  const failure = asFailure(error);
   return {
     items,
-    complete: currentData !== undefined && !hasNextPage,
+    complete: currentData
+      ? !hasNextPage
+      : failure?.code === 'offline' && whole?.pages.at(-1)?.nextCursor === null,
     hasMore: currentData !== undefined && hasNextPage,
     fetching: isFetching,
-    failure: asFailure(error),
+    failure,
     fetchMore: fetchNextPage,
     refetch,
   };
@@ -47,28 +71,20 @@ const selectAllProducts = productsApi.endpoints.products.select({});
 
 /** @param {OrderStatus | undefined} status */
 export function useOrders(status) {
-  const query = useOrdersInfiniteQuery({ status });
-  const all = useAppSelector((state) => (query.currentData ? undefined : selectAllOrders(state).data));
-  return useList(
-    query,
-    useMemo(() => all && itemsOf(all).filter((order) => order.status === status), [all, status]),
-  );
+  const hasStatus = useCallback((/** @type {Order} */ order) => order.status === status, [status]);
+  return useList(useOrdersInfiniteQuery({ status }), selectAllOrders, hasStatus);
 }
 
 /** @param {Product} product @param {ProductFilter} filter */
-const passes = (product, { q = '', category, lowStock }) =>
+const passesFilter = (product, { q = '', category, lowStock }) =>
   (!lowStock || isLowStock(product)) &&
   (category === undefined || categoryKey(product.category ?? '') === categoryKey(category)) &&
   matchesSearch(product.name, q);
 
 /** @param {ProductFilter} filter Keep it the same object while it means the same. */
 export function useProducts(filter) {
-  const query = useProductsInfiniteQuery(filter);
-  const all = useAppSelector((state) => (query.currentData ? undefined : selectAllProducts(state).data));
-  return useList(
-    query,
-    useMemo(() => all && itemsOf(all).filter((product) => passes(product, filter)), [all, filter]),
-  );
+  const isWanted = useCallback((/** @type {Product} */ product) => passesFilter(product, filter), [filter]);
+  return useList(useProductsInfiniteQuery(filter), selectAllProducts, isWanted);
 }
 
 /** @type {string[]} */

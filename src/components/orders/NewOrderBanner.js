@@ -4,7 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Stack';
 import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
-import { column, radius, space, themed } from '../../../components/theme';
+import { column, height, radius, space, themed } from '../../../components/theme';
 import { useWords } from '../../i18n/useWords';
 
 const useStyles = themed((colors) => ({
@@ -12,6 +12,7 @@ const useStyles = themed((colors) => ({
   layer: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'box-none' },
   margin: { ...column, padding: space.xs },
   banner: {
+    minHeight: height.row,
     backgroundColor: colors.attentionGround,
     borderRadius: radius.card,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)',

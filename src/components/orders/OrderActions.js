@@ -34,10 +34,18 @@ export function OrderActions({ buttons, running, disabled, onAction }) {
       onPress={() => onAction(action)}
     />
   );
+  if (buttons.length <= 2)
+    return (
+      <Row wrap even>
+        {buttons.map(show)}
+      </Row>
+    );
   return (
     <>
-      <Row wrap>{buttons.filter(({ kind }) => kind !== 'primary').map(show)}</Row>
-      {buttons.filter(({ kind }) => kind === 'primary').map(show)}
+      <Row wrap even>
+        {buttons.slice(0, -1).map(show)}
+      </Row>
+      {buttons.slice(-1).map(show)}
     </>
   );
 }

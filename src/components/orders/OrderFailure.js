@@ -23,7 +23,7 @@ export function OrderFailure({ failure, onAdjust }) {
           <Tap key={productId} onPress={() => onAdjust(productId)}>
             <Row>
               <Stack grow>
-                <Text typed strong color="error" numberOfLines={2}>
+                <Text typed strong color="error">
                   {name}
                 </Text>
                 <Text size="small" color="error">

@@ -18,7 +18,7 @@ function Order({ order, onOpen }) {
           <Text strong flex="fixed" color="primary">
             {t('order.number', { number: order.number })}
           </Text>
-          <Text typed flex="grow" numberOfLines={1}>
+          <Text typed flex="grow" numberOfLines={2}>
             {order.customer?.name ?? t('order.walkIn')}
           </Text>
           <Text strong flex="fixed">

@@ -50,7 +50,7 @@ export function ProductSummary({ product }) {
         </View>
       )}
       <Stack grow gap="xs">
-        <Text typed numberOfLines={2} color={product.active ? 'ink' : 'muted'}>
+        <Text typed color={product.active ? 'ink' : 'muted'}>
           {product.name}
         </Text>
         <Row spread wrap>

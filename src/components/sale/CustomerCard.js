@@ -32,7 +32,7 @@ function CustomerLine({ customer, children }) {
   return (
     <Row>
       <Stack grow>
-        <Text typed strong numberOfLines={2}>
+        <Text typed strong>
           {customer.name}
         </Text>
         <Text size="small" color="muted">

@@ -45,7 +45,7 @@ function StoreEditor({ store, onDone }) {
       footer={
         <>
           <FailureNotice failure={form.failure} />
-          <Row wrap>
+          <Row wrap even>
             <Button
               grow
               kind="secondary"

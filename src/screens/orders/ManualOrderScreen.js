@@ -93,7 +93,7 @@ export function ManualOrderScreen({ navigation }) {
             label={`${t(`order.fulfilment.${fulfilment}`)} · ${t(`order.payment.${paymentMethod}`)}`}
             total={total}
           />
-          <Row wrap>
+          <Row wrap even>
             <Button grow kind="secondary" label={t('common.save')} {...button(false)} />
             <Button grow label={t('sale.saveAndHandOver')} {...button(true)} />
           </Row>
