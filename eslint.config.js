@@ -55,5 +55,5 @@ export default [
     // Metro, which inlines variables one by one, never sees these files.
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
-  { files: ['tests/app/**'], languageOptions: { globals: globals.jest } },
+  { files: ['tests/app/**', 'tests/support/app/**'], languageOptions: { globals: globals.jest } },
 ];

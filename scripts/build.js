@@ -1,0 +1,92 @@
+// Builds the web app into dist/web, unless the build there was made from these very sources.
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { ROOT, run } from './shell.js';
+
+const SOURCES = [
+  'App.js',
+  'index.js',
+  'app.json',
+  'app.config.js',
+  'babel.config.cjs',
+  'package-lock.json',
+  'scripts/build.js',
+  'assets',
+  'components',
+  'screens',
+  'src',
+  'utils',
+];
+const BUILD = 'dist/web';
+const DRAFT = 'dist/draft';
+const STAMP = 'dist/sources.sha256';
+
+/** @param {string} path @returns {string[]} */
+const filesUnder = (path) =>
+  statSync(path).isDirectory()
+    ? readdirSync(path)
+        .sort()
+        .flatMap((name) => filesUnder(join(path, name)))
+    : [path];
+
+function hashOfSources() {
+  const hash = createHash('sha256');
+  for (const file of SOURCES.flatMap(filesUnder)) hash.update(`${file}\0`).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+/** The page comes from the network whenever there is one, so that an old build is never shown online. */
+async function writeServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    swDest: join(DRAFT, 'sw.js'),
+    globDirectory: DRAFT,
+    globPatterns: ['index.html', '**/*.{js,css,ttf,wav}'],
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    directoryIndex: null,
+    runtimeCaching: [
+      {
+        urlPattern: ({ request }) => request.mode === 'navigate',
+        handler: 'NetworkOnly',
+        options: { precacheFallback: { fallbackURL: 'index.html' } },
+      },
+    ],
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+    clientsClaim: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+}
+
+function compress() {
+  for (const file of filesUnder(DRAFT).filter((name) => /\.(js|css|html|ttf)$/.test(name))) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes));
+  }
+}
+
+process.chdir(ROOT);
+const sources = hashOfSources();
+const upToDate = existsSync(BUILD) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
+
+if (!upToDate && !process.env.STORE_OWNER_SKIP_BUILD) {
+  console.error(
+    'Building the web app. This takes a minute or two, and happens again only when its code changes.',
+  );
+  run(`npx expo export --platform web --output-dir ${DRAFT}`, {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    NODE_ENV: 'production',
+  });
+  await writeServiceWorker();
+  compress();
+  rmSync(BUILD, { recursive: true, force: true });
+  renameSync(DRAFT, BUILD);
+  writeFileSync(STAMP, sources);
+}
