@@ -1,0 +1,83 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { createAudioPlayer } from 'expo-audio';
+import { Image } from 'expo-image';
+import { keychain } from 'expo-secure-store';
+import { randomUUID } from 'node:crypto';
+import { Linking } from 'react-native';
+import PickerSelect from 'react-native-picker-select';
+import { PASSWORD, signInElsewhere } from '../support/app/owner.js';
+import { fill, launch, see, server, signedInOwner, tap } from '../support/app/phone.js';
+
+const onDisk = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+test('a new owner signs up, adds a product, and takes an order from arrival to hand over', async () => {
+  const email = `${randomUUID()}@example.test`;
+  launch();
+  await tap('Create an account');
+  await fill({ 'Your name': 'Owner', Email: email, Password: PASSWORD });
+  await tap('Create my account');
+  await fill({ 'Store name': 'Hanout', Phone: '06 00 00 00 09', Address: 'Fès' });
+  fireEvent(screen.UNSAFE_getByType(PickerSelect), 'valueChange', 'grocery');
+  await tap('Open my store');
+  await tap('Products', 'tab');
+  await see('No products yet');
+  await tap('Add a product');
+  await fill({ Name: 'Thé vert', Price: '12,50', Stock: '10' });
+  await tap('Save');
+  await see('Stock: 10');
+
+  const owner = await signInElsewhere(server, email);
+  const [tea] = await owner.list('/products');
+  owner.writeOrder([[tea, 2]]);
+  await screen.findByLabelText('1 new');
+  await tap(/New order #1/);
+  expect(createAudioPlayer().play).toHaveBeenCalledTimes(1);
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await tap(/^Call/);
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+212600000001');
+  for (const step of ['Accept', 'Hand over', 'Confirm']) await tap(step);
+  await see('Delivered');
+  expect(await owner.stockOf(tea)).toBe(8);
+
+  const { token } = JSON.parse(keychain.get('account.session'));
+  expect(await onDisk()).not.toContain(token);
+});
+
+test('a walk-in sale takes four taps', async () => {
+  const owner = await signedInOwner();
+  const tea = await owner.addProduct();
+  launch();
+  for (const step of ['New order', /Thé vert/, 'Save and hand over', 'Confirm']) await tap(step);
+  await see('Order #1 handed over: 20.00 DH');
+  expect(await owner.stockOf(tea)).toBe(9);
+});
+
+test('an order opens after a restart with no connection, and signing out then leaves nothing', async () => {
+  const owner = await signedInOwner();
+  await owner.orderOnline([[await owner.addProduct(), 3]]);
+  const { unmount } = launch();
+  await waitFor(async () => expect(await onDisk()).toContain('Client Essai'));
+  unmount();
+
+  const noNetwork = axios.interceptors.request.use(() => Promise.reject(new Error('Network Error')));
+  try {
+    launch();
+    await see(/^Offline/);
+    await tap(/Client Essai/);
+    await see('3 × 20.00 DH');
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
+
+    await tap('Back');
+    await tap('More', 'tab');
+    await tap('Sign out');
+    await see('Sign out?');
+    await tap('Sign out');
+    await see('Welcome back');
+    expect([await onDisk(), keychain.size]).toEqual(['[]', 0]);
+    expect(Image.clearDiskCache).toHaveBeenCalled();
+  } finally {
+    axios.interceptors.request.eject(noNetwork);
+  }
+});

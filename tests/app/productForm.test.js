@@ -1,0 +1,50 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { fill, launch, see, signedInOwner, tap } from '../support/app/phone.js';
+
+async function editTea() {
+  const owner = await signedInOwner();
+  const { id } = await owner.addProduct();
+  launch();
+  await tap('Products', 'tab');
+  await tap(/Thé vert/);
+  return async () => {
+    await tap('Save');
+    await see('Product saved');
+    return owner.api('GET', `/products/${id}`);
+  };
+}
+
+test('a photo from the gallery is shrunk to a JPEG, shown and saved', async () => {
+  const save = await editTea();
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///picked.heic', mimeType: 'image/heic' }],
+  });
+  await tap('Gallery');
+  await see('1/5');
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 5 }));
+  expect(screen.UNSAFE_getAllByProps({ uri: 'file:///cache/1600x1200.jpeg' })).not.toHaveLength(0);
+  expect((await save()).images).toHaveLength(1);
+});
+
+test('a camera that may not be used says what to do', async () => {
+  await editTea();
+  await tap('Camera');
+  expect(await see(/^Allow the camera/)).toHaveLength(1);
+});
+
+test("the day picked in the phone's calendar counts whole", async () => {
+  const save = await editTea();
+  await tap('Add a discount');
+  await fill({ 'Percent off': '25' });
+  await tap('Last day (included)');
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date('2040-01-10T12:00Z'));
+  if (Platform.OS === 'ios') await tap('Done');
+  await see('10 January 2040');
+  expect(await save()).toMatchObject({
+    effectivePrice: 1500,
+    discounts: [{ endsAt: '2040-01-11T00:00:00.000Z' }],
+  });
+});

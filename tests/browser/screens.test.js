@@ -1,0 +1,181 @@
+// Visits every screen with long names. With SCREENSHOTS set to a folder, it also saves a picture of each.
+import axe from 'axe-core';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ar } from '../../src/i18n/ar.js';
+import { en } from '../../src/i18n/en.js';
+import { fr } from '../../src/i18n/fr.js';
+import { PASSWORD, STORE, runningNow } from '../support/app/owner.js';
+import { photoFile, setUpShops } from '../support/browser/shop.js';
+
+const { open, newShop } = setUpShops();
+
+const LONG_FRENCH =
+  'Huile d’olive extra vierge de la coopérative des oliveraies de Meknès, bidon de 5 litres';
+const LONG_ARABIC = 'أتاي أخضر ممتاز بالنعناع من تعاونية نساء الأطلس الكبير، علبة 500 غرام';
+
+/** Runs in the page: the texts that reach past the side of a box around them, unless that box scrolls sideways. */
+function textsCutOff() {
+  function overflows(text, box) {
+    if (!box || getComputedStyle(box).overflowX === 'auto') return false;
+    const [inner, outer] = [text, box].map((node) => node.getBoundingClientRect());
+    const outside = outer.width > 0 && (inner.left < outer.left - 1 || inner.right > outer.right + 1);
+    return outside || overflows(text, box.parentElement);
+  }
+  return [...document.querySelectorAll('[dir="auto"]')]
+    .filter(
+      (text) => text.checkVisibility({ visibilityProperty: true }) && overflows(text, text.parentElement),
+    )
+    .map((text) => text.textContent);
+}
+
+async function stockShop(owner) {
+  const oil = await owner.addProduct({
+    name: LONG_FRENCH,
+    price: 1_234_550,
+    stock: 125_000,
+    category: 'Huiles et condiments',
+    discounts: [runningNow('percent', 25)],
+  });
+  const tea = await owner.addProduct({
+    name: LONG_ARABIC,
+    stock: 3,
+    lowStockThreshold: 5,
+    category: 'مشروبات',
+  });
+  await owner.addProduct({ name: 'Sucre 2 kg', stock: 0, active: false });
+  await owner.sell(oil, 12, { handOver: true });
+  const customer = { name: 'Association des résidents du quartier administratif', phone: '+212600000001' };
+  await owner.orderOnline(
+    [
+      [oil, 2],
+      [tea, 4],
+    ],
+    {
+      customer,
+      notes: 'المرجو الاتصال قبل الوصول',
+      address: 'Résidence des Orangers, immeuble 12, appartement 34, Casablanca',
+    },
+  );
+  return tea;
+}
+
+for (const [name, locale, words, look] of [
+  ['French', 'fr', fr, {}],
+  ['Arabic', 'ar', ar, {}],
+  ['English, dark', 'en', en, { colorScheme: 'dark' }],
+  ['French, large text', 'fr', fr, { textSize: '140%' }],
+  ['Arabic, large text', 'ar', ar, { textSize: '140%' }],
+  ['English, large text', 'en', en, { textSize: '140%' }],
+]) {
+  test(`every screen fits and has no serious fault of access: ${name}`, async (t) => {
+    const { textSize = '100%', ...options } = look;
+    const faults = [];
+    let count = 0;
+
+    async function inspect({ page }, screen) {
+      await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
+      await page.waitForTimeout(250);
+      count += 1;
+      if (process.env.SCREENSHOTS)
+        await page.screenshot({
+          path: `${process.env.SCREENSHOTS}/${name}/${String(count).padStart(2, '0')}-${screen}.png`,
+        });
+      await page.evaluate(axe.source);
+      const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+      for (const { id, impact, nodes } of violations) {
+        if (impact === 'serious' || impact === 'critical')
+          faults.push(`${screen}: ${id}: ${nodes[0].html.slice(0, 300)}`);
+      }
+      for (const text of await page.evaluate(textsCutOff)) faults.push(`${screen}: cut off: ${text}`);
+    }
+
+    const visitor = await open(t, { locale, ...options });
+    await visitor.see(words.account.welcome);
+    await inspect(visitor, 'sign-in');
+    await visitor.tap(words.account.signUp);
+    await visitor.tap(words.account.createAccount);
+    await inspect(visitor, 'sign-up');
+    await visitor.fill({
+      [words.account.displayName]: 'Owner',
+      [words.account.email]: `${name.replace(/\W/g, '')}@example.test`,
+      [words.account.password]: PASSWORD,
+    });
+    await visitor.tap(words.account.createAccount);
+    await visitor.fill({ [words.store.phone]: '06 00 00 00 01' });
+    await inspect(visitor, 'store-setup');
+
+    const { owner, start } = await newShop(t, { locale, store: { ...STORE, name: LONG_FRENCH } });
+    const app = await start({ locale, path: '/products', ...options });
+    await app.see(words.products.empty);
+    await inspect(app, 'no-products');
+    const tea = await stockShop(owner);
+    await app.page.reload();
+    await app.see(LONG_FRENCH);
+    await inspect(app, 'products');
+
+    await app.tap(/^Huile/);
+    await inspect(app, 'product');
+    await app.pickFiles(words.photos.gallery, [await photoFile('olive'), await photoFile('orange')]);
+    await app.see(/2\/5/);
+    await app.button(words.photos.gallery).scrollIntoViewIfNeeded();
+    await inspect(app, 'product-photos');
+    await app.button(words.discounts.add).scrollIntoViewIfNeeded();
+    await inspect(app, 'product-discounts');
+    await app.button(words.product.delete).scrollIntoViewIfNeeded();
+    await inspect(app, 'product-details');
+    await app.tap(words.stock.title);
+    await app.fill({ [words.stock.amount]: '-12' });
+    await inspect(app, 'stock');
+    await app.tap(words.common.save);
+    await app
+      .text(/^\W*-12\W*$/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    await inspect(app, 'stock-movements');
+    await app.tap(words.common.back);
+    await app.tap(words.common.save);
+
+    await app.tab(words.orders.title);
+    await inspect(app, 'orders');
+    await app.tap(/Association/);
+    await inspect(app, 'order');
+    await app.tap(words.order.actions.accept);
+    await app.see(words.order.shortStock);
+    await app.button(/\+212/).scrollIntoViewIfNeeded();
+    await inspect(app, 'order-short');
+    await app.tap(words.order.actions.reject);
+    await inspect(app, 'order-reject');
+    await app.tap(words.order.keep);
+    await owner.api('POST', `/products/${tea.id}/stock-movements`, { delta: 5, reason: 'restock' });
+    await app.tap(words.order.actions.accept);
+    await app.button(words.order.actions.prepare).waitFor();
+    await inspect(app, 'order-accepted');
+    await app.tap(words.common.back);
+
+    await app.tap(words.orders.add);
+    await app.tap(/^Huile/);
+    await inspect(app, 'sale');
+    await app.tab(/\(.*1.*\)/);
+    await app.choose(words.order.fulfilment.delivery);
+    await app.choose(words.sale.customerModes.existing);
+    await app.tap(/^Association/);
+    await app.fill({ [words.sale.address]: 'Rue 3' });
+    await inspect(app, 'sale-details');
+    await app.tap(words.sale.saveAndHandOver);
+    await app.see(words.order.handOverTitle);
+    await inspect(app, 'sale-confirm');
+    await app.tap(words.order.handOverYes);
+
+    await app.tab(words.more.title);
+    owner.writeOrder([[tea, 1]]);
+    await app.button(words.orders.dismiss).waitFor();
+    await inspect(app, 'more-banner');
+    await app.context.setOffline(true);
+    await app.see(words.offline.title);
+    await app.button(words.more.signOut).scrollIntoViewIfNeeded();
+    await inspect(app, 'more-offline');
+
+    assert.deepEqual(faults, []);
+  });
+}

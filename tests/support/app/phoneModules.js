@@ -1,0 +1,122 @@
+// Stand-ins for the modules that only a phone can run. Everything else in the app is real.
+import 'react-native-gesture-handler/jestSetup';
+
+global.WebSocket = require('ws');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(740),
+    measureFirstChildLayout: sized(740),
+    measureItemLayout: sized(80),
+  };
+});
+
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  reloadAppAsync: jest.fn(),
+  isRunningInExpoGo: jest.fn(() => false),
+}));
+jest.mock('expo-constants', () => ({
+  expoConfig: { extra: { apiUrl: JSON.parse(process.env.TEST_SERVER).url } },
+}));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+
+jest.mock('expo-audio', () => {
+  const player = { seekTo: jest.fn(), play: jest.fn() };
+  return { createAudioPlayer: () => player, setAudioModeAsync: jest.fn() };
+});
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getDevicePushTokenAsync: jest.fn(async () => ({ type: 'android', data: 'this-phone' })),
+  addPushTokenListener: jest.fn(() => ({ remove() {} })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
+}));
+
+jest.mock('expo-image', () => ({
+  Image: Object.assign((props) => require('react').createElement('Image', props), {
+    clearMemoryCache: jest.fn(),
+    clearDiskCache: jest.fn(),
+  }),
+}));
+
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+}));
+
+// A picked photo is 4000 by 3000, and a saved one carries its size and format in its name.
+jest.mock('expo-image-manipulator', () => {
+  const image = (size) => ({
+    ...size,
+    resize: image,
+    renderAsync: async () => image(size),
+    saveAsync: async ({ format }) => ({ uri: `file:///cache/${size.width}x${size.height}.${format}` }),
+  });
+  return {
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+    ImageManipulator: { manipulate: () => image({ width: 4000, height: 3000 }) },
+  };
+});
+
+// An upload really sends a picture, and resolves on any reply, as the phone's does.
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  UploadType: { MULTIPART: 1 },
+  Directory: class {},
+  File: class {
+    async upload(url, { headers, fieldName }) {
+      const picture = require('node:fs').createReadStream('assets/icon.png');
+
+      const { status, data } = await require('axios').postForm(
+        url,
+        { [fieldName]: picture },
+        {
+          headers,
+          responseType: 'text',
+          validateStatus: null,
+        },
+      );
+      return { status, body: data };
+    }
+  },
+}));
+
+// The real server answers when it will, so updates cannot all fall inside `act`. The other notice is React Navigation's.
+const EXPECTED = /not wrapped in act|InteractionManager has been deprecated/;
+for (const level of ['warn', 'error']) {
+  const log = console[level];
+  console[level] = (message, ...rest) => EXPECTED.test(message) || log(message, ...rest);
+}

@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { after, before } from 'node:test';
+import sharp from 'sharp';
+import { newOwner } from '../app/owner.js';
+import { startFcm } from '../fcm.js';
+import { startServerProcess } from '../serverProcess.js';
+import { launchChromium, openDevice } from './device.js';
+
+/** One server and one browser for a file of tests. Each test gets a store and a device of its own. */
+export function setUpShops() {
+  const shared = {};
+  before(async () => {
+    shared.fcm = await startFcm();
+    shared.server = await startServerProcess({ env: shared.fcm.env });
+    shared.browser = await launchChromium();
+  });
+  after(() => Promise.all([shared.browser?.close(), shared.server?.stop(), shared.fcm?.stop()]));
+
+  async function open(t, options) {
+    const device = await openDevice(shared.browser, shared.server.url, options);
+    t.after(async () => {
+      await device.context.close();
+      assert.deepEqual(device.faults, []);
+    });
+    return device;
+  }
+
+  return {
+    shared,
+    open,
+    async newShop(t, ownerOptions) {
+      const owner = await newOwner(shared.server, ownerOptions);
+      return { owner, start: (options) => open(t, { account: owner.account, ...options }) };
+    },
+  };
+}
+
+export const photoFile = async (background, { width = 800, height = 600, ...metadata } = {}) => ({
+  name: 'photo.jpg',
+  mimeType: 'image/jpeg',
+  buffer: await sharp({ create: { width, height, channels: 3, background } })
+    .withMetadata(metadata)
+    .jpeg()
+    .toBuffer(),
+});
