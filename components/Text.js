@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   strong: { fontFamily: font.strong, flexShrink: 1 },
   center: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   fixed: { flexShrink: 0 },
 });
 

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { RowCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Stack';
@@ -8,19 +9,24 @@ import { StatusBadge } from './StatusBadge';
 
 export const FULFILMENT_ICONS = /** @type {const} */ ({ pickup: 'shopping-bag', delivery: 'truck' });
 
+// In large text the total drops to a line of its own, rather than squeeze the name.
+const styles = StyleSheet.create({ who: { flexGrow: 1, flexBasis: '55%' } });
+
 /** @param {{ order: import('../../../utils/types.js').Order, onOpen: (id: string) => void }} props */
 function Order({ order, onOpen }) {
   const { t, format } = useWords();
   return (
     <RowCard marked={order.status === 'new'} onPress={() => onOpen(order.id)}>
       <Stack gap="xs">
-        <Row>
-          <Text strong flex="fixed" color="primary">
-            {t('order.number', { number: order.number })}
-          </Text>
-          <Text typed flex="grow" numberOfLines={2}>
-            {order.customer?.name ?? t('order.walkIn')}
-          </Text>
+        <Row spread wrap>
+          <Row style={styles.who}>
+            <Text strong flex="fixed" color="primary">
+              {t('order.number', { number: order.number })}
+            </Text>
+            <Text typed flex="grow" numberOfLines={2}>
+              {order.customer?.name ?? t('order.walkIn')}
+            </Text>
+          </Row>
           <Text strong flex="fixed">
             {format.money(order.total)}
           </Text>
