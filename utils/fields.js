@@ -91,8 +91,18 @@ export const list = (item, limit) =>
     .nonNullable('required')
     .max(limit, 'too_many');
 
+/**
+ * Drops unknown fields before yup sees them: it throws on one named "constructor" or "toString".
+ * @param {Record<string, unknown> | null} given @param {unknown} _original @param {{ fields: object }} schema
+ */
+function knownFields(given, _original, { fields }) {
+  if (typeof given !== 'object' || given === null || Array.isArray(given)) return given;
+  return Object.fromEntries(Object.entries(given).filter(([name]) => Object.hasOwn(fields, name)));
+}
+
 /** @template {import('yup').ObjectShape} Shape @param {Shape} shape */
-export const record = (shape) => object(shape).typeError('wrong_type').required('required');
+export const record = (shape) =>
+  object(shape).transform(knownFields).typeError('wrong_type').required('required');
 
 /**
  * Checks input against a schema. Gives the clean value without unknown fields, or one error for each bad field.
