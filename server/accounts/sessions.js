@@ -10,7 +10,7 @@ import { DAY_MS, HOUR_MS, timeAgo, timeNow } from '../time.js';
 const IDLE_LIMIT_MS = 60 * DAY_MS;
 
 /** A session last used before this has ended. */
-export const idleCutoff = () => timeAgo(IDLE_LIMIT_MS);
+const idleCutoff = () => timeAgo(IDLE_LIMIT_MS);
 
 /** @param {Db} db */
 export const liveSessions = (db) => db.selectFrom('sessions').where('last_used_at', '>', idleCutoff());
@@ -24,14 +24,6 @@ export async function startSession({ db }, profileId) {
     .execute();
   return token;
 }
-
-/** @param {Db} db @param {string} token @returns {Promise<Session | undefined>} */
-export const findSession = (db, token) =>
-  liveSessions(db)
-    .leftJoin('stores', 'stores.owner_id', 'sessions.profile_id')
-    .select(['sessions.id', 'profile_id as profileId', 'stores.id as storeId', 'last_used_at as lastUsedAt'])
-    .where('sessions.id', '=', sha256(token))
-    .executeTakeFirst();
 
 /**
  * Notes that a session is in use, at most once an hour. No request waits for it.

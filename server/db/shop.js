@@ -6,6 +6,8 @@
 /** @typedef {{ storeId: string, ownerId: string }} ShopIdentity */
 /** Kysely cannot work out types for a table that is itself a type parameter. @typedef {Kysely<Record<string, Record<string, unknown>>>} Untyped */
 
+const [STORE_SLOT, ID_SLOT] = ['<store>', '<id>'];
+
 /** @param {keyof StoreTables} table */
 const storeColumn = (table) => (table === 'stores' ? 'stores.id' : `${table}.store_id`);
 
@@ -23,6 +25,26 @@ export class ShopReader {
   selectFrom(table) {
     const query = this.#db.selectFrom(/** @type {string} */ (table));
     return /** @type {never} */ (query.where(storeColumn(table), '=', this.id));
+  }
+
+  /**
+   * Builds the SQL of a read by id only once. For a single row, building costs more than running.
+   * @template Row
+   * @param {(shop: ShopReader, id: string) => import('kysely').Compilable<Row>} build
+   * @returns {(shop: ShopReader, id: string) => Promise<Row | undefined>}
+   */
+  static readById(build) {
+    /** @type {WeakMap<object, import('kysely').CompiledQuery<Row>>} */
+    const compiled = new WeakMap();
+    return async (shop, id) => {
+      const db = /** @type {Db} */ (/** @type {unknown} */ (shop.#db));
+      const query = compiled.get(db) ?? build(new ShopReader(db, STORE_SLOT), ID_SLOT).compile();
+      compiled.set(db, query);
+      const parameters = query.parameters.map((value) =>
+        value === STORE_SLOT ? shop.id : value === ID_SLOT ? id : value,
+      );
+      return (await db.executeQuery({ ...query, parameters })).rows[0];
+    };
   }
 }
 

@@ -1,6 +1,7 @@
 import websocket from '@fastify/websocket';
 import { SOCKET_PING_MS, SOCKET_UNAUTHORIZED } from '../../utils/errorCodes.js';
-import { findSession, keepAlive } from '../accounts/sessions.js';
+import { sessionFinder } from '../accounts/sessionFinder.js';
+import { keepAlive } from '../accounts/sessions.js';
 import { Refusal } from '../errors.js';
 import { ANYONE } from '../http/access.js';
 import { repeat } from '../repeat.js';
@@ -35,6 +36,7 @@ export async function eventRoutes(api, { database }) {
     },
   });
 
+  const findSession = sessionFinder(database.db);
   const audience = new Audience(database, log);
   const pings = setInterval(() => audience.tellEveryone({ type: 'ping' }), SOCKET_PING_MS);
   const stopChecks = repeat({ name: 'Checking sessions', pauseMs: SESSION_CHECK_MS, log }, () =>
@@ -58,7 +60,7 @@ export async function eventRoutes(api, { database }) {
         clearTimeout(silence);
         const token = tokenIn(String(message));
         try {
-          const session = token && (await findSession(database.db, token));
+          const session = token && (await findSession(token));
           if (!session) return socket.close(SOCKET_UNAUTHORIZED);
           keepAlive(database, session, log);
           if (socket.readyState === socket.OPEN) audience.admit(socket, session);

@@ -1,4 +1,5 @@
-import { findSession, keepAlive } from '../accounts/sessions.js';
+import { sessionFinder } from '../accounts/sessionFinder.js';
+import { keepAlive } from '../accounts/sessions.js';
 import { Shop } from '../db/shop.js';
 import { Refusal } from '../errors.js';
 
@@ -13,6 +14,7 @@ export const SIGNED_IN = /** @type {const} */ ({ config: { access: 'signed-in' }
  * @param {import('./rateLimits.js').RateLimits} limits
  */
 export function guardRoutes(api, database, limits) {
+  const findSession = sessionFinder(database.db);
   api.decorateRequest('session');
   api.decorateRequest('shop');
 
@@ -21,7 +23,7 @@ export function guardRoutes(api, database, limits) {
     if (access === 'anyone') return;
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const session = token && (await findSession(database.db, token));
+    const session = token && (await findSession(token));
     if (!session) throw new Refusal('unauthorized');
     request.session = session;
     await limits.countUser(request);

@@ -1,3 +1,5 @@
+import isPlainObject from 'lodash/isPlainObject.js';
+import sortBy from 'lodash/sortBy.js';
 import { Refusal, invalid } from '../errors.js';
 import { sha256 } from '../hash.js';
 import { DAY_MS, timeAgo } from '../time.js';
@@ -7,6 +9,10 @@ import { DAY_MS, timeAgo } from '../time.js';
 const FIELD = 'Idempotency-Key';
 const KEY_CHARACTERS = 255;
 const KEPT_MS = 7 * DAY_MS;
+
+/** The order of a request's fields is no part of what it asks. @param {string} _key @param {object} value */
+const withSortedKeys = (_key, value) =>
+  isPlainObject(value) ? Object.fromEntries(sortBy(Object.entries(value), 0)) : value;
 
 /**
  * Runs a command that creates something, at most once for the request's `Idempotency-Key`.
@@ -23,7 +29,7 @@ export async function createOnce(request, input, create) {
   if (key === '') throw invalid([{ field: FIELD, code: 'required' }]);
   if (key.length > KEY_CHARACTERS) throw invalid([{ field: FIELD, code: 'too_long', limit: KEY_CHARACTERS }]);
 
-  const fingerprint = sha256(JSON.stringify([request.routeOptions.url, input]));
+  const fingerprint = sha256(JSON.stringify([request.routeOptions.url, input], withSortedKeys));
   return request.shop.write(async (shop) => {
     // On a conflict this changes nothing, and gives the first request's row.
     const claim = await shop

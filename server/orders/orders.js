@@ -1,11 +1,12 @@
 // Reading orders.
 import { expressionBuilder, sql } from 'kysely';
 import { OPEN_STATUSES } from '../../utils/orderStatus.js';
+import { ShopReader } from '../db/shop.js';
 import { found } from '../errors.js';
 import { readNumberCursor, readPage } from '../http/paging.js';
 
 /** @import { Order, OrderStatus } from '../../utils/types.js' */
-/** @import { ShopReader, ShopWriter } from '../db/shop.js' */
+/** @import { ShopWriter } from '../db/shop.js' */
 
 /** @type {import('kysely').ExpressionBuilder<import('../db/tables.js').Tables, 'orders'>} */
 const eb = expressionBuilder();
@@ -71,9 +72,10 @@ const toOrder = (row) => ({
   items: JSON.parse(String(row.items ?? '[]')),
 });
 
+const findOrderRow = ShopReader.readById((shop, id) => orderRows(shop).where('orders.id', '=', id));
+
 /** @param {ShopReader} shop @param {string} id */
-export const readOrder = async (shop, id) =>
-  toOrder(found(await orderRows(shop).where('orders.id', '=', id).executeTakeFirst()));
+export const readOrder = async (shop, id) => toOrder(found(await findOrderRow(shop, id)));
 
 /** @param {ShopWriter} shop @param {string} id */
 export const lockOrder = async (shop, id) =>

@@ -1,4 +1,5 @@
 // Fills a store with a large, consistent history, far faster than the API could.
+import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import { randomUUID } from 'node:crypto';
 import { categoryKey } from '../../utils/search.js';
@@ -15,7 +16,7 @@ const GRADES = ['bio', 'extra', 'royal', 'artisanal', 'rustique', 'fin', 'classi
 /** The newest orders are still open; as in a real shop, their count does not grow with the history. */
 const OPEN = ['new', 'accepted', 'preparing', 'ready'].flatMap((status) => Array(5).fill(status));
 const LINES = 3;
-const ORDERS_A_TRANSACTION = 10_000;
+const ORDERS_A_TRANSACTION = 50_000;
 
 const cycle = (list, index) => list[index % list.length];
 
@@ -39,6 +40,9 @@ export async function seedLargeShop({
   orders: orderCount,
 }) {
   const database = await openDatabase({ dataDir, databaseUrl });
+  // Random ids land all over each index, so the indexes have to fit in memory.
+  if (!databaseUrl) await sql`pragma cache_size = -500000`.execute(database.db);
+  if (!databaseUrl) await sql`pragma temp_store = memory`.execute(database.db);
   const store = await database.db
     .selectFrom('stores')
     .select('owner_id')

@@ -1,0 +1,44 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sha256 } from '../hash.js';
+import { liveSessions } from './sessions.js';
+
+/** @typedef {(token: string) => Promise<import('./sessions.js').Session | undefined>} FindSession */
+
+const BATCH = 32;
+
+/**
+ * Finds the live session of a token. Look-ups that come in one turn of the event loop share one query.
+ * Nothing is remembered: the query starts after each of them was asked, so it never misses a sign-out.
+ * @param {import('../db/tables.js').Db} db
+ * @returns {FindSession}
+ */
+export function sessionFinder(db) {
+  /** @param {Set<string>} ids */
+  async function readSoon(ids) {
+    await nextTurn();
+    if (gathering?.ids === ids) gathering = undefined;
+    return liveSessions(db)
+      .leftJoin('stores', 'stores.owner_id', 'sessions.profile_id')
+      .select([
+        'sessions.id',
+        'profile_id as profileId',
+        'stores.id as storeId',
+        'last_used_at as lastUsedAt',
+      ])
+      .where('sessions.id', 'in', [...ids])
+      .execute();
+  }
+
+  /** @type {{ ids: Set<string>, sessions: Promise<import('./sessions.js').Session[]> } | undefined} */
+  let gathering;
+
+  return async (token) => {
+    if (!gathering || gathering.ids.size === BATCH) {
+      const ids = new Set();
+      gathering = { ids, sessions: readSoon(ids) };
+    }
+    const id = sha256(token);
+    gathering.ids.add(id);
+    return (await gathering.sessions).find((session) => session.id === id);
+  };
+}

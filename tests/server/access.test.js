@@ -1,0 +1,176 @@
+// Every route, against every kind of caller who must not get through.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildApp } from '../../server/app.js';
+import { openDatabase } from '../../server/db/database.js';
+import { readSettings } from '../../server/settings.js';
+import { startBackend } from '../support/backend.js';
+import { Client, STORE, assertRefused, inDays, line, openSocket, pickup, signUp } from '../support/client.js';
+import { uploadPhoto } from '../support/photos.js';
+import { furnishStore, routesOf } from '../support/routes.js';
+
+const backend = await startBackend();
+const { storage, server, outside, anyone, newOwner, orderOnline } = backend;
+const victim = await furnishStore(backend);
+const routes = await routesOf(victim);
+const guarded = routes.filter(({ access }) => access !== 'anyone');
+const call = (client, { method, path, body }) => client.send(method, path, body);
+
+async function changingNothing(work) {
+  const before = await outside.snapshot();
+  await work();
+  assert.deepEqual(await outside.snapshot(), before);
+}
+
+test('the matrix holds every route that the server has', async () => {
+  const settings = readSettings(storage.env);
+  const database = await openDatabase(settings);
+  const app = buildApp(database, settings, process.stderr);
+  const served = [];
+  app.addHook('onRoute', ({ method, url }) => void served.push(`${method} ${url}`));
+  await app.ready();
+  await app.close();
+  await database.close();
+
+  const known = [...routes.map(({ method, pattern }) => `${method} /api${pattern}`), 'GET /*'];
+  assert.deepEqual(served.filter((route) => !route.startsWith('HEAD ')).sort(), known.sort());
+});
+
+test('with no token, a wrong one or an ended session, every guarded route gives 401', async () => {
+  const signedOut = await victim.owner.signInAgain();
+  await signedOut.post('/auth/sign-out');
+  const idle = await newOwner();
+  await outside.query('UPDATE sessions SET last_used_at = ? WHERE profile_id = ?', [inDays(-61), idle.id]);
+  const [{ id: storedHash }] = await outside.query('SELECT id FROM sessions WHERE profile_id = ?', [
+    victim.owner.id,
+  ]);
+
+  await changingNothing(async () => {
+    for (const caller of [
+      anyone,
+      new Client(server.url, 'wrong'),
+      new Client(server.url, storedHash),
+      signedOut,
+      idle,
+    ]) {
+      for (const route of guarded) assertRefused(await call(caller, route), 401, 'unauthorized');
+      assert.equal((await fetch(`${server.url}/api/orders`, { method: 'HEAD' })).status, 401);
+      assert.equal(await openSocket(server.url, { type: 'auth', token: caller.token }).closed(), 4401);
+    }
+  });
+});
+
+test("an account with no store finds nothing on a store's routes", async () => {
+  const user = await signUp(server.url);
+  await changingNothing(async () => {
+    for (const route of routes.filter(({ access }) => access === 'owner'))
+      assertRefused(await call(user, route), 404, 'not_found');
+  });
+});
+
+test("another store's ids in a path are not found", async () => {
+  const other = await newOwner();
+  await changingNothing(async () => {
+    for (const route of guarded.filter(({ pattern }) => pattern.includes(':id')))
+      assertRefused(await call(other, route), 404, 'not_found');
+  });
+});
+
+test("another store's ids in a body are not found", async () => {
+  const other = await newOwner();
+  const [product, photo] = [await other.addProduct(), await uploadPhoto(other)];
+  const imageIds = [photo.id, victim.photo.id];
+  await changingNothing(async () => {
+    for (const request of [
+      ['POST', '/orders', pickup([line(product), line(victim.product)])],
+      ['POST', '/orders', pickup([line(product)], { customerId: victim.order.customer.id })],
+      ['POST', '/products', { name: 'Mine', price: 1, stock: 1, imageIds }],
+      ['PATCH', `/products/${product.id}`, { imageIds }],
+    ]) {
+      assertRefused(await other.send(...request), 404, 'not_found');
+    }
+  });
+});
+
+test("whatever another owner calls, they see none of this store's rows and change none", async () => {
+  const other = await newOwner();
+  const { owner, product, order, photo } = victim;
+  const ids = [owner.id, owner.storeId, product.id, order.id, order.customer.id, photo.id];
+  const ownRows = async () =>
+    Object.values(await outside.snapshot())
+      .flat()
+      .filter((row) => ids.some((id) => row.includes(id)));
+  const claims = {
+    id: owner.storeId,
+    storeId: owner.storeId,
+    store_id: owner.storeId,
+    ownerId: owner.id,
+    owner_id: owner.id,
+    imageIds: [],
+  };
+
+  const before = await ownRows();
+  for (const route of guarded) {
+    const body = route.body?.constructor === Object ? { ...route.body, ...claims } : route.body;
+    const reply = await call(await other.signInAgain(), {
+      ...route,
+      path: `${route.path}?storeId=${owner.storeId}`,
+      body,
+    });
+    assert.deepEqual(
+      ids.filter((id) => JSON.stringify(reply.body).includes(id)),
+      [],
+      route.pattern,
+    );
+  }
+  assert.deepEqual(await ownRows(), before);
+});
+
+test('filters, cursors and counts stay inside the store', async () => {
+  const other = await newOwner();
+  await victim.owner.addProduct({ stock: 0 });
+  const { nextCursor: cursor } = await victim.owner.get('/products', { limit: 1 });
+  for (const query of [
+    { cursor },
+    { category: victim.product.category },
+    { q: victim.product.name },
+    { lowStock: true },
+  ]) {
+    assert.deepEqual((await other.get('/products', query)).items, []);
+  }
+  assert.deepEqual(await other.all('/customers', { q: victim.order.customer.phone }), []);
+  assert.deepEqual(await other.get('/categories'), { items: [] });
+  assert.deepEqual(await other.get('/orders', { cursor: 99 }), { items: [], nextCursor: null, newCount: 0 });
+
+  const { customer } = await other.sell([line(await other.addProduct())], {
+    customer: { ...victim.order.customer, name: 'Theirs' },
+  });
+  assert.equal(customer.name, 'Theirs');
+});
+
+test("a socket gets no other store's events", async () => {
+  const [other, storeless] = [await newOwner(), await signUp(server.url)];
+  const sockets = [await other.listen(), await storeless.listen()];
+  const own = await victim.owner.listen();
+  const { id } = await orderOnline(victim.owner, [line(victim.product)]);
+  await victim.owner.post(`/orders/${id}/accept`);
+  await own.orderEvents(2);
+
+  await storeless.post('/store', STORE);
+  for (const [index, owner] of [other, storeless].entries()) {
+    const order = await owner.sell([line(await owner.addProduct())]);
+    assert.deepEqual(await sockets[index].orderEvents(1), [{ type: 'order.created', order }]);
+  }
+});
+
+test("the matrix's requests are good ones, when their own owner makes them", async () => {
+  const refusedHere = { 'GET /events': 404, 'POST /store': 409 };
+  for (const index of routes.keys()) {
+    const store = await furnishStore(backend);
+    const route = (await routesOf(store))[index];
+    for (const action of route.after ?? []) await store.owner.post(`/orders/${store.order.id}/${action}`);
+    const { status } = await call(store.owner, route);
+    const name = `${route.method} ${route.pattern}`;
+    assert.ok(status < 300 || status === refusedHere[name], `${name} gave ${status}`);
+  }
+});

@@ -1,0 +1,143 @@
+// Generated bad input on every route: never a 5xx, and a refusal writes nothing.
+import fc from 'fast-check';
+import cloneDeep from 'lodash/cloneDeep.js';
+import set from 'lodash/set.js';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ERROR_STATUS, FIELD_CODES } from '../../utils/errorCodes.js';
+import { startBackend } from '../support/backend.js';
+import { assertBooksBalance } from '../support/books.js';
+import { assertRefused } from '../support/client.js';
+import { photoForm } from '../support/photos.js';
+import { furnishStore, routesOf } from '../support/routes.js';
+
+const SEED = 20270105;
+
+const AWKWARD = [
+  ...[
+    undefined,
+    null,
+    true,
+    0,
+    -1,
+    1.5,
+    1e21,
+    2 ** 53,
+    [],
+    [[]],
+    [null],
+    {},
+    { toString: 1 },
+    { length: 1e9 },
+    { constructor: null },
+  ],
+  ...['', ' ', '12', 'a\0b', '\ud800', '\u200f', 'x'.repeat(5_000), '${path}', "'; DROP TABLE orders; --"],
+  ...[
+    '0000-01-01T00:00:00Z',
+    '9999-12-31T23:59:59-23:00',
+    '2027-02-30T00:00:00Z',
+    '00000000-0000-0000-0000-000000000000',
+  ],
+];
+const anyText = fc.string({ unit: 'binary' });
+
+/** The path of every field of a body, at every depth. */
+const fieldsOf = (value, path = []) =>
+  value && typeof value === 'object'
+    ? Object.entries(value).flatMap(([key, inner]) => [[...path, key], ...fieldsOf(inner, [...path, key])])
+    : [];
+
+const backend = await startBackend();
+const { server, outside } = backend;
+const store = await furnishStore(backend);
+const routes = await routesOf(store);
+
+/** Sends each request as a session of its own route's, and holds each reply to the contract. */
+async function sendAll({ method }, requests) {
+  const client = await store.owner.signInAgain();
+  let before = await outside.snapshot();
+  let unchecked = 0;
+  for (const [path, body, headers] of requests) {
+    const { status, body: reply } = await client.send(method, path, body, headers);
+    const what = `${method} ${path} ${JSON.stringify(body)?.slice(0, 400)} gave ${status} ${JSON.stringify(reply).slice(0, 400)}`;
+    assert.ok(status < 500, what);
+    if (status < 400) {
+      if (method !== 'GET') before = await outside.snapshot();
+      continue;
+    }
+    assert.equal(ERROR_STATUS[reply.code], status, what);
+    if (reply.code === 'invalid')
+      assert.ok(
+        reply.details.length > 0 && reply.details.every(({ code }) => FIELD_CODES.includes(code)),
+        what,
+      );
+    // A request that its schema refuses never reaches the database, so a sample of those is enough.
+    if (reply.code !== 'invalid' || ++unchecked % 20 === 0)
+      assert.deepEqual(await outside.snapshot(), before, what);
+  }
+}
+
+for (const route of routes) {
+  const { method, pattern, path, body, query = [] } = route;
+  test(`${method} ${pattern} stands up to bad input`, async () => {
+    const sample = (arbitrary, numRuns) => fc.sample(arbitrary, { seed: SEED, numRuns });
+    const texts = [
+      ...AWKWARD.map((value) => (typeof value === 'string' ? value : `${JSON.stringify(value)}`)),
+      ...sample(anyText, 10),
+    ];
+    const encoded = [...texts.map((text) => encodeURIComponent(text.toWellFormed())), '%', '%ff', '%00'];
+
+    const requests = [[`${path}?__proto__=1&constructor=1&toString=1&%ff`, body]];
+    if (pattern.includes(':id')) requests.push(...encoded.map((id) => [pattern.replace(':id', id), body]));
+    requests.push(...query.flatMap((name) => encoded.map((value) => [`${path}?${name}=${value}`])));
+    if (body instanceof FormData)
+      requests.push(...sample(fc.uint8Array(), 10).map((bytes) => [path, photoForm(bytes)]));
+    if (method !== 'GET') {
+      const raw = [
+        '{',
+        '{"__proto__":{"a":1},"constructor":{"prototype":1}}',
+        '['.repeat(50_000) + ']'.repeat(50_000),
+        Buffer.from([0x22, 0xff, 0x22]),
+      ];
+      requests.push(
+        ...[...raw, 'null', '[]', '"text"', '7', ...sample(fc.json(), 5)].map((text) => [path, text]),
+      );
+      requests.push(
+        ...['text/plain', 'application/xml', ';'].map((type) => [path, 'a=1', { 'content-type': type }]),
+      );
+    }
+    for (const field of body?.constructor === Object ? fieldsOf(body) : []) {
+      const values = [...AWKWARD, ...sample(fc.oneof(fc.jsonValue(), anyText, fc.integer()), 6)];
+      const deep = JSON.stringify(set(cloneDeep(body), field, 'DEEP')).replace(
+        '"DEEP"',
+        '['.repeat(50_000) + ']'.repeat(50_000),
+      );
+      requests.push([path, deep], ...values.map((value) => [path, set(cloneDeep(body), field, value)]));
+    }
+    await sendAll(route, requests);
+  });
+}
+
+test('after all that, the books balance and nothing was logged', async () => {
+  await assertBooksBalance(outside);
+  assert.equal(server.log(), '');
+});
+
+test('a body that is not JSON is a bad request, and an unknown route is not found', async () => {
+  const { owner } = store;
+  assertRefused(await owner.send('POST', '/products', '{"name":'), 400, 'bad_request');
+  assertRefused(
+    await owner.send('POST', '/products', 'name=x', { 'content-type': 'text/plain' }),
+    400,
+    'bad_request',
+  );
+  for (const [method, path] of [
+    ['GET', '/nothing'],
+    ['GET', ''],
+    ['PUT', '/products'],
+    ['GET', '/orders/1'],
+    ['POST', `/orders/${store.order.id}/deliver`],
+  ]) {
+    assertRefused(await owner.send(method, path), 404, 'not_found');
+  }
+});

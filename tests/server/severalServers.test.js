@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { ON_POSTGRES, createStorage } from '../support/backend.js';
+import { assertBooksBalance } from '../support/books.js';
+import { assertRefused, line, openSocket, openStore } from '../support/client.js';
+import { startFcm } from '../support/fcm.js';
+import { uploadPhoto } from '../support/photos.js';
+import { startCluster } from '../support/postgres.js';
+import { until } from '../support/until.js';
+
+describe('several servers on one database', { skip: !ON_POSTGRES && 'needs PostgreSQL' }, () => {
+  test('they start together on an empty database, and share events, pushes, photos and sign-outs', async (t) => {
+    const fcm = await startFcm();
+    t.after(fcm.stop);
+    const storage = await createStorage({ t });
+    const servers = await Promise.all([
+      storage.serve(fcm.env),
+      storage.serve(fcm.env),
+      storage.serve(fcm.env),
+    ]);
+    const outside = await storage.connect();
+    const owner = await openStore(servers[0].url);
+    const [first, second, third] = servers.map((server) => owner.at(server));
+    await first.must('PUT', '/device', { token: 'phone', platform: 'android' });
+    await third.get((await uploadPhoto(second)).url.replace('/api', ''));
+    const sockets = [await first.listen(), await second.listen(), await third.listen()];
+    const product = await first.addProduct();
+
+    const order = await first.takenIn(await outside.placeOrder(owner.storeId, [line(product)]));
+    const expected = [
+      { type: 'order.created', order },
+      { type: 'order.updated', order: await second.post(`/orders/${order.id}/accept`) },
+      { type: 'order.updated', order: await third.post(`/orders/${order.id}/hand-over`) },
+    ];
+    for (const socket of sockets) assert.deepEqual(await socket.orderEvents(3), expected);
+
+    const next = await outside.placeOrder(owner.storeId, [line(product)]);
+    await until(() => fcm.messages.length >= 2);
+    assert.deepEqual(fcm.messages.map(({ data }) => data.orderId).sort(), [order.id, next].sort());
+
+    await second.post('/auth/sign-out');
+    assertRefused(await third.send('GET', '/orders'), 401, 'unauthorized');
+    for (const socket of sockets) assert.equal(await socket.closed(), 4401);
+    assert.equal(servers.map(({ log }) => log()).join(''), '');
+  });
+
+  test('they ride out a crash of the database', async (t) => {
+    const cluster = await startCluster();
+    const storage = await createStorage({ t, adminUrl: cluster.url }).finally(() => t.after(cluster.stop));
+    const servers = await Promise.all([storage.spawn(), storage.spawn()]);
+    const owner = await openStore(servers[0].url);
+    const product = await owner.addProduct();
+    const before = await owner.sell([line(product)]);
+    const socket = await owner.at(servers[1]).listen();
+
+    const blocker = await storage.connect();
+    let interrupted;
+    await assert.rejects(
+      blocker.whileLocked('products', async () => {
+        interrupted = owner.send('PATCH', `/products/${product.id}`, { name: 'Lost' });
+        await blocker.untilWaiting(1);
+        await cluster.halt();
+      }),
+      /connection|not queryable/i,
+    );
+    assertRefused(await interrupted, 503, 'busy');
+    for (const path of ['/health', '/orders']) assertRefused(await owner.send('GET', path), 503, 'busy');
+    assert.equal(await openSocket(servers[0].url, { type: 'auth', token: owner.token }).closed(), 1013);
+
+    await cluster.start();
+    await until(() => socket.ofType('ready').length >= 2);
+    const outside = await storage.connect();
+    const online = await owner.takenIn(await outside.placeOrder(owner.storeId, [line(product)]));
+    const manual = await owner.sell([line(product)]);
+    assert.deepEqual(
+      (await socket.orderEvents(2)).map(({ order }) => order),
+      [online, manual],
+    );
+    assert.deepEqual(await owner.all('/orders'), [manual, online, before]);
+    await assertBooksBalance(outside);
+
+    const password = new URL(cluster.url).password;
+    for (const server of servers)
+      assert.deepEqual([server.log().includes(password), await server.stop()], [false, 0]);
+  });
+});

@@ -1,0 +1,19 @@
+import assert from 'node:assert/strict';
+
+const BROKEN_RULES = {
+  'stock that is not the sum of its movements': `SELECT id FROM products p
+    WHERE stock < 0 OR stock <> (SELECT coalesce(sum(delta), 0) FROM stock_movements WHERE product_id = p.id)`,
+  'a total that is not the sum of its lines': `SELECT id FROM orders o WHERE number IS NOT NULL AND (total <> subtotal
+    OR total <> (SELECT coalesce(sum(unit_price * qty - line_discount), -1) FROM order_items WHERE order_id = o.id))`,
+  'an order whose movements do not match its status': `SELECT id FROM orders o WHERE number IS NOT NULL
+    AND (SELECT coalesce(-sum(delta), 0) FROM stock_movements WHERE order_id = o.id) <> CASE
+      WHEN status IN ('new', 'rejected', 'cancelled') THEN 0 ELSE (SELECT sum(qty) FROM order_items WHERE order_id = o.id) END`,
+  'order numbers with a gap or a repeat': `SELECT id FROM stores s WHERE last_order_number <>
+    (SELECT count(DISTINCT number) FROM orders WHERE store_id = s.id AND number BETWEEN 1 AND s.last_order_number)`,
+};
+
+/** Checks what must hold of the whole database at any moment. */
+export async function assertBooksBalance(outside) {
+  for (const [what, query] of Object.entries(BROKEN_RULES))
+    assert.deepEqual(await outside.query(query), [], what);
+}

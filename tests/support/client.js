@@ -1,0 +1,177 @@
+// Calls the API over real HTTP, as the app does.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import WebSocket from 'ws';
+import { until } from './until.js';
+
+export const PASSWORD = 'a long sample password';
+export const STORE = {
+  name: 'Épicerie',
+  businessType: 'grocery',
+  phone: '+212600000000',
+  address: '1 rue Atlas',
+};
+
+export const newEmail = () => `${randomUUID()}@example.com`;
+export const line = (product, qty = 1) => ({ productId: product.id, qty });
+export const pickup = (items, more) => ({ items, fulfilment: 'pickup', paymentMethod: 'cash', ...more });
+
+const DAY_MS = 86_400_000;
+export const inDays = (days) => new Date(Date.now() + days * DAY_MS).toISOString();
+export const discount = (kind, value, from = -1, to = 1) => ({
+  kind,
+  value,
+  startsAt: inDays(from),
+  endsAt: inDays(to),
+});
+
+export function assertRefused({ status, body }, expectedStatus, code, details = null) {
+  assert.deepEqual(
+    { status, code: body.code, details: body.details },
+    { status: expectedStatus, code, details },
+  );
+  assert.equal(typeof body.message, 'string');
+}
+
+export function assertInvalid({ status, body }, field, code) {
+  const details = body.details?.map?.((detail) => [detail.field, detail.code]);
+  assert.deepEqual([status, body.code, details], [422, 'invalid', [[field, code]]]);
+}
+
+/** Opens the event socket and sends `hello`, if any. `events` fills as they come. */
+export function openSocket(url, hello) {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/api/events`);
+  const events = [];
+  let closeCode;
+  socket.on(
+    'open',
+    () => hello !== undefined && socket.send(typeof hello === 'string' ? hello : JSON.stringify(hello)),
+  );
+  socket.on('message', (message) => events.push(JSON.parse(message)));
+  socket.on('close', (code) => (closeCode = code));
+  socket.on('error', () => {});
+  const ofType = (type) => events.filter((event) => event.type === type);
+  const aboutOrders = () => events.filter((event) => event.order);
+  return {
+    events,
+    ofType,
+    orderEvents: (count) => until(() => aboutOrders().length >= count && aboutOrders()),
+    closed: () => until(() => closeCode),
+    isOpen: () => socket.readyState === WebSocket.OPEN,
+    close: () => socket.close(),
+  };
+}
+
+export class Client {
+  constructor(url, token) {
+    this.url = url;
+    this.token = token;
+  }
+
+  /** The same caller, at another server. */
+  at({ url }) {
+    return Object.assign(new Client(), this, { url });
+  }
+
+  /** A string, a buffer or a form is sent as it is, anything else as JSON. */
+  async send(method, path, body, headers) {
+    const isForm = body instanceof FormData;
+    const isRaw = isForm || typeof body === 'string' || Buffer.isBuffer(body);
+    const response = await fetch(`${this.url}/api${path}`, {
+      method,
+      body: isRaw ? body : JSON.stringify(body),
+      headers: {
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+        ...(body !== undefined && !isForm && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+    });
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const isJson = response.headers.get('content-type')?.includes('json');
+    return { status: response.status, headers: response.headers, body: isJson ? JSON.parse(bytes) : bytes };
+  }
+
+  /** Gives the body of a request that has to succeed. */
+  async must(method, path, body, headers) {
+    const reply = await this.send(method, path, body, headers);
+    assert.ok(reply.status < 300, `${method} ${path} gave ${reply.status} ${JSON.stringify(reply.body)}`);
+    return reply.body;
+  }
+
+  get(path, query) {
+    return this.must('GET', query ? `${path}?${new URLSearchParams(query)}` : path);
+  }
+
+  post(path, body, headers) {
+    return this.must('POST', path, body, headers);
+  }
+
+  patch(path, body) {
+    return this.must('PATCH', path, body);
+  }
+
+  /** Every row of a list. */
+  async all(path, query) {
+    const rows = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await this.get(path, { limit: 200, ...query, cursor });
+      rows.push(...page.items);
+      cursor = page.nextCursor;
+    }
+    return rows;
+  }
+
+  async names(path, query) {
+    return (await this.all(path, query)).map(({ name }) => name);
+  }
+
+  addProduct(fields) {
+    return this.post('/products', { name: 'Thé vert', price: 2000, stock: 10, ...fields });
+  }
+
+  sell(items, more) {
+    return this.post('/orders', pickup(items, more));
+  }
+
+  async stockOf(product) {
+    return (await this.get(`/products/${product.id}`)).stock;
+  }
+
+  movementsOf(product) {
+    return this.all(`/products/${product.id}/stock-movements`);
+  }
+
+  /** Waits for an order of the channel's to be taken in. */
+  takenIn(id) {
+    return until(async () => {
+      const { status, body } = await this.send('GET', `/orders/${id}`);
+      return status === 200 && body;
+    });
+  }
+
+  async listen() {
+    const socket = openSocket(this.url, { type: 'auth', token: this.token });
+    await until(() => socket.ofType('ready').length > 0);
+    return socket;
+  }
+
+  /** A second session of the same account. */
+  async signInAgain() {
+    const { token } = await new Client(this.url).post('/auth/sign-in', {
+      email: this.email,
+      password: PASSWORD,
+    });
+    return Object.assign(this.at(this), { token });
+  }
+}
+
+export async function signUp(url, fields) {
+  const account = { email: newEmail(), password: PASSWORD, displayName: 'Owner', ...fields };
+  const { token, profile } = await new Client(url).post('/auth/sign-up', account);
+  return Object.assign(new Client(url, token), { id: profile.id, email: profile.email });
+}
+
+export async function openStore(url, fields) {
+  const owner = await signUp(url, fields);
+  return Object.assign(owner, { storeId: (await owner.post('/store', STORE)).id });
+}
