@@ -37,7 +37,12 @@ const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'no
 
 /** @param {import('fastify').FastifyInstance} api @param {{ database: Database, settings: Settings }} services */
 async function apiRoutes(api, { database, settings }) {
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // A usual page is zipped in one short call. A stream for each reply holds far more memory.
+    syncThreshold: 64 * 1024,
+  });
   api.addHook('onRequest', (_request, reply, done) => {
     reply.headers(API_HEADERS);
     done();

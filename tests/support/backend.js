@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { startServer } from '../../server/server.js';
 import { readSettings } from '../../server/settings.js';
 import { Client, openStore } from './client.js';
@@ -39,6 +40,8 @@ export async function createStorage({ t, adminUrl = process.env.TEST_DATABASE_UR
       const lines = [];
       const settings = { ...readSettings({ PORT: '0', RATE_LIMIT: '0', ...env, ...moreEnv }), ...overrides };
       const { url, close } = await startServer(settings, { write: (text) => lines.push(text) });
+      // Its start-up work ends within this turn. Before that, a second SQLite connection here would block it.
+      await nextTurn();
       return { url, stop: track(close), log: () => lines.join('') };
     },
 
