@@ -35,7 +35,10 @@ const SUBJECTS = [
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 
-/** @param {import('fastify').FastifyInstance} api @param {{ database: Database, settings: Settings }} services */
+/**
+ * @param {import('fastify').FastifyInstance} api
+ * @param {{ database: Database, settings: Settings }} services
+ */
 async function apiRoutes(api, { database, settings }) {
   await api.register(compress, {
     encodings: ['gzip'],
@@ -56,7 +59,11 @@ async function apiRoutes(api, { database, settings }) {
   for (const routes of SUBJECTS) api.register(routes, { database, limits });
 }
 
-/** @param {Database} database @param {Settings} settings @param {Parameters<typeof logOptions>[0]} logStream */
+/**
+ * @param {Database} database
+ * @param {Settings} settings
+ * @param {Parameters<typeof logOptions>[0]} logStream
+ */
 export function buildApp(database, settings, logStream) {
   const app = Fastify({
     logger: logOptions(logStream),

@@ -12,7 +12,8 @@ import { randomUUID } from 'node:crypto';
 
 /**
  * Writes an order as the customer channel does, and gives its id.
- * @param {string} sqliteFile @param {OnlineOrder} order
+ * @param {string} sqliteFile
+ * @param {OnlineOrder} order
  */
 export function placeOnlineOrder(sqliteFile, { storeId, customer, address, notes = null, items }) {
   const db = new Sqlite(sqliteFile, { fileMustExist: true, timeout: 5_000 });

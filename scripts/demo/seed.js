@@ -52,7 +52,11 @@ function connect(url) {
   return { session, post, untilTakenIn };
 }
 
-/** @param {ReturnType<typeof connect>} api @param {import('./grocery.js').SampleProduct} sample @returns {Promise<Product>} */
+/**
+ * @param {ReturnType<typeof connect>} api
+ * @param {import('./grocery.js').SampleProduct} sample
+ * @returns {Promise<Product>}
+ */
 async function addProduct(api, { picture, discount, ...fields }) {
   const form = new FormData();
   form.set('file', new Blob([new Uint8Array(await drawPicture(picture))]), 'picture.png');
@@ -66,7 +70,8 @@ async function addProduct(api, { picture, discount, ...fields }) {
 
 /**
  * Fills a running server with the demo's grocery. `placeOrder` writes one more online order, and gives its id.
- * @param {string} url @param {string} sqliteFile
+ * @param {string} url
+ * @param {string} sqliteFile
  */
 export async function seedDemo(url, sqliteFile) {
   const api = connect(url);

@@ -55,7 +55,11 @@ export async function signIn(database, { email, password }) {
   });
 }
 
-/** Also ends the account's sessions. Gives false for an unknown email. @param {Database} database @param {SignInInput} input */
+/**
+ * Also ends the account's sessions. Gives false for an unknown email.
+ * @param {Database} database
+ * @param {SignInInput} input
+ */
 export async function resetPassword(database, { email, password }) {
   const passwordHash = await hash(password);
   return database.write(async (tx) => {

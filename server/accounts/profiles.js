@@ -11,7 +11,11 @@ export async function readProfile(db, id) {
   return { ...profile, role: profile.storeId === null ? null : 'owner' };
 }
 
-/** @param {import('../db/database.js').Transaction} tx @param {string} id @param {{ displayName?: string, locale?: Locale }} change */
+/**
+ * @param {import('../db/database.js').Transaction} tx
+ * @param {string} id
+ * @param {{ displayName?: string, locale?: Locale }} change
+ */
 export async function changeProfile({ db }, id, { displayName, locale }) {
   if (displayName ?? locale) {
     await db

@@ -13,6 +13,9 @@ const BATCH = 32;
  * @returns {FindSession}
  */
 export function sessionFinder(db) {
+  /** @type {{ ids: Set<string>, sessions: Promise<import('./sessions.js').Session[]> } | undefined} */
+  let gathering;
+
   /** @param {Set<string>} ids */
   async function readSoon(ids) {
     await nextTurn();
@@ -28,9 +31,6 @@ export function sessionFinder(db) {
       .where('sessions.id', 'in', [...ids])
       .execute();
   }
-
-  /** @type {{ ids: Set<string>, sessions: Promise<import('./sessions.js').Session[]> } | undefined} */
-  let gathering;
 
   return async (token) => {
     if (!gathering || gathering.ids.size === BATCH) {

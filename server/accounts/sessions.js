@@ -27,7 +27,9 @@ export async function startSession({ db }, profileId) {
 
 /**
  * Notes that a session is in use, at most once an hour. No request waits for it.
- * @param {Database} database @param {Session} session @param {import('../repeat.js').Log} log
+ * @param {Database} database
+ * @param {Session} session
+ * @param {import('../repeat.js').Log} log
  */
 export function keepAlive(database, { id, lastUsedAt }, log) {
   if (Date.now() - Date.parse(lastUsedAt) < HOUR_MS) return;
@@ -40,7 +42,8 @@ export function keepAlive(database, { id, lastUsedAt }, log) {
 
 /**
  * Ends one session, or all of a profile's, with their sockets and push tokens.
- * @param {Transaction} tx @param {{ profileId: string, id?: string }} which
+ * @param {Transaction} tx
+ * @param {{ profileId: string, id?: string }} which
  */
 export async function endSessions({ db, announce }, { profileId, id }) {
   const all = db.deleteFrom('sessions').where('profile_id', '=', profileId);

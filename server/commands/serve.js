@@ -1,13 +1,19 @@
+import once from 'lodash/once.js';
 import { startServer } from '../server.js';
 import { readSettings } from '../settings.js';
+
+/** A database that has stopped answering never lets its connections close. */
+const STOP_LIMIT_MS = 15_000;
 
 export async function serve() {
   const { url, close } = await startServer(readSettings(process.env));
 
   // A terminal and npm both pass on one Ctrl-C, so a repeat is no reason to hurry.
-  /** @type {Promise<void> | undefined} */
-  let closing;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= close()));
+  const stop = once(() => {
+    setTimeout(() => process.exit(1), STOP_LIMIT_MS).unref();
+    return close();
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);
 
   console.log(`Store Owner Management is running at ${url}`);
 }

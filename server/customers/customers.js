@@ -13,7 +13,11 @@ const customers = (shop) => shop.selectFrom('customers').select(['id', 'name', '
 export const readCustomer = async (shop, id) =>
   found(await customers(shop).where('id', '=', id).executeTakeFirst());
 
-/** One phone number is one customer, who is never renamed. @param {ShopWriter} shop @param {{ name: string, phone: string }} customer */
+/**
+ * One phone number is one customer, who is never renamed.
+ * @param {ShopWriter} shop
+ * @param {{ name: string, phone: string }} customer
+ */
 export async function findOrAddCustomer(shop, { name, phone }) {
   await shop
     .insertInto('customers', [{ id: randomUUID(), name, name_key: nameKey(name), phone }])

@@ -11,7 +11,10 @@ import { firstTables } from './migrations/001-first-tables.js';
  * @property {string} tableOptions
  */
 
-/** A released migration is never edited: add the next one. @type {Record<string, (engine: Engine) => string[]>} */
+/**
+ * A released migration is never edited: add the next one.
+ * @type {Record<string, (engine: Engine) => string[]>}
+ */
 const MIGRATIONS = { '001-first-tables': firstTables };
 
 /** Safe when several servers start together. @param {import('./tables.js').Db} db @param {Engine} engine */

@@ -30,7 +30,10 @@ export const clientConfig = (url) => ({
 let statementCount = 0;
 const nameOf = statementCache((_sql, kept) => (kept ? `s${++statementCount}` : undefined));
 
-/** What Kysely needs of a client, with prepared statements and one error for every kind of outage. @param {pg.PoolClient} client */
+/**
+ * What Kysely needs of a client, with prepared statements and one error for every kind of outage.
+ * @param {pg.PoolClient} client
+ */
 function lease(client) {
   let broken = false;
   return {

@@ -9,7 +9,11 @@ import pg from 'pg';
 const CHANNEL = 'store_owner';
 const CHECK_MS = 1_000;
 
-/** PostgreSQL delivers it only if the transaction commits, and in commit order. @param {import('./tables.js').Db} trx @param {Signal} signal */
+/**
+ * PostgreSQL delivers it only if the transaction commits, and in commit order.
+ * @param {import('./tables.js').Db} trx
+ * @param {Signal} signal
+ */
 export async function notify(trx, signal) {
   await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`.execute(trx);
 }

@@ -4,7 +4,10 @@
 /** @import { Db, StoreTables, Tables } from './tables.js' */
 
 /** @typedef {{ storeId: string, ownerId: string }} ShopIdentity */
-/** Kysely cannot work out types for a table that is itself a type parameter. @typedef {Kysely<Record<string, Record<string, unknown>>>} Untyped */
+/**
+ * Kysely cannot work out types for a table that is itself a type parameter.
+ * @typedef {Kysely<Record<string, Record<string, unknown>>>} Untyped
+ */
 
 const [STORE_SLOT, ID_SLOT] = ['<store>', '<id>'];
 
@@ -21,7 +24,11 @@ export class ShopReader {
     this.id = storeId;
   }
 
-  /** @template {keyof StoreTables} Table @param {Table} table @returns {SelectQueryBuilder<Tables, Table, {}>} */
+  /**
+   * @template {keyof StoreTables} Table
+   * @param {Table} table
+   * @returns {SelectQueryBuilder<Tables, Table, {}>}
+   */
   selectFrom(table) {
     const query = this.#db.selectFrom(/** @type {string} */ (table));
     return /** @type {never} */ (query.where(storeColumn(table), '=', this.id));
@@ -40,9 +47,8 @@ export class ShopReader {
       const db = /** @type {Db} */ (/** @type {unknown} */ (shop.#db));
       const query = compiled.get(db) ?? build(new ShopReader(db, STORE_SLOT), ID_SLOT).compile();
       compiled.set(db, query);
-      const parameters = query.parameters.map((value) =>
-        value === STORE_SLOT ? shop.id : value === ID_SLOT ? id : value,
-      );
+      const given = new Map().set(STORE_SLOT, shop.id).set(ID_SLOT, id);
+      const parameters = query.parameters.map((value) => given.get(value) ?? value);
       return (await db.executeQuery({ ...query, parameters })).rows[0];
     };
   }
@@ -72,19 +78,31 @@ export class ShopWriter extends ShopReader {
     return /** @type {never} */ (query.values(rows.map((row) => ({ ...row, store_id: this.id }))));
   }
 
-  /** @template {keyof StoreTables} Table @param {Table} table @returns {UpdateQueryBuilder<Tables, Table, Table, UpdateResult>} */
+  /**
+   * @template {keyof StoreTables} Table
+   * @param {Table} table
+   * @returns {UpdateQueryBuilder<Tables, Table, Table, UpdateResult>}
+   */
   updateTable(table) {
     const query = this.#db.updateTable(/** @type {string} */ (table));
     return /** @type {never} */ (query.where(storeColumn(table), '=', this.id));
   }
 
-  /** @template {keyof StoreTables} Table @param {Table} table @returns {DeleteQueryBuilder<Tables, Table, DeleteResult>} */
+  /**
+   * @template {keyof StoreTables} Table
+   * @param {Table} table
+   * @returns {DeleteQueryBuilder<Tables, Table, DeleteResult>}
+   */
   deleteFrom(table) {
     const query = this.#db.deleteFrom(/** @type {string} */ (table));
     return /** @type {never} */ (query.where(storeColumn(table), '=', this.id));
   }
 
-  /** Tells the owner's sockets, on every server, after the commit. @param {OrderSignal['type']} type @param {OrderSignal['order']} order */
+  /**
+   * Tells the owner's sockets, on every server, after the commit.
+   * @param {OrderSignal['type']} type
+   * @param {OrderSignal['order']} order
+   */
   announce(type, { id, status, courierId, updatedAt }) {
     const order = { id, status, courierId, updatedAt };
     return this.#announce({ type, storeId: this.id, ownerId: this.ownerId, order });

@@ -70,7 +70,11 @@ export async function openSqlite(path) {
   return { db, write, background: { db, write }, signals, close: () => db.destroy() };
 }
 
-/** Writes one consistent snapshot of a database that may be in use. @param {string} path @param {string} copy */
+/**
+ * Writes one consistent snapshot of a database that may be in use.
+ * @param {string} path
+ * @param {string} copy
+ */
 export function copySqlite(path, copy) {
   const file = new Sqlite(path, { fileMustExist: true, timeout: PATIENCE_MS });
   try {

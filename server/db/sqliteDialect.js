@@ -13,7 +13,10 @@ const FUNCTIONS = {
 const renamed = (node) => ({ ...node, func: FUNCTIONS[node.func] ?? node.func });
 
 class Compiler extends SqliteQueryCompiler {
-  /** Row locks are dropped: a transaction holds the whole file. @param {import('kysely').SelectQueryNode} node */
+  /**
+   * Row locks are dropped: a transaction holds the whole file.
+   * @param {import('kysely').SelectQueryNode} node
+   */
   visitSelectQuery(node) {
     super.visitSelectQuery({ ...node, endModifiers: undefined });
   }

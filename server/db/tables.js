@@ -2,7 +2,10 @@
 /** @import { Generated, GeneratedAlways } from 'kysely' */
 /** @import * as Api from '../../utils/types.js' */
 
-/** SQLite reads a boolean back as 0 or 1. @typedef {import('kysely').ColumnType<boolean | number, boolean, boolean>} Flag */
+/**
+ * SQLite reads a boolean back as 0 or 1.
+ * @typedef {import('kysely').ColumnType<boolean | number, boolean, boolean>} Flag
+ */
 
 /**
  * @typedef {object} Profiles
@@ -49,7 +52,9 @@
  * @property {string | null} deleted_at
  */
 
-/** @typedef {{ id: string, store_id: string, touched_at: string, thumbnail: Buffer, picture: Buffer }} Images */
+/**
+ * @typedef {{ id: string, store_id: string, touched_at: string, thumbnail: Buffer, picture: Buffer }} Images
+ */
 /** @typedef {{ store_id: string, product_id: string, position: number, image_id: string }} ProductImages */
 
 /**

@@ -27,7 +27,10 @@ function send(listeners, event) {
 export class Audience {
   /** By profile id. @type {Map<string, Set<Listener>>} */
   #listeners = new Map();
-  /** By profile id: signals wait here while the ones before them are being delivered. @type {Map<string, Signal[]>} */
+  /**
+   * By profile id: signals wait here while the ones before them are being delivered.
+   * @type {Map<string, Signal[]>}
+   */
   #queues = new Map();
   #db;
   #log;
@@ -86,7 +89,11 @@ export class Audience {
     else void this.#drain(profileId, [signal]);
   }
 
-  /** Delivers one owner's signals in the order of their commits. @param {string} profileId @param {Signal[]} queue */
+  /**
+   * Delivers one owner's signals in the order of their commits.
+   * @param {string} profileId
+   * @param {Signal[]} queue
+   */
   async #drain(profileId, queue) {
     this.#queues.set(profileId, queue);
     while (queue.length > 0) {

@@ -9,7 +9,9 @@ import { Audience } from './audience.js';
 
 const AUTH_WAIT_MS = 5_000;
 const MESSAGE_BYTES = 4_096;
-/** A sign-out is signalled at once. This catches the rest: idle sessions, and a reset from the command line. */
+/**
+ * A sign-out is signalled at once. This catches the rest: idle sessions, and a reset from the command line.
+ */
 const SESSION_CHECK_MS = 1_000;
 const TRY_AGAIN_LATER = 1013;
 
@@ -23,7 +25,10 @@ function tokenIn(message) {
   }
 }
 
-/** @param {import('fastify').FastifyInstance} api @param {{ database: import('../db/database.js').Database }} services */
+/**
+ * @param {import('fastify').FastifyInstance} api
+ * @param {{ database: import('../db/database.js').Database }} services
+ */
 export async function eventRoutes(api, { database }) {
   const { log } = api;
   await api.register(websocket, {

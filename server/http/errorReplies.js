@@ -15,7 +15,12 @@ function asRefusal(error) {
   return new Refusal(statusCode < 500 ? 'bad_request' : 'internal');
 }
 
-/** The one way in which an error reaches a caller. @param {Error} error @param {FastifyRequest} request @param {FastifyReply} reply */
+/**
+ * The one way in which an error reaches a caller.
+ * @param {Error} error
+ * @param {FastifyRequest} request
+ * @param {FastifyReply} reply
+ */
 export function replyWithError(error, request, reply) {
   const { code, message, details, statusCode, retryAfter } = asRefusal(error);
   if (statusCode >= 500) request.log.error({ req: request, err: error }, message);

@@ -15,7 +15,12 @@ export function acceptJson(api) {
   );
 }
 
-/** @template Value @param {Parameters<typeof check<Value>>[0]} schema @param {unknown} input @returns {Value} */
+/**
+ * @template Value
+ * @param {Parameters<typeof check<Value>>[0]} schema
+ * @param {unknown} input
+ * @returns {Value}
+ */
 export function valid(schema, input) {
   const { value, errors } = check(schema, input);
   if (errors) throw invalid(errors);

@@ -8,7 +8,11 @@ const CURSOR_CHARACTERS = 8_000;
 
 /** @typedef {{ limit: number, cursor?: string | null }} PageQuery */
 
-/** A list's query string: its own filters, and paging. @template {import('yup').ObjectShape} Shape @param {Shape} filters */
+/**
+ * A list's query string: its own filters, and paging.
+ * @template {import('yup').ObjectShape} Shape
+ * @param {Shape} filters
+ */
 export const listQuery = (filters) =>
   record({
     ...filters,

@@ -21,7 +21,10 @@ const WRONG_PASSWORD_WINDOW_MS = 15 * MINUTE_MS;
 /** @type {RateLimits} */
 const NO_LIMITS = { countUser: async () => {}, countEntry: async () => {}, countGuess: () => () => {} };
 
-/** The plugin cannot take a count back, so wrong passwords are counted here. @returns {RateLimits['countGuess']} */
+/**
+ * The plugin cannot take a count back, so wrong passwords are counted here.
+ * @returns {RateLimits['countGuess']}
+ */
 function guessCounter() {
   /** @type {Map<string, { count: number, endsAt: number }>} */
   const windows = new Map();
@@ -48,7 +51,11 @@ function guessCounter() {
   };
 }
 
-/** @param {FastifyInstance} api @param {number} requestsAMinute For one user; 0 turns every limit off. @returns {Promise<RateLimits>} */
+/**
+ * @param {FastifyInstance} api
+ * @param {number} requestsAMinute For one user; 0 turns every limit off.
+ * @returns {Promise<RateLimits>}
+ */
 export async function createRateLimits(api, requestsAMinute) {
   if (requestsAMinute === 0) return NO_LIMITS;
   await api.register(rateLimit, { global: false });

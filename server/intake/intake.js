@@ -31,7 +31,10 @@ const findWaiting = ({ db }) =>
     .limit(BATCH)
     .execute();
 
-/** The channel's customers come with no key to search and sort them by. Gives how many got one. @param {Connection} connection */
+/**
+ * The channel's customers come with no key to search and sort them by. Gives how many got one.
+ * @param {Connection} connection
+ */
 async function indexCustomers(connection) {
   /** @param {import('../db/tables.js').Db} db */
   const waiting = (db) =>
@@ -80,6 +83,7 @@ export const startIntake = (connection, log, onTakenIn) =>
       if (ownerId !== null && takenIn.length > 0) onTakenIn({ storeId, ownerId }, takenIn);
       handled += takenIn.length + setAside.length;
     });
+    // A failure is reported only once every batch has ended, so that two rounds never overlap.
     await Promise.allSettled(batches);
     await Promise.all(batches);
     return handled === BATCH || indexed === BATCH;

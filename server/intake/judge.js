@@ -7,7 +7,9 @@ import { orderSchema } from '../../utils/schemas.js';
 /** @import { FieldError } from '../../utils/errorCodes.js' */
 /** @import { OrderItem } from '../../utils/types.js' */
 
-/** @typedef {{ productId: string, qty: number, unitPrice: number | null, lineDiscount: number | null }} WrittenLine */
+/**
+ * @typedef {{ productId: string, qty: number, unitPrice: number | null, lineDiscount: number | null }} WrittenLine
+ */
 
 /**
  * @typedef {object} WrittenOrder
@@ -20,7 +22,9 @@ import { orderSchema } from '../../utils/schemas.js';
  * @property {string} createdAt
  */
 
-/** @typedef {{ address: string | null, notes: string | null, createdAt: string, items: OrderItem[] }} SoundOrder */
+/**
+ * @typedef {{ address: string | null, notes: string | null, createdAt: string, items: OrderItem[] }} SoundOrder
+ */
 
 /** What only the channel can give. The rest follows the rules of a manual order. */
 const channelSchema = record({
@@ -41,7 +45,9 @@ const asIso = (time) => time.replace(/^(\S+) (?=\d)/, '$1T').replace(/(T[\d:.]+)
 const refused = (errors) => ({ reason: errors.map(({ field, code }) => `${field}: ${code}`).join(', ') });
 
 /**
- * @param {WrittenOrder} written @param {WrittenLine[]} lines @param {import('../stock/shelf.js').Shelf} shelf
+ * @param {WrittenOrder} written
+ * @param {WrittenLine[]} lines
+ * @param {import('../stock/shelf.js').Shelf} shelf
  * @returns {{ order: SoundOrder, reason?: never } | { order?: never, reason: string }} A reason names fields, never values.
  */
 export function judgeOrder(written, lines, shelf) {

@@ -60,7 +60,8 @@ async function readLines(db, orderIds) {
 /**
  * Takes in one store's waiting orders, in the order given, and sets the bad ones aside.
  * These rows are not yet known to be the store's, so they are read and written without its `Shop`.
- * @param {Transaction} tx @param {{ storeId: string, ownerId: string | null, orderIds: string[] }} batch
+ * @param {Transaction} tx
+ * @param {{ storeId: string, ownerId: string | null, orderIds: string[] }} batch
  * @returns {Promise<Outcome>}
  */
 export async function takeIn(tx, { storeId, ownerId, orderIds }) {

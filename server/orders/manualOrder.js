@@ -53,7 +53,11 @@ async function insertOrder(shop, order) {
   await shop.insertInto('order_items', lines).execute();
 }
 
-/** An order that the owner enters: accepted from the start, or already handed over. @param {ShopWriter} shop @param {OrderInput} input */
+/**
+ * An order that the owner enters: accepted from the start, or already handed over.
+ * @param {ShopWriter} shop
+ * @param {OrderInput} input
+ */
 export async function createManualOrder(shop, input) {
   const customer = await customerOf(shop, input);
   const shelf = await readShelf(shop, input.items, { lock: true });

@@ -85,7 +85,10 @@ export const lockOrder = async (shop, id) =>
 export const readOrders = async (shop, ids) =>
   (await orderRows(shop).where('orders.id', 'in', ids).orderBy('number').execute()).map(toOrder);
 
-/** @param {ShopReader} shop @param {import('../http/paging.js').PageQuery & { status?: OrderStatus }} filters */
+/**
+ * @param {ShopReader} shop
+ * @param {import('../http/paging.js').PageQuery & { status?: OrderStatus }} filters
+ */
 export async function listOrders(shop, { status, cursor, limit }) {
   let query = orderRows(shop).orderBy('number', 'desc');
   if (status) query = query.where('status', '=', status);

@@ -19,13 +19,23 @@ export async function savePhoto(shop, sizes) {
   return toPhoto(id);
 }
 
-/** Open to anyone who has the id, which cannot be guessed. @param {Db} db @param {string} id @param {'picture' | 'thumbnail'} size */
+/**
+ * Open to anyone who has the id, which cannot be guessed.
+ * @param {Db} db
+ * @param {string} id
+ * @param {'picture' | 'thumbnail'} size
+ */
 export async function readPhoto(db, id, size) {
   const row = await db.selectFrom('images').select(size).where('id', '=', id).executeTakeFirst();
   return row?.[size];
 }
 
-/** Replaces a product's photos. @param {ShopWriter} shop @param {string} productId @param {string[]} imageIds */
+/**
+ * Replaces a product's photos.
+ * @param {ShopWriter} shop
+ * @param {string} productId
+ * @param {string[]} imageIds
+ */
 export async function setProductPhotos(shop, productId, imageIds) {
   const wanted = [...new Set(imageIds)];
   const before = await shop

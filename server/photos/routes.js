@@ -19,7 +19,10 @@ async function readUpload(request) {
   }
 }
 
-/** @param {import('fastify').FastifyInstance} api @param {{ database: import('../db/database.js').Database }} services */
+/**
+ * @param {import('fastify').FastifyInstance} api
+ * @param {{ database: import('../db/database.js').Database }} services
+ */
 export async function photoRoutes(api, { database }) {
   await api.register(multipart, {
     limits: { fileSize: LIMITS.photoBytes, fields: 10, fieldSize: 1024, parts: 11 },

@@ -45,7 +45,11 @@ export const parseDiscounts = (stored) => JSON.parse(stored);
 /** @param {ShopReader} shop */
 const productRows = (shop) => catalogue(shop).select(COLUMNS);
 
-/** @param {import('kysely').InferResult<ReturnType<typeof productRows>>[number]} row @param {number} now @returns {Product} */
+/**
+ * @param {import('kysely').InferResult<ReturnType<typeof productRows>>[number]} row
+ * @param {number} now
+ * @returns {Product}
+ */
 function toProduct(row, now) {
   const discounts = parseDiscounts(row.discounts);
   return {

@@ -28,7 +28,9 @@ export async function listCategories(shop) {
 
 /**
  * Gives the id of the category that a product is joining. The spelling in use stands, unless no other product uses it.
- * @param {ShopWriter} shop @param {string} productId @param {string} name
+ * @param {ShopWriter} shop
+ * @param {string} productId
+ * @param {string} name
  */
 export async function joinCategory(shop, productId, name) {
   const key = categoryKey(name);

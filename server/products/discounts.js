@@ -8,7 +8,9 @@ import { invalid } from '../errors.js';
 /**
  * Checks a product's discounts against its price, and gives the column's value.
  * A discount whose terms are unchanged keeps its id.
- * @param {number} price @param {DiscountTerms[]} wanted @param {Discount[]} stored
+ * @param {number} price
+ * @param {DiscountTerms[]} wanted
+ * @param {Discount[]} stored
  */
 export function settleDiscounts(price, wanted, stored) {
   const unclaimed = [...stored];

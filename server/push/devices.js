@@ -4,7 +4,12 @@ import { sha256 } from '../hash.js';
 
 /** @import { Transaction } from '../db/database.js' */
 
-/** A push token belongs to one session, and a session has one token. @param {Transaction} tx @param {string} sessionId @param {string} token */
+/**
+ * A push token belongs to one session, and a session has one token.
+ * @param {Transaction} tx
+ * @param {string} sessionId
+ * @param {string} token
+ */
 export async function registerDevice({ db }, sessionId, token) {
   const session = await liveSessions(db)
     .select('id')
@@ -21,7 +26,11 @@ export async function registerDevice({ db }, sessionId, token) {
     .execute();
 }
 
-/** The phones on which this owner is signed in. @param {import('../db/tables.js').Db} db @param {string} ownerId */
+/**
+ * The phones on which this owner is signed in.
+ * @param {import('../db/tables.js').Db} db
+ * @param {string} ownerId
+ */
 export const devicesOf = (db, ownerId) =>
   liveSessions(db)
     .innerJoin('devices', 'devices.session_id', 'sessions.id')

@@ -33,7 +33,11 @@ function waitAskedFor(header) {
   return /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now() || undefined;
 }
 
-/** Keeps only codes: the library's error also holds the request, with its tokens. @param {unknown} error @returns {Attempt} */
+/**
+ * Keeps only codes: the library's error also holds the request, with its tokens.
+ * @param {unknown} error
+ * @returns {Attempt}
+ */
 function judge(error) {
   const response = error instanceof gaxios.GaxiosError ? error.response : undefined;
   if (!response) return { outcome: 'again', cause: 'no answer' };

@@ -15,7 +15,8 @@ const isolated = (text) => `\u2066${text}\u2069`;
 
 /**
  * It names no customer: it passes through Google, and shows on a locked screen.
- * @param {Order} order @param {{ token: string, locale: Locale }} device
+ * @param {Order} order
+ * @param {{ token: string, locale: Locale }} device
  */
 export function newOrderMessage(order, { token, locale }) {
   const texts = TEXTS[locale];

@@ -12,7 +12,8 @@ import { timeNow } from '../time.js';
 
 /**
  * Changes the stock in one statement that carries its own conditions. Gives the new stock, or nothing if it cannot.
- * @param {ShopWriter} shop @param {Move} move
+ * @param {ShopWriter} shop
+ * @param {Move} move
  */
 async function shift(shop, { productId, delta, reason }) {
   // A cancelled order returns its stock even to a full shelf.
@@ -43,7 +44,12 @@ async function record(shop, moves) {
   return rows;
 }
 
-/** A change that the owner makes by hand. @param {ShopWriter} shop @param {Move} move @returns {Promise<Movement & { stock: number }>} */
+/**
+ * A change that the owner makes by hand.
+ * @param {ShopWriter} shop
+ * @param {Move} move
+ * @returns {Promise<Movement & { stock: number }>}
+ */
 export async function moveStock(shop, move) {
   const { productId, delta, reason } = move;
   const stock = await shift(shop, move);
@@ -67,7 +73,11 @@ export async function moveStock(shop, move) {
   return { id, productId, delta, reason, orderId: null, orderNumber: null, at, stock };
 }
 
-/** Makes moves that the caller has checked under lock. @param {ShopWriter} shop @param {Move[]} moves In product id order. */
+/**
+ * Makes moves that the caller has checked under lock.
+ * @param {ShopWriter} shop
+ * @param {Move[]} moves In product id order.
+ */
 export async function moveStockForOrder(shop, moves) {
   for (const move of moves) {
     if ((await shift(shop, move)) === undefined) throw new Error('Stock changed under its lock');

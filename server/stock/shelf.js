@@ -8,13 +8,17 @@ import { moveStockForOrder } from './movements.js';
 /** @import { Discount, Order, Shortage } from '../../utils/types.js' */
 /** @import { ShopWriter } from '../db/shop.js' */
 
-/** @typedef {{ name: string, price: number, discounts: Discount[], stock: number, active: boolean, deleted: boolean }} ShelfProduct */
+/**
+ * @typedef {{ name: string, price: number, discounts: Discount[], stock: number, active: boolean, deleted: boolean }} ShelfProduct
+ */
 /** @typedef {Map<string, ShelfProduct>} Shelf */
 /** @typedef {Pick<Order, 'id' | 'items'>} OrderLines */
 
 /**
  * Reads the products on these lines, deleted ones too. Locks are taken in id order, so that two orders never deadlock.
- * @param {ShopWriter} shop @param {{ productId: string }[]} lines @param {{ lock: boolean }} options
+ * @param {ShopWriter} shop
+ * @param {{ productId: string }[]} lines
+ * @param {{ lock: boolean }} options
  * @returns {Promise<Shelf>}
  */
 export async function readShelf(shop, lines, { lock }) {
@@ -47,7 +51,12 @@ const movesOf = ({ id, items }, reason) =>
     orderId: id,
   }));
 
-/** Takes all of an order's stock, or refuses and names each short product. @param {ShopWriter} shop @param {OrderLines} order @param {Shelf} shelf Locked. */
+/**
+ * Takes all of an order's stock, or refuses and names each short product.
+ * @param {ShopWriter} shop
+ * @param {OrderLines} order
+ * @param {Shelf} shelf Locked.
+ */
 export async function takeStock(shop, order, shelf) {
   /** @type {Shortage[]} */
   const shortages = [];

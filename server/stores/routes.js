@@ -3,7 +3,10 @@ import { SIGNED_IN } from '../http/access.js';
 import { validBody } from '../http/input.js';
 import { changeStore, createStore, readStore } from './stores.js';
 
-/** @param {import('fastify').FastifyInstance} api @param {{ database: import('../db/database.js').Database }} services */
+/**
+ * @param {import('fastify').FastifyInstance} api
+ * @param {{ database: import('../db/database.js').Database }} services
+ */
 export async function storeRoutes(api, { database }) {
   api.post('/store', SIGNED_IN, async (request, reply) => {
     const input = validBody(storeSchema, request);

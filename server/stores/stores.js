@@ -37,7 +37,8 @@ export async function changeStore(shop, { name, businessType, phone, address }) 
 /**
  * Takes the next `count` order numbers, and gives the first. The store's row stays locked until the commit,
  * so numbers appear in order and with no gap.
- * @param {ShopWriter} shop @param {number} count
+ * @param {ShopWriter} shop
+ * @param {number} count
  */
 export async function takeOrderNumbers(shop, count) {
   const { last } = await shop

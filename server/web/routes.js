@@ -9,7 +9,10 @@ import { CACHE_FOR_GOOD } from '../http/caching.js';
 const HASHED = /^(_expo[\\/]static|assets)[\\/]/;
 const PLAIN_HOST = /^[\w.-]+(:\d+)?$/;
 
-/** Older Safari does not count a host's own WebSocket as 'self'. @param {import('node:http').IncomingMessage} request */
+/**
+ * Older Safari does not count a host's own WebSocket as 'self'.
+ * @param {import('node:http').IncomingMessage} request
+ */
 const ownSocket = ({ headers: { host = '' } }) => (PLAIN_HOST.test(host) ? `ws://${host} wss://${host}` : '');
 
 const POLICY = {

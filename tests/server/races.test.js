@@ -1,4 +1,5 @@
 // Each race is forced: the requests are held at a lock until all are under way, then let go together.
+import { hash } from '@node-rs/argon2';
 import countBy from 'lodash/countBy.js';
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
@@ -195,6 +196,18 @@ test('a double tap makes one account, and one store', async () => {
     ),
     { 201: 1, store_exists: 3 },
   );
+});
+
+test('a sign-in that overlaps a password reset gets no session on the old password', async () => {
+  const { id, email } = await signUp(server.url);
+  const newHash = await hash('another password');
+  const [signingIn] = await outside.transaction(async () => {
+    await outside.query('UPDATE profiles SET password_hash = ? WHERE id = ?', [newHash, id]);
+    const pending = anyone.send('POST', '/auth/sign-in', { email, password: PASSWORD });
+    await outside.untilWaiting(1);
+    return [pending];
+  });
+  assert.deepEqual(outcomes([await signingIn]), { invalid_credentials: 1 });
 });
 
 test('an online order that every server finds at once is taken in once', async () => {
