@@ -37,6 +37,11 @@ export default [
     },
   },
   {
+    // The app's packages are devDependencies, so that an installed server does not carry them.
+    files: ['server/**', 'utils/**'],
+    rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+  },
+  {
     files: ['utils/**'],
     rules: {
       'no-restricted-imports': [

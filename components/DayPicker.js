@@ -1,7 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from './Button';
+import { calendarProps } from './calendar';
 import { Dialog } from './Dialog';
 import { Tap } from './Tap';
 
@@ -14,39 +15,17 @@ import { Tap } from './Tap';
  * @property {(day: string) => void} onChange
  */
 
-/** Lies unseen over its parent, and opens the platform's calendar. @param {DayPickerProps} props */
+/** Lies unseen over its parent, and opens the platform's calendar: here, that of iOS. @param {DayPickerProps} props */
 export function DayPicker({ label, doneLabel, locale, day, onChange }) {
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
-  // The calendar runs in UTC, so that the day tapped is the day given whatever the phone's zone.
-  const calendar = open && (
-    <DateTimePicker
-      testID="calendar"
-      value={new Date(`${day}T12:00:00Z`)}
-      timeZoneName="UTC"
-      locale={locale}
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
-      onDismiss={close}
-      onValueChange={(_event, date) => {
-        if (Platform.OS === 'android') close();
-        onChange(date.toISOString().slice(0, 10));
-      }}
-    />
-  );
   return (
     <>
-      <Tap
-        aria-label={label}
-        aria-valuetext={day}
-        onPress={() => setOpen(true)}
-        style={StyleSheet.absoluteFill}
-      />
-      {Platform.OS === 'ios' && open ? (
+      <Tap aria-label={label} onPress={() => setOpen(true)} style={StyleSheet.absoluteFill} />
+      {open && (
         <Dialog title={label} onClose={close} actions={<Button label={doneLabel} onPress={close} />}>
-          {calendar}
+          <DateTimePicker display="inline" locale={locale} {...calendarProps(day, onChange)} />
         </Dialog>
-      ) : (
-        calendar
       )}
     </>
   );

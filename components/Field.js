@@ -1,23 +1,6 @@
 import { Row, Stack } from './Stack';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { height, radius, space, themed } from './theme';
-
-/** The box that every kind of input sits in. */
-export const useBoxStyles = themed((colors) => ({
-  box: {
-    minHeight: height.field,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.control,
-    backgroundColor: colors.card,
-  },
-  padded: { paddingHorizontal: space.md, gap: space.sm },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
-}));
 
 /** @typedef {{ label: string, hint?: string, error?: string }} FieldProps */
 

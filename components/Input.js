@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     fontFamily: font.regular,
-    // The box around it shows the focus.
+    // The `Box` around it shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

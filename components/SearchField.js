@@ -1,7 +1,6 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './Box';
 import { IconButton } from './Button';
-import { useBoxStyles } from './Field';
 import { Icon } from './Icon';
 import { Input } from './Input';
 import { height, space } from './theme';
@@ -10,10 +9,8 @@ const styles = StyleSheet.create({ search: { minHeight: height.touch, paddingSta
 
 /** @param {{ label: string, clearLabel: string, value: string, maxLength: number, onChange: (text: string) => void }} props */
 export function SearchField({ label, clearLabel, value, maxLength, onChange }) {
-  const box = useBoxStyles();
-  const [focused, setFocused] = useState(false);
   return (
-    <View style={[box.box, styles.search, focused && box.focused]}>
+    <Box style={styles.search}>
       <Icon name="search" color="muted" />
       <Input
         role="searchbox"
@@ -22,13 +19,11 @@ export function SearchField({ label, clearLabel, value, maxLength, onChange }) {
         value={value}
         maxLength={maxLength}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
       />
       {value !== '' && <IconButton icon="x" label={clearLabel} onPress={() => onChange('')} />}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View, useColorScheme } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
-import { Field, useBoxStyles } from './Field';
+import { Box } from './Box';
+import { Field } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { height } from './theme';
@@ -21,11 +22,10 @@ const styles = StyleSheet.create({ cover: COVER, touch: { minHeight: height.fiel
  * }} props
  */
 export function Select({ label, hint, error, value, options, emptyLabel, doneLabel, onChange }) {
-  const box = useBoxStyles();
   const chosen = options.find((option) => option.value === value);
   return (
     <Field label={label} hint={hint} error={error}>
-      <View style={[box.box, box.padded, Boolean(error) && box.invalid]}>
+      <Box padded invalid={Boolean(error)}>
         <Text typed flex="grow" color={chosen ? 'ink' : 'muted'} aria-hidden>
           {chosen?.label ?? emptyLabel}
         </Text>
@@ -45,7 +45,7 @@ export function Select({ label, hint, error, value, options, emptyLabel, doneLab
             <View style={styles.touch} />
           </PickerSelect>
         </View>
-      </View>
+      </Box>
     </Field>
   );
 }

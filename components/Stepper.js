@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './Box';
 import { IconButton } from './Button';
-import { useBoxStyles } from './Field';
 import { Input } from './Input';
 import { font, height } from './theme';
 
@@ -19,9 +19,8 @@ const styles = StyleSheet.create({
  * @param {(step: 1 | -1) => void} props.onStep
  */
 export function Stepper({ labels, value, invalid, onChange, onStep }) {
-  const box = useBoxStyles();
   return (
-    <View style={[box.box, styles.stepper, invalid && box.invalid]}>
+    <Box invalid={invalid} style={styles.stepper}>
       <IconButton icon="minus" color="primary" label={labels.less} onPress={() => onStep(-1)} />
       <Input
         aria-label={labels.count}
@@ -32,6 +31,6 @@ export function Stepper({ labels, value, invalid, onChange, onStep }) {
         style={styles.count}
       />
       <IconButton icon="plus" color="primary" label={labels.more} onPress={() => onStep(1)} />
-    </View>
+    </Box>
   );
 }

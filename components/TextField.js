@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Field, useBoxStyles } from './Field';
+import { Box } from './Box';
+import { Field } from './Field';
 import { Input } from './Input';
 import { Text } from './Text';
 import { space } from './theme';
@@ -16,30 +16,18 @@ const styles = StyleSheet.create({ unit: { paddingEnd: space.md } });
  */
 
 /** @param {TextFieldProps} props */
-export function TextField({ label, hint, error, unit, accessory, onChange, onBlur, ...props }) {
-  const box = useBoxStyles();
-  const [focused, setFocused] = useState(false);
+export function TextField({ label, hint, error, unit, accessory, onChange, ...props }) {
   return (
     <Field label={label} hint={hint} error={error}>
-      <View style={[box.box, focused && box.focused, Boolean(error) && box.invalid]}>
-        <Input
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          {...props}
-          onChangeText={onChange}
-          onFocus={() => setFocused(true)}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-        />
+      <Box invalid={Boolean(error)}>
+        <Input aria-label={label} aria-invalid={Boolean(error)} {...props} onChangeText={onChange} />
         {unit !== undefined && (
           <View style={styles.unit}>
             <Text color="muted">{unit}</Text>
           </View>
         )}
         {accessory}
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { Navigation, STACK_OPTIONS } from '../components/Navigation';
+import { Navigation, STACK_PROPS } from '../components/Navigation';
 import { useWords } from '../src/i18n/useWords';
 import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
@@ -21,7 +21,7 @@ export function EntryNavigator({ signedIn }) {
   const { t } = useWords();
   return (
     <Navigation linking={linking} title={t('app.name')}>
-      <Entry.Navigator screenOptions={STACK_OPTIONS}>
+      <Entry.Navigator {...STACK_PROPS}>
         {signedIn ? (
           <Entry.Screen name="StoreSetup" component={StoreSetupScreen} />
         ) : (

@@ -1,8 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused, useNavigationContainerRef } from '@react-navigation/native';
+import { useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { Platform } from 'react-native';
-import { Navigation, STACK_OPTIONS } from '../../components/Navigation';
+import { Navigation, STACK_PROPS, TAB_PROPS } from '../../components/Navigation';
 import { Stack } from '../../components/Stack';
 import { useWords } from '../i18n/useWords';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -24,23 +23,9 @@ const Root = /** @type {typeof createStackNavigator<Routes>} */ (createStackNavi
 /** Another order or product is another screen, never new parameters for a form in use. @param {{ params?: { id?: string } }} route */
 const byId = ({ params }) => params?.id ?? 'new';
 
-/** A browser keeps the other tabs in the page, where the keyboard would reach them. @param {{ children: import('react').ReactNode }} props */
-function HiddenWhenAway({ children }) {
-  const away = !useIsFocused() && Platform.OS === 'web';
-  return (
-    <Stack grow style={/** @type {object} */ (away ? { visibility: 'hidden' } : {})}>
-      {children}
-    </Stack>
-  );
-}
-
 function Tabs() {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <HiddenWhenAway>{children}</HiddenWhenAway>}
-    >
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} {...TAB_PROPS}>
       <Tab.Screen name="Orders" component={OrdersScreen} />
       <Tab.Screen name="Products" component={ProductsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
@@ -56,7 +41,7 @@ export function ShopNavigator() {
       <OfflineNotice />
       <Stack grow>
         <Navigation ref={navigation} linking={linking} title={t('app.name')}>
-          <Root.Navigator screenOptions={STACK_OPTIONS}>
+          <Root.Navigator {...STACK_PROPS}>
             <Root.Screen name="Tabs" component={Tabs} />
             <Root.Screen name="OrderDetail" component={OrderDetailScreen} getId={byId} />
             <Root.Screen name="ManualOrder" component={ManualOrderScreen} />

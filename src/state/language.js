@@ -4,11 +4,11 @@ import { applyDirection } from '../platform/direction';
 import { accountApi } from './accountApi';
 
 /** @import { Locale } from '../../utils/types.js' */
-/** @import { AppDispatch, AppThunk } from './store' */
+/** @import { AppThunk } from './store' */
 
 const CHOSEN = 'device.language';
-/** Set while the server, which words the pushes, has not heard of a change. */
-const UNSENT = 'account.languageUnsent';
+/** The language that the server, which words the pushes, last heard of from this device. */
+const HEARD = 'account.languageHeard';
 
 /** @param {Locale} locale */
 async function speak(locale) {
@@ -20,20 +20,22 @@ async function speak(locale) {
 export const restoreLanguage = async () =>
   speak(asLocale(await AsyncStorage.getItem(CHOSEN)) ?? deviceLocale());
 
-/** @param {AppDispatch} dispatch */
-export async function sendLanguage(dispatch) {
-  if (!(await AsyncStorage.getItem(UNSENT))) return;
+/** Tells the server of a change, made in the app or in the device's settings. Signing in is none. @returns {AppThunk} */
+export const sendLanguage = () => async (dispatch, getState) => {
   const locale = currentLocale();
-  const { error } = await dispatch(accountApi.endpoints.setLocale.initiate(locale, { track: false }));
-  if (!error && locale === currentLocale()) await AsyncStorage.removeItem(UNSENT);
-}
+  const heard = await AsyncStorage.getItem(HEARD);
+  if (heard === locale || !getState().session.account) return;
+  const { error } =
+    heard === null ? {} : await dispatch(accountApi.endpoints.setLocale.initiate(locale, { track: false }));
+  if (!error && getState().session.account) await AsyncStorage.setItem(HEARD, locale);
+};
 
 /** Works offline too: the server is told at the next connection. @param {Locale} locale @returns {AppThunk} */
-export const chooseLanguage = (locale) => async (dispatch, getState) => {
+export const chooseLanguage = (locale) => async (dispatch) => {
   await AsyncStorage.multiSet([
     [CHOSEN, locale],
-    [UNSENT, 'yes'],
+    [HEARD, 'none'],
   ]);
   await speak(locale);
-  if (getState().session.account) await sendLanguage(dispatch);
+  await dispatch(sendLanguage());
 };

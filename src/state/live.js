@@ -42,7 +42,7 @@ export function goLive(store, token) {
 
   function catchUp() {
     dispatch(api.util.invalidateTags([...TAGS]));
-    sendLanguage(dispatch);
+    dispatch(sendLanguage());
     stopWatchingPushToken();
     stopWatchingPushToken = watchPushToken(i18n.t('orders.pushChannel'), (pushToken) => {
       dispatch(accountApi.endpoints.registerDevice.initiate(pushToken, { track: false }));

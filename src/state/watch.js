@@ -7,8 +7,14 @@
  */
 export function watch(store, select, onChange) {
   let last = select(store.getState());
-  return store.subscribe(() => {
+  let watching = true;
+  const unsubscribe = store.subscribe(() => {
     const part = select(store.getState());
-    if (part !== last) onChange((last = part));
+    if (watching && part !== last) onChange((last = part));
   });
+  return () => {
+    // Redux still calls a listener that is removed during a dispatch.
+    watching = false;
+    unsubscribe();
+  };
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { getLocales } from 'expo-localization';
@@ -33,4 +34,16 @@ test("a language chosen in More outranks the phone's, and reaches the server", a
   launch();
   await see('Aucune commande pour l’instant');
   expect(reloadAppAsync).not.toHaveBeenCalled();
+});
+
+test("a change of the phone's own language reaches the server too", async () => {
+  getLocales.mockReturnValue([{ languageCode: 'en' }]);
+  const owner = await signedInOwner();
+  const { unmount } = launch();
+  await waitFor(async () => expect(await AsyncStorage.getItem('account.languageHeard')).toBe('en'));
+  unmount();
+
+  getLocales.mockReturnValue([{ languageCode: 'fr' }]);
+  launch();
+  await waitFor(async () => expect((await owner.api('GET', '/profile')).locale).toBe('fr'));
 });

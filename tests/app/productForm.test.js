@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { fill, launch, see, signedInOwner, tap } from '../support/app/phone.js';
@@ -40,7 +40,8 @@ test("the day picked in the phone's calendar counts whole", async () => {
   await tap('Add a discount');
   await fill({ 'Percent off': '25' });
   await tap('Last day (included)');
-  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date('2040-01-10T12:00Z'));
+  const [calendar] = (Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndroid.open).mock.lastCall;
+  await act(async () => calendar.onValueChange({}, new Date('2040-01-10T12:00Z')));
   if (Platform.OS === 'ios') await tap('Done');
   await see('10 January 2040');
   expect(await save()).toMatchObject({

@@ -54,8 +54,10 @@ export function withStep(lines, product, step) {
 /** Takes in newer copies of the basket's products. @param {BasketLine[]} lines @param {Product[]} products */
 export const withProducts = (lines, products) =>
   lines.map((line) => {
-    const product = products.find(({ id }) => id === line.product.id) ?? line.product;
-    return product === line.product ? line : { ...line, product };
+    const product = products.find(
+      ({ id, updatedAt }) => id === line.product.id && updatedAt >= line.product.updatedAt,
+    );
+    return product && product !== line.product ? { ...line, product } : line;
   });
 
 /** @param {BasketLine[]} lines @param {number} now */

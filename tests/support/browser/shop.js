@@ -16,8 +16,8 @@ export function setUpShops() {
   });
   after(() => Promise.all([shared.browser?.close(), shared.server?.stop(), shared.fcm?.stop()]));
 
-  async function open(t, options) {
-    const device = await openDevice(shared.browser, shared.server.url, options);
+  async function open(t, { url = shared.server.url, ...options } = {}) {
+    const device = await openDevice(shared.browser, url, options);
     t.after(async () => {
       await device.context.close();
       assert.deepEqual(device.faults, []);

@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { SHOP_NETWORK_NAME } from '../support/browser/device.js';
+import { photoFile, setUpShops } from '../support/browser/shop.js';
+
+const { shared, newShop } = setUpShops();
+
+test("the app works over plain HTTP on a shop's own network", async (t) => {
+  const { owner, start } = await newShop(t);
+  const app = await start({
+    url: shared.server.url.replace('127.0.0.1', SHOP_NETWORK_NAME),
+    path: '/product',
+    serviceWorkers: 'allow',
+  });
+  assert.equal(await app.page.evaluate(() => window.isSecureContext), false);
+  await app.fill({ Name: 'Amlou', Price: '45', Stock: '2' });
+  await app.pickFiles('Gallery', [await photoFile('brown')]);
+  await app.see('1/5');
+  await app.tap('Save');
+  await app.see('Product saved');
+
+  const [amlou] = await owner.list('/products');
+  assert.equal(amlou.images.length, 1);
+  owner.writeOrder([[amlou, 1]]);
+  await app.see('New order #1');
+});
+
+test("the browser's Back button leaves a screen, and asks first when its form was changed", async (t) => {
+  const { owner, start } = await newShop(t);
+  await owner.addProduct();
+  const app = await start({ path: '/products', viewport: { width: 1280, height: 800 } });
+  await app.tap(/Thé vert/);
+  await app.fill({ Name: 'Thé noir' });
+  await app.page.goBack();
+  await app.tap('Keep editing');
+  assert.equal(await app.field('Name').inputValue(), 'Thé noir');
+  await app.tap('Save');
+  await app.tap(/Thé noir/);
+  await app.see('Edit product');
+  await app.page.goBack();
+  await app.field('Search products').waitFor();
+});
+
+test('a long list draws only the rows in view, and keeps its place behind an order', async (t) => {
+  const { owner, start } = await newShop(t);
+  const tea = await owner.addProduct({ stock: 500 });
+  for (let count = 0; count < 110; count += 1) await owner.sell(tea);
+  const app = await start();
+  await app.see('#110');
+  const pagesAsked = [];
+  app.page.on('request', (request) => request.url().includes('cursor=') && pagesAsked.push(request.url()));
+  assert.ok((await app.text(/^#\d+$/).count()) < 30);
+
+  await app.page.mouse.move(180, 400);
+  await app.page.mouse.wheel(0, 1500);
+  await app.page.waitForTimeout(500);
+  await app.text('#90').scrollIntoViewIfNeeded();
+  const { y } = await app.text('#90').boundingBox();
+  await app.text('#90').click();
+  await app.tap('Start preparing');
+  await app.button('Mark ready').waitFor();
+  await app.tap('Back');
+  await app.button(/^#90 .*Preparing$/).waitFor();
+  assert.equal((await app.text('#90').boundingBox()).y, y);
+  assert.deepEqual(pagesAsked, []);
+});
