@@ -1,7 +1,7 @@
 /** @import { DiscountTerms, PricedLine } from './types.js' */
 /** @typedef {{ price: number, discounts: DiscountTerms[] }} Priced */
 
-/** A discount holds from its start up to, not including, its end. @param {DiscountTerms} discount @param {number} now */
+/** A discount holds from its start up to, not including, its end. @param {Pick<DiscountTerms, 'startsAt' | 'endsAt'>} discount @param {number} now */
 export function discountPhase({ startsAt, endsAt }, now) {
   if (now >= Date.parse(endsAt)) return 'ended';
   return now >= Date.parse(startsAt) ? 'active' : 'upcoming';
