@@ -24,7 +24,6 @@ export function Chips({ children }) {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.chips}

@@ -25,7 +25,14 @@ export function ConfirmProvider({ children }) {
   );
   const confirm = useCallback(
     /** @param {Question} question @returns {Promise<boolean>} */
-    (question) => new Promise((resolve) => setAsked({ ...question, resolve })),
+    (question) =>
+      new Promise((resolve) =>
+        setAsked((replaced) => {
+          // Whoever asked before must not wait for ever.
+          replaced?.resolve(false);
+          return { ...question, resolve };
+        }),
+      ),
     [],
   );
 

@@ -5,7 +5,7 @@ import { forgetAccount, keepAccount, readAccount } from './device';
 import { send } from './http';
 import { restoreLanguage } from './language';
 import { goLive } from './live';
-import { restoreOfflineCopy, saveOfflineCopy } from './offlineCopy';
+import { offlineCopyWriter, restoreOfflineCopy } from './offlineCopy';
 import { started } from './session';
 import { watch } from './watch';
 
@@ -35,7 +35,8 @@ async function restore({ dispatch }) {
 /** Starts the app from what the device holds, and follows each sign-in and sign-out. Gives the function that stops it. @param {AppStore} store */
 export function run(store) {
   const stopped = new AbortController();
-  const save = throttle(() => saveOfflineCopy(store.getState()).catch(console.warn), SAVE_MS, {
+  const writeCopy = offlineCopyWriter();
+  const save = throttle(() => writeCopy(store.getState()).catch(console.warn), SAVE_MS, {
     leading: false,
   });
   let stopLive = () => {};

@@ -126,3 +126,15 @@ test('a form changed after a lost reply says that it was saved, and opens what w
   await app.see('1 × 20.00 DH');
   assert.deepEqual([(await owner.list('/orders')).length, await owner.stockOf(tea)], [1, 9]);
 });
+
+test('a sale past the stock lists the short item, until the quantity is put right', async (t) => {
+  const { owner, tea, app } = await startSale(t);
+  await app.fill({ 'Quantity of Thé vert': '11' });
+  await app.tap('Save');
+  await app.see('Needed: 11 · Left: 10');
+  await app.tap('One less of Thé vert');
+  await app.lose('Needed: 11 · Left: 10');
+  await app.tap('Save');
+  await app.see('Order #1 saved: 200.00 DH');
+  assert.equal(await owner.stockOf(tea), 0);
+});

@@ -82,3 +82,22 @@ test('where a network allows no socket, new orders still arrive', async (t) => {
   await app.button(/^#1 Client Essai/).waitFor();
   assert.equal(await app.text(/^Offline/).count(), 0);
 });
+
+test('the offline copy of very large orders is cut to fit, and the list says that there is more', async (t) => {
+  const { owner, start } = await newShop(t);
+  const { id: productId } = await owner.addProduct({ name: 'ز'.repeat(120), stock: 1_000_000 });
+  const items = Array(200).fill({ productId, qty: 1 });
+  for (let count = 0; count < 20; count += 1) await owner.sell({}, 1, { items });
+  const app = await start();
+  const copy = await eventually(async () => {
+    const saved = await app.page.evaluate(() => localStorage['account.offlineCopy.1']);
+    assert.match(saved, /"number":20/);
+    return saved;
+  });
+  assert.ok(copy.length < 610_000);
+
+  await app.page.route('**/api/**', (route) => route.abort());
+  await app.page.reload();
+  await app.see('#20');
+  await app.see('The rest will load when the connection is back.');
+});

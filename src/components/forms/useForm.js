@@ -1,4 +1,4 @@
-import { getIn, useFormik } from 'formik';
+import { getIn, setIn, useFormik } from 'formik';
 import isEqual from 'lodash/isEqual';
 import { useCallback, useRef, useState } from 'react';
 import { fieldErrorsOf } from '../../../utils/failure.js';
@@ -22,7 +22,7 @@ export function useForm(initialValues, read) {
   const formik = useFormik({ initialValues, onSubmit: async (values) => read(values) });
   const { values, setFormikState } = formik;
   const [seen, setSeen] = useState(initialValues);
-  const [refusal, setRefusal] = useState(/** @type {{ failure: Failure, of: Values } | null} */ (null));
+  const [refusal, setRefusal] = useState(/** @type {Failure | undefined} */ (undefined));
   const [saving, setSaving] = useState(false);
   const busy = useRef(false);
   const inputs = useRef(/** @type {Map<string, { focus(): void } | null>} */ (new Map()));
@@ -33,15 +33,10 @@ export function useForm(initialValues, read) {
   /** @param {string} name @param {boolean} [isAmount] */
   function errorAt(name, isAmount) {
     const checked = submitted || getIn(formik.touched, name) === true;
-    const stillRefused =
-      refusal && getIn(refusal.of, name) === getIn(values, name) ? refusal.failure : undefined;
-    const error = [...(checked ? errors : []), ...fieldErrorsOf(stillRefused)].find(
-      ({ field }) => field === name,
-    );
+
+    const error = [...(checked ? errors : []), ...fieldErrorsOf(refusal)].find(({ field }) => field === name);
     if (error) return fieldErrorText(words, error, isAmount);
-    return stillRefused && BLAMED_FIELD[stillRefused.code] === name
-      ? failureText(words, stillRefused)
-      : undefined;
+    return refusal && BLAMED_FIELD[refusal.code] === name ? failureText(words, refusal) : undefined;
   }
 
   /** Brings the first of these fields into view. @param {(string | undefined)[]} names */
@@ -59,11 +54,11 @@ export function useForm(initialValues, read) {
     if (busy.current) return;
     busy.current = true;
     setSaving(true);
-    setRefusal(null);
+    setRefusal(undefined);
     try {
       const reading = /** @type {ReturnType<typeof read>} */ (await formik.submitForm());
       const failure = reading.errors ? undefined : ((await save(reading.value)) ?? undefined);
-      if (failure) setRefusal({ failure, of: values });
+      setRefusal(failure);
       const fields = (reading.errors ?? fieldErrorsOf(failure)).map(({ field }) => field);
       if (fields.length > 0) onErrors?.(fields);
       focusFirst([...fields, failure && BLAMED_FIELD[failure.code]]);
@@ -73,14 +68,27 @@ export function useForm(initialValues, read) {
     }
   }
 
-  const update = useCallback(
+  /** Takes in a change from elsewhere, such as a product's new stock. */
+  const absorb = useCallback(
     (/** @type {(values: Values) => Values} */ change) =>
       setFormikState((state) => ({ ...state, values: change(state.values) })),
     [setFormikState],
   );
 
+  /** A change by the owner, after which the last refusal may no longer hold. */
+  const update = useCallback(
+    (/** @type {(values: Values) => Values} */ change) => {
+      setRefusal(undefined);
+      absorb(change);
+    },
+    [absorb],
+  );
+
+  /** @param {string} name @param {unknown} value */
+  const set = (name, value) => update((current) => setIn(current, name, value));
+
   /** @type {Failure | undefined} */
-  const failure = submitted && errors.length > 0 ? { code: 'invalid', details: errors } : refusal?.failure;
+  const failure = submitted && errors.length > 0 ? { code: 'invalid', details: errors } : refusal;
 
   return {
     values,
@@ -91,10 +99,11 @@ export function useForm(initialValues, read) {
     failure,
     errorAt,
     submit,
+    absorb,
     update,
     setSeen,
-    /** @param {string} name @param {unknown} value */
-    set: (name, value) => void formik.setFieldValue(name, value),
+    set,
+    forgetRefusal: () => setRefusal(undefined),
 
     /** @param {Values} fresh */
     reset(fresh) {
@@ -106,7 +115,7 @@ export function useForm(initialValues, read) {
     field: (name, { isAmount } = {}) => ({
       value: /** @type {string} */ (getIn(values, name)),
       error: errorAt(name, isAmount),
-      onChange: (/** @type {string} */ text) => void formik.setFieldValue(name, text),
+      onChange: (/** @type {string} */ text) => set(name, text),
       // Passing through an empty field is not yet a mistake.
       onBlur: () => void (getIn(values, name) !== '' && formik.setFieldTouched(name)),
       ref: (/** @type {{ focus(): void } | null} */ input) => void inputs.current.set(name, input),

@@ -27,32 +27,23 @@ function Line({ item }) {
   );
 }
 
-/** @param {{ label: string, total: number }} props */
-export function Total({ label, total }) {
-  const { format } = useWords();
-  return (
-    <Row spread wrap>
-      <Text strong>{label}</Text>
-      <Text strong size="title">
-        {format.money(total)}
-      </Text>
-    </Row>
-  );
-}
-
 /** The order as a till receipt: its column of amounts adds up to the total. @param {{ order: import('../../../utils/types.js').Order }} props */
 export function OrderTicket({ order }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   return (
     <Card title={t('order.items')}>
       {order.items.map((item, index) => (
         <Line key={index} item={item} />
       ))}
       <Divider />
-      <Total
-        label={`${t('common.total')} · ${t(`order.payment.${order.paymentMethod}`)}`}
-        total={order.total}
-      />
+      <Row spread wrap>
+        <Text strong>
+          {t('common.total')} · {t(`order.payment.${order.paymentMethod}`)}
+        </Text>
+        <Text strong size="title">
+          {format.money(order.total)}
+        </Text>
+      </Row>
     </Card>
   );
 }

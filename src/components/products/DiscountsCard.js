@@ -26,7 +26,7 @@ function Discount({ form, index, price }) {
   const { kind, startsAt, endsAt } = discounts[index];
   const at = `discounts[${index}]`;
   const place = index + 1;
-  const phase = discountPhase({ ...discounts[index], value: 0 }, serverNow());
+  const phase = discountPhase({ startsAt, endsAt }, serverNow());
   const Saving = kind === 'percent' ? CountField : AmountField;
 
   /** @param {string} day */

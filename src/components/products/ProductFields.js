@@ -29,7 +29,12 @@ export function DetailsCard({ form, categories }) {
   return (
     <Card title={t('product.details')}>
       <CategoryField categories={categories} field={form.field('category')} />
-      <TextField label={t('product.description')} multiline {...form.field('description')} />
+      <TextField
+        label={t('product.description')}
+        multiline
+        numberOfLines={5}
+        {...form.field('description')}
+      />
       <CountField
         label={t('product.threshold')}
         hint={t('product.thresholdHint')}

@@ -3,74 +3,17 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useConfirm } from '../../../components/Confirm';
 import { Page, Screen } from '../../../components/Screen';
-import { Row } from '../../../components/Stack';
-import { useToast } from '../../../components/Toast';
 import { Detail } from '../../components/Detail';
-import { FailureNotice } from '../../components/forms/FailureNotice';
 import { LanguageChoice } from '../../components/LanguageChoice';
 import { Pending } from '../../components/Pending';
-import { StoreForm, useStoreForm } from '../../components/StoreForm';
 import { useWords } from '../../i18n/useWords';
-import { useChangeStoreMutation, useStoreQuery } from '../../state/accountApi';
+import { useStoreQuery } from '../../state/accountApi';
 import { useAppDispatch, useOnline, useProfile } from '../../state/hooks';
 import { chooseLanguage } from '../../state/language';
 import { signedOut } from '../../state/session';
 import { asFailure } from '../../state/views';
 import { TabHeader } from '../headers';
-import { useAskToLeave } from '../useLeaveGuard';
-
-/** @import { Store } from '../../../utils/types.js' */
-
-/** @param {{ store: Store, onDone: () => void }} props */
-function StoreEditor({ store, onDone }) {
-  const { t } = useWords();
-  const toast = useToast();
-  const online = useOnline();
-  const [changeStore] = useChangeStoreMutation();
-  const form = useStoreForm(store);
-  const mayLeave = useAskToLeave(form.dirty);
-
-  /** @param {import('../../../utils/schemas.js').StoreInput} details */
-  async function save(details) {
-    const { error } = await changeStore(details);
-    if (error) return asFailure(error);
-    toast(t('more.saved'));
-    return onDone();
-  }
-
-  return (
-    <Screen
-      inTabs
-      header={<TabHeader title={t('more.store')} />}
-      footer={
-        <>
-          <FailureNotice failure={form.failure} />
-          <Row wrap even>
-            <Button
-              grow
-              kind="secondary"
-              label={t('common.cancel')}
-              onPress={async () => (await mayLeave()) && onDone()}
-            />
-            <Button
-              grow
-              label={t('common.save')}
-              busy={form.saving}
-              disabled={!online}
-              onPress={() => form.submit(save)}
-            />
-          </Row>
-        </>
-      }
-    >
-      <Page>
-        <Card>
-          <StoreForm form={form} />
-        </Card>
-      </Page>
-    </Screen>
-  );
-}
+import { StoreEditor } from './StoreEditor';
 
 export function MoreScreen() {
   const { t, format } = useWords();

@@ -9,8 +9,8 @@ import { WALK_IN, basketTotal, readSale } from '../../../utils/forms/saleForm.js
 import { useForm } from '../../components/forms/useForm';
 import { handOverQuestion } from '../../components/orders/handOverQuestion';
 import { OrderFailure } from '../../components/orders/OrderFailure';
-import { Total } from '../../components/orders/OrderTicket';
 import { usePriceClock } from '../../components/products/usePriceClock';
+import { SaleSummary } from '../../components/sale/SaleSummary';
 import { useWords } from '../../i18n/useWords';
 import { serverNow } from '../../platform/clock';
 import { useOnline } from '../../state/hooks';
@@ -40,7 +40,7 @@ export function ManualOrderScreen({ navigation }) {
   const form = useForm(WALK_IN, (values) => readSale(values, serverNow()));
   const basket = useBasket(form);
   const release = useLeaveGuard(form.dirty);
-  const { items, fulfilment, paymentMethod } = form.values;
+  const { items, paymentMethod } = form.values;
   const total = basketTotal(items, usePriceClock(items.flatMap(({ product }) => product.discounts)));
 
   /** @param {import('../../../utils/schemas.js').OrderInput} order */
@@ -67,6 +67,12 @@ export function ManualOrderScreen({ navigation }) {
     return failure;
   }
 
+  /** @param {string} id */
+  function adjustStock(id) {
+    form.forgetRefusal();
+    navigation.navigate('StockAdjust', { id });
+  }
+
   /** @param {boolean} handOver */
   const button = (handOver) => ({
     busy: form.saving && handingOver === handOver,
@@ -85,14 +91,8 @@ export function ManualOrderScreen({ navigation }) {
       header={<BackHeader title={t('sale.title')} />}
       footer={
         <>
-          <OrderFailure
-            failure={form.failure}
-            onAdjust={(id) => navigation.navigate('StockAdjust', { id })}
-          />
-          <Total
-            label={`${t(`order.fulfilment.${fulfilment}`)} · ${t(`order.payment.${paymentMethod}`)}`}
-            total={total}
-          />
+          <OrderFailure failure={form.failure} onAdjust={adjustStock} />
+          <SaleSummary sale={form.values} total={total} onEdit={() => setPart('details')} />
           <Row wrap even>
             <Button grow kind="secondary" label={t('common.save')} {...button(false)} />
             <Button grow label={t('sale.saveAndHandOver')} {...button(true)} />

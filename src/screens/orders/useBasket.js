@@ -7,26 +7,22 @@ import { productsApi } from '../../state/productsApi';
 /** @import { Product } from '../../../utils/types.js' */
 
 /** The changes that a sale's basket takes. They stay the same functions, so that one tap redraws one row. @param {import('../../components/sale/CustomerCard').SaleForm} form */
-export function useBasket({ values: { items }, update, errorAt }) {
+export function useBasket({ values: { items }, absorb, update, errorAt }) {
   const dispatch = useAppDispatch();
-  const change = useCallback(
-    (/** @type {(lines: BasketLine[]) => BasketLine[]} */ next) =>
-      update((values) => ({ ...values, items: next(values.items) })),
-    [update],
-  );
   const onStep = useCallback(
     (/** @type {Product} */ product, /** @type {1 | -1} */ step) =>
-      change((lines) => withStep(lines, product, step)),
-    [change],
+      update((sale) => ({ ...sale, items: withStep(sale.items, product, step) })),
+    [update],
   );
   const onType = useCallback(
     (/** @type {Product} */ product, /** @type {string} */ qty) =>
-      change((lines) => withQuantity(lines, product, qty)),
-    [change],
+      update((sale) => ({ ...sale, items: withQuantity(sale.items, product, qty) })),
+    [update],
   );
   const freshen = useCallback(
-    (/** @type {Product[]} */ products) => change((lines) => withProducts(lines, products)),
-    [change],
+    (/** @type {Product[]} */ products) =>
+      absorb((sale) => ({ ...sale, items: withProducts(sale.items, products) })),
+    [absorb],
   );
 
   /** A deleted product comes back as inactive, which the form points out. @param {BasketLine} line */

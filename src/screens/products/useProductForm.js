@@ -19,7 +19,7 @@ export function useProductForm(product) {
       const field = /** @type {keyof ProductValues} */ (name);
       return isEqual(form.values[field], form.seen[field]);
     });
-    form.update((values) => ({ ...values, ...untouched }));
+    form.absorb((values) => ({ ...values, ...untouched }));
     form.setSeen((seen) => ({ ...seen, ...untouched }));
   });
   useEffect(() => follow(stored), [stored]);
