@@ -10,10 +10,31 @@ const eastern = (text) => text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[
 
 test('amounts are read as people type them', () => {
   const typed = {
-    '12,50': 1250, '12.5': 1250, '12,50 DH': 1250, '12dh50': 1250, 'MAD 12.50': 1250, '12,5 dhs': 1250, ' 12, ': 1200, ',5': 50,
-    '1 250,50': 125050, '1\u202f250,50': 125050, '1.250,50': 125050, '1,250.50': 125050, "1'250": 125000, '1.000.000': 100_000_000,
-    '١٢٫٥٠': 1250, '١٢،٥': 1250, '۱۲.۵': 1250, '١٬٢٥٠': 125000, '12.50 درهم': 1250, '12 د.م.': 1200, '\u200f12.50\u200e': 1250,
-    '19.99': 1999, '4.35': 435, '0,500': 50, '-3': -300,
+    '12,50': 1250,
+    12.5: 1250,
+    '12,50 DH': 1250,
+    '12dh50': 1250,
+    'MAD 12.50': 1250,
+    '12,5 dhs': 1250,
+    ' 12, ': 1200,
+    ',5': 50,
+    '1 250,50': 125050,
+    '1\u202f250,50': 125050,
+    '1.250,50': 125050,
+    '1,250.50': 125050,
+    "1'250": 125000,
+    '1.000.000': 100_000_000,
+    '١٢٫٥٠': 1250,
+    '١٢،٥': 1250,
+    '۱۲.۵': 1250,
+    '١٬٢٥٠': 125000,
+    '12.50 درهم': 1250,
+    '12 د.م.': 1200,
+    '\u200f12.50\u200e': 1250,
+    19.99: 1999,
+    4.35: 435,
+    '0,500': 50,
+    '-3': -300,
   };
   for (const [text, value] of Object.entries(typed)) assert.deepEqual(parseAmount(text), { value }, text);
 });
@@ -31,12 +52,26 @@ test('an amount that cannot be read is refused with its cause', () => {
 });
 
 test('any amount is read back from each way of writing it', () => {
-  const marks = fc.constantFrom(['', ','], ['', '.'], [' ', ','], [' ', '.'], ['.', ','], [',', '.'], ['٬', '٫']);
+  const marks = fc.constantFrom(
+    ['', ','],
+    ['', '.'],
+    [' ', ','],
+    [' ', '.'],
+    ['.', ','],
+    [',', '.'],
+    ['٬', '٫'],
+  );
   const currency = fc.constantFrom('', ' DH', 'dh', ' MAD', ' درهم');
-  forAll(fc.integer({ min: 0, max: 100_000_000 }), marks, currency, fc.boolean(), (value, [group, point], unit, arabic) => {
-    const text = formatAmount(value, 'en').replace('.', point).replaceAll('\u00a0', group) + unit;
-    assert.deepEqual(parseAmount(arabic ? eastern(text) : text), { value });
-  });
+  forAll(
+    fc.integer({ min: 0, max: 100_000_000 }),
+    marks,
+    currency,
+    fc.boolean(),
+    (value, [group, point], unit, arabic) => {
+      const text = formatAmount(value, 'en').replace('.', point).replaceAll('\u00a0', group) + unit;
+      assert.deepEqual(parseAmount(arabic ? eastern(text) : text), { value });
+    },
+  );
 });
 
 test('what is shown in any language is read back the same', () => {
@@ -56,7 +91,8 @@ test('any text gives a whole number of centimes or a cause', () => {
 });
 
 test('quantities and percents are whole numbers, however typed', () => {
-  for (const text of ['3', '٣', ' 3 ', '+3', '3,0', '03']) assert.deepEqual(parseWhole(text), { value: 3 }, text);
+  for (const text of ['3', '٣', ' 3 ', '+3', '3,0', '03'])
+    assert.deepEqual(parseWhole(text), { value: 3 }, text);
   assert.deepEqual(parseWhole('−12'), { value: -12 });
   assert.deepEqual(parseWhole('1 000'), { value: 1000 });
   assert.deepEqual(parseWhole('1.000'), { code: 'unclear_number' });

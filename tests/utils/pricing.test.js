@@ -1,16 +1,34 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { discountErrors, effectivePrice, nextPriceChange, orderTotals, priceLine } from '../../utils/pricing.js';
+import {
+  discountErrors,
+  effectivePrice,
+  nextPriceChange,
+  orderTotals,
+  priceLine,
+} from '../../utils/pricing.js';
 import { forAll } from './property.js';
 
 const at = (ms) => new Date(ms).toISOString();
-const discount = (kind, value, start = 0, end = 100) => ({ kind, value, startsAt: at(start), endsAt: at(end) });
+const discount = (kind, value, start = 0, end = 100) => ({
+  kind,
+  value,
+  startsAt: at(start),
+  endsAt: at(end),
+});
 
 const anyPrice = fc.integer({ min: 1, max: 100_000_000 });
 const anyTime = fc.integer({ min: 0, max: 120 });
 const anyDiscount = fc
-  .tuple(fc.oneof(fc.tuple(fc.constant('percent'), fc.integer({ min: 1, max: 90 })), fc.tuple(fc.constant('fixed'), anyPrice)), anyTime, anyTime)
+  .tuple(
+    fc.oneof(
+      fc.tuple(fc.constant('percent'), fc.integer({ min: 1, max: 90 })),
+      fc.tuple(fc.constant('fixed'), anyPrice),
+    ),
+    anyTime,
+    anyTime,
+  )
   .map(([[kind, value], start, length]) => discount(kind, value, start, start + length + 1));
 const anyProduct = fc.record({ price: anyPrice, discounts: fc.array(anyDiscount, { maxLength: 5 }) });
 
@@ -26,13 +44,19 @@ test('a percent agrees with exact arithmetic', () => {
   forAll(anyPrice, fc.integer({ min: 1, max: 90 }), (price, percent) => {
     const hundredths = BigInt(price) * BigInt(percent);
     const saving = Number(hundredths / 100n) + (hundredths % 100n >= 50n ? 1 : 0);
-    assert.equal(effectivePrice({ price, discounts: [discount('percent', percent)] }, 50), Math.max(1, price - saving));
+    assert.equal(
+      effectivePrice({ price, discounts: [discount('percent', percent)] }, 50),
+      Math.max(1, price - saving),
+    );
   });
 });
 
 test('a discount holds from its start up to, not including, its end', () => {
   const product = { price: 2000, discounts: [discount('fixed', 500, 10, 20)] };
-  assert.deepEqual([9, 10, 19, 20].map((now) => effectivePrice(product, now)), [2000, 1500, 1500, 2000]);
+  assert.deepEqual(
+    [9, 10, 19, 20].map((now) => effectivePrice(product, now)),
+    [2000, 1500, 1500, 2000],
+  );
 });
 
 test('the single best discount applies, and leaves at least a centime', () => {
@@ -55,11 +79,18 @@ test('a price holds until the next change', () => {
 test('a total is the sum of quantities at their effective prices', () => {
   forAll(fc.array(fc.tuple(anyProduct, fc.integer({ min: 1, max: 10_000 }))), anyTime, (lines, now) => {
     const total = lines.reduce((sum, [product, qty]) => sum + effectivePrice(product, now) * qty, 0);
-    assert.deepEqual(orderTotals(lines.map(([product, qty]) => priceLine(product, qty, now))), { subtotal: total, discountTotal: 0, deliveryFee: 0, total });
+    assert.deepEqual(orderTotals(lines.map(([product, qty]) => priceLine(product, qty, now))), {
+      subtotal: total,
+      discountTotal: 0,
+      deliveryFee: 0,
+      total,
+    });
   });
 });
 
 test('a fixed discount that has not ended must be less than the price', () => {
   const discounts = [discount('fixed', 499), discount('fixed', 500, 0, 10), discount('fixed', 500, 80, 90)];
-  assert.deepEqual(discountErrors({ price: 500, discounts }, 50), [{ field: 'discounts[2].value', code: 'not_below_price' }]);
+  assert.deepEqual(discountErrors({ price: 500, discounts }, 50), [
+    { field: 'discounts[2].value', code: 'not_below_price' },
+  ]);
 });

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { dayOf, endOfDay, formatDateTime, lastDayBefore, parseInstant, startOfDay } from '../../utils/time.js';
+import {
+  dayOf,
+  endOfDay,
+  formatDateTime,
+  lastDayBefore,
+  parseInstant,
+  startOfDay,
+} from '../../utils/time.js';
 import { forAll } from './property.js';
 
 process.env.TZ = 'Pacific/Auckland';
@@ -30,5 +37,6 @@ test('every instant lies within its own day, across clock changes too', () => {
 
 test('a time needs its zone and a real date', () => {
   assert.equal(parseInstant('2027-01-05T10:00+01:00'), '2027-01-05T09:00:00.000Z');
-  for (const text of ['2027-01-05T10:00', '2027-02-30T00:00Z', '05/01/2027']) assert.equal(parseInstant(text), null, text);
+  for (const text of ['2027-01-05T10:00', '2027-02-30T00:00Z', '05/01/2027'])
+    assert.equal(parseInstant(text), null, text);
 });

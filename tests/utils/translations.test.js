@@ -6,8 +6,11 @@ import { en } from '../../src/i18n/en.js';
 import { fr } from '../../src/i18n/fr.js';
 
 const flat = (texts, prefix = '') =>
-  Object.entries(texts).flatMap(([key, text]) => (typeof text === 'string' ? [[prefix + key, text]] : flat(text, `${prefix}${key}.`)));
-const placeholders = (texts) => Object.fromEntries(flat(texts).map(([key, text]) => [key, text.match(/{{\w+}}/g)?.sort()]));
+  Object.entries(texts).flatMap(([key, text]) =>
+    typeof text === 'string' ? [[prefix + key, text]] : flat(text, `${prefix}${key}.`),
+  );
+const placeholders = (texts) =>
+  Object.fromEntries(flat(texts).map(([key, text]) => [key, text.match(/{{\w+}}/g)?.sort()]));
 
 test('every language has every text, with the same placeholders', () => {
   assert.deepEqual(placeholders(fr), placeholders(en));
@@ -26,5 +29,10 @@ test('every text is used', () => {
     .map((file) => readFileSync(file, 'utf8'))
     .join('\n');
   const isUsed = (key) => source.includes(`'${key}'`) || source.includes(`\`${key.replace(/[^.]+$/, '')}\${`);
-  assert.deepEqual(flat(en).map(([key]) => key).filter((key) => !isUsed(key)), []);
+  assert.deepEqual(
+    flat(en)
+      .map(([key]) => key)
+      .filter((key) => !isUsed(key)),
+    [],
+  );
 });
