@@ -18,5 +18,5 @@ export async function serve() {
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);
 
-  console.log(`Store Owner Management is running at ${url}`);
+  console.log(`Store Owner is running at ${url}`);
 }
