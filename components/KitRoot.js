@@ -1,11 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
+import { useColorScheme } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './Confirm';
 import { DirectionProvider, DirectionRoot } from './Direction';
-import { themed } from './theme';
+import { DarkProvider, themed } from './theme';
 import { ToastProvider } from './Toast';
 import { TouchRoot } from './TouchRoot';
 import { useKitFonts } from './useKitFonts';
+
+/** @import { ReactNode } from 'react' */
 
 const useStyles = themed((colors) => ({
   // The status bar lies on the header's colour.
@@ -13,23 +16,32 @@ const useStyles = themed((colors) => ({
   window: { flex: 1, backgroundColor: colors.page },
 }));
 
-/** Everything that the kit's parts expect around them. @param {{ direction: 'ltr' | 'rtl', children: import('react').ReactNode }} props */
-export function KitRoot({ direction, children }) {
+/** @param {{ children: ReactNode }} props */
+function Window({ children }) {
   const styles = useStyles();
   const fontsSettled = useKitFonts();
   return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
+      <StatusBar style="light" />
+      <DirectionRoot role="main" style={styles.window}>
+        <ToastProvider>
+          <ConfirmProvider>{fontsSettled && children}</ConfirmProvider>
+        </ToastProvider>
+      </DirectionRoot>
+    </SafeAreaView>
+  );
+}
+
+/** Everything that the kit's parts expect around them. @param {{ direction: 'ltr' | 'rtl', children: ReactNode }} props */
+export function KitRoot({ direction, children }) {
+  return (
     <SafeAreaProvider>
       <TouchRoot>
-        <DirectionProvider value={direction}>
-          <StatusBar style="light" />
-          <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
-            <DirectionRoot role="main" style={styles.window}>
-              <ToastProvider>
-                <ConfirmProvider>{fontsSettled && children}</ConfirmProvider>
-              </ToastProvider>
-            </DirectionRoot>
-          </SafeAreaView>
-        </DirectionProvider>
+        <DarkProvider value={useColorScheme() === 'dark'}>
+          <DirectionProvider value={direction}>
+            <Window>{children}</Window>
+          </DirectionProvider>
+        </DarkProvider>
       </TouchRoot>
     </SafeAreaProvider>
   );

@@ -1,10 +1,10 @@
-import { StyleSheet, View, useColorScheme } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import { Box } from './Box';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { height } from './theme';
+import { height, useDark } from './theme';
 
 // The platform's own picker lies unseen over a box that is drawn like every other field.
 const COVER = /** @type {const} */ ({ position: 'absolute', top: 0, bottom: 0, start: 0, end: 0 });
@@ -37,7 +37,7 @@ export function Select({ label, hint, error, value, options, emptyLabel, doneLab
             placeholder={{ label: emptyLabel, value: '' }}
             onValueChange={(picked) => picked !== value && onChange(picked)}
             doneText={doneLabel}
-            darkTheme={useColorScheme() === 'dark'}
+            darkTheme={useDark()}
             pickerProps={{ accessibilityLabel: label }}
             touchableWrapperProps={{ accessibilityLabel: label, accessibilityValue: { text: chosen?.label } }}
             style={/** @type {import('react-native-picker-select').PickerStyle} */ (pickerStyles)}

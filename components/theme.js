@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const type = { small: 14, body: 16, title: 20, display: 28 };
@@ -62,7 +63,12 @@ const dark = {
 /** @typedef {keyof Colors} Color */
 /** @typedef {'attention' | 'progress' | 'success' | 'neutral' | 'error'} Tone A colour that has a ground. */
 
-export const useColors = () => (useColorScheme() === 'dark' ? dark : light);
+// One subscription to the device's scheme, at the root: one in every text would slow each row down.
+const DarkContext = createContext(false);
+
+export const DarkProvider = DarkContext.Provider;
+export const useDark = () => useContext(DarkContext);
+export const useColors = () => (useDark() ? dark : light);
 
 /**
  * Builds a style sheet once for each palette, and gives the hook that picks one.
@@ -73,6 +79,6 @@ export const useColors = () => (useColorScheme() === 'dark' ? dark : light);
 export function themed(describe) {
   const [lightSheet, darkSheet] = [light, dark].map((colors) => StyleSheet.create(describe(colors)));
   return function useStyles() {
-    return useColors() === dark ? darkSheet : lightSheet;
+    return useDark() ? darkSheet : lightSheet;
   };
 }

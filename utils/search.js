@@ -48,10 +48,13 @@ export const searchWords = (query) => [
   ),
 ];
 
-/** @param {string} name @param {string} query */
-export function matchesSearch(name, query) {
-  const folded = fold(name);
-  return searchWords(query).every((word) => folded.includes(word));
+/** Gives the test that a name must pass to be found. @param {string} query */
+export function nameMatcher(query) {
+  const words = searchWords(query);
+  return (/** @type {string} */ name) => {
+    const folded = fold(name);
+    return words.every((word) => folded.includes(word));
+  };
 }
 
 /** Two spellings with one key are one category. Accents count: pâtes are not pâtés. @param {string} category */

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, Loading } from '../../components/EmptyState';
 import { Scroll } from '../../components/keyboard';
 import { Text } from '../../components/Text';
-import { height, space } from '../../components/theme';
+import { height, space, themed } from '../../components/theme';
 import { useWords } from '../i18n/useWords';
 import { Pending } from './Pending';
 
@@ -12,6 +12,7 @@ import { Pending } from './Pending';
  * @template Item
  * @typedef {object} Paged
  * @property {Item[]} items
+ * @property {boolean} outdated The items answer the filter before this one.
  * @property {boolean} complete Every page has loaded.
  * @property {boolean} hasMore
  * @property {boolean} fetching
@@ -20,10 +21,12 @@ import { Pending } from './Pending';
  * @property {() => PromiseLike<unknown>} refetch
  */
 
-const styles = StyleSheet.create({
+const useStyles = themed((colors) => ({
+  list: { flex: 1 },
+  veil: { ...StyleSheet.absoluteFill, backgroundColor: colors.page, opacity: 0.8 },
   end: { paddingBottom: height.field + space.xl },
   note: { paddingHorizontal: space.xl, paddingVertical: space.md },
-});
+}));
 
 /** @param {{ id: string }} item */
 const keyOf = (item) => item.id;
@@ -40,7 +43,8 @@ const keyOf = (item) => item.id;
  */
 export function PagedList({ list, filter, renderItem, empty, header }) {
   const { t } = useWords();
-  const { items, complete, hasMore, fetching, failure, fetchMore, refetch } = list;
+  const styles = useStyles();
+  const { items, outdated, complete, hasMore, fetching, failure, fetchMore, refetch } = list;
   const [pulled, setPulled] = useState(false);
   const [atTop, setAtTop] = useState(true);
 
@@ -64,6 +68,7 @@ export function PagedList({ list, filter, renderItem, empty, header }) {
   function ending() {
     // The offline banner explains that failure, so what was kept is shown as it is.
     const offline = failure?.code === 'offline';
+    if (outdated) return null;
     if (complete && (offline || !failure)) return items.length === 0 ? <EmptyState {...empty} /> : null;
     if (!offline || items.length === 0) return <Pending failure={failure} onRetry={refetch} />;
     return (
@@ -74,22 +79,30 @@ export function PagedList({ list, filter, renderItem, empty, header }) {
   }
 
   return (
-    <FlashList
-      ref={view}
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      renderScrollComponent={Scroll}
-      // At the top, a new row comes into view. Further down, the rows being read stay still.
-      maintainVisibleContentPosition={{ disabled: atTop }}
-      onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < height.row)}
-      keyboardShouldPersistTaps="handled"
-      onEndReached={() => setEndReached({ filter, length: items.length })}
-      onEndReachedThreshold={2}
-      refreshing={pulled}
-      onRefresh={refresh}
-      ListHeaderComponent={header}
-      ListFooterComponent={<View style={styles.end}>{ending()}</View>}
-    />
+    <View style={styles.list}>
+      <FlashList
+        ref={view}
+        data={items}
+        drawDistance={2 * height.row}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        renderScrollComponent={Scroll}
+        // At the top, a new row comes into view. Further down, the rows being read stay still.
+        maintainVisibleContentPosition={{ disabled: atTop }}
+        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < height.row)}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={() => setEndReached({ filter, length: items.length })}
+        onEndReachedThreshold={2}
+        refreshing={pulled}
+        onRefresh={refresh}
+        ListHeaderComponent={header}
+        ListFooterComponent={<View style={styles.end}>{ending()}</View>}
+      />
+      {outdated && (
+        <View style={styles.veil}>
+          <Loading label={t('common.loading')} />
+        </View>
+      )}
+    </View>
   );
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Header } from '../../components/Header';
 import { useWords } from '../i18n/useWords';
 import { useStoreQuery } from '../state/accountApi';
 
-/** @param {{ title: string }} props */
-export function TabHeader({ title }) {
+export const TabHeader = memo(function TabHeader(/** @type {{ title: string }} */ { title }) {
   const { data: store } = useStoreQuery(undefined, { refetchOnMountOrArgChange: false });
   return <Header title={title} caption={store?.name ?? ' '} />;
-}
+});
 
 /** @param {{ title: string }} props */
 export function BackHeader({ title }) {

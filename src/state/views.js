@@ -1,6 +1,6 @@
 // What screens read: the server's answer, or the nearest thing in the cache until there is one.
 import { useCallback, useMemo } from 'react';
-import { categoryKey, matchesSearch } from '../../utils/search.js';
+import { categoryKey, nameMatcher } from '../../utils/search.js';
 import { isLowStock } from '../../utils/stock.js';
 import { useAppSelector } from './hooks';
 import { cachedOrder } from './orderCache';
@@ -29,6 +29,7 @@ export const asFailure = (error) =>
  * @template Item
  * @typedef {object} ListQuery
  * @property {Pages<Item>} [currentData]
+ * @property {Pages<Item>} [data] The last answer, perhaps to another filter.
  * @property {Parameters<typeof asFailure>[0]} [error]
  * @property {boolean} isFetching
  * @property {boolean} hasNextPage
@@ -43,21 +44,29 @@ export const asFailure = (error) =>
  * @param {(item: Item) => boolean} [passes] Filters that list here, until the server answers.
  */
 function useList(
-  { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch },
+  { currentData, data, error, isFetching, hasNextPage, fetchNextPage, refetch },
   selectWhole,
   passes,
 ) {
   const whole = useAppSelector((state) => (currentData ? undefined : selectWhole?.(state).data));
-  const items = useMemo(
-    () => (passes && whole ? itemsOf(whole).filter(passes) : itemsOf(currentData)),
-    [currentData, whole, passes],
-  );
   const failure = asFailure(error);
+  const wholeIsHere = whole?.pages.at(-1)?.nextCursor === null;
+
+  const lastAnswer = useMemo(() => itemsOf(data), [data]);
+  const matches = useMemo(() => {
+    if (currentData || !passes) return lastAnswer;
+    // Narrowing the last answer keeps the rows that will stay, as a search grows letter by letter.
+    const narrowed = wholeIsHere ? [] : lastAnswer.filter(passes);
+    return narrowed.length > 0 ? narrowed : itemsOf(whole).filter(passes);
+  }, [currentData, lastAnswer, whole, wholeIsHere, passes]);
+
+  // With nothing to show yet, the last rows stay for the next to reuse: that costs far less than drawing new ones.
+  const outdated = !currentData && !failure && matches.length === 0 && lastAnswer.length > 0;
+
   return {
-    items,
-    complete: currentData
-      ? !hasNextPage
-      : failure?.code === 'offline' && whole?.pages.at(-1)?.nextCursor === null,
+    items: outdated ? lastAnswer : matches,
+    outdated,
+    complete: currentData ? !hasNextPage : failure?.code === 'offline' && wholeIsHere,
     hasMore: currentData !== undefined && hasNextPage,
     fetching: isFetching,
     failure,
@@ -75,15 +84,18 @@ export function useOrders(status) {
   return useList(useOrdersInfiniteQuery({ status }), selectAllOrders, hasStatus);
 }
 
-/** @param {Product} product @param {ProductFilter} filter */
-const passesFilter = (product, { q = '', category, lowStock }) =>
-  (!lowStock || isLowStock(product)) &&
-  (category === undefined || categoryKey(product.category ?? '') === categoryKey(category)) &&
-  matchesSearch(product.name, q);
+/** @param {ProductFilter} filter */
+function productTest({ q = '', category, lowStock }) {
+  const isFound = nameMatcher(q);
+  return (/** @type {Product} */ product) =>
+    (!lowStock || isLowStock(product)) &&
+    (category === undefined || categoryKey(product.category ?? '') === categoryKey(category)) &&
+    isFound(product.name);
+}
 
 /** @param {ProductFilter} filter Keep it the same object while it means the same. */
 export function useProducts(filter) {
-  const isWanted = useCallback((/** @type {Product} */ product) => passesFilter(product, filter), [filter]);
+  const isWanted = useMemo(() => productTest(filter), [filter]);
   return useList(useProductsInfiniteQuery(filter), selectAllProducts, isWanted);
 }
 

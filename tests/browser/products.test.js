@@ -212,3 +212,20 @@ test('a stock adjustment shows its result, stays above zero, and joins the movem
     ],
   );
 });
+
+test("while a large shop's search is on its way, the last rows cannot be tapped", async (t) => {
+  const { owner, start } = await newShop(t);
+  for (let count = 0; count < 51; count += 1) await owner.addProduct({ name: `Amandes ${count}` });
+  await owner.addProduct({ name: 'Zit' });
+  const app = await start({ path: '/products' });
+  await app.see('Amandes 0');
+  const held = new Promise((resolve) => app.page.route('**/api/products?q=zit', resolve));
+
+  await app.fill({ 'Search products': 'zit' });
+  const search = await held;
+  await app.page.getByRole('progressbar').waitFor();
+  await assert.rejects(app.text('Amandes 0').click({ timeout: 300 }));
+  await search.continue();
+  await app.see('Zit');
+  await app.lose('Amandes 0');
+});

@@ -4,8 +4,10 @@ import { test } from 'node:test';
 import { check } from '../../utils/fields.js';
 import { formatPhone, parsePhone } from '../../utils/phone.js';
 import { signInSchema, storeSchema } from '../../utils/schemas.js';
-import { categoryKey, matchesSearch } from '../../utils/search.js';
+import { categoryKey, nameMatcher } from '../../utils/search.js';
 import { forAll } from './property.js';
+
+const matchesSearch = (name, query) => nameMatcher(query)(name);
 
 test('every spelling of a phone number is one number', () => {
   const spellings = [

@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
-import { Chip, Chips } from '../../../components/Chips';
 import { FloatingButton } from '../../../components/FloatingButton';
 import { Body, Screen } from '../../../components/Screen';
 import { PagedList } from '../../components/PagedList';
+import { ProductFilters } from '../../components/products/ProductFilters';
 import { ProductRow } from '../../components/products/ProductRow';
 import { ProductSearch, noProducts } from '../../components/products/ProductSearch';
 import { useWords } from '../../i18n/useWords';
@@ -53,23 +53,13 @@ export function ProductsScreen({ navigation }) {
     <Screen inTabs header={<TabHeader title={t('products.title')} />}>
       <Body>
         <ProductSearch value={search.text} onChange={search.onChange} />
-        <Chips>
-          <Chip
-            role="checkbox"
-            label={t('products.lowStock')}
-            on={lowStock}
-            onPress={() => setLowStock(!lowStock)}
-          />
-          {categories.map((name) => (
-            <Chip
-              key={name}
-              role="checkbox"
-              label={name}
-              on={name === category}
-              onPress={() => setChosen(name === category ? '' : name)}
-            />
-          ))}
-        </Chips>
+        <ProductFilters
+          categories={categories}
+          category={category}
+          lowStock={lowStock}
+          onCategory={setChosen}
+          onLowStock={setLowStock}
+        />
         <PagedList
           list={products}
           filter={filter}
