@@ -21,6 +21,7 @@ const SOURCES = [
 ];
 const BUILD = 'dist/web';
 const DRAFT = 'dist/draft';
+const EXPO = 'node_modules/expo/bin/cli';
 const STAMP = 'dist/sources.sha256';
 
 /** @param {string} path @returns {string[]} */
@@ -75,11 +76,15 @@ process.chdir(ROOT);
 const sources = hashOfSources();
 const upToDate = existsSync(BUILD) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
 
-if (!upToDate && !process.env.STORE_OWNER_SKIP_BUILD) {
+if (!existsSync(EXPO)) {
+  console.error(
+    "The app's packages are not installed, so the web app is not built. The API runs without it.",
+  );
+} else if (!upToDate && !process.env.STORE_OWNER_SKIP_BUILD) {
   console.error(
     'Building the web app. This takes a minute or two, and happens again only when its code changes.',
   );
-  run(`npx expo export --platform web --output-dir ${DRAFT}`, {
+  run(`node ${EXPO} export --platform web --output-dir ${DRAFT}`, {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     NODE_ENV: 'production',
