@@ -72,6 +72,9 @@ function compress() {
   }
 }
 
+// For a global install from git, npm runs this without having installed the app's packages.
+if (process.env.npm_config_global === 'true') await import('./install.js');
+
 process.chdir(ROOT);
 const sources = hashOfSources();
 const upToDate = existsSync(BUILD) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;

@@ -5,7 +5,7 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
 /**
  * Runs a command in the project's root, and ends this process if it fails. Its output goes to
- * standard error, since `npm pack` keeps standard output for the tarball's name.
+ * standard error, so that it stays out of what `npm pack --json` prints.
  * @param {string} command
  * @param {Record<string, string>} [env]
  */
