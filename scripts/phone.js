@@ -24,7 +24,7 @@ const children = [
   spawn(process.execPath, ['node_modules/expo/bin/cli', 'start', ...process.argv.slice(2)], {
     cwd: ROOT,
     stdio: 'inherit',
-    env: { ...process.env, API_URL: apiUrl, EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, API_URL: apiUrl, EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' },
   }),
 ];
 
