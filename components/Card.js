@@ -18,7 +18,9 @@ const useStyles = themed((colors) => ({
   divider: { height: 1, backgroundColor: colors.line },
 }));
 
-/** @param {{ title?: string, aside?: import('react').ReactNode, children: import('react').ReactNode }} props */
+/**
+ * @param {{ title?: string, aside?: import('react').ReactNode, children: import('react').ReactNode }} props
+ */
 export function Card({ title, aside, children }) {
   const styles = useStyles();
   return (

@@ -4,7 +4,11 @@ import { useDirection } from './Direction';
 
 const SETTLED_MS = 120;
 
-/** The browser's scroll snapping, which keeps the animation library out of the web build. @template Item @param {import('./Carousel.js').CarouselProps<Item>} props */
+/**
+ * The browser's scroll snapping, which keeps the animation library out of the web build.
+ * @template Item
+ * @param {import('./Carousel.js').CarouselProps<Item>} props
+ */
 export function Carousel({ items, index, height, onSwipe, renderSlide }) {
   const strip = useRef(/** @type {HTMLDivElement | null} */ (null));
   const sign = useDirection() === 'rtl' ? -1 : 1;

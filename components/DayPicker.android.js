@@ -3,7 +3,10 @@ import { StyleSheet } from 'react-native';
 import { calendarProps } from './calendar';
 import { Tap } from './Tap';
 
-/** Opened by a call: as a component, the calendar would lose its selection whenever the form redrew. @param {import('./DayPicker.js').DayPickerProps} props */
+/**
+ * Opened by a call: as a component, the calendar would lose its selection whenever the form redrew.
+ * @param {import('./DayPicker.js').DayPickerProps} props
+ */
 export function DayPicker({ label, day, onChange }) {
   return (
     <Tap

@@ -15,7 +15,10 @@ import { Tap } from './Tap';
  * @property {(day: string) => void} onChange
  */
 
-/** Lies unseen over its parent, and opens the platform's calendar: here, that of iOS. @param {DayPickerProps} props */
+/**
+ * Lies unseen over its parent, and opens the platform's calendar: here, that of iOS.
+ * @param {DayPickerProps} props
+ */
 export function DayPicker({ label, doneLabel, locale, day, onChange }) {
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);

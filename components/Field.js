@@ -4,7 +4,10 @@ import { Text } from './Text';
 
 /** @typedef {{ label: string, hint?: string, error?: string }} FieldProps */
 
-/** A label above an input, and its error or hint below. @param {FieldProps & { children: import('react').ReactNode }} props */
+/**
+ * A label above an input, and its error or hint below.
+ * @param {FieldProps & { children: import('react').ReactNode }} props
+ */
 export function Field({ label, hint, error, children }) {
   return (
     <Stack gap="xs">

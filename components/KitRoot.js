@@ -32,7 +32,10 @@ function Window({ children }) {
   );
 }
 
-/** Everything that the kit's parts expect around them. @param {{ direction: 'ltr' | 'rtl', children: ReactNode }} props */
+/**
+ * Everything that the kit's parts expect around them.
+ * @param {{ direction: 'ltr' | 'rtl', children: ReactNode }} props
+ */
 export function KitRoot({ direction, children }) {
   return (
     <SafeAreaProvider>

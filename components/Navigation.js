@@ -9,7 +9,10 @@ import { useColors } from './theme';
 
 const IN_BROWSER = Platform.OS === 'web';
 
-/** A browser keeps the other screens in the page, where the keyboard would reach them. @param {{ children: ReactNode }} props */
+/**
+ * A browser keeps the other screens in the page, where the keyboard would reach them.
+ * @param {{ children: ReactNode }} props
+ */
 function HiddenWhenAway({ children }) {
   const away = !useIsFocused() && IN_BROWSER;
   return (

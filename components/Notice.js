@@ -6,9 +6,6 @@ import { radius, space, useColors } from './theme';
 
 const styles = StyleSheet.create({ notice: { padding: space.md, borderRadius: radius.control } });
 
-/** @type {Partial<Record<import('./theme').Tone, import('./Icon').IconName>>} */
-const ICONS = { error: 'alert-circle', success: 'check-circle' };
-
 /**
  * A message that screen readers announce as it appears.
  * @param {{ text: string, tone?: import('./theme').Tone, children?: import('react').ReactNode }} props
@@ -17,7 +14,7 @@ export function Notice({ text, tone = 'error', children }) {
   return (
     <Stack gap="sm" style={[styles.notice, { backgroundColor: useColors()[`${tone}Ground`] }]}>
       <Row role="alert" aria-live="polite" accessible>
-        <Icon name={ICONS[tone] ?? 'info'} color={tone} />
+        <Icon name={tone === 'error' ? 'alert-circle' : 'info'} color={tone} />
         <Text size="small" strong color={tone} flex="grow">
           {text}
         </Text>

@@ -41,7 +41,10 @@ export function Screen({ header, footer, inTabs, children }) {
   );
 }
 
-/** A body that scrolls as a whole, under a `banner` as wide as the window. @param {{ banner?: ReactNode, children: ReactNode }} props */
+/**
+ * A body that scrolls as a whole, under a `banner` as wide as the window.
+ * @param {{ banner?: ReactNode, children: ReactNode }} props
+ */
 export function Page({ banner, children }) {
   return (
     <Scroll keyboardShouldPersistTaps="handled" tabIndex={0}>

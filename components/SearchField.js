@@ -7,7 +7,9 @@ import { height, space } from './theme';
 
 const styles = StyleSheet.create({ search: { minHeight: height.touch, paddingStart: space.md } });
 
-/** @param {{ label: string, clearLabel: string, value: string, maxLength: number, onChange: (text: string) => void }} props */
+/**
+ * @param {{ label: string, clearLabel: string, value: string, maxLength: number, onChange: (text: string) => void }} props
+ */
 export function SearchField({ label, clearLabel, value, maxLength, onChange }) {
   return (
     <Box style={styles.search}>

@@ -16,7 +16,10 @@ const useStyles = themed((colors) => ({
   thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: colors.card },
 }));
 
-/** The whole row is the switch. @param {{ label: string, hint: string, value: boolean, onChange: (on: boolean) => void }} props */
+/**
+ * The whole row is the switch.
+ * @param {{ label: string, hint: string, value: boolean, onChange: (on: boolean) => void }} props
+ */
 export function Toggle({ label, hint, value, onChange }) {
   const styles = useStyles();
   return (

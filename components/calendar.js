@@ -1,4 +1,8 @@
-/** A phone's calendar runs in UTC, so that the day tapped is the day given whatever its zone. @param {string} day @param {(day: string) => void} onChange */
+/**
+ * A phone's calendar runs in UTC, so that the day tapped is the day given whatever its zone.
+ * @param {string} day
+ * @param {(day: string) => void} onChange
+ */
 export const calendarProps = (day, onChange) => ({
   value: new Date(`${day}T12:00:00Z`),
   timeZoneName: 'UTC',

@@ -8,7 +8,10 @@ const FooterHeight = createContext(0);
 
 export const FooterHeightProvider = FooterHeight.Provider;
 
-/** Scrolls the field being typed in clear of the keyboard. @param {import('react-native').ScrollViewProps} props */
+/**
+ * Scrolls the field being typed in clear of the keyboard.
+ * @param {import('react-native').ScrollViewProps} props
+ */
 export function Scroll(props) {
   return <KeyboardAwareScrollView bottomOffset={useContext(FooterHeight) + space.xxl} {...props} />;
 }

@@ -12,7 +12,10 @@ const useStyles = themed((colors) => ({
   content: { ...column, paddingHorizontal: space.lg, paddingVertical: space.xl },
 }));
 
-/** The frame of the screens for getting in. Its sign scrolls away, to leave room for the keyboard. @param {{ title: string, footer: import('react').ReactNode, children: import('react').ReactNode }} props */
+/**
+ * The frame of the screens for getting in. Its sign scrolls away, to leave room for the keyboard.
+ * @param {{ title: string, footer: import('react').ReactNode, children: import('react').ReactNode }} props
+ */
 export function Shopfront({ title, footer, children }) {
   const { t } = useWords();
   const styles = useStyles();

@@ -54,7 +54,11 @@ export const password = (limit) =>
       test: (text) => !text || characterCount(text) >= limit,
     });
 
-/** Text that `parse` turns into its one stored spelling. @param {(text: string) => string | null} parse @param {FieldCode} code */
+/**
+ * Text that `parse` turns into its one stored spelling.
+ * @param {(text: string) => string | null} parse
+ * @param {FieldCode} code
+ */
 const parsed = (parse, code) =>
   tidied((text) => parse(text) ?? text.trim())
     .required('required')

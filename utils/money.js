@@ -5,7 +5,10 @@ const CURRENCY = '(?:dirhams?|dhs?\\.?|mad|درهما?|دراهم|د\\.? ?م\\.?
 const CURRENCY_AT_AN_END = new RegExp(`^${CURRENCY}|${CURRENCY}$`, 'i');
 const CURRENCY_AS_DECIMAL_MARK = new RegExp(`^(\\d+) ?${CURRENCY} ?(\\d\\d)$`, 'i');
 
-/** Reads dirhams as people type them ("12,50 DH", "12dh50", "١٢٫٥٠"), giving centimes. @param {string} typed */
+/**
+ * Reads dirhams as people type them ("12,50 DH", "12dh50", "١٢٫٥٠"), giving centimes.
+ * @param {string} typed
+ */
 export const parseAmount = (typed) =>
   parseHundredths(
     plainText(typed).replace(CURRENCY_AS_DECIMAL_MARK, '$1.$2').replace(CURRENCY_AT_AN_END, ''),

@@ -1,6 +1,8 @@
 import { plainText } from './text.js';
 
-/** @typedef {{ value: number, code?: never } | { value?: never, code: import('./errorCodes.js').FieldCode }} Reading */
+/**
+ * @typedef {{ value: number, code?: never } | { value?: never, code: import('./errorCodes.js').FieldCode }} Reading
+ */
 
 const UNGROUPED = /^(\d*)(?:[.,٫](\d*))?$/;
 // The mark between thousands is the same throughout, and is not the decimal mark.

@@ -45,6 +45,10 @@ export function canTakeAction({ status, courierId }, action, ownerId) {
   return IN_THE_SHOP.includes(status) && (courierId === null || courierId === ownerId);
 }
 
-/** Tells two copies of an order apart without trusting any clock. @param {OrderStatus} status @param {OrderStatus} other */
+/**
+ * Tells two copies of an order apart without trusting any clock.
+ * @param {OrderStatus} status
+ * @param {OrderStatus} other
+ */
 export const isLaterStatus = (status, other) =>
   ORDER_STATUSES.indexOf(status) > ORDER_STATUSES.indexOf(other);

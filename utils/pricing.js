@@ -1,7 +1,11 @@
 /** @import { DiscountTerms, PricedLine } from './types.js' */
 /** @typedef {{ price: number, discounts: DiscountTerms[] }} Priced */
 
-/** A discount holds from its start up to, not including, its end. @param {Pick<DiscountTerms, 'startsAt' | 'endsAt'>} discount @param {number} now */
+/**
+ * A discount holds from its start up to, not including, its end.
+ * @param {Pick<DiscountTerms, 'startsAt' | 'endsAt'>} discount
+ * @param {number} now
+ */
 export function discountPhase({ startsAt, endsAt }, now) {
   if (now >= Date.parse(endsAt)) return 'ended';
   return now >= Date.parse(startsAt) ? 'active' : 'upcoming';
@@ -23,7 +27,11 @@ export const effectivePrice = ({ price, discounts }, now) =>
     .filter((discount) => discountPhase(discount, now) === 'active')
     .reduce((best, discount) => Math.min(best, discountedPrice(price, discount)), price);
 
-/** When one of these discounts next starts or ends; Infinity if never. @param {DiscountTerms[]} discounts @param {number} now */
+/**
+ * When one of these discounts next starts or ends; Infinity if never.
+ * @param {DiscountTerms[]} discounts
+ * @param {number} now
+ */
 export const nextPriceChange = (discounts, now) =>
   discounts
     .flatMap(({ startsAt, endsAt }) => [Date.parse(startsAt), Date.parse(endsAt)])

@@ -65,7 +65,9 @@ const discountSchema = record({
   }),
 });
 
-/** `discountErrors` in `pricing.js` completes this: it needs the clock and, for a change, the stored product. */
+/**
+ * `discountErrors` in `pricing.js` completes this: it needs the clock and, for a change, the stored product.
+ */
 export const productSchema = record({
   name: requiredText(LIMITS.name),
   description: optionalText(LIMITS.description),

@@ -38,7 +38,10 @@ export const fold = (text) =>
     .replace(MARKS, '')
     .replace(VARIANT, (variant) => PLAIN.get(variant) ?? variant);
 
-/** The words that a folded name must all hold. A hyphen parts words, as in "coca-cola". @param {string} query */
+/**
+ * The words that a folded name must all hold. A hyphen parts words, as in "coca-cola".
+ * @param {string} query
+ */
 export const searchWords = (query) => [
   ...new Set(
     fold(query)
@@ -57,5 +60,8 @@ export function nameMatcher(query) {
   };
 }
 
-/** Two spellings with one key are one category. Accents count: pâtes are not pâtés. @param {string} category */
+/**
+ * Two spellings with one key are one category. Accents count: pâtes are not pâtés.
+ * @param {string} category
+ */
 export const categoryKey = (category) => plainText(category).toLowerCase().replace(/[’ʼ]/g, "'");

@@ -1,7 +1,10 @@
 /** @param {{ stock: number, lowStockThreshold: number }} product */
 export const isLowStock = ({ stock, lowStockThreshold }) => stock <= lowStockThreshold;
 
-/** Adds up the lines of each product, which is checked and moved as one. @param {{ productId: string, qty: number }[]} lines */
+/**
+ * Adds up the lines of each product, which is checked and moved as one.
+ * @param {{ productId: string, qty: number }[]} lines
+ */
 export function quantitiesByProduct(lines) {
   /** @type {Map<string, number>} */
   const quantities = new Map();

@@ -12,7 +12,10 @@ const latinDigits = (text) => text.replace(EASTERN_DIGITS, (digit) => String(dig
 /** @param {string} text */
 export const singleSpaced = (text) => text.replace(/\s+/g, ' ').trim();
 
-/** Undoes what a keyboard or a paste adds: wide forms, marks, Eastern digits, stray spaces. @param {string} text */
+/**
+ * Undoes what a keyboard or a paste adds: wide forms, marks, Eastern digits, stray spaces.
+ * @param {string} text
+ */
 export const plainText = (text) => singleSpaced(latinDigits(withoutInvisibles(text).normalize('NFKC')));
 
 /** @param {string} text */

@@ -16,7 +16,10 @@ const ZONED_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d
 /** @param {string | number} instant @param {Locale} locale */
 const inMorocco = (instant, locale) => moment.tz(instant, ZONE).locale(MOMENT_LOCALES[locale]);
 
-/** An ISO 8601 time with its zone, in the one UTC spelling that sorts as text; or null. @param {string} text */
+/**
+ * An ISO 8601 time with its zone, in the one UTC spelling that sorts as text; or null.
+ * @param {string} text
+ */
 export function parseInstant(text) {
   const instant = ZONED_TIME.test(text) ? moment.utc(text, moment.ISO_8601, true).toISOString() : null;
   return instant && /^[1-9]/.test(instant) ? instant : null;

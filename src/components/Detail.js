@@ -2,7 +2,10 @@ import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 
-/** One fact under its label. @param {{ icon: import('../../components/Icon').IconName, label: string, value: string }} props */
+/**
+ * One fact under its label.
+ * @param {{ icon: import('../../components/Icon').IconName, label: string, value: string }} props
+ */
 export function Detail({ icon, label, value }) {
   return (
     <Row gap="md">

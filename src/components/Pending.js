@@ -2,7 +2,10 @@ import { EmptyState, Loading } from '../../components/EmptyState';
 import { failureText } from '../i18n/failures';
 import { useWords } from '../i18n/useWords';
 
-/** Stands in for what has not loaded: a spinner, or the reason and a way to try again. @param {{ failure: import('../../utils/failure.js').Failure | undefined, onRetry: () => void }} props */
+/**
+ * Stands in for what has not loaded: a spinner, or the reason and a way to try again.
+ * @param {{ failure: import('../../utils/failure.js').Failure | undefined, onRetry: () => void }} props
+ */
 export function Pending({ failure, onRetry }) {
   const words = useWords();
   const { t } = words;

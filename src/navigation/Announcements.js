@@ -13,7 +13,10 @@ export function OfflineNotice() {
   return online ? null : <OfflineBanner syncedAt={syncedAt} />;
 }
 
-/** Rings, and shows the newest order over whichever screen is open. @param {{ onOpen: (id: string) => void }} props */
+/**
+ * Rings, and shows the newest order over whichever screen is open.
+ * @param {{ onOpen: (id: string) => void }} props
+ */
 export function ArrivalNotice({ onOpen }) {
   const dispatch = useAppDispatch();
   const order = useAppSelector((state) => state.arrivals.order);

@@ -20,7 +20,10 @@ import { TabBar } from './TabBar';
 const Tab = /** @type {typeof createBottomTabNavigator<TabRoutes>} */ (createBottomTabNavigator)();
 const Root = /** @type {typeof createStackNavigator<Routes>} */ (createStackNavigator)();
 
-/** Another order or product is another screen, never new parameters for a form in use. @param {{ params?: { id?: string } }} route */
+/**
+ * Another order or product is another screen, never new parameters for a form in use.
+ * @param {{ params?: { id?: string } }} route
+ */
 const byId = ({ params }) => params?.id ?? 'new';
 
 function Tabs() {

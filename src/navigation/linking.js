@@ -5,7 +5,10 @@ const PREFIX = 'storeowner://';
 /** @param {string} id */
 const orderLink = (id) => `${PREFIX}orders/${encodeURIComponent(id)}`;
 
-/** A browser's address bar, and the notifications of a phone. @type {import('@react-navigation/native').LinkingOptions<import('../screens/routes').Routes>} */
+/**
+ * A browser's address bar, and the notifications of a phone.
+ * @type {import('@react-navigation/native').LinkingOptions<import('../screens/routes').Routes>}
+ */
 export const linking = {
   prefixes: [PREFIX],
   config: {

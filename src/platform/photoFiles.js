@@ -3,7 +3,9 @@ import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { JPEG_QUALITY, sizeToSend } from './photoSize';
 
-/** @typedef {{ url: string, headers: Record<string, string>, signal: AbortSignal, onProgress: (fraction: number) => void }} Upload */
+/**
+ * @typedef {{ url: string, headers: Record<string, string>, signal: AbortSignal, onProgress: (fraction: number) => void }} Upload
+ */
 
 /**
  * Makes a small copy and gives its address. That also turns HEIC into JPEG and drops the GPS tag.

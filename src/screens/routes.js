@@ -10,7 +10,10 @@
 
 /** @typedef {{ Orders: undefined, Products: undefined, More: undefined }} TabRoutes */
 
-/** @template {keyof Routes} Name @typedef {import('@react-navigation/stack').StackScreenProps<Routes, Name>} ScreenProps */
+/**
+ * @template {keyof Routes} Name
+ * @typedef {import('@react-navigation/stack').StackScreenProps<Routes, Name>} ScreenProps
+ */
 /** @typedef {{ navigation: Pick<ScreenProps<'Tabs'>['navigation'], 'navigate'> }} TabProps */
 
 export {};

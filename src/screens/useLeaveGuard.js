@@ -4,7 +4,10 @@ import { useConfirm } from '../../components/Confirm';
 import { useWords } from '../i18n/useWords';
 import { warnBeforeClosing } from '../platform/warnBeforeClosing';
 
-/** Gives the function that says whether a form may be left, asking the owner if it was changed. @param {boolean} changed */
+/**
+ * Gives the function that says whether a form may be left, asking the owner if it was changed.
+ * @param {boolean} changed
+ */
 export function useAskToLeave(changed) {
   const { t } = useWords();
   const confirm = useConfirm();
@@ -20,7 +23,10 @@ export function useAskToLeave(changed) {
     });
 }
 
-/** Asks before a changed form's screen is closed. Gives the function to call once it is saved. @param {boolean} changed */
+/**
+ * Asks before a changed form's screen is closed. Gives the function to call once it is saved.
+ * @param {boolean} changed
+ */
 export function useLeaveGuard(changed) {
   const navigation = useNavigation();
   const mayLeave = useAskToLeave(changed);

@@ -26,15 +26,30 @@ export const BY_CURSOR = {
 };
 
 /** @typedef {{ api: ReturnType<typeof api.reducer> }} ApiState */
-/** @typedef {import('@reduxjs/toolkit').ThunkAction<void, ApiState, unknown, import('@reduxjs/toolkit').UnknownAction>} Thunk */
+/**
+ * @typedef {import('@reduxjs/toolkit').ThunkAction<void, ApiState, unknown, import('@reduxjs/toolkit').UnknownAction>} Thunk
+ */
 
 /**
  * @template Item
  * @typedef {import('@reduxjs/toolkit/query').InfiniteData<import('../../utils/types.js').Page<Item>, string | null>} Pages
  */
 
-/** @template Result, Arg @typedef {import('@reduxjs/toolkit/query').QueryDefinition<Arg, typeof baseQuery, (typeof TAGS)[number], Result, 'api'>} Query */
-/** @template Result, Arg @typedef {import('@reduxjs/toolkit/query').MutationDefinition<Arg, typeof baseQuery, (typeof TAGS)[number], Result, 'api'>} Mutation */
-/** @template Item, Arg @typedef {import('@reduxjs/toolkit/query').InfiniteQueryDefinition<Arg, string | null, typeof baseQuery, (typeof TAGS)[number], import('../../utils/types.js').Page<Item>, 'api'>} List */
+/**
+ * @template Result, Arg
+ * @typedef {import('@reduxjs/toolkit/query').QueryDefinition<Arg, typeof baseQuery, (typeof TAGS)[number], Result, 'api'>} Query
+ */
+/**
+ * @template Result, Arg
+ * @typedef {import('@reduxjs/toolkit/query').MutationDefinition<Arg, typeof baseQuery, (typeof TAGS)[number], Result, 'api'>} Mutation
+ */
+/**
+ * @template Item, Arg
+ * @typedef {import('@reduxjs/toolkit/query').InfiniteQueryDefinition<Arg, string | null, typeof baseQuery, (typeof TAGS)[number], import('../../utils/types.js').Page<Item>, 'api'>} List
+ */
 
-/** The body of a create, and the key that makes its repeat harmless. @template Body @typedef {{ data: Body, idempotencyKey: string }} Create */
+/**
+ * The body of a create, and the key that makes its repeat harmless.
+ * @template Body
+ * @typedef {{ data: Body, idempotencyKey: string }} Create
+ */

@@ -22,7 +22,12 @@ import { signedOut } from './session';
 const TIMEOUT_MS = 12_000;
 const UPLOAD_STALL_MS = 30_000;
 
-/** An upload may take long on a weak link, so it times out only when it stops moving. @param {string} url @param {Record<string, string>} headers @param {NonNullable<Request['photo']>} photo */
+/**
+ * An upload may take long on a weak link, so it times out only when it stops moving.
+ * @param {string} url
+ * @param {Record<string, string>} headers
+ * @param {NonNullable<Request['photo']>} photo
+ */
 function upload(url, headers, { uri, onProgress }) {
   const stalled = new AbortController();
   const watchdog = debounce(() => stalled.abort(), UPLOAD_STALL_MS);
@@ -38,7 +43,11 @@ function upload(url, headers, { uri, onProgress }) {
   }).finally(watchdog.cancel);
 }
 
-/** @param {Request} request @param {Record<string, string>} headers @returns {Promise<{ status: number, data: any }>} */
+/**
+ * @param {Request} request
+ * @param {Record<string, string>} headers
+ * @returns {Promise<{ status: number, data: any }>}
+ */
 async function exchange({ url: path, method, params, data, photo }, headers) {
   const url = `${serverUrl}/api${path}`;
   if (photo) return upload(url, headers, photo);

@@ -20,7 +20,10 @@ async function speak(locale) {
 export const restoreLanguage = async () =>
   speak(asLocale(await AsyncStorage.getItem(CHOSEN)) ?? deviceLocale());
 
-/** Tells the server of a change, made in the app or in the device's settings. Signing in is none. @returns {AppThunk} */
+/**
+ * Tells the server of a change, made in the app or in the device's settings. Signing in is none.
+ * @returns {AppThunk}
+ */
 export const sendLanguage = () => async (dispatch, getState) => {
   const locale = currentLocale();
   const heard = await AsyncStorage.getItem(HEARD);
@@ -30,7 +33,11 @@ export const sendLanguage = () => async (dispatch, getState) => {
   if (!error && getState().session.account) await AsyncStorage.setItem(HEARD, locale);
 };
 
-/** Works offline too: the server is told at the next connection. @param {Locale} locale @returns {AppThunk} */
+/**
+ * Works offline too: the server is told at the next connection.
+ * @param {Locale} locale
+ * @returns {AppThunk}
+ */
 export const chooseLanguage = (locale) => async (dispatch) => {
   await AsyncStorage.multiSet([
     [CHOSEN, locale],

@@ -15,14 +15,21 @@ import { watch } from './watch';
 const SAVE_MS = 1_000;
 const RETRY_MS = 5_000;
 
-/** Ends a session on the server as soon as that can be reached. The token is by then in memory alone. @param {string} token @param {AbortSignal} stopped */
+/**
+ * Ends a session on the server as soon as that can be reached. The token is by then in memory alone.
+ * @param {string} token
+ * @param {AbortSignal} stopped
+ */
 async function endSession(token, stopped) {
   const { error } = await send({ method: 'POST', url: '/auth/sign-out' }, token);
   if (error && error.code !== 'unauthorized' && !stopped.aborted)
     setTimeout(endSession, RETRY_MS, token, stopped);
 }
 
-/** Storage that cannot be read is a signed-out device, or an empty cache; never an app that will not start. @param {AppStore} store */
+/**
+ * Storage that cannot be read is a signed-out device, or an empty cache; never an app that will not start.
+ * @param {AppStore} store
+ */
 async function restore({ dispatch }) {
   const [stored] = await Promise.allSettled([readAccount(), restoreLanguage()]);
   const account = stored.status === 'fulfilled' ? stored.value : null;
@@ -32,7 +39,11 @@ async function restore({ dispatch }) {
   dispatch(started(account));
 }
 
-/** Starts the app from what the device holds, and follows each sign-in and sign-out. Gives the function that stops it. @param {AppStore} store */
+/**
+ * Starts the app from what the device holds, and follows each sign-in and sign-out. Gives the function that
+ * stops it.
+ * @param {AppStore} store
+ */
 export function run(store) {
   const stopped = new AbortController();
   const writeCopy = offlineCopyWriter();

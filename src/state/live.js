@@ -20,7 +20,10 @@ import { watch } from './watch';
 const BATCH_MS = 100;
 const RETRY_MS = 3_000;
 
-/** Holds the lists that must open offline, whichever screens the owner has visited. @param {AppStore} store */
+/**
+ * Holds the lists that must open offline, whichever screens the owner has visited.
+ * @param {AppStore} store
+ */
 const holdMainLists = ({ dispatch }) => [
   dispatch(ordersApi.endpoints.orders.initiate({}, { forceRefetch: true })),
   dispatch(ordersApi.endpoints.newOrders.initiate(undefined, { forceRefetch: true })),

@@ -62,7 +62,11 @@ const writeOrders = (orders) => (dispatch, getState) => {
   }
 };
 
-/** Writes orders from events or replies into every list and detail that shows them. @param {Order[]} orders @returns {Thunk} */
+/**
+ * Writes orders from events or replies into every list and detail that shows them.
+ * @param {Order[]} orders
+ * @returns {Thunk}
+ */
 export const cacheOrders = (orders) => (dispatch) => {
   dispatch(writeOrders(orders));
   // A reply that is on its way may have been read before these changes, and will overwrite them.

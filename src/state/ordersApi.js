@@ -17,7 +17,10 @@ export const ordersApi = api.injectEndpoints({
       keepUnusedDataFor: DAY_SECONDS,
     }),
 
-    /** The badge's count and the newest of those orders. It is small, so it also tests the link. @type {Query<Page<Order> & { newCount: number }, void>} */
+    /**
+     * The badge's count and the newest of those orders. It is small, so it also tests the link.
+     * @type {Query<Page<Order> & { newCount: number }, void>}
+     */
     newOrders: build.query({
       query: () => ({ url: '/orders', params: { status: 'new', limit: 1 } }),
       providesTags: ['NewOrders'],

@@ -5,7 +5,7 @@ import { productsApi } from './productsApi';
 /** @import { ApiState, Thunk } from './api' */
 
 /** Every list of products in the cache, with its filter, the last fetched first. @param {ApiState} state */
-export const cachedProductLists = (state) =>
+const cachedProductLists = (state) =>
   productsApi.util
     .selectCachedArgsForQuery(state, 'products')
     .flatMap((filter) => {

@@ -21,7 +21,11 @@ import {
 /** @import { ProductFilter } from './productsApi' */
 /** @import { RootState } from './store' */
 
-/** RTK Query also allows for an error thrown by the app's own code. @param {Failure | import('@reduxjs/toolkit').SerializedError | undefined} error @returns {Failure | undefined} */
+/**
+ * RTK Query also allows for an error thrown by the app's own code.
+ * @param {Failure | import('@reduxjs/toolkit').SerializedError | undefined} error
+ * @returns {Failure | undefined}
+ */
 export const asFailure = (error) =>
   error && ('message' in error ? { code: 'internal' } : /** @type {Failure} */ (error));
 

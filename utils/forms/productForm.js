@@ -12,12 +12,19 @@ import { readForm, withErrors } from './readForm.js';
 /** @import { DiscountKind, Locale, Product } from '../types.js' */
 
 /** @typedef {{ kind: DiscountKind, value: string, startsAt: string, endsAt: string }} DiscountValues */
-/** A stored photo's key is its id; a photo just picked gets its id once it is sent. @typedef {{ key: string, uri: string, thumbnailUri: string }} PhotoValue */
+/**
+ * A stored photo's key is its id; a photo just picked gets its id once it is sent.
+ * @typedef {{ key: string, uri: string, thumbnailUri: string }} PhotoValue
+ */
 /** @typedef {ReturnType<typeof productValues>} ProductValues */
 
 const DEFAULT_DISCOUNT_DAYS = 7;
 
-/** What the form shows for a product, or for a new one. @param {Product | undefined} product @param {Locale} locale */
+/**
+ * What the form shows for a product, or for a new one.
+ * @param {Product | undefined} product
+ * @param {Locale} locale
+ */
 export const productValues = (product, locale) => ({
   name: product?.name ?? '',
   price: product ? formatAmount(product.price, locale) : '',

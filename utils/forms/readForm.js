@@ -3,11 +3,22 @@ import { check } from '../fields.js';
 
 /** @import { FieldError } from '../errorCodes.js' */
 
-/** @template Value @typedef {{ value: Value, errors?: never } | { value?: never, errors: FieldError[] }} FormReading */
+/**
+ * @template Value
+ * @typedef {{ value: Value, errors?: never } | { value?: never, errors: FieldError[] }} FormReading
+ */
 
-/** Gives a typed number's value, and keeps its error for the form. @typedef {(field: string, reading: import('../numbers.js').Reading) => number | undefined} TakeNumber */
+/**
+ * Gives a typed number's value, and keeps its error for the form.
+ * @typedef {(field: string, reading: import('../numbers.js').Reading) => number | undefined} TakeNumber
+ */
 
-/** @template Value @param {FormReading<Value>} reading @param {FieldError[]} first These outrank its own. @returns {FormReading<Value>} */
+/**
+ * @template Value
+ * @param {FormReading<Value>} reading
+ * @param {FieldError[]} first These outrank its own.
+ * @returns {FormReading<Value>}
+ */
 export const withErrors = (reading, first) =>
   first.length > 0 ? { errors: uniqBy([...first, ...(reading.errors ?? [])], 'field') } : reading;
 

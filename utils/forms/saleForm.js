@@ -33,7 +33,7 @@ export const WALK_IN = {
 };
 
 /** 0 while the typed quantity cannot be sold. @param {BasketLine} line */
-export function quantityOf({ qty }) {
+function quantityOf({ qty }) {
   const { value = 0 } = parseWhole(qty);
   return value > 0 && value <= LIMITS.quantity ? value : 0;
 }
@@ -44,7 +44,12 @@ export const withQuantity = (lines, product, qty) =>
     ? lines.map((line) => (line.product.id === product.id ? { ...line, qty } : line))
     : [...lines, { product, qty }];
 
-/** One more or one less. Below one, the line leaves the basket. @param {BasketLine[]} lines @param {Product} product @param {1 | -1} step */
+/**
+ * One more or one less. Below one, the line leaves the basket.
+ * @param {BasketLine[]} lines
+ * @param {Product} product
+ * @param {1 | -1} step
+ */
 export function withStep(lines, product, step) {
   const line = lines.find((other) => other.product.id === product.id);
   const qty = Math.min((line ? (parseWhole(line.qty).value ?? 0) : 0) + step, LIMITS.quantity);

@@ -4,7 +4,9 @@ import { movementSchema } from '../schemas.js';
 import { plainText } from '../text.js';
 import { readForm, withErrors } from './readForm.js';
 
-/** @typedef {{ direction: 'add' | 'remove', delta: string, reason: import('../types.js').AdjustmentReason }} StockValues */
+/**
+ * @typedef {{ direction: 'add' | 'remove', delta: string, reason: import('../types.js').AdjustmentReason }} StockValues
+ */
 
 /** @type {StockValues} */
 export const NO_ADJUSTMENT = { direction: 'add', delta: '', reason: 'restock' };

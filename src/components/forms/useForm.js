@@ -7,7 +7,10 @@ import { useWords } from '../../i18n/useWords';
 
 /** @import { Failure } from '../../../utils/failure.js' */
 
-/** Refusals that belong to one field, though the server names none. @type {Partial<Record<Failure['code'], string>>} */
+/**
+ * Refusals that belong to one field, though the server names none.
+ * @type {Partial<Record<Failure['code'], string>>}
+ */
 const BLAMED_FIELD = { email_taken: 'email', stock_changed: 'stock' };
 
 /**
@@ -123,4 +126,7 @@ export function useForm(initialValues, read) {
   };
 }
 
-/** @template {import('formik').FormikValues} Values @typedef {ReturnType<typeof useForm<Values, any>>} Form */
+/**
+ * @template {import('formik').FormikValues} Values
+ * @typedef {ReturnType<typeof useForm<Values, any>>} Form
+ */

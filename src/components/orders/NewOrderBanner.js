@@ -20,7 +20,9 @@ const useStyles = themed((colors) => ({
   open: { flex: 1, paddingStart: space.md, paddingVertical: space.xs },
 }));
 
-/** @param {{ order: import('../../../utils/types.js').Order, onOpen: () => void, onDismiss: () => void }} props */
+/**
+ * @param {{ order: import('../../../utils/types.js').Order, onOpen: () => void, onDismiss: () => void }} props
+ */
 export function NewOrderBanner({ order, onOpen, onDismiss }) {
   const { t, format } = useWords();
   const styles = useStyles();

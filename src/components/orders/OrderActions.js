@@ -5,7 +5,10 @@ import { useWords } from '../../i18n/useWords';
 
 /** @import { Order, OrderAction } from '../../../utils/types.js' */
 
-/** In the order shown: the main action comes last, under the thumb. @type {{ action: OrderAction, kind: 'primary' | 'secondary' | 'danger' }[]} */
+/**
+ * In the order shown: the main action comes last, under the thumb.
+ * @type {{ action: OrderAction, kind: 'primary' | 'secondary' | 'danger' }[]}
+ */
 const BUTTONS = [
   { action: 'reject', kind: 'danger' },
   { action: 'cancel', kind: 'danger' },
@@ -19,7 +22,9 @@ const BUTTONS = [
 export const buttonsFor = (order, ownerId) =>
   BUTTONS.filter(({ action }) => canTakeAction(order, action, ownerId));
 
-/** @param {{ buttons: typeof BUTTONS, running: OrderAction | undefined, disabled: boolean, onAction: (action: OrderAction) => void }} props */
+/**
+ * @param {{ buttons: typeof BUTTONS, running: OrderAction | undefined, disabled: boolean, onAction: (action: OrderAction) => void }} props
+ */
 export function OrderActions({ buttons, running, disabled, onAction }) {
   const { t } = useWords();
   /** @param {(typeof BUTTONS)[number]} button */

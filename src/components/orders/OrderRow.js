@@ -23,7 +23,7 @@ function Order({ order, onOpen }) {
             <Text strong flex="fixed" color="primary">
               {t('order.number', { number: order.number })}
             </Text>
-            <Text typed flex="grow" numberOfLines={2}>
+            <Text typed flex="grow">
               {order.customer?.name ?? t('order.walkIn')}
             </Text>
           </Row>

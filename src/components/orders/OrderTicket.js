@@ -27,7 +27,10 @@ function Line({ item }) {
   );
 }
 
-/** The order as a till receipt: its column of amounts adds up to the total. @param {{ order: import('../../../utils/types.js').Order }} props */
+/**
+ * The order as a till receipt: its column of amounts adds up to the total.
+ * @param {{ order: import('../../../utils/types.js').Order }} props
+ */
 export function OrderTicket({ order }) {
   const { t, format } = useWords();
   return (

@@ -6,7 +6,10 @@ import { useWords } from '../../i18n/useWords';
 /** No category's name starts with a space, so this is none of them. */
 const NEW = ' new';
 
-/** Picks one of the categories in use, or names a new one. @param {{ categories: string[], field: Omit<import('../../../components/TextField').TextFieldProps, 'label'> & { value: string } }} props */
+/**
+ * Picks one of the categories in use, or names a new one.
+ * @param {{ categories: string[], field: Omit<import('../../../components/TextField').TextFieldProps, 'label'> & { value: string } }} props
+ */
 export function CategoryField({ categories, field }) {
   const { t } = useWords();
   const [chosenNew, setChosenNew] = useState(false);

@@ -15,7 +15,9 @@ import { serverNow } from '../../platform/clock';
 import { AmountField, CountField } from '../forms/fields';
 import { Price } from './Price';
 
-/** @typedef {import('../forms/useForm').Form<import('../../../utils/forms/productForm.js').ProductValues>} ProductForm */
+/**
+ * @typedef {import('../forms/useForm').Form<import('../../../utils/forms/productForm.js').ProductValues>} ProductForm
+ */
 
 const PHASE_TONES = /** @type {const} */ ({ active: 'success', upcoming: 'progress', ended: 'neutral' });
 

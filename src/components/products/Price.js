@@ -4,7 +4,10 @@ import { effectivePrice } from '../../../utils/pricing.js';
 import { useWords } from '../../i18n/useWords';
 import { usePriceClock } from './usePriceClock';
 
-/** The price that holds now, beside the list price struck through. @param {{ product: import('../../../utils/pricing.js').Priced }} props */
+/**
+ * The price that holds now, beside the list price struck through.
+ * @param {{ product: import('../../../utils/pricing.js').Priced }} props
+ */
 export function Price({ product }) {
   const { t, format } = useWords();
   const price = effectivePrice(product, usePriceClock(product.discounts));

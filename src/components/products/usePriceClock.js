@@ -5,7 +5,10 @@ import { serverNow } from '../../platform/clock';
 /** Timers overflow after some weeks, and sleep with the phone. */
 const LONGEST_WAIT_MS = 60_000;
 
-/** The server's time. The caller draws again when one of these discounts starts or ends. @param {import('../../../utils/types.js').DiscountTerms[]} discounts */
+/**
+ * The server's time. The caller draws again when one of these discounts starts or ends.
+ * @param {import('../../../utils/types.js').DiscountTerms[]} discounts
+ */
 export function usePriceClock(discounts) {
   const [ticks, tick] = useReducer((count) => count + 1, 0);
   const now = serverNow();

@@ -14,7 +14,9 @@ import { FailureNotice } from '../forms/FailureNotice';
 import { PhoneField } from '../forms/fields';
 
 /** @import { Customer } from '../../../utils/types.js' */
-/** @typedef {import('../forms/useForm').Form<import('../../../utils/forms/saleForm.js').SaleValues>} SaleForm */
+/**
+ * @typedef {import('../forms/useForm').Form<import('../../../utils/forms/saleForm.js').SaleValues>} SaleForm
+ */
 
 /**
  * @typedef {object} CustomerSearch

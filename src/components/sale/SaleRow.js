@@ -21,7 +21,10 @@ import { usePriceClock } from '../products/usePriceClock';
  * @property {(product: Product, qty: string) => void} onType
  */
 
-/** A tap adds one. Once in the basket, the row shows its quantity and what that comes to. @param {Props} props */
+/**
+ * A tap adds one. Once in the basket, the row shows its quantity and what that comes to.
+ * @param {Props} props
+ */
 function Sale({ product, qty, error, onStep, onType }) {
   const { t, format } = useWords();
   const now = usePriceClock(product.discounts);

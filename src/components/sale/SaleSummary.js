@@ -4,7 +4,10 @@ import { Tap } from '../../../components/Tap';
 import { Text } from '../../../components/Text';
 import { useWords } from '../../i18n/useWords';
 
-/** The running total, beside the terms, which a tap leads to. @param {{ sale: import('../../../utils/forms/saleForm.js').SaleValues, total: number, onEdit: () => void }} props */
+/**
+ * The running total, beside the terms, which a tap leads to.
+ * @param {{ sale: import('../../../utils/forms/saleForm.js').SaleValues, total: number, onEdit: () => void }} props
+ */
 export function SaleSummary({ sale: { fulfilment, paymentMethod }, total, onEdit }) {
   const { t, format } = useWords();
   return (

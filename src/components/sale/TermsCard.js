@@ -6,7 +6,10 @@ import { FULFILMENTS, PAYMENT_METHODS } from '../../../utils/choices.js';
 import { useWords } from '../../i18n/useWords';
 import { FULFILMENT_ICONS } from '../orders/OrderRow';
 
-/** How the order reaches the customer, and how it is paid. @param {{ form: import('./CustomerCard').SaleForm }} props */
+/**
+ * How the order reaches the customer, and how it is paid.
+ * @param {{ form: import('./CustomerCard').SaleForm }} props
+ */
 export function TermsCard({ form }) {
   const { t } = useWords();
   const { fulfilment, paymentMethod } = form.values;

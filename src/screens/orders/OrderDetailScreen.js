@@ -16,7 +16,12 @@ import { BackHeader } from '../headers';
 
 /** @import { Order, OrderAction } from '../../../utils/types.js' */
 
-/** What cannot be undone asks first. @param {import('../../i18n/useWords').Words} words @param {Order} order @param {OrderAction} action */
+/**
+ * What cannot be undone asks first.
+ * @param {import('../../i18n/useWords').Words} words
+ * @param {Order} order
+ * @param {OrderAction} action
+ */
 function questionBefore(words, order, action) {
   const { t } = words;
   if (action === 'hand-over') return handOverQuestion(words, order.total, order.paymentMethod);

@@ -9,7 +9,10 @@ import { useOnline } from '../../state/hooks';
 import { useProducts } from '../../state/views';
 import { useSearch } from '../useSearch';
 
-/** The part of a manual order where products are found and added. @param {{ basket: import('./useBasket').Basket, onAddProduct: () => void }} props */
+/**
+ * The part of a manual order where products are found and added.
+ * @param {{ basket: import('./useBasket').Basket, onAddProduct: () => void }} props
+ */
 export function SaleCatalogue({ basket: { rowOf, freshen }, onAddProduct }) {
   const words = useWords();
   const online = useOnline();

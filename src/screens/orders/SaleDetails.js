@@ -14,7 +14,10 @@ import { useSearch } from '../useSearch';
 // Rows bring their own margins, as in a list.
 const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg, marginBottom: -space.sm } });
 
-/** The part of a manual order that holds its terms, its customer and its lines. @param {{ form: import('../../components/sale/CustomerCard').SaleForm, basket: import('./useBasket').Basket }} props */
+/**
+ * The part of a manual order that holds its terms, its customer and its lines.
+ * @param {{ form: import('../../components/sale/CustomerCard').SaleForm, basket: import('./useBasket').Basket }} props
+ */
 export function SaleDetails({ form, basket }) {
   const { t } = useWords();
   const { items, customerMode } = form.values;

@@ -6,7 +6,10 @@ import { productsApi } from '../../state/productsApi';
 /** @import { BasketLine } from '../../../utils/forms/saleForm.js' */
 /** @import { Product } from '../../../utils/types.js' */
 
-/** The changes that a sale's basket takes. They stay the same functions, so that one tap redraws one row. @param {import('../../components/sale/CustomerCard').SaleForm} form */
+/**
+ * The changes that a sale's basket takes. They stay the same functions, so that one tap redraws one row.
+ * @param {import('../../components/sale/CustomerCard').SaleForm} form
+ */
 export function useBasket({ values: { items }, absorb, update, errorAt }) {
   const dispatch = useAppDispatch();
   const onStep = useCallback(

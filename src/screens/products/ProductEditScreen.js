@@ -29,7 +29,10 @@ import { WithProduct } from './WithProduct';
 /** @import { Product } from '../../../utils/types.js' */
 /** @typedef {import('../routes').ScreenProps<'ProductEdit'>} Props */
 
-/** A price cut is refused because of a discount further down the form, so the reason names it. @param {{ failure: Failure | undefined }} props */
+/**
+ * A price cut is refused because of a discount further down the form, so the reason names it.
+ * @param {{ failure: Failure | undefined }} props
+ */
 function ProductFailure({ failure }) {
   const { t } = useWords();
   const blamed = fieldErrorsOf(failure).find(({ code }) => code === 'not_below_price');

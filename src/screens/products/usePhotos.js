@@ -9,7 +9,10 @@ import { asFailure } from '../../state/views';
 /** @import { PhotoValue } from '../../../utils/forms/productForm.js' */
 /** @import { UploadState } from '../../components/products/PhotosCard' */
 
-/** Picks, shrinks and sends a product's photos, each on its own, while the owner fills in the rest. @param {import('../../components/products/DiscountsCard').ProductForm} form */
+/**
+ * Picks, shrinks and sends a product's photos, each on its own, while the owner fills in the rest.
+ * @param {import('../../components/products/DiscountsCard').ProductForm} form
+ */
 export function usePhotos(form) {
   const { t } = useWords();
   const [uploadPhoto] = useUploadPhotoMutation();

@@ -8,7 +8,11 @@ import { serverNow } from '../../platform/clock';
 
 /** @import { ProductValues } from '../../../utils/forms/productForm.js' */
 
-/** The product's form. Fields that the owner has not touched follow the product, as when a sale lowers its stock. @param {import('../../../utils/types.js').Product | undefined} product */
+/**
+ * The product's form. Fields that the owner has not touched follow the product, as when a sale lowers its
+ * stock.
+ * @param {import('../../../utils/types.js').Product | undefined} product
+ */
 export function useProductForm(product) {
   const { locale } = useWords().format;
   const stored = useMemo(() => productValues(product, locale), [product, locale]);
