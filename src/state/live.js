@@ -43,8 +43,10 @@ export function goLive(store, token) {
   const held = holdMainLists(store);
   let stopWatchingPushToken = () => {};
 
+  const refetchAll = () => dispatch(api.util.invalidateTags([...TAGS]));
+
   function catchUp() {
-    dispatch(api.util.invalidateTags([...TAGS]));
+    refetchAll();
     dispatch(sendLanguage());
     stopWatchingPushToken();
     stopWatchingPushToken = watchPushToken(i18n.t('orders.pushChannel'), (pushToken) => {
@@ -70,8 +72,7 @@ export function goLive(store, token) {
       }
     },
     // Where a network lets requests through but no socket, this makes the app poll.
-    onLost: () =>
-      testLink().then(({ isSuccess }) => isSuccess && dispatch(api.util.invalidateTags([...TAGS]))),
+    onLost: () => testLink().then(({ isSuccess }) => isSuccess && refetchAll()),
   });
 
   const retry = setInterval(() => !isOnline() && testLink(), RETRY_MS);

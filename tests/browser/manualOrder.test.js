@@ -78,7 +78,9 @@ test('the total stored is the total shown, when a price changes meanwhile', asyn
   const { owner, tea, app } = await startSale(t);
   await app.tab(/Basket/);
   await owner.api('PATCH', `/products/${tea.id}`, { price: 2500 });
+  const sent = app.page.waitForRequest((request) => request.method() === 'POST');
   await app.tap('Save');
+  assert.equal((await sent).postDataJSON().expectedTotal, 2000);
   await app.see(/^Prices have changed: the total is now 25\.00/);
   assert.deepEqual(await owner.list('/orders'), []);
   await app.lose('20.00 DH');

@@ -69,8 +69,8 @@ export const withProducts = (lines, products) =>
 export const basketTotal = (lines, now) =>
   orderTotals(lines.map((line) => priceLine(line.product, quantityOf(line), now))).total;
 
-/** @param {SaleValues} values @param {number} now */
-export function readSale(values, now) {
+/** The screen adds `expectedTotal`, since that must be the very total it shows. @param {SaleValues} values */
+export function readSale(values) {
   const { items, fulfilment, paymentMethod, customerMode, chosenCustomer, customer, address, notes } = values;
   const reading = readForm(orderSchema, (number) => ({
     items: items.map(({ product, qty }, index) => ({
@@ -80,7 +80,6 @@ export function readSale(values, now) {
     fulfilment,
     paymentMethod,
     notes,
-    expectedTotal: basketTotal(items, now),
     ...(fulfilment === 'delivery' && { address }),
     ...(customerMode === 'existing' && { customerId: chosenCustomer?.id }),
     ...(customerMode === 'new' && { customer }),

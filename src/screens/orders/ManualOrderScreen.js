@@ -12,7 +12,6 @@ import { OrderFailure } from '../../components/orders/OrderFailure';
 import { usePriceClock } from '../../components/products/usePriceClock';
 import { SaleSummary } from '../../components/sale/SaleSummary';
 import { useWords } from '../../i18n/useWords';
-import { serverNow } from '../../platform/clock';
 import { useOnline } from '../../state/hooks';
 import { useCreateOrderMutation } from '../../state/ordersApi';
 import { BackHeader } from '../headers';
@@ -37,7 +36,7 @@ export function ManualOrderScreen({ navigation }) {
   const [part, setPart] = useState(/** @type {'catalogue' | 'details'} */ ('catalogue'));
   const [handingOver, setHandingOver] = useState(false);
 
-  const form = useForm(WALK_IN, (values) => readSale(values, serverNow()));
+  const form = useForm(WALK_IN, readSale);
   const basket = useBasket(form);
   const release = useLeaveGuard(form.dirty);
   const { items, paymentMethod } = form.values;
