@@ -120,10 +120,16 @@ test('a price follows its discount as it ends, on a device whose clock is a day 
   const { owner, start } = await newShop(t);
   await owner.addProduct({ discounts: [runningNow('percent', 25)] });
   const app = await start();
+  await app.page.waitForFunction(() => localStorage['account.offlineCopy.1']?.includes('Thé vert'));
   await app.page.clock.install({ time: Date.now() + 86_400_000 });
+  // The copy is drawn by the device's own clock, before the server can be reached.
+  await app.page.route('**/api/**', (route) => route.abort());
   await app.page.goto(`${shared.server.url}/products`);
+  await app.see('20.00 DH');
+  await app.page.unroute('**/api/**');
   await app.see('15.00 DH');
   await app.context.setOffline(true);
+  await app.see(/^Offline/);
   await app.page.clock.fastForward('01:01:00');
   await app.lose('15.00 DH');
   await app.see('20.00 DH');

@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from 'react';
 import { nextPriceChange } from '../../../utils/pricing.js';
-import { serverNow } from '../../platform/clock';
+import { serverNow, watchClock } from '../../platform/clock';
 
 /** Timers overflow after some weeks, and sleep with the phone. */
 const LONGEST_WAIT_MS = 60_000;
@@ -13,6 +13,9 @@ export function usePriceClock(discounts) {
   const [ticks, tick] = useReducer((count) => count + 1, 0);
   const now = serverNow();
   const next = nextPriceChange(discounts, now);
+
+  // The offline copy is drawn before any reply has corrected the clock.
+  useEffect(() => watchClock(tick), []);
 
   useEffect(() => {
     if (next === Infinity) return undefined;
