@@ -28,6 +28,7 @@ export default [
   { ignores: ['dist/', 'data/', '.expo/'] },
   ...expo,
   {
+    settings: { 'import/resolver': { typescript: true } },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
@@ -40,6 +41,16 @@ export default [
     // The app's packages are devDependencies, so that an installed server does not carry them.
     files: ['server/**', 'utils/**'],
     rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+  },
+  {
+    // By relative paths, the two folders would differ by one "../".
+    files: ['App.js', 'screens/**', 'src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^\\..*/components/', message: 'Import it from @kit/ or @shop/.' }] },
+      ],
+    },
   },
   {
     files: ['utils/**'],

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { Awning } from '../components/Awning';
-import { Page, Screen } from '../components/Screen';
-import { Row, Stack } from '../components/Stack';
-import { Star } from '../components/Star';
-import { Text } from '../components/Text';
-import { column, space, themed } from '../components/theme';
+import { Awning } from '@kit/Awning';
+import { Page, Screen } from '@kit/Screen';
+import { Row, Stack } from '@kit/Stack';
+import { Star } from '@kit/Star';
+import { Text } from '@kit/Text';
+import { column, space, themed } from '@kit/theme';
 import { useWords } from '../src/i18n/useWords';
 
 const useStyles = themed((colors) => ({

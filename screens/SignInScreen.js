@@ -1,10 +1,10 @@
-import { Button } from '../components/Button';
-import { Field } from '../components/Field';
-import { Notice } from '../components/Notice';
-import { FailureNotice } from '../src/components/forms/FailureNotice';
-import { EmailField, PasswordField } from '../src/components/forms/fields';
-import { useForm } from '../src/components/forms/useForm';
-import { LanguageChoice } from '../src/components/LanguageChoice';
+import { Button } from '@kit/Button';
+import { Field } from '@kit/Field';
+import { Notice } from '@kit/Notice';
+import { FailureNotice } from '@shop/forms/FailureNotice';
+import { EmailField, PasswordField } from '@shop/forms/fields';
+import { useForm } from '@shop/forms/useForm';
+import { LanguageChoice } from '@shop/LanguageChoice';
 import { useWords } from '../src/i18n/useWords';
 import { useSignInMutation } from '../src/state/accountApi';
 import { useAppDispatch, useAppSelector } from '../src/state/hooks';

@@ -1,8 +1,8 @@
-import { Button } from '../components/Button';
-import { TextField } from '../components/TextField';
-import { FailureNotice } from '../src/components/forms/FailureNotice';
-import { EmailField, PasswordField } from '../src/components/forms/fields';
-import { useForm } from '../src/components/forms/useForm';
+import { Button } from '@kit/Button';
+import { TextField } from '@kit/TextField';
+import { FailureNotice } from '@shop/forms/FailureNotice';
+import { EmailField, PasswordField } from '@shop/forms/fields';
+import { useForm } from '@shop/forms/useForm';
 import { useWords } from '../src/i18n/useWords';
 import { useSignUpMutation } from '../src/state/accountApi';
 import { asFailure } from '../src/state/views';

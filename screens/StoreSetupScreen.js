@@ -1,6 +1,6 @@
-import { Button } from '../components/Button';
-import { FailureNotice } from '../src/components/forms/FailureNotice';
-import { StoreForm, useStoreForm } from '../src/components/StoreForm';
+import { Button } from '@kit/Button';
+import { FailureNotice } from '@shop/forms/FailureNotice';
+import { StoreForm, useStoreForm } from '@shop/StoreForm';
 import { useWords } from '../src/i18n/useWords';
 import { useCreateStoreMutation, useLazyStoreQuery } from '../src/state/accountApi';
 import { useAppDispatch } from '../src/state/hooks';

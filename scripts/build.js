@@ -13,6 +13,7 @@ const SOURCES = [
   'babel.config.cjs',
   'package-lock.json',
   'scripts/build.js',
+  'tsconfig.json',
   'assets',
   'components',
   'screens',

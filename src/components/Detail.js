@@ -1,10 +1,10 @@
-import { Icon } from '../../components/Icon';
-import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Icon } from '@kit/Icon';
+import { Row, Stack } from '@kit/Stack';
+import { Text } from '@kit/Text';
 
 /**
  * One fact under its label.
- * @param {{ icon: import('../../components/Icon').IconName, label: string, value: string }} props
+ * @param {{ icon: import('@kit/Icon').IconName, label: string, value: string }} props
  */
 export function Detail({ icon, label, value }) {
   return (

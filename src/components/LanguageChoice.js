@@ -1,4 +1,4 @@
-import { Choice } from '../../components/Choice';
+import { Choice } from '@kit/Choice';
 import { LOCALES } from '../../utils/choices.js';
 import { LANGUAGE_NAMES } from '../i18n';
 import { useWords } from '../i18n/useWords';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { column, space, themed } from '../../components/theme';
+import { Icon } from '@kit/Icon';
+import { Row, Stack } from '@kit/Stack';
+import { Text } from '@kit/Text';
+import { column, space, themed } from '@kit/theme';
 import { useWords } from '../i18n/useWords';
 
 const useStyles = themed((colors) => ({

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Loading } from '../../components/EmptyState';
-import { Scroll } from '../../components/keyboard';
-import { Text } from '../../components/Text';
-import { height, space, themed } from '../../components/theme';
+import { EmptyState, Loading } from '@kit/EmptyState';
+import { Scroll } from '@kit/keyboard';
+import { Text } from '@kit/Text';
+import { height, space, themed } from '@kit/theme';
 import { useWords } from '../i18n/useWords';
 import { Pending } from './Pending';
 
@@ -38,7 +38,7 @@ const keyOf = (item) => item.id;
  * @param {Paged<Item>} props.list
  * @param {unknown} [props.filter] When this changes, the list starts again from its top.
  * @param {import('@shopify/flash-list').ListRenderItem<Item>} props.renderItem
- * @param {import('../../components/EmptyState').EmptyStateProps} props.empty
+ * @param {import('@kit/EmptyState').EmptyStateProps} props.empty
  * @param {import('react').ReactElement} [props.header]
  */
 export function PagedList({ list, filter, renderItem, empty, header }) {

@@ -1,4 +1,4 @@
-import { EmptyState, Loading } from '../../components/EmptyState';
+import { EmptyState, Loading } from '@kit/EmptyState';
 import { failureText } from '../i18n/failures';
 import { useWords } from '../i18n/useWords';
 

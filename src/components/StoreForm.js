@@ -1,5 +1,5 @@
-import { Select } from '../../components/Select';
-import { TextField } from '../../components/TextField';
+import { Select } from '@kit/Select';
+import { TextField } from '@kit/TextField';
 import { BUSINESS_TYPES } from '../../utils/choices.js';
 import { check } from '../../utils/fields.js';
 import { formatPhone } from '../../utils/phone.js';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { NewOrderBanner } from '../components/orders/NewOrderBanner';
-import { OfflineBanner } from '../components/OfflineBanner';
+import { NewOrderBanner } from '@shop/orders/NewOrderBanner';
+import { OfflineBanner } from '@shop/OfflineBanner';
 import { chime } from '../platform/chime';
 import { arrivalDismissed } from '../state/arrivals';
 import { useAppDispatch, useAppSelector, useOnline } from '../state/hooks';

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { Navigation, STACK_PROPS, TAB_PROPS } from '../../components/Navigation';
-import { Stack } from '../../components/Stack';
+import { Navigation, STACK_PROPS, TAB_PROPS } from '@kit/Navigation';
+import { Stack } from '@kit/Stack';
 import { useWords } from '../i18n/useWords';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { ManualOrderScreen } from '../screens/orders/ManualOrderScreen';

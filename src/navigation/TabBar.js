@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Tap } from '../../components/Tap';
-import { Text } from '../../components/Text';
-import { column, height, radius, space, themed } from '../../components/theme';
+import { Icon } from '@kit/Icon';
+import { Tap } from '@kit/Tap';
+import { Text } from '@kit/Text';
+import { column, height, radius, space, themed } from '@kit/theme';
 import { useWords } from '../i18n/useWords';
 import { useNewOrdersQuery } from '../state/ordersApi';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Header } from '../../components/Header';
+import { Header } from '@kit/Header';
 import { useWords } from '../i18n/useWords';
 import { useStoreQuery } from '../state/accountApi';
 

@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef } from 'react';
-import { useConfirm } from '../../components/Confirm';
+import { useConfirm } from '@kit/Confirm';
 import { useWords } from '../i18n/useWords';
 import { asFailure } from '../state/views';
 

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useConfirm } from '../../components/Confirm';
+import { useConfirm } from '@kit/Confirm';
 import { useWords } from '../i18n/useWords';
 import { warnBeforeClosing } from '../platform/warnBeforeClosing';
 

@@ -1,4 +1,4 @@
-import { Notice } from '../../../components/Notice';
+import { Notice } from '@kit/Notice';
 import { failureText } from '../../i18n/failures';
 import { useWords } from '../../i18n/useWords';
 

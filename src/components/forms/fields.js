@@ -1,11 +1,11 @@
 // Text fields with the keypad and the autofill that their kind needs.
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { IconButton } from '../../../components/Button';
-import { TextField } from '../../../components/TextField';
+import { IconButton } from '@kit/Button';
+import { TextField } from '@kit/TextField';
 import { useWords } from '../../i18n/useWords';
 
-/** @import { TextFieldProps } from '../../../components/TextField' */
+/** @import { TextFieldProps } from '@kit/TextField' */
 
 /** Groups of digits would swap places in a right-to-left field. A browser keeps them in order by itself. */
 const IN_TYPED_ORDER = Platform.select({

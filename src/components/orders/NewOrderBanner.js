@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { IconButton } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
-import { Row, Stack } from '../../../components/Stack';
-import { Tap } from '../../../components/Tap';
-import { Text } from '../../../components/Text';
-import { column, height, radius, space, themed } from '../../../components/theme';
+import { IconButton } from '@kit/Button';
+import { Icon } from '@kit/Icon';
+import { Row, Stack } from '@kit/Stack';
+import { Tap } from '@kit/Tap';
+import { Text } from '@kit/Text';
+import { column, height, radius, space, themed } from '@kit/theme';
 import { useWords } from '../../i18n/useWords';
 
 const useStyles = themed((colors) => ({

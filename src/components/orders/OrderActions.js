@@ -1,5 +1,5 @@
-import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Stack';
+import { Button } from '@kit/Button';
+import { Row } from '@kit/Stack';
 import { canTakeAction } from '../../../utils/orderStatus.js';
 import { useWords } from '../../i18n/useWords';
 

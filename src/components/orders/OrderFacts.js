@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Row, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { Button } from '@kit/Button';
+import { Card } from '@kit/Card';
+import { Row, Stack } from '@kit/Stack';
+import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';
 import { Detail } from '../Detail';
 import { FULFILMENT_ICONS } from './OrderRow';

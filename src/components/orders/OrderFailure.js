@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Notice } from '../../../components/Notice';
-import { Row, Stack } from '../../../components/Stack';
-import { Tap } from '../../../components/Tap';
-import { Text } from '../../../components/Text';
+import { Icon } from '@kit/Icon';
+import { Notice } from '@kit/Notice';
+import { Row, Stack } from '@kit/Stack';
+import { Tap } from '@kit/Tap';
+import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';
 import { FailureNotice } from '../forms/FailureNotice';
 

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { RowCard } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { Row, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { RowCard } from '@kit/Card';
+import { Icon } from '@kit/Icon';
+import { Row, Stack } from '@kit/Stack';
+import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';
 import { StatusBadge } from './StatusBadge';
 

@@ -1,6 +1,6 @@
-import { Card, Divider } from '../../../components/Card';
-import { Row, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { Card, Divider } from '@kit/Card';
+import { Row, Stack } from '@kit/Stack';
+import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';
 
 /** @param {{ item: import('../../../utils/types.js').OrderItem }} props */

@@ -1,8 +1,8 @@
-import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chips';
-import { Dialog } from '../../../components/Dialog';
-import { Row } from '../../../components/Stack';
-import { TextField } from '../../../components/TextField';
+import { Button } from '@kit/Button';
+import { Chip } from '@kit/Chips';
+import { Dialog } from '@kit/Dialog';
+import { Row } from '@kit/Stack';
+import { TextField } from '@kit/TextField';
 import { check } from '../../../utils/fields.js';
 import { rejectionSchema } from '../../../utils/schemas.js';
 import { useWords } from '../../i18n/useWords';

@@ -1,9 +1,9 @@
-import { Badge } from '../../../components/Badge';
+import { Badge } from '@kit/Badge';
 import { useWords } from '../../i18n/useWords';
 
 /** @import { OrderStatus } from '../../../utils/types.js' */
 
-/** @type {Record<OrderStatus, import('../../../components/theme').Tone>} */
+/** @type {Record<OrderStatus, import('@kit/theme').Tone>} */
 const TONES = {
   new: 'attention',
   accepted: 'progress',

@@ -1,15 +1,15 @@
-import { Card, Divider } from '../../../components/Card';
-import { Choice } from '../../../components/Choice';
-import { Field, FieldError } from '../../../components/Field';
-import { Icon } from '../../../components/Icon';
-import { Row, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { Card, Divider } from '@kit/Card';
+import { Choice } from '@kit/Choice';
+import { Field, FieldError } from '@kit/Field';
+import { Icon } from '@kit/Icon';
+import { Row, Stack } from '@kit/Stack';
+import { Text } from '@kit/Text';
 import { ADJUSTMENT_REASONS } from '../../../utils/choices.js';
 import { readAdjustment, withDelta, withDirection, withReason } from '../../../utils/forms/stockForm.js';
 import { useWords } from '../../i18n/useWords';
 import { CountField } from '../forms/fields';
 
-/** @param {{ label: string, stock: number, color?: import('../../../components/theme').Color }} props */
+/** @param {{ label: string, stock: number, color?: import('@kit/theme').Color }} props */
 function Figure({ label, stock, color }) {
   const { format } = useWords();
   return (

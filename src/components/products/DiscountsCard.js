@@ -1,10 +1,10 @@
-import { Badge } from '../../../components/Badge';
-import { Button, IconButton } from '../../../components/Button';
-import { Card, Divider } from '../../../components/Card';
-import { Choice } from '../../../components/Choice';
-import { DayField } from '../../../components/DayField';
-import { Row, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { Badge } from '@kit/Badge';
+import { Button, IconButton } from '@kit/Button';
+import { Card, Divider } from '@kit/Card';
+import { Choice } from '@kit/Choice';
+import { DayField } from '@kit/DayField';
+import { Row, Stack } from '@kit/Stack';
+import { Text } from '@kit/Text';
 import { DISCOUNT_KINDS } from '../../../utils/choices.js';
 import { newDiscount, previewPrices } from '../../../utils/forms/productForm.js';
 import { LIMITS } from '../../../utils/limits.js';

@@ -1,6 +1,6 @@
-import { RowCard } from '../../../components/Card';
-import { Row, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { RowCard } from '@kit/Card';
+import { Row, Stack } from '@kit/Stack';
+import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';
 
 /** @param {{ movement: import('../../../utils/types.js').Movement }} props */

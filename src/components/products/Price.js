@@ -1,5 +1,5 @@
-import { Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { Row } from '@kit/Stack';
+import { Text } from '@kit/Text';
 import { effectivePrice } from '../../../utils/pricing.js';
 import { useWords } from '../../i18n/useWords';
 import { usePriceClock } from './usePriceClock';

@@ -1,7 +1,7 @@
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { TextField } from '../../../components/TextField';
-import { Toggle } from '../../../components/Toggle';
+import { Button } from '@kit/Button';
+import { Card } from '@kit/Card';
+import { TextField } from '@kit/TextField';
+import { Toggle } from '@kit/Toggle';
 import { useWords } from '../../i18n/useWords';
 import { AmountField, CountField } from '../forms/fields';
 import { CategoryField } from './CategoryField';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Chip, Chips } from '../../../components/Chips';
+import { Chip, Chips } from '@kit/Chips';
 import { useWords } from '../../i18n/useWords';
 
 /**

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { RowCard } from '../../../components/Card';
+import { RowCard } from '@kit/Card';
 import { ProductSummary } from './ProductSummary';
 
 /** @param {{ product: import('../../../utils/types.js').Product, onOpen: (id: string) => void }} props */

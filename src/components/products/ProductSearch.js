@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { SearchField } from '../../../components/SearchField';
-import { space } from '../../../components/theme';
+import { SearchField } from '@kit/SearchField';
+import { space } from '@kit/theme';
 import { LIMITS } from '../../../utils/limits.js';
 import { useWords } from '../../i18n/useWords';
 
@@ -25,7 +25,7 @@ export function ProductSearch(props) {
  * What a list of products says when it has no row.
  * @param {import('../../i18n/useWords').Words} words
  * @param {{ filtered: boolean, online: boolean, onClear: () => void, onAdd: () => void }} list
- * @returns {import('../../../components/EmptyState').EmptyStateProps}
+ * @returns {import('@kit/EmptyState').EmptyStateProps}
  */
 export const noProducts = ({ t }, { filtered, online, onClear, onAdd }) =>
   filtered

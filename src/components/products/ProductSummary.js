@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { Badge } from '../../../components/Badge';
-import { Icon } from '../../../components/Icon';
-import { Row, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { height, radius, themed } from '../../../components/theme';
+import { Badge } from '@kit/Badge';
+import { Icon } from '@kit/Icon';
+import { Row, Stack } from '@kit/Stack';
+import { Text } from '@kit/Text';
+import { height, radius, themed } from '@kit/theme';
 import { isLowStock } from '../../../utils/stock.js';
 import { useWords } from '../../i18n/useWords';
 import { Photo } from './Photo';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { RowCard } from '../../../components/Card';
-import { FieldError } from '../../../components/Field';
-import { Row, Stack } from '../../../components/Stack';
-import { Stepper } from '../../../components/Stepper';
-import { Tap } from '../../../components/Tap';
-import { Text } from '../../../components/Text';
+import { RowCard } from '@kit/Card';
+import { FieldError } from '@kit/Field';
+import { Row, Stack } from '@kit/Stack';
+import { Stepper } from '@kit/Stepper';
+import { Tap } from '@kit/Tap';
+import { Text } from '@kit/Text';
 import { basketTotal } from '../../../utils/forms/saleForm.js';
 import { useWords } from '../../i18n/useWords';
 import { ProductSummary } from '../products/ProductSummary';

@@ -1,7 +1,7 @@
-import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Stack';
-import { Tap } from '../../../components/Tap';
-import { Text } from '../../../components/Text';
+import { Icon } from '@kit/Icon';
+import { Row } from '@kit/Stack';
+import { Tap } from '@kit/Tap';
+import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';
 
 /**

@@ -1,7 +1,7 @@
-import { Card } from '../../../components/Card';
-import { Choice } from '../../../components/Choice';
-import { Field } from '../../../components/Field';
-import { TextField } from '../../../components/TextField';
+import { Card } from '@kit/Card';
+import { Choice } from '@kit/Choice';
+import { Field } from '@kit/Field';
+import { TextField } from '@kit/TextField';
 import { FULFILMENTS, PAYMENT_METHODS } from '../../../utils/choices.js';
 import { useWords } from '../../i18n/useWords';
 import { FULFILMENT_ICONS } from '../orders/OrderRow';

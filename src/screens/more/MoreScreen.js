@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { useConfirm } from '../../../components/Confirm';
-import { Page, Screen } from '../../../components/Screen';
-import { Detail } from '../../components/Detail';
-import { LanguageChoice } from '../../components/LanguageChoice';
-import { Pending } from '../../components/Pending';
+import { Button } from '@kit/Button';
+import { Card } from '@kit/Card';
+import { useConfirm } from '@kit/Confirm';
+import { Page, Screen } from '@kit/Screen';
+import { Detail } from '@shop/Detail';
+import { LanguageChoice } from '@shop/LanguageChoice';
+import { Pending } from '@shop/Pending';
 import { useWords } from '../../i18n/useWords';
 import { useStoreQuery } from '../../state/accountApi';
 import { useAppDispatch, useOnline, useProfile } from '../../state/hooks';

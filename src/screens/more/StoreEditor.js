@@ -1,10 +1,10 @@
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Page, Screen } from '../../../components/Screen';
-import { Row } from '../../../components/Stack';
-import { useToast } from '../../../components/Toast';
-import { FailureNotice } from '../../components/forms/FailureNotice';
-import { StoreForm, useStoreForm } from '../../components/StoreForm';
+import { Button } from '@kit/Button';
+import { Card } from '@kit/Card';
+import { Page, Screen } from '@kit/Screen';
+import { Row } from '@kit/Stack';
+import { useToast } from '@kit/Toast';
+import { FailureNotice } from '@shop/forms/FailureNotice';
+import { StoreForm, useStoreForm } from '@shop/StoreForm';
 import { useWords } from '../../i18n/useWords';
 import { useChangeStoreMutation } from '../../state/accountApi';
 import { useOnline } from '../../state/hooks';

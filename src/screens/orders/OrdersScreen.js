@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
-import { Chip, Chips } from '../../../components/Chips';
-import { FloatingButton } from '../../../components/FloatingButton';
-import { Body, Screen } from '../../../components/Screen';
+import { Chip, Chips } from '@kit/Chips';
+import { FloatingButton } from '@kit/FloatingButton';
+import { Body, Screen } from '@kit/Screen';
 import { ORDER_STATUSES } from '../../../utils/orderStatus.js';
-import { OrderRow } from '../../components/orders/OrderRow';
-import { PagedList } from '../../components/PagedList';
+import { OrderRow } from '@shop/orders/OrderRow';
+import { PagedList } from '@shop/PagedList';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
 import { useOrders } from '../../state/views';
@@ -31,7 +31,7 @@ export function OrdersScreen({ navigation }) {
     [open],
   );
 
-  /** @type {import('../../../components/EmptyState').EmptyStateProps} */
+  /** @type {import('@kit/EmptyState').EmptyStateProps} */
   const empty = status
     ? {
         icon: 'filter',

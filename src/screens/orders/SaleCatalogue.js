@@ -1,9 +1,9 @@
 import { useEffect, useMemo } from 'react';
-import { Body } from '../../../components/Screen';
-import { Stack } from '../../../components/Stack';
-import { PagedList } from '../../components/PagedList';
-import { ProductSearch, noProducts } from '../../components/products/ProductSearch';
-import { SaleRow } from '../../components/sale/SaleRow';
+import { Body } from '@kit/Screen';
+import { Stack } from '@kit/Stack';
+import { PagedList } from '@shop/PagedList';
+import { ProductSearch, noProducts } from '@shop/products/ProductSearch';
+import { SaleRow } from '@shop/sale/SaleRow';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
 import { useProducts } from '../../state/views';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { FieldError } from '../../../components/Field';
-import { Notice } from '../../../components/Notice';
-import { Page } from '../../../components/Screen';
-import { space } from '../../../components/theme';
-import { CustomerCard } from '../../components/sale/CustomerCard';
-import { SaleRow } from '../../components/sale/SaleRow';
-import { TermsCard } from '../../components/sale/TermsCard';
+import { FieldError } from '@kit/Field';
+import { Notice } from '@kit/Notice';
+import { Page } from '@kit/Screen';
+import { space } from '@kit/theme';
+import { CustomerCard } from '@shop/sale/CustomerCard';
+import { SaleRow } from '@shop/sale/SaleRow';
+import { TermsCard } from '@shop/sale/TermsCard';
 import { useWords } from '../../i18n/useWords';
 import { useCustomersQuery } from '../../state/ordersApi';
 import { asFailure } from '../../state/views';
@@ -16,7 +16,7 @@ const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg, marginBo
 
 /**
  * The part of a manual order that holds its terms, its customer and its lines.
- * @param {{ form: import('../../components/sale/CustomerCard').SaleForm, basket: import('./useBasket').Basket }} props
+ * @param {{ form: import('@shop/sale/CustomerCard').SaleForm, basket: import('./useBasket').Basket }} props
  */
 export function SaleDetails({ form, basket }) {
   const { t } = useWords();

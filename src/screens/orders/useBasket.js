@@ -8,7 +8,7 @@ import { productsApi } from '../../state/productsApi';
 
 /**
  * The changes that a sale's basket takes. They stay the same functions, so that one tap redraws one row.
- * @param {import('../../components/sale/CustomerCard').SaleForm} form
+ * @param {import('@shop/sale/CustomerCard').SaleForm} form
  */
 export function useBasket({ values: { items }, absorb, update, errorAt }) {
   const dispatch = useAppDispatch();

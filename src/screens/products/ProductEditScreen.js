@@ -1,14 +1,14 @@
-import { Button } from '../../../components/Button';
-import { useConfirm } from '../../../components/Confirm';
-import { Notice } from '../../../components/Notice';
-import { Page, Screen } from '../../../components/Screen';
-import { useToast } from '../../../components/Toast';
+import { Button } from '@kit/Button';
+import { useConfirm } from '@kit/Confirm';
+import { Notice } from '@kit/Notice';
+import { Page, Screen } from '@kit/Screen';
+import { useToast } from '@kit/Toast';
 import { fieldErrorsOf } from '../../../utils/failure.js';
 import { productChange } from '../../../utils/forms/productForm.js';
-import { FailureNotice } from '../../components/forms/FailureNotice';
-import { DiscountsCard } from '../../components/products/DiscountsCard';
-import { PhotosCard } from '../../components/products/PhotosCard';
-import { DetailsCard, EssentialsCard } from '../../components/products/ProductFields';
+import { FailureNotice } from '@shop/forms/FailureNotice';
+import { DiscountsCard } from '@shop/products/DiscountsCard';
+import { PhotosCard } from '@shop/products/PhotosCard';
+import { DetailsCard, EssentialsCard } from '@shop/products/ProductFields';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
 import {

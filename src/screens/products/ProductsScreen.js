@@ -1,10 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
-import { FloatingButton } from '../../../components/FloatingButton';
-import { Body, Screen } from '../../../components/Screen';
-import { PagedList } from '../../components/PagedList';
-import { ProductFilters } from '../../components/products/ProductFilters';
-import { ProductRow } from '../../components/products/ProductRow';
-import { ProductSearch, noProducts } from '../../components/products/ProductSearch';
+import { FloatingButton } from '@kit/FloatingButton';
+import { Body, Screen } from '@kit/Screen';
+import { PagedList } from '@shop/PagedList';
+import { ProductFilters } from '@shop/products/ProductFilters';
+import { ProductRow } from '@shop/products/ProductRow';
+import { ProductSearch, noProducts } from '@shop/products/ProductSearch';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
 import { useCategories, useProducts } from '../../state/views';

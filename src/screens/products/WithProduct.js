@@ -1,5 +1,5 @@
-import { Screen } from '../../../components/Screen';
-import { Pending } from '../../components/Pending';
+import { Screen } from '@kit/Screen';
+import { Pending } from '@shop/Pending';
 import { useProduct } from '../../state/views';
 import { BackHeader } from '../headers';
 

@@ -7,11 +7,11 @@ import { useUploadPhotoMutation } from '../../state/productsApi';
 import { asFailure } from '../../state/views';
 
 /** @import { PhotoValue } from '../../../utils/forms/productForm.js' */
-/** @import { UploadState } from '../../components/products/PhotosCard' */
+/** @import { UploadState } from '@shop/products/PhotosCard' */
 
 /**
  * Picks, shrinks and sends a product's photos, each on its own, while the owner fills in the rest.
- * @param {import('../../components/products/DiscountsCard').ProductForm} form
+ * @param {import('@shop/products/DiscountsCard').ProductForm} form
  */
 export function usePhotos(form) {
   const { t } = useWords();

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { productValues, readProduct } from '../../../utils/forms/productForm.js';
-import { useForm } from '../../components/forms/useForm';
+import { useForm } from '@shop/forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import { serverNow } from '../../platform/clock';
 
