@@ -13,7 +13,14 @@ const ORDER_EVERY_SECONDS = 30;
 const dataDir = mkdtempSync(join(tmpdir(), 'store-owner-demo-'));
 // The server is a process of its own, as it is for a real channel. It never gets a real store's settings.
 const server = spawn(process.execPath, [join(import.meta.dirname, '../server/main.js')], {
-  env: { ...process.env, DATA_DIR: dataDir, DATABASE_URL: '', FCM_CREDENTIALS: '', RATE_LIMIT: '' },
+  env: {
+    ...process.env,
+    DATA_DIR: dataDir,
+    DATABASE_URL: '',
+    FCM_CREDENTIALS: '',
+    RATE_LIMIT: '',
+    MAX_STORES: '',
+  },
   stdio: ['ignore', 'pipe', 'inherit'],
 });
 server.once('close', (code) => process.exit(code ?? 1));

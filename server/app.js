@@ -5,8 +5,10 @@ import { accountRoutes } from './accounts/routes.js';
 import { customerRoutes } from './customers/routes.js';
 import { Refusal } from './errors.js';
 import { eventRoutes } from './events/routes.js';
-import { ANYONE, guardRoutes } from './http/access.js';
+import { healthRoutes } from './health.js';
+import { guardRoutes } from './http/access.js';
 import { replyWithError } from './http/errorReplies.js';
+import { requestRoutes } from './http/idempotency.js';
 import { acceptJson } from './http/input.js';
 import { createRateLimits } from './http/rateLimits.js';
 import { logOptions } from './log.js';
@@ -20,8 +22,13 @@ import { webRoutes } from './web/routes.js';
 /** @import { Database } from './db/database.js' */
 /** @import { Settings } from './settings.js' */
 
+/** @typedef {{ database: Database, limits: import('./http/rateLimits.js').RateLimits, settings: Settings }} Services */
+
+/** @type {import('fastify').FastifyPluginAsync<Services>[]} */
 const SUBJECTS = [
+  healthRoutes,
   accountRoutes,
+  requestRoutes,
   storeRoutes,
   photoRoutes,
   productRoutes,
@@ -53,31 +60,34 @@ async function apiRoutes(api, { database, settings }) {
   const limits = await createRateLimits(api, settings.rateLimit);
   guardRoutes(api, database, limits);
 
-  api.get('/health', ANYONE, () =>
-    database.db.selectNoFrom((eb) => eb.val('ok').as('status')).executeTakeFirst(),
-  );
-  for (const routes of SUBJECTS) api.register(routes, { database, limits });
+  for (const routes of SUBJECTS) api.register(routes, { database, limits, settings });
 }
 
 /**
- * @param {Database} database
+ * The app comes first and gets its routes later, so that its log is there while the database opens.
  * @param {Settings} settings
  * @param {Parameters<typeof logOptions>[0]} logStream
  */
-export function buildApp(database, settings, logStream) {
+export function createApp(settings, logStream) {
   const app = Fastify({
     logger: logOptions(logStream),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy ?? false,
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // An idempotency key in a path can take nine characters for each of its own.
+    routerOptions: { maxParamLength: 9 * LIMITS.requestKey },
     return503OnClosing: false,
     frameworkErrors: replyWithError,
   });
   acceptJson(app);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(new Refusal('not_found'), request, reply));
+  return app;
+}
+
+/** @param {import('fastify').FastifyInstance} app @param {Database} database @param {Settings} settings */
+export function addRoutes(app, database, settings) {
   app.register(apiRoutes, { prefix: '/api', database, settings });
   app.register(webRoutes, { webDir: settings.webDir });
-  return app;
 }

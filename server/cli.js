@@ -15,6 +15,7 @@ Settings, as environment variables:
   DATA_DIR         The folder of the SQLite file, store.db (./data)
   DATABASE_URL     A PostgreSQL database to use instead
   RATE_LIMIT       Requests a minute for one user (6000); 0 turns every rate limit off
+  MAX_STORES       How many stores may be opened here (no limit)
   TRUST_PROXY      The address of the reverse proxy
   FCM_CREDENTIALS  The path of a Firebase service-account file, for push
   FCM_URL          Where pushes are sent (https://fcm.googleapis.com)`;

@@ -7,11 +7,15 @@ const MESSAGES = {
   bad_request: 'The request cannot be read',
   unauthorized: 'There is no live session',
   invalid_credentials: 'The email or the password is wrong',
+  stores_closed: 'This server takes no more stores',
   not_found: 'Not found',
   insufficient_stock: 'There is not enough stock',
   invalid_transition: "The order's status does not allow this",
   stock_changed: 'The stock has changed since it was read',
   price_changed: 'The total is not the expected one',
+  changed_meanwhile: 'A field has changed since it was read',
+  photo_quota: "The store's photos take all the room that it has",
+  too_many_photos: 'The store has too many photos that no product uses',
   email_taken: 'This email already has an account',
   store_exists: 'This account already has a store',
   too_large: 'The request is over its size limit',
@@ -19,13 +23,16 @@ const MESSAGES = {
   idempotency_mismatch: 'This Idempotency-Key was used for another request',
   rate_limited: 'Too many requests',
   internal: 'Something went wrong on the server',
-  busy: 'The database is busy or out of reach',
+  busy: 'The server is busy, or cannot use its database',
+  disk_full: "The server's disk is too full for photos",
 };
+
+const BUSY_RETRY_SECONDS = 2;
 
 /** A refusal that the caller is told about. Thrown inside a command, it undoes the command. */
 export class Refusal extends Error {
   /** @param {ErrorCode} code @param {unknown} [details] @param {number} [retryAfter] In seconds. */
-  constructor(code, details = null, retryAfter = undefined) {
+  constructor(code, details = null, retryAfter = code === 'busy' ? BUSY_RETRY_SECONDS : undefined) {
     super(MESSAGES[code]);
     this.code = code;
     this.statusCode = ERROR_STATUS[code];

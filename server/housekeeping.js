@@ -6,7 +6,7 @@ import { HOUR_MS } from './time.js';
 
 /**
  * Removes what has had its day, at start-up and then hourly.
- * @param {import('./db/database.js').Connection} connection
+ * @param {import('./db/database.js').Database} connection
  * @param {import('./repeat.js').Log} log
  */
 export const startHousekeeping = (connection, log) =>

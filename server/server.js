@@ -1,5 +1,5 @@
 // Puts the running server together: the database, the routes and the background work.
-import { buildApp } from './app.js';
+import { addRoutes, createApp } from './app.js';
 import { openDatabase } from './db/database.js';
 import { OperatorError, messageOf } from './errors.js';
 import { startHousekeeping } from './housekeeping.js';
@@ -29,8 +29,9 @@ async function listen(app, { host, port }) {
 
 /** @param {Settings} settings @param {{ write(line: string): unknown }} logStream */
 export async function startServer(settings, logStream = process.stderr) {
-  const database = await openDatabase(settings);
-  const app = buildApp(database, settings, logStream);
+  const app = createApp(settings, logStream);
+  const database = await openDatabase(settings, (news) => app.log.warn(news));
+  addRoutes(app, database, settings);
   /** @type {(() => unknown)[]} */
   const stops = [];
 
@@ -47,11 +48,7 @@ export async function startServer(settings, logStream = process.stderr) {
       ? (await import('./push/push.js')).startPush(database, { credentials, url: fcmUrl }, app.log)
       : { notify() {}, stop() {} };
     const url = await listen(app, settings);
-    stops.push(
-      push.stop,
-      startIntake(database.background, app.log, push.notify),
-      startHousekeeping(database, app.log),
-    );
+    stops.push(push.stop, startIntake(database, app.log, push.notify), startHousekeeping(database, app.log));
     return { url, app, close };
   } catch (error) {
     await close();

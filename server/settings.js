@@ -8,6 +8,9 @@ import { OperatorError } from './errors.js';
 const isUrl = (text, protocol) => URL.canParse(text) && protocol.test(new URL(text).protocol);
 
 /** @param {string} text */
+const isCount = (text) => /^\d{1,9}$/.test(text);
+
+/** @param {string} text */
 function isAddressRange(text) {
   const [, address = '', bits = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(text.trim()) ?? [];
   const family = isIP(address);
@@ -29,9 +32,8 @@ export function readSettings(env) {
     'a whole number from 0 to 65535',
     (text) => /^\d+$/.test(text) && +text <= 65_535,
   );
-  const rateLimit = read('RATE_LIMIT', 'a whole number of requests a minute', (text) =>
-    /^\d{1,9}$/.test(text),
-  );
+  const rateLimit = read('RATE_LIMIT', 'a whole number of requests a minute', isCount);
+  const maxStores = read('MAX_STORES', 'a whole number of stores', isCount);
   const fcmUrl = read('FCM_URL', 'an http:// or https:// address', (text) => isUrl(text, /^https?:$/));
 
   return {
@@ -42,6 +44,7 @@ export function readSettings(env) {
       /^postgres(ql)?:\/\//.test(text),
     ),
     rateLimit: Number(rateLimit ?? 6000),
+    maxStores: Number(maxStores ?? Infinity),
     trustProxy: read('TRUST_PROXY', 'IP addresses or ranges such as 10.0.0.0/8, parted by commas', (text) =>
       text.split(',').every(isAddressRange),
     ),

@@ -7,4 +7,4 @@ export const PAYMENT_METHODS = /** @type {const} */ (['cash', 'card_on_delivery'
 export const ADJUSTMENT_REASONS = /** @type {const} */ (['restock', 'damage', 'correction']);
 
 /** The Android notification channel that the app makes and the server's pushes name. */
-export const PUSH_CHANNEL = 'orders';
+export const PUSH_CHANNEL = 'new-orders';

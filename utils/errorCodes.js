@@ -27,11 +27,15 @@ export const ERROR_STATUS = /** @type {const} */ ({
   bad_request: 400,
   unauthorized: 401,
   invalid_credentials: 401,
+  stores_closed: 403,
   not_found: 404,
   insufficient_stock: 409,
   invalid_transition: 409,
   stock_changed: 409,
   price_changed: 409,
+  changed_meanwhile: 409,
+  photo_quota: 409,
+  too_many_photos: 409,
   email_taken: 409,
   store_exists: 409,
   too_large: 413,
@@ -40,6 +44,7 @@ export const ERROR_STATUS = /** @type {const} */ ({
   rate_limited: 429,
   internal: 500,
   busy: 503,
+  disk_full: 507,
 });
 
 /** The WebSocket close code for a bad token or an ended session. */

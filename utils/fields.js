@@ -1,5 +1,5 @@
 // The kinds of field that schemas are built from. Each message is a code of `errorCodes.js`.
-import { ValidationError, array, boolean, number, object, string } from 'yup';
+import { ValidationError, array, boolean, mixed, number, object, string } from 'yup';
 import { LIMITS } from './limits.js';
 import { parsePhone } from './phone.js';
 import { characterCount, isBlank, isStorable, withoutInvisibles } from './text.js';
@@ -107,6 +107,15 @@ function knownFields(given, _original, { fields }) {
 /** @template {import('yup').ObjectShape} Shape @param {Shape} shape */
 export const record = (shape) =>
   object(shape).transform(knownFields).typeError('wrong_type').required('required');
+
+/** An object whose fields are not checked. */
+export const anyRecord = () =>
+  mixed(
+    /** @returns {given is Record<string, unknown>} */ (given) =>
+      typeof given === 'object' && !Array.isArray(given),
+  )
+    .typeError('wrong_type')
+    .nullable();
 
 /**
  * Checks input against a schema. Gives the clean value without unknown fields, or one error for each bad field.

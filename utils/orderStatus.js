@@ -1,54 +1,49 @@
 /** @import { Order, OrderAction, OrderStatus } from './types.js' */
 
-/** An order only ever moves further down this list. */
-export const ORDER_STATUSES = /** @type {const} */ ([
+/** The statuses of an order that still needs work. */
+export const OPEN_STATUSES = /** @type {const} */ ([
   'new',
   'accepted',
   'preparing',
   'ready',
   'out_for_delivery',
-  'delivered',
-  'rejected',
-  'cancelled',
 ]);
 
-/** @type {Record<OrderStatus, OrderStatus[]>} */
-const TRANSITIONS = {
-  new: ['accepted', 'rejected'],
-  accepted: ['preparing', 'cancelled'],
-  preparing: ['ready', 'cancelled'],
-  ready: ['out_for_delivery', 'cancelled'],
-  out_for_delivery: ['delivered'],
-  delivered: [],
-  rejected: [],
-  cancelled: [],
-};
+export const ORDER_STATUSES = /** @type {const} */ ([...OPEN_STATUSES, 'delivered', 'rejected', 'cancelled']);
 
-/** What the owner can do, and the status in which each leaves the order. */
-export const ORDER_ACTIONS = /** @type {const} */ ({
-  accept: 'accepted',
-  reject: 'rejected',
-  prepare: 'preparing',
-  ready: 'ready',
-  'hand-over': 'delivered',
-  cancel: 'cancelled',
-});
-
-/** Hand over walks the remaining legal steps from these, with the owner as courier. @type {OrderStatus[]} */
-const IN_THE_SHOP = ['accepted', 'preparing', 'ready'];
-
-export const OPEN_STATUSES = ORDER_STATUSES.filter((status) => TRANSITIONS[status].length > 0);
-
-/** @param {Pick<Order, 'status' | 'courierId'>} order @param {OrderAction} action @param {string} ownerId */
-export function canTakeAction({ status, courierId }, action, ownerId) {
-  if (action !== 'hand-over') return TRANSITIONS[status].includes(ORDER_ACTIONS[action]);
-  return IN_THE_SHOP.includes(status) && (courierId === null || courierId === ownerId);
-}
+/** @typedef {Pick<Order, 'status' | 'courierId'>} OrderState */
 
 /**
- * Tells two copies of an order apart without trusting any clock.
- * @param {OrderStatus} status
- * @param {OrderStatus} other
+ * @typedef {object} ActionRule
+ * @property {readonly OrderStatus[]} from
+ * @property {OrderStatus} to
+ * @property {'owner'} who
+ * @property {(order: OrderState, actorId: string) => boolean} [guard] What must also hold.
  */
-export const isLaterStatus = (status, other) =>
-  ORDER_STATUSES.indexOf(status) > ORDER_STATUSES.indexOf(other);
+
+const IN_THE_SHOP = /** @type {const} */ (['accepted', 'preparing', 'ready']);
+
+/**
+ * Every way in which an order's status changes. The routes and the buttons both come from this table.
+ * @satisfies {Record<string, ActionRule>}
+ */
+export const ORDER_ACTIONS = /** @type {const} */ ({
+  accept: { from: ['new'], to: 'accepted', who: 'owner' },
+  reject: { from: ['new'], to: 'rejected', who: 'owner' },
+  prepare: { from: ['accepted'], to: 'preparing', who: 'owner' },
+  ready: { from: ['preparing'], to: 'ready', who: 'owner' },
+  'hand-over': { from: IN_THE_SHOP, to: 'delivered', who: 'owner', guard: hasNoOtherCourier },
+  cancel: { from: IN_THE_SHOP, to: 'cancelled', who: 'owner' },
+});
+
+/** @param {OrderState} order @param {string} actorId */
+function hasNoOtherCourier({ courierId }, actorId) {
+  return courierId === null || courierId === actorId;
+}
+
+/** @param {OrderState} order @param {OrderAction} action @param {string} ownerId */
+export function canTakeAction(order, action, ownerId) {
+  /** @type {ActionRule} */
+  const { from, who, guard } = ORDER_ACTIONS[action];
+  return who === 'owner' && from.includes(order.status) && (guard?.(order, ownerId) ?? true);
+}

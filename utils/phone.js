@@ -1,5 +1,7 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { AsYouType, getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { plainText } from './text.js';
+
+const HOME = 'MA';
 
 /**
  * The E.164 form of a number however it is typed, or null. Morocco is the default country.
@@ -7,7 +9,7 @@ import { plainText } from './text.js';
  */
 export function parsePhone(typed) {
   const text = plainText(typed).replace(/^\(\+/, '+(');
-  const phone = parsePhoneNumberFromString(text, { defaultCountry: 'MA', extract: false });
+  const phone = parsePhoneNumberFromString(text, { defaultCountry: HOME, extract: false });
   return phone?.isValid() ? String(phone.number) : null;
 }
 
@@ -15,11 +17,17 @@ export function parsePhone(typed) {
 export const formatPhone = (e164) => parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
 
 /**
- * The digits to look for inside E.164 numbers, or null where the query is no part of a number.
+ * The runs of digits to look for inside E.164 numbers. There are none where the query is no part of a number.
  * @param {string} query
  */
 export function phoneSearchDigits(query) {
   const text = plainText(query);
-  if (!/^[\d +().-]+$/.test(text) || !/\d/.test(text)) return null;
-  return (parsePhone(text) ?? text).replace(/\D/g, '').replace(/^00?/, '');
+  if (!/^[\d +().-]+$/.test(text) || !/\d/.test(text)) return [];
+  const digits = (parsePhone(text) ?? text).replace(/\D/g, '').replace(/^00?/, '');
+
+  // People keep the national 0 after a country code, as in "+212 06".
+  const typing = new AsYouType();
+  typing.input(`+${digits}`);
+  const code = /^\(?(\+|00)/.test(text) ? typing.getCallingCode() : getCountryCallingCode(HOME);
+  return digits.startsWith(`${code}0`) ? [digits, digits.replace(`${code}0`, `${code}`)] : [digits];
 }

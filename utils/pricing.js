@@ -1,4 +1,4 @@
-/** @import { DiscountTerms, PricedLine } from './types.js' */
+/** @import { DiscountTerms } from './types.js' */
 /** @typedef {{ price: number, discounts: DiscountTerms[] }} Priced */
 
 /**
@@ -49,19 +49,3 @@ export const discountErrors = ({ price, discounts }, now) =>
       ? [{ field: `discounts[${index}].value`, code: 'not_below_price' }]
       : [],
   );
-
-/** @param {Priced} product @param {number} qty @param {number} now @returns {PricedLine} */
-export const priceLine = (product, qty, now) => ({
-  unitPrice: product.price,
-  qty,
-  lineDiscount: (product.price - effectivePrice(product, now)) * qty,
-});
-
-/** @param {PricedLine} line */
-export const lineTotal = ({ unitPrice, qty, lineDiscount }) => unitPrice * qty - lineDiscount;
-
-/** There are no promotions or delivery fees, so the total is the subtotal. @param {PricedLine[]} lines */
-export function orderTotals(lines) {
-  const subtotal = lines.reduce((sum, line) => sum + lineTotal(line), 0);
-  return { subtotal, discountTotal: 0, deliveryFee: 0, total: subtotal };
-}

@@ -8,6 +8,7 @@ import {
   PAYMENT_METHODS,
 } from './choices.js';
 import {
+  anyRecord,
   choice,
   email,
   flag,
@@ -50,7 +51,8 @@ export const storeSchema = record({
   address: requiredText(LIMITS.note),
 });
 
-export const storeChangeSchema = storeSchema.partial();
+/** `seen` holds fields of the reply as the caller last read them. */
+export const storeChangeSchema = storeSchema.partial().shape({ seen: anyRecord() });
 
 const discountSchema = record({
   kind: choice(DISCOUNT_KINDS).defined('required'),
@@ -81,6 +83,7 @@ export const productSchema = record({
 });
 
 export const productChangeSchema = productSchema.partial().shape({
+  seen: anyRecord(),
   // No upper limit: a cancelled order returns its stock even to a full shelf.
   stockSeen: whole(0, Number.MAX_SAFE_INTEGER).when('stock', ([stock], seen) =>
     stock === undefined ? seen : seen.defined('required'),
@@ -125,6 +128,7 @@ export const rejectionSchema = record({ reason: requiredText(LIMITS.note) });
 /** @typedef {import('yup').InferType<typeof signUpSchema>} SignUpInput */
 /** @typedef {import('yup').InferType<typeof signInSchema>} SignInInput */
 /** @typedef {import('yup').InferType<typeof storeSchema>} StoreInput */
+/** @typedef {import('yup').InferType<typeof storeChangeSchema>} StoreChange */
 /** @typedef {import('yup').InferType<typeof productSchema>} ProductInput */
 /** @typedef {import('yup').InferType<typeof productChangeSchema>} ProductChange */
 /** @typedef {import('yup').InferType<typeof movementSchema>} MovementInput */

@@ -1,67 +1,49 @@
-import { plainText } from './text.js';
+// Searching and sorting on the device, with the same results as the server's lists.
+import { nameKeys } from './nameKeys.js';
+import { searchPlan } from './searchPlan.js';
 
-/** What keyboards spell differently, and the spelling that search uses. */
-const SPELLINGS = {
-  oe: 'œ',
-  ae: 'æ',
-  ss: 'ß',
-  "'": '’‘ʼ`′',
-  '"': '“”«»',
-  '-': '‐‑‒–—−',
-  '.': ',٫،',
-  '%': '٪',
-  '': 'ـ',
-  ا: 'ٱ',
-  ي: 'ىی',
-  ه: 'ة',
-  ك: 'کگڭݣ',
-  ف: 'ڤڥ',
-  ب: 'پ',
-};
+export { categoryKey } from './spelling.js';
 
-const PLAIN = new Map(
-  Object.entries(SPELLINGS).flatMap(([plain, variants]) => [...variants].map((variant) => [variant, plain])),
-);
-const VARIANT = new RegExp(`[${[...PLAIN.keys()].join('')}]`, 'g');
+/** @import { NameKeys } from './nameKeys.js' */
+/** @typedef {{ id: string, name: string }} Named */
 
-// Latin accents, and Arabic vowels and hamzas, once NFD has parted them from their letters.
-const MARKS = /[\u0300-\u036f\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed]/g;
-
-/**
- * The form in which names are searched and sorted. The server stores it, so a change here needs a migration.
- * @param {string} text
- */
-export const fold = (text) =>
-  plainText(text.replaceAll('´', "'"))
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(MARKS, '')
-    .replace(VARIANT, (variant) => PLAIN.get(variant) ?? variant);
-
-/**
- * The words that a folded name must all hold. A hyphen parts words, as in "coca-cola".
- * @param {string} query
- */
-export const searchWords = (query) => [
-  ...new Set(
-    fold(query)
-      .replace(/(\S)-(?=\S)/g, '$1 ')
-      .split(' ')
-      .filter(Boolean),
-  ),
-];
-
-/** Gives the test that a name must pass to be found. @param {string} query */
-export function nameMatcher(query) {
-  const words = searchWords(query);
+/** @template Value @param {(name: string) => Value} work */
+function onceForEachName(work) {
+  /** @type {Map<string, Value>} */
+  const known = new Map();
   return (/** @type {string} */ name) => {
-    const folded = fold(name);
-    return words.every((word) => folded.includes(word));
+    if (!known.has(name)) known.set(name, work(name));
+    return /** @type {Value} */ (known.get(name));
   };
 }
 
+/** Kept from one search to the next, since each letter typed goes over the same catalogue. */
+const keysOf = onceForEachName(nameKeys);
+
+/** @param {NameKeys} keys @param {import('./searchPlan.js').NameTest} test */
+const passes = (keys, test) =>
+  test.every((needles) => needles.some(({ key, text }) => keys[key].includes(text)));
+
+/** @param {string} a @param {string} b */
+const compare = (a, b) => (a < b ? -1 : Number(a > b));
+
+/** Gives the test that a name must pass to be found. @param {string} query */
+export function nameMatcher(query) {
+  const { match } = searchPlan(query);
+  return (/** @type {string} */ name) => passes(keysOf(name), match);
+}
+
 /**
- * Two spellings with one key are one category. Accents count: pâtes are not pâtés.
- * @param {string} category
+ * Gives the comparator that puts the best matches first, and equal ones by name. With no query, all are equal.
+ * @param {string} query
+ * @returns {(a: Named, b: Named) => number}
  */
-export const categoryKey = (category) => plainText(category).toLowerCase().replace(/[’ʼ]/g, "'");
+export function listOrder(query) {
+  const { ranks } = searchPlan(query);
+  const placeOf = onceForEachName((name) => {
+    const keys = keysOf(name);
+    const rank = ranks.findIndex((test) => passes(keys, test));
+    return `${rank === -1 ? ranks.length : rank}${keys.order}`;
+  });
+  return (a, b) => compare(placeOf(a.name), placeOf(b.name)) || compare(a.id, b.id);
+}

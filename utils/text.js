@@ -1,5 +1,5 @@
-// Direction marks and zero-width characters ride along when text is pasted from a chat.
-const INVISIBLE = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// Direction marks, zero-width characters and emoji modifiers ride along when text is pasted from a chat.
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Format}\u20e3]/gu;
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 

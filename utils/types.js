@@ -22,6 +22,7 @@
 /**
  * @typedef {object} Store
  * @property {string} id
+ * @property {number} version Rises with every change.
  * @property {string} name
  * @property {BusinessType} businessType
  * @property {string} phone
@@ -36,6 +37,7 @@
 /**
  * @typedef {object} Product
  * @property {string} id
+ * @property {number} version Rises with every change, stock included.
  * @property {string} name
  * @property {string | null} description
  * @property {string | null} category
@@ -61,13 +63,15 @@
  */
 
 /** @typedef {{ id: string, name: string, phone: string }} Customer */
-/** @typedef {{ unitPrice: number, qty: number, lineDiscount: number }} PricedLine */
+/** @typedef {{ unitPrice: number, qty: number, lineDiscount: number, lineTotal: number }} PricedLine */
+/** @typedef {Pick<Order, 'subtotal' | 'discountTotal' | 'deliveryFee' | 'total'>} Totals */
 /** @typedef {PricedLine & { productId: string, nameSnapshot: string }} OrderItem */
-/** @typedef {{ productId: string, name: string, requested: number, available: number }} Shortage */
+/** @typedef {{ productId: string, name: string, requested: number, available: number, deleted?: true }} Shortage */
 
 /**
  * @typedef {object} Order
  * @property {string} id
+ * @property {number} version Rises with every change.
  * @property {number} number
  * @property {OrderStatus} status
  * @property {'online' | 'manual'} source
@@ -88,7 +92,10 @@
  */
 
 /** @typedef {{ type: 'order.created' | 'order.updated', order: Order }} OrderEvent */
-/** @typedef {OrderEvent | { type: 'ready' | 'ping' }} LiveEvent */
+/** @typedef {{ type: 'products.changed', products: Product[], deletedIds: string[] }} ProductsEvent */
+/** @typedef {{ type: 'store.updated', store: Store }} StoreEvent */
+/** @typedef {OrderEvent | ProductsEvent | StoreEvent} ChangeEvent */
+/** @typedef {ChangeEvent | { type: 'ready' } | { type: 'ping' }} LiveEvent */
 
 /**
  * @template Item

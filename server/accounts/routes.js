@@ -1,6 +1,7 @@
 import { deviceSchema, profileChangeSchema, signInSchema, signUpSchema } from '../../utils/schemas.js';
 import { Refusal } from '../errors.js';
 import { ANYONE, SIGNED_IN } from '../http/access.js';
+import { writeOnce } from '../http/idempotency.js';
 import { validBody } from '../http/input.js';
 import { registerDevice } from '../push/devices.js';
 import { signIn, signUp } from './passwords.js';
@@ -32,8 +33,8 @@ export async function accountRoutes(api, { database, limits }) {
     }
   });
 
-  api.post('/auth/sign-out', SIGNED_IN, async ({ session }, reply) => {
-    await database.write((tx) => endSessions(tx, session));
+  api.post('/auth/sign-out', SIGNED_IN, async (request, reply) => {
+    await request.write((tx) => endSessions(tx, request.session));
     reply.code(204);
   });
 
@@ -41,12 +42,12 @@ export async function accountRoutes(api, { database, limits }) {
 
   api.patch('/profile', SIGNED_IN, async (request) => {
     const change = validBody(profileChangeSchema, request);
-    return database.write((tx) => changeProfile(tx, request.session.profileId, change));
+    return writeOnce(request, change, (tx) => changeProfile(tx, request.session.profileId, change));
   });
 
   api.put('/device', SIGNED_IN, async (request, reply) => {
     const { token } = validBody(deviceSchema, request);
-    await database.write((tx) => registerDevice(tx, request.session.id, token));
+    await request.write((tx) => registerDevice(tx, request.session.id, token));
     reply.code(204);
   });
 }

@@ -31,11 +31,12 @@ export async function startSession({ db }, profileId) {
  * @param {Session} session
  * @param {import('../repeat.js').Log} log
  */
-export function keepAlive(database, { id, lastUsedAt }, log) {
+export function keepAlive(database, { id, profileId, lastUsedAt }, log) {
   if (Date.now() - Date.parse(lastUsedAt) < HOUR_MS) return;
   database
-    .write(({ db }) =>
-      db.updateTable('sessions').set({ last_used_at: timeNow() }).where('id', '=', id).execute(),
+    .write(
+      ({ db }) => db.updateTable('sessions').set({ last_used_at: timeNow() }).where('id', '=', id).execute(),
+      profileId,
     )
     .catch((err) => log.warn({ err }, "A session's last use was not saved"));
 }
@@ -48,7 +49,7 @@ export function keepAlive(database, { id, lastUsedAt }, log) {
 export async function endSessions({ db, announce }, { profileId, id }) {
   const all = db.deleteFrom('sessions').where('profile_id', '=', profileId);
   await (id ? all.where('id', '=', id) : all).execute();
-  await announce({ type: 'sessions.ended', profileId });
+  announce({ type: 'sessions.ended', to: [profileId] });
 }
 
 /** @param {Db} db */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { sqliteFileIn } from '../db/database.js';
-import { copySqlite } from '../db/sqlite.js';
+import { copySqlite } from '../db/sqliteFiles.js';
 import { OperatorError, messageOf } from '../errors.js';
 import { readSettings } from '../settings.js';
 import { requireStore } from './requireStore.js';
@@ -18,9 +18,12 @@ export async function backup(file) {
 
   // The copy gets its name only once it is whole.
   const draft = `${target}.${randomUUID()}.partial`;
+  const stopping = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+    process.on(signal, () => stopping.abort(new Error('the backup was interrupted.')));
   try {
     writeFileSync(draft, '', { mode: 0o600 });
-    copySqlite(sqliteFileIn(settings.dataDir), draft);
+    await copySqlite(sqliteFileIn(settings.dataDir), draft, stopping.signal);
     renameSync(draft, target);
   } catch (error) {
     if (existsSync(draft)) rmSync(draft);

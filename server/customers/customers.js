@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { phoneSearchDigits } from '../../utils/phone.js';
-import { holds, nameAfter, nameKey, nameMatches } from '../db/names.js';
+import { byName, holds, nameColumns } from '../db/names.js';
 import { found } from '../errors.js';
 import { nameCursor, readNameCursor, readPage } from '../http/paging.js';
 
@@ -20,7 +20,7 @@ export const readCustomer = async (shop, id) =>
  */
 export async function findOrAddCustomer(shop, { name, phone }) {
   await shop
-    .insertInto('customers', [{ id: randomUUID(), name, name_key: nameKey(name), phone }])
+    .insertInto('customers', [{ id: randomUUID(), name, ...nameColumns(name), phone }])
     .onConflict((conflict) => conflict.columns(['store_id', 'phone']).doNothing())
     .execute();
   return customers(shop).where('phone', '=', phone).executeTakeFirstOrThrow();
@@ -28,17 +28,11 @@ export async function findOrAddCustomer(shop, { name, phone }) {
 
 /** @param {ShopReader} shop @param {import('../http/paging.js').PageQuery & { q?: string | null }} filters */
 export function listCustomers(shop, { q, cursor, limit }) {
-  let query = customers(shop)
-    .select('name_key as nameKey')
-    .where('name_key', 'is not', null)
-    .orderBy('name_key')
-    .orderBy('id');
-  if (q) {
-    const digits = phoneSearchDigits(q);
-    const byName = nameMatches('customers', q);
-    query = query.where((eb) => (digits === null ? byName : eb.or([byName, holds('phone', digits)])));
-  }
-  if (cursor) query = query.where(nameAfter('customers', readNameCursor(cursor)));
+  const query = byName(customers(shop).where('name_key', 'is not', null), {
+    q: q ?? '',
+    after: readNameCursor(cursor),
+    alsoFound: phoneSearchDigits(q ?? '').map((digits) => holds('phone', digits)),
+  });
   return readPage(query, {
     limit,
     toItem: ({ id, name, phone }) => ({ id, name, phone }),

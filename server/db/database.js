@@ -3,35 +3,31 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { OperatorError, messageOf } from '../errors.js';
 
-/** @import { Order, OrderEvent } from '../../utils/types.js' */
 /** @import { Db } from './tables.js' */
 
 /**
- * What one server tells all servers, itself included, once a transaction has committed.
- * An order's signal holds the state in which that transaction left it, and no customer's data.
- * @typedef {Pick<Order, 'id' | 'status' | 'courierId' | 'updatedAt'>} OrderState
- * @typedef {{ type: OrderEvent['type'], storeId: string, ownerId: string, order: OrderState }} OrderSignal
- * @typedef {OrderSignal | { type: 'sessions.ended', profileId: string }} Signal
+ * @typedef {object} Transaction
+ * @property {Db} db
+ * @property {(signal: import('./signals.js').Signal) => void} announce It is sent only if the transaction commits.
+ * @property {(name: string) => Promise<void>} lock Holds a name until the commit, for a rule that no one row guards.
  */
 
-/** @typedef {{ db: Db, announce(signal: Signal): Promise<void> }} Transaction */
+/**
+ * Runs `work` as one transaction. It waits for nothing but its queries, and may be run again after a lock.
+ * Writes with one `lane` share a few connections, so that a store whose rows are locked holds up no other.
+ * @typedef {<Result>(work: (tx: Transaction) => Promise<Result>, lane?: string) => Promise<Result>} Write
+ */
 
 /**
- * @typedef {object} Connection
+ * @typedef {object} Database
  * @property {Db} db For reads. Inside `write`, use the transaction's own.
- * @property {<Result>(work: (tx: Transaction) => Promise<Result>) => Promise<Result>} write
- *   Runs `work` as one transaction. `work` waits for nothing but its queries.
- */
-
-/**
- * @typedef {object} Shared
- * @property {Connection} background For work that must not queue behind requests.
- * @property {import('node:events').EventEmitter<{ signal: [Signal], gap: [] }>} signals
- *   `gap` says that signals may have been missed.
+ * @property {Write} write
+ * @property {import('./signals.js').Signals} signals
+ * @property {() => Promise<boolean>} isNearlyFull False where the disk cannot be seen.
  * @property {() => Promise<void>} close
  */
 
-/** @typedef {Connection & Shared} Database */
+/** Tells the operator what a slow start is doing. @typedef {(news: string) => void} Tell */
 
 /** @param {string} dataDir */
 export const sqliteFileIn = (dataDir) => join(dataDir, 'store.db');
@@ -39,13 +35,14 @@ export const sqliteFileIn = (dataDir) => join(dataDir, 'store.db');
 /**
  * Opens the database and brings its tables up to date.
  * @param {{ databaseUrl?: string, dataDir: string }} settings
+ * @param {Tell} tell
  * @returns {Promise<Database>}
  */
-export async function openDatabase({ databaseUrl, dataDir }) {
+export async function openDatabase({ databaseUrl, dataDir }, tell = console.error) {
   try {
-    if (databaseUrl) return await (await import('./postgres.js')).openPostgres(databaseUrl);
+    if (databaseUrl) return await (await import('./postgres.js')).openPostgres(databaseUrl, tell);
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    return await (await import('./sqlite.js')).openSqlite(sqliteFileIn(dataDir));
+    return await (await import('./sqlite.js')).openSqlite(sqliteFileIn(dataDir), tell);
   } catch (error) {
     const where = databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${dataDir})`;
     throw new OperatorError(`Cannot open the database ${where}: ${messageOf(error)}`, { cause: error });

@@ -1,38 +1,61 @@
 import { Migrator, sql } from 'kysely';
-import { firstTables } from './migrations/001-first-tables.js';
+import mapValues from 'lodash/mapValues.js';
+import { MIGRATIONS } from './migrations/index.js';
+
+/** @import { Untyped } from './tables.js' */
 
 /**
- * The few words in which the engines' tables differ.
+ * The few ways in which the engines' tables differ.
  * @typedef {object} Engine
  * @property {Record<'id' | 'time' | 'whole' | 'flag' | 'sortKey' | 'bytes', string>} types
  * @property {string} serialKey A primary key that counts up.
  * @property {string} now
  * @property {string} checkedId The type of a column `id` that another program fills.
  * @property {string} tableOptions
+ * @property {(db: Untyped) => Promise<number>} countBrokenKeys Rows whose foreign key names nothing.
  */
+
+/** @typedef {(db: Untyped, engine: Engine) => Promise<void>} Migration */
 
 /**
- * A released migration is never edited: add the next one.
- * @type {Record<string, (engine: Engine) => string[]>}
+ * All pending migrations run in one transaction. The last one fails if they broke a foreign key.
+ * Keys that were broken before do not count: the customer channel can write with SQLite's checks off.
+ * @param {Engine} engine
+ * @returns {Record<string, import('kysely').Migration>}
  */
-const MIGRATIONS = { '001-first-tables': firstTables };
+function checkedMigrations(engine) {
+  const last = Object.keys(MIGRATIONS).at(-1);
+  /** @type {number | undefined} */
+  let brokenBefore;
+  return mapValues(MIGRATIONS, (migration, name) => ({
+    /** @param {Untyped} db */
+    async up(db) {
+      brokenBefore ??= await engine.countBrokenKeys(db);
+      await migration(db, engine);
+      if (name === last && (await engine.countBrokenKeys(db)) > brokenBefore)
+        throw new Error('The upgrade would break a foreign key, so it was undone.');
+    },
+  }));
+}
 
-/** Safe when several servers start together. @param {import('./tables.js').Db} db @param {Engine} engine */
-export async function migrate(db, engine) {
-  /** @type {Record<string, import('kysely').Migration>} */
-  const migrations = {};
-  for (const [name, statements] of Object.entries(MIGRATIONS)) {
-    migrations[name] = {
-      async up(trx) {
-        for (const statement of statements(engine)) await sql.raw(statement).execute(trx);
-      },
-    };
+/**
+ * Safe when several servers start together. It takes no lock on a database that is up to date.
+ * @param {import('./tables.js').Db} db
+ * @param {Engine} engine
+ * @param {import('./database.js').Tell} tell
+ */
+export async function migrate(db, engine, tell) {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => checkedMigrations(engine) } });
+  const migrations = await migrator.getMigrations();
+  const isNew = !migrations.some(({ executedAt }) => executedAt);
+  if (!isNew) {
+    const { rows } = await sql`select name from kysely_migration`.execute(db);
+    if (/** @type {{ name: string }[]} */ (rows).some(({ name }) => !Object.hasOwn(MIGRATIONS, name)))
+      throw new Error('It was written by a newer release. Upgrade store-owner.');
+    if (rows.length === migrations.length) return;
+    tell('Upgrading the database. This waits for any other program that is writing to it.');
   }
 
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
-  if (error instanceof Error && error.message.includes('previously executed migration')) {
-    throw new Error('It was written by a newer release. Upgrade store-owner.', { cause: error });
-  }
   if (error) throw error;
 }

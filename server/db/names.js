@@ -1,22 +1,57 @@
 // Lists that are sorted and searched by name: products and customers.
 import { expressionBuilder, sql } from 'kysely';
-import { fold, searchWords } from '../../utils/search.js';
+import { nameKeys } from '../../utils/nameKeys.js';
+import { searchPlan } from '../../utils/searchPlan.js';
 
-/** Folding can make one character 18, and PostgreSQL indexes at most 2,704 bytes. */
-const KEY_CHARACTERS = 600;
+/** @import { Expression, SelectQueryBuilder, SqlBool } from 'kysely' */
+
+/** Where a row stands in a list by name. @typedef {{ rank: number, nameKey: string | null, id: string }} Place */
 
 const eb = expressionBuilder();
 
-/** The value of a `name_key` column. @param {string} name */
-export const nameKey = (name) => [...fold(name)].slice(0, KEY_CHARACTERS).join('');
+/** The columns that are stored beside a name. @param {string} name */
+export function nameColumns(name) {
+  const { order, words, joined } = nameKeys(name);
+  return { name_key: order, name_words: words, name_joined: joined };
+}
 
 /** Unlike LIKE, this has no wildcards to escape. @param {string} column @param {string} text */
 export const holds = (column, text) => eb(eb.fn('strpos', [sql.ref(column), eb.val(text)]), '>', eb.lit(0));
 
-/** @param {'products' | 'customers'} table @param {string} query */
-export const nameMatches = (table, query) =>
-  eb.and(searchWords(query).map((word) => holds(`${table}.name_key`, word)));
+/** @param {import('../../utils/searchPlan.js').NameTest} test */
+const passes = (test) =>
+  eb.and(test.map((needles) => eb.or(needles.map(({ key, text }) => holds(`name_${key}`, text)))));
 
-/** @param {'products' | 'customers'} table @param {[nameKey: string, id: string]} position */
-export const nameAfter = (table, [key, id]) =>
-  sql`(${sql.ref(`${table}.name_key`)}, ${sql.ref(`${table}.id`)}) > (${key}, ${id})`.$castTo();
+/** @param {import('../../utils/searchPlan.js').NameTest[]} ranks */
+function rankOf(ranks) {
+  const cases = ranks.map((test, rank) => sql`when ${passes(test)} then ${sql.lit(rank)}`);
+  return sql`case ${sql.join(cases, sql` `)} else ${sql.lit(ranks.length)} end`;
+}
+
+/**
+ * Narrows a list to what a search finds, and orders it as `listOrder` does on the device.
+ * @template Tables, Row
+ * @template {keyof Tables} Table
+ * @param {SelectQueryBuilder<Tables, Table, Row>} rows They have an `id`.
+ * @param {object} search
+ * @param {string} search.q
+ * @param {Place} [search.after] Where the page before ended.
+ * @param {Expression<SqlBool>[]} [search.alsoFound] Rows that are found whatever their name.
+ * @returns {SelectQueryBuilder<Tables, Table, Row & Place>}
+ */
+export function byName(rows, { q, after, alsoFound = [] }) {
+  const { match, ranks } = searchPlan(q);
+  const isSearch = match.length > 0;
+  const rank = isSearch ? rankOf(ranks) : sql.lit(0);
+
+  let query = rows.select([rank.as('rank'), sql.ref('name_key').as('nameKey')]);
+  if (isSearch) query = query.where(eb.or([passes(match), ...alsoFound])).orderBy(sql.ref('rank'));
+  if (after) {
+    // Without a search the rank is left out, so that the index can go straight to the page.
+    const later = isSearch
+      ? sql`(${rank}, name_key, id) > (${after.rank}, ${after.nameKey}, ${after.id})`
+      : sql`(name_key, id) > (${after.nameKey}, ${after.id})`;
+    query = query.where(later.$castTo());
+  }
+  return /** @type {never} */ (query.orderBy(sql.ref('name_key')).orderBy(sql.ref('id')));
+}

@@ -1,9 +1,11 @@
 import pg from 'pg';
-import { DatabaseBusy, PATIENCE_MS } from './busy.js';
+import { DatabaseBusy, DatabaseLocked, PATIENCE_MS } from './busy.js';
 import { statementCache } from './statements.js';
 
-/** Lost connections, shutdowns, too many clients, and locks that were not got in time. */
-const BUSY_CODES = /^(08|57|53300|55P03|40P01|25P03)/;
+/** A lock that was not got in time, and a deadlock. */
+const LOCKED_CODES = /^(55P03|40P01)/;
+/** Lost connections, no room on the disk or for clients, shutdowns, disk faults, and a read-only database. */
+const BUSY_CODES = /^(08|53|57|58|25P03|25006)/;
 
 const { INT8, JSON: JSON_TYPE, TIMESTAMPTZ } = pg.types.builtins;
 const readTime = pg.types.getTypeParser(TIMESTAMPTZ);
@@ -43,11 +45,12 @@ function lease(client) {
       try {
         return await client.query({ name: values.length > 0 ? nameOf(text) : undefined, text, values });
       } catch (error) {
-        const answered = error instanceof pg.DatabaseError;
-        broken = !answered || error.severity === 'FATAL';
-        throw broken || (answered && BUSY_CODES.test(error.code ?? ''))
-          ? new DatabaseBusy(/** @type {Error} */ (error))
-          : error;
+        if (!(error instanceof pg.DatabaseError) || error.severity === 'FATAL') {
+          broken = true;
+          throw new DatabaseBusy(/** @type {Error} */ (error));
+        }
+        if (LOCKED_CODES.test(error.code ?? '')) throw new DatabaseLocked(error);
+        throw BUSY_CODES.test(error.code ?? '') ? new DatabaseBusy(error) : error;
       }
     },
     release: () => client.release(broken),

@@ -1,33 +1,56 @@
 // Signals between servers, by LISTEN and NOTIFY.
 import { sql } from 'kysely';
+import chunk from 'lodash/chunk.js';
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 
-/** @import { Database, Signal } from './database.js' */
+/** @import { Signal, Signals } from './signals.js' */
 
 const CHANNEL = 'store_owner';
 const CHECK_MS = 1_000;
+/** A payload must stay under 8,000 bytes, and an id takes 39. */
+const IDS_A_PAYLOAD = 100;
 
 /**
- * PostgreSQL delivers it only if the transaction commits, and in commit order.
+ * Sends a transaction's signals in one trip. PostgreSQL delivers them only if it commits, and in commit order.
  * @param {import('./tables.js').Db} trx
- * @param {Signal} signal
+ * @param {(Signal & { ids: string[] })[]} signals
  */
-export async function notify(trx, signal) {
-  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`.execute(trx);
+export async function notify(trx, signals) {
+  const payloads = signals
+    .flatMap((signal) => {
+      const parts = chunk(signal.ids, IDS_A_PAYLOAD);
+      return parts.length > 1 ? parts.map((ids) => ({ ...signal, ids })) : [signal];
+    })
+    .map((signal) => JSON.stringify(signal));
+  if (payloads.length === 0) return;
+  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(trx);
+}
+
+/** Any user of the database can notify the channel, with any text or none. @param {string} payload */
+function readSignal(payload) {
+  try {
+    const signal = JSON.parse(payload);
+    return Array.isArray(signal.to) ? /** @type {Signal} */ (signal) : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
 /** Listens until closed, through any number of lost connections. @param {pg.ClientConfig} config */
 export async function listen(config) {
-  /** @type {Database['signals']} */
+  /** @type {Signals} */
   const signals = new EventEmitter();
   const closing = new AbortController();
 
   async function connect() {
     const client = new pg.Client(config);
     client.on('error', () => {}); // The next check finds it.
-    client.on('notification', ({ payload = '' }) => signals.emit('signal', JSON.parse(payload)));
+    client.on('notification', ({ payload = '' }) => {
+      const signal = readSignal(payload);
+      if (signal) signals.emit('signal', signal);
+    });
     try {
       await client.connect();
       await client.query(`listen ${CHANNEL}`);

@@ -1,20 +1,19 @@
 /** @import { DeleteQueryBuilder, DeleteResult, Insertable, InsertQueryBuilder, InsertResult } from 'kysely' */
-/** @import { Kysely, SelectQueryBuilder, UpdateQueryBuilder, UpdateResult } from 'kysely' */
-/** @import { Connection, OrderSignal, Transaction } from './database.js' */
-/** @import { Db, StoreTables, Tables } from './tables.js' */
+/** @import { SelectQueryBuilder, UpdateQueryBuilder, UpdateResult } from 'kysely' */
+/** @import { Transaction } from './database.js' */
+/** @import { Db, StoreTables, Tables, Untyped } from './tables.js' */
 
 /** @typedef {{ storeId: string, ownerId: string }} ShopIdentity */
-/**
- * Kysely cannot work out types for a table that is itself a type parameter.
- * @typedef {Kysely<Record<string, Record<string, unknown>>>} Untyped
- */
 
 const [STORE_SLOT, ID_SLOT] = ['<store>', '<id>'];
 
 /** @param {keyof StoreTables} table */
 const storeColumn = (table) => (table === 'stores' ? 'stores.id' : `${table}.store_id`);
 
-/** One store's view of the database: every query that starts here is already bound to that store. */
+/**
+ * One store's view of the database. The table that a query starts from is bound to that store.
+ * A join or a subquery is not, and has to follow a key of those rows.
+ */
 export class ShopReader {
   #db;
 
@@ -54,7 +53,10 @@ export class ShopReader {
   }
 }
 
-/** The same view inside a transaction, where it can also write. */
+/**
+ * The same view inside a transaction, where it can also write. To rule out deadlocks, a command takes its locks
+ * in this order: idempotency key, order, customer, products by id, category, images by id, the store's row.
+ */
 export class ShopWriter extends ShopReader {
   #db;
   #announce;
@@ -100,34 +102,10 @@ export class ShopWriter extends ShopReader {
 
   /**
    * Tells the owner's sockets, on every server, after the commit.
-   * @param {OrderSignal['type']} type
-   * @param {OrderSignal['order']} order
+   * @param {import('../../utils/types.js').ChangeEvent['type']} type
+   * @param {string[]} ids The rows that changed.
    */
-  announce(type, { id, status, courierId, updatedAt }) {
-    const order = { id, status, courierId, updatedAt };
-    return this.#announce({ type, storeId: this.id, ownerId: this.ownerId, order });
-  }
-}
-
-/** What a route is given in place of the database. */
-export class Shop extends ShopReader {
-  #connection;
-  #identity;
-
-  /** @param {Connection} connection @param {ShopIdentity} identity */
-  constructor(connection, identity) {
-    super(connection.db, identity.storeId);
-    this.#connection = connection;
-    this.#identity = identity;
-  }
-
-  /**
-   * Runs one command as one transaction. To rule out deadlocks, a command takes its locks in this order:
-   * idempotency key, order, customer, products by id, category, images by id, the store's row.
-   * @template Result
-   * @param {(shop: ShopWriter) => Promise<Result>} command
-   */
-  write(command) {
-    return this.#connection.write((tx) => command(new ShopWriter(tx, this.#identity)));
+  announce(type, ids) {
+    this.#announce({ type, to: [this.ownerId], storeId: this.id, ids });
   }
 }

@@ -1,14 +1,28 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely } from 'kysely';
+import { Kysely, sql } from 'kysely';
+import once from 'lodash/once.js';
 import { EventEmitter } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { DatabaseBusy, PATIENCE_MS } from './busy.js';
+import { DatabaseBusy, DatabaseLocked, patiently } from './busy.js';
 import { migrate } from './migrate.js';
+import { gatherSignals } from './signals.js';
 import { Dialect } from './sqliteDialect.js';
+import { isNearlyFull, keepPrivate } from './sqliteFiles.js';
 
-/** @import { Connection, Database, Signal } from './database.js' */
+/** @import { Database, Tell } from './database.js' */
 
-const RETRY_MS = 10;
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  // What is deleted is overwritten, so that it cannot be read from the file.
+  'secure_delete = ON',
+  // The log grows while another program reads. Without a limit it never shrinks again.
+  `journal_size_limit = ${8 * 1024 * 1024}`,
+];
+
+/** The `user_version` of a file that has been rewritten since `secure_delete` was turned on. */
+const SCRUBBED = 1;
+
+const CANNOT_WRITE = /^SQLITE_(FULL|IOERR|READONLY|CANTOPEN)/;
 
 /** @type {import('./migrate.js').Engine} */
 const ENGINE = {
@@ -18,36 +32,62 @@ const ENGINE = {
   checkedId: `text check (id glob '????????-????-????-????-????????????'
     and replace(id, '-', '') not glob '*[^0-9a-f]*' and length(replace(id, '-', '')) = 32)`,
   tableOptions: 'strict',
+  countBrokenKeys: async (db) => (await sql`pragma foreign_key_check`.execute(db)).rows.length,
 };
 
 /**
- * Waits out another program's lock between turns of the event loop, where SQLite's own wait would stall every request.
+ * SQLite's own wait for a lock is off, since it would stall every request.
  * @template Result
  * @param {() => Promise<Result>} attempt
+ * @param {number} [deadline]
  */
-async function patiently(attempt) {
-  const deadline = performance.now() + PATIENCE_MS;
-  for (;;) {
+const whenUnlocked = (attempt, deadline) =>
+  patiently(async () => {
     try {
       return await attempt();
     } catch (error) {
-      if (!(error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY'))) throw error;
-      if (performance.now() > deadline) throw new DatabaseBusy(error);
-      await sleep(RETRY_MS);
+      if (!(error instanceof Sqlite.SqliteError)) throw error;
+      if (error.code.startsWith('SQLITE_BUSY')) throw new DatabaseLocked(error);
+      throw CANNOT_WRITE.test(error.code) ? new DatabaseBusy(error) : error;
     }
+  }, deadline);
+
+/**
+ * Rewrites the file once, to clear the deleted rows that an earlier release left readable in it.
+ * This cannot be part of a transaction, so the file is marked only afterwards.
+ * @param {Sqlite.Database} file
+ * @param {Tell} tell
+ */
+async function scrub(file, tell) {
+  if (file.pragma('user_version', { simple: true }) === SCRUBBED) return;
+  try {
+    await whenUnlocked(async () => {
+      file.exec('vacuum');
+      file.pragma(`user_version = ${SCRUBBED}`);
+    });
+    file.pragma('wal_checkpoint(TRUNCATE)');
+  } catch (error) {
+    if (!(error instanceof DatabaseBusy)) throw error;
+    tell(`The database could not be compacted (${error.message}). The next start tries again.`);
   }
 }
 
-/** @param {string} path @returns {Promise<Database>} */
-export async function openSqlite(path) {
-  const file = new Sqlite(path, { timeout: PATIENCE_MS });
+/** @param {string} path @param {Tell} tell @returns {Promise<Database>} */
+export async function openSqlite(path, tell) {
+  keepPrivate(path, tell);
+  const file = new Sqlite(path, { timeout: 0 });
   /** @type {import('./tables.js').Db} */
   const db = new Kysely({ dialect: new Dialect(file) });
   try {
-    for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'])
-      file.pragma(pragma);
-    await migrate(db, ENGINE);
-    file.pragma('busy_timeout = 0');
+    // A migration that rebuilds a table needs foreign keys off. It checks them before it commits.
+    file.pragma('foreign_keys = OFF');
+    const tellOnce = once(tell);
+    await whenUnlocked(async () => {
+      for (const pragma of PRAGMAS) file.pragma(pragma);
+      await migrate(db, ENGINE, tellOnce);
+    }, Infinity);
+    file.pragma('foreign_keys = ON');
+    await scrub(file, tell);
   } catch (error) {
     file.close();
     throw error;
@@ -55,33 +95,20 @@ export async function openSqlite(path) {
 
   /** @type {Database['signals']} */
   const signals = new EventEmitter();
+  // A transaction holds the whole file, so it needs no lane and no other lock.
+  const lock = async () => {};
 
-  /** @type {Connection['write']} */
-  const write = (work) =>
-    patiently(async () => {
-      /** @type {Signal[]} */
-      const announced = [];
-      const result = await db
-        .transaction()
-        .execute((trx) => work({ db: trx, announce: async (signal) => void announced.push(signal) }));
-      for (const signal of announced) signals.emit('signal', signal);
-      return result;
-    });
-
-  return { db, write, background: { db, write }, signals, close: () => db.destroy() };
-}
-
-/**
- * Writes one consistent snapshot of a database that may be in use.
- * @param {string} path
- * @param {string} copy
- */
-export function copySqlite(path, copy) {
-  const file = new Sqlite(path, { fileMustExist: true, timeout: PATIENCE_MS });
-  try {
-    file.pragma('synchronous = FULL');
-    file.prepare('vacuum into ?').run(copy);
-  } finally {
-    file.close();
-  }
+  return {
+    db,
+    write: (work) =>
+      whenUnlocked(async () => {
+        const { announce, announced } = gatherSignals();
+        const result = await db.transaction().execute((trx) => work({ db: trx, announce, lock }));
+        for (const signal of announced()) signals.emit('signal', signal);
+        return result;
+      }),
+    signals,
+    isNearlyFull: () => isNearlyFull(path),
+    close: () => db.destroy(),
+  };
 }

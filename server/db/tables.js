@@ -23,6 +23,7 @@
 /**
  * @typedef {object} Stores
  * @property {string} id
+ * @property {Generated<number>} version
  * @property {string} owner_id
  * @property {string} name
  * @property {Api.BusinessType} business_type
@@ -37,9 +38,12 @@
 /**
  * @typedef {object} Products
  * @property {string} id
+ * @property {Generated<number>} version
  * @property {string} store_id
  * @property {string} name
  * @property {string} name_key
+ * @property {string} name_words
+ * @property {string} name_joined
  * @property {string | null} description
  * @property {string | null} category_id
  * @property {number} price
@@ -75,6 +79,8 @@
  * @property {string} store_id
  * @property {string} name
  * @property {string | null} name_key Null until intake has seen a customer that the channel wrote.
+ * @property {string | null} name_words
+ * @property {string | null} name_joined
  * @property {string} phone
  * @property {Generated<string>} created_at
  */
@@ -82,6 +88,7 @@
 /**
  * @typedef {object} Orders
  * @property {string} id
+ * @property {Generated<number>} version
  * @property {string} store_id
  * @property {number | null} number Null until the order is taken in.
  * @property {string | null} customer_id
@@ -117,11 +124,13 @@
  */
 
 /**
- * @typedef {object} IdempotencyKeys
- * @property {string} store_id
+ * A request that was sent with an idempotency key.
+ * @typedef {object} Requests
+ * @property {string} profile_id
  * @property {string} key
- * @property {string} fingerprint
- * @property {string | null} reply
+ * @property {string} target Its method, its route and the ids in its path.
+ * @property {string} fingerprint A hash of its input.
+ * @property {string | null} reply JSON. Null only inside the request's own transaction.
  * @property {Generated<string>} created_at
  */
 
@@ -137,10 +146,22 @@
  * @property {Customers} customers
  * @property {Orders} orders
  * @property {OrderItems} order_items
- * @property {IdempotencyKeys} idempotency_keys
  */
 
-/** @typedef {StoreTables & { profiles: Profiles, sessions: Sessions, devices: Devices }} Tables */
+/**
+ * @typedef {object} OtherTables
+ * @property {Profiles} profiles
+ * @property {Sessions} sessions
+ * @property {Devices} devices
+ * @property {Requests} requests
+ * @property {{ filler: string }} write_probe Empty, but for a moment during a health check.
+ */
+
+/** @typedef {StoreTables & OtherTables} Tables */
 /** @typedef {import('kysely').Kysely<Tables>} Db */
+/**
+ * For tables that are not known in advance, or no longer have the shape above.
+ * @typedef {import('kysely').Kysely<Record<string, Record<string, unknown>>>} Untyped
+ */
 
 export {};

@@ -1,17 +1,19 @@
 // The sockets open on this server, and what each of them is told.
 import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
 import { SOCKET_UNAUTHORIZED } from '../../utils/errorCodes.js';
 import { liveSessions } from '../accounts/sessions.js';
 import { ShopReader } from '../db/shop.js';
-import { readOrders } from '../orders/orders.js';
+import { LOADERS } from './loaders.js';
 
 /** @import { WebSocket } from 'ws' */
 /** @import { LiveEvent } from '../../utils/types.js' */
-/** @import { Database, OrderSignal, Signal } from '../db/database.js' */
+/** @import { Database } from '../db/database.js' */
+/** @import { Signal } from '../db/signals.js' */
 
 /** @typedef {{ socket: WebSocket, sessionId: string }} Listener */
 
-const BATCH = 200;
+const BATCH = 100;
 /** A client this far behind is cut off. It reconnects and refetches. */
 const MOST_UNSENT_BYTES = 4 * 1024 * 1024;
 
@@ -37,7 +39,7 @@ export class Audience {
 
   /** @param {Database} database @param {import('../repeat.js').Log} log */
   constructor(database, log) {
-    this.#db = database.background.db;
+    this.#db = database.db;
     this.#log = log;
     database.signals.on('signal', (signal) => this.#hear(signal));
     database.signals.on('gap', () => this.tellEveryone({ type: 'ready' }));
@@ -53,6 +55,7 @@ export class Audience {
       if (listeners.size === 0) this.#listeners.delete(profileId);
     });
     send([listener], { type: 'ready' });
+    return { tell: (/** @type {LiveEvent} */ event) => send([listener], event) };
   }
 
   /** @param {LiveEvent} event */
@@ -80,28 +83,25 @@ export class Audience {
     return [...(this.#listeners.get(profileId) ?? [])];
   }
 
-  /** @param {Signal} signal */
+  /** Nothing is read for a recipient who has no socket here. @param {Signal} signal */
   #hear(signal) {
-    const profileId = signal.type === 'sessions.ended' ? signal.profileId : signal.ownerId;
-    if (!this.#listeners.has(profileId)) return;
-    const queue = this.#queues.get(profileId);
-    if (queue) queue.push(signal);
-    else void this.#drain(profileId, [signal]);
+    for (const profileId of signal.to.filter((id) => this.#listeners.has(id))) {
+      const queue = this.#queues.get(profileId);
+      if (queue) queue.push(signal);
+      else void this.#drain(profileId, [signal]);
+    }
   }
 
   /**
-   * Delivers one owner's signals in the order of their commits.
+   * Delivers one recipient's signals. Those that come meanwhile share their reads.
    * @param {string} profileId
    * @param {Signal[]} queue
    */
   async #drain(profileId, queue) {
     this.#queues.set(profileId, queue);
     while (queue.length > 0) {
-      const signals = queue.splice(0, BATCH);
-      const aboutOrders = signals.filter((signal) => signal.type !== 'sessions.ended');
       try {
-        if (aboutOrders.length < signals.length) await this.dropEnded(this.#of(profileId));
-        if (aboutOrders.length > 0) await this.#deliver(aboutOrders);
+        await this.#deliver(profileId, queue.splice(0));
       } catch (err) {
         this.#log.error({ err }, 'Live events were lost, so their sockets are told to refetch');
         send(this.#of(profileId), { type: 'ready' });
@@ -110,19 +110,19 @@ export class Audience {
     this.#queues.delete(profileId);
   }
 
-  /** @param {OrderSignal[]} signals Of one store. */
-  async #deliver(signals) {
-    const [{ storeId, ownerId }] = signals;
-    const orders = await readOrders(
-      new ShopReader(this.#db, storeId),
-      signals.map(({ order }) => order.id),
-    );
-    for (const { type, order: state } of signals) {
-      const stored = orders.find(({ id }) => id === state.id);
-      if (!stored) continue;
-      // The order may have moved on since. Each event shows it as its own action left it.
-      const rejectReason = state.status === stored.status ? stored.rejectReason : null;
-      send(this.#of(ownerId), { type, order: { ...stored, ...state, rejectReason } });
+  /** @param {string} profileId @param {Signal[]} signals */
+  async #deliver(profileId, signals) {
+    const byType = groupBy(signals, 'type');
+    if (byType['sessions.ended']) await this.dropEnded(this.#of(profileId));
+
+    for (const [type, load] of Object.entries(LOADERS)) {
+      for (const [storeId, ofStore] of Object.entries(groupBy(byType[type], 'storeId'))) {
+        const shop = new ShopReader(this.#db, storeId);
+        const changedIds = ofStore.flatMap(({ ids = [] }) => ids);
+        for (const ids of chunk(changedIds, BATCH)) {
+          for (const event of await load(shop, ids)) send(this.#of(profileId), event);
+        }
+      }
     }
   }
 }

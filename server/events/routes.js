@@ -15,13 +15,12 @@ const MESSAGE_BYTES = 4_096;
 const SESSION_CHECK_MS = 1_000;
 const TRY_AGAIN_LATER = 1013;
 
-/** @param {string} message */
-function tokenIn(message) {
+/** @param {import('ws').RawData} message @returns {{ type?: unknown, token?: unknown }} */
+function readMessage(message) {
   try {
-    const { type, token } = JSON.parse(message);
-    return type === 'auth' && typeof token === 'string' ? token : undefined;
+    return JSON.parse(String(message)) ?? {};
   } catch {
-    return undefined;
+    return {};
   }
 }
 
@@ -52,6 +51,20 @@ export async function eventRoutes(api, { database }) {
     await stopChecks();
   });
 
+  /** @param {import('ws').WebSocket} socket @param {ReturnType<typeof readMessage>} hello */
+  async function admit(socket, { type, token }) {
+    try {
+      const session = type === 'auth' && typeof token === 'string' && (await findSession(token));
+      if (!session) return void socket.close(SOCKET_UNAUTHORIZED);
+      keepAlive(database, session, log);
+      return socket.readyState === socket.OPEN ? audience.admit(socket, session) : undefined;
+    } catch (err) {
+      // Not 4401: an outage must sign nobody out.
+      log.error({ err }, "A socket's session could not be read");
+      socket.close(TRY_AGAIN_LATER);
+    }
+  }
+
   // The token comes in the first message: browsers cannot set a header here, and addresses end up in logs.
   api.route({
     ...ANYONE,
@@ -61,19 +74,12 @@ export async function eventRoutes(api, { database }) {
     wsHandler(socket) {
       const silence = setTimeout(() => socket.close(SOCKET_UNAUTHORIZED), AUTH_WAIT_MS);
       socket.once('close', () => clearTimeout(silence));
-      socket.once('message', async (message) => {
+      socket.once('message', (hello) => {
         clearTimeout(silence);
-        const token = tokenIn(String(message));
-        try {
-          const session = token && (await findSession(token));
-          if (!session) return socket.close(SOCKET_UNAUTHORIZED);
-          keepAlive(database, session, log);
-          if (socket.readyState === socket.OPEN) audience.admit(socket, session);
-        } catch (err) {
-          // Not 4401: an outage must sign nobody out.
-          log.error({ err }, "A socket's session could not be read");
-          socket.close(TRY_AGAIN_LATER);
-        }
+        const admitted = admit(socket, readMessage(hello));
+        socket.on('message', async (message) => {
+          if (readMessage(message).type === 'ping') (await admitted)?.tell({ type: 'ping' });
+        });
       });
     },
   });

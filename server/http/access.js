@@ -1,6 +1,6 @@
 import { sessionFinder } from '../accounts/sessionFinder.js';
 import { keepAlive } from '../accounts/sessions.js';
-import { Shop } from '../db/shop.js';
+import { ShopReader, ShopWriter } from '../db/shop.js';
 import { Refusal } from '../errors.js';
 
 export const ANYONE = /** @type {const} */ ({ config: { access: 'anyone' } });
@@ -16,6 +16,7 @@ export const SIGNED_IN = /** @type {const} */ ({ config: { access: 'signed-in' }
 export function guardRoutes(api, database, limits) {
   const findSession = sessionFinder(database.db);
   api.decorateRequest('session');
+  api.decorateRequest('write');
   api.decorateRequest('shop');
 
   api.addHook('onRequest', async (request) => {
@@ -26,11 +27,20 @@ export function guardRoutes(api, database, limits) {
     const session = token && (await findSession(token));
     if (!session) throw new Refusal('unauthorized');
     request.session = session;
+    request.write = (work) => database.write(work, session.storeId ?? session.profileId);
     await limits.countUser(request);
     keepAlive(database, session, request.log);
     if (access === 'signed-in') return;
 
     if (session.storeId === null) throw new Refusal('not_found');
-    request.shop = new Shop(database, { storeId: session.storeId, ownerId: session.profileId });
+    request.shop = new ShopReader(database.db, session.storeId);
   });
 }
+
+/**
+ * The caller's store inside a transaction.
+ * @param {import('../db/database.js').Transaction} tx
+ * @param {import('fastify').FastifyRequest} request
+ */
+export const shopIn = (tx, { shop, session }) =>
+  new ShopWriter(tx, { storeId: shop.id, ownerId: session.profileId });

@@ -3,12 +3,10 @@ import { Refusal } from '../errors.js';
 
 /** @import { FastifyReply, FastifyRequest } from 'fastify' */
 
-const BUSY_RETRY_SECONDS = 2;
-
 /** @param {Error & { statusCode?: number }} error */
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
-  if (error instanceof DatabaseBusy) return new Refusal('busy', null, BUSY_RETRY_SECONDS);
+  if (error instanceof DatabaseBusy) return new Refusal('busy');
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new Refusal('too_large');
   if (statusCode === 403 || statusCode === 414) return new Refusal('not_found');

@@ -1,6 +1,7 @@
 import 'fastify';
 import type { Session } from '../accounts/sessions.js';
-import type { Shop } from '../db/shop.js';
+import type { Transaction } from '../db/database.js';
+import type { ShopReader } from '../db/shop.js';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -10,6 +11,8 @@ declare module 'fastify' {
 
   interface FastifyRequest {
     session: Session;
-    shop: Shop;
+    /** One transaction, in the caller's lane. Routes use `writeOnce`, which adds the idempotency key. */
+    write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+    shop: ShopReader;
   }
 }

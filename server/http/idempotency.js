@@ -1,59 +1,117 @@
+// How routes write: each command runs at most once for its request's `Idempotency-Key`.
 import isPlainObject from 'lodash/isPlainObject.js';
+import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
-import { Refusal, invalid } from '../errors.js';
+import { LIMITS } from '../../utils/limits.js';
+import { isStorable } from '../../utils/text.js';
+import { Refusal, found, invalid } from '../errors.js';
 import { sha256 } from '../hash.js';
 import { DAY_MS, timeAgo } from '../time.js';
+import { SIGNED_IN, shopIn } from './access.js';
 
-/** @import { ShopWriter } from '../db/shop.js' */
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { Database, Transaction } from '../db/database.js' */
 
 const FIELD = 'Idempotency-Key';
-const KEY_CHARACTERS = 255;
 const KEPT_MS = 7 * DAY_MS;
 
 /** The order of a request's fields is no part of what it asks. @param {string} _key @param {object} value */
 const withSortedKeys = (_key, value) =>
   isPlainObject(value) ? Object.fromEntries(sortBy(Object.entries(value), 0)) : value;
 
-/**
- * Runs a command that creates something, at most once for the request's `Idempotency-Key`.
- * The key is written in the command's own transaction: a refusal frees it, and a simultaneous repeat waits for it.
- * @template {{ id: string }} Created
- * @param {import('fastify').FastifyRequest} request
- * @param {unknown} input The checked input, which tells a repeat from another request.
- * @param {(shop: ShopWriter) => Promise<Created>} create
- * @returns {Promise<Created>}
- */
-export async function createOnce(request, input, create) {
-  const key = request.headers['idempotency-key'];
-  if (typeof key !== 'string') return request.shop.write(create);
+/** @param {FastifyRequest} request */
+function keyOf({ headers }) {
+  const key = headers['idempotency-key'];
+  if (typeof key !== 'string') return undefined;
   if (key === '') throw invalid([{ field: FIELD, code: 'required' }]);
-  if (key.length > KEY_CHARACTERS) throw invalid([{ field: FIELD, code: 'too_long', limit: KEY_CHARACTERS }]);
+  if (key.length > LIMITS.requestKey)
+    throw invalid([{ field: FIELD, code: 'too_long', limit: LIMITS.requestKey }]);
+  return key;
+}
 
-  const fingerprint = sha256(JSON.stringify([request.routeOptions.url, input], withSortedKeys));
-  return request.shop.write(async (shop) => {
+/**
+ * What tells a repeat from another request. `seen` does not: it is a condition, and no part of the change.
+ * @param {FastifyRequest} request
+ * @param {object} input
+ */
+function describe({ method, routeOptions: { url }, params }, input) {
+  const ids = Object.values(/** @type {Record<string, string>} */ (params)).map((id) => id.toLowerCase());
+  return {
+    target: [method, url, ...ids].join(' '),
+    fingerprint: sha256(JSON.stringify([url, omit(input, 'seen')], withSortedKeys)),
+  };
+}
+
+/**
+ * Runs a signed-in user's command as one transaction, and gives its reply.
+ * The key is written in that transaction: a refusal frees it, and a simultaneous repeat waits for it.
+ * @template {object} Reply
+ * @param {FastifyRequest} request
+ * @param {object} input The checked input.
+ * @param {(tx: Transaction) => Promise<Reply>} command
+ * @returns {Promise<Reply>}
+ */
+export async function writeOnce(request, input, command) {
+  const key = keyOf(request);
+  if (key === undefined) return request.write(command);
+
+  const { profileId } = request.session;
+  const asked = describe(request, input);
+  return request.write(async (tx) => {
     // On a conflict this changes nothing, and gives the first request's row.
-    const claim = await shop
-      .insertInto('idempotency_keys', [{ key, fingerprint }])
-      .onConflict((conflict) => conflict.columns(['store_id', 'key']).doUpdateSet({ key }))
-      .returning(['fingerprint', 'reply'])
+    const first = await tx.db
+      .insertInto('requests')
+      .values({ profile_id: profileId, key, ...asked })
+      .onConflict((conflict) => conflict.columns(['profile_id', 'key']).doUpdateSet({ key }))
+      .returning(['target', 'fingerprint', 'reply'])
       .executeTakeFirstOrThrow();
 
-    if (claim.reply !== null) {
-      const first = /** @type {Created} */ (JSON.parse(claim.reply));
-      if (claim.fingerprint !== fingerprint) throw new Refusal('idempotency_mismatch', { id: first.id });
-      return first;
+    if (first.reply !== null) {
+      const reply = JSON.parse(first.reply);
+      if (first.target === asked.target && first.fingerprint === asked.fingerprint) return reply;
+      throw new Refusal('idempotency_mismatch', reply.id ? { id: reply.id } : null);
     }
 
-    const created = await create(shop);
-    await shop
-      .updateTable('idempotency_keys')
-      .set({ reply: JSON.stringify(created) })
+    const reply = await command(tx);
+    await tx.db
+      .updateTable('requests')
+      .set({ reply: JSON.stringify(reply) })
+      .where('profile_id', '=', profileId)
       .where('key', '=', key)
       .execute();
-    return created;
+    return reply;
+  });
+}
+
+/**
+ * The same, for a command on the caller's store.
+ * @template {object} Reply
+ * @param {FastifyRequest} request
+ * @param {object} input
+ * @param {(shop: import('../db/shop.js').ShopWriter) => Promise<Reply>} command
+ */
+export const writeShopOnce = (request, input, command) =>
+  writeOnce(request, input, (tx) => command(shopIn(tx, request)));
+
+/**
+ * Lets a caller who lost a reply find out what happened, without the risk of making it happen.
+ * @param {import('fastify').FastifyInstance} api
+ * @param {{ database: Database }} services
+ */
+export async function requestRoutes(api, { database }) {
+  api.get('/requests/:key', SIGNED_IN, async ({ session, params }) => {
+    const { key } = /** @type {{ key: string }} */ (params);
+    if (!isStorable(key)) throw new Refusal('not_found');
+    const stored = await database.db
+      .selectFrom('requests')
+      .select('reply')
+      .where('profile_id', '=', session.profileId)
+      .where('key', '=', key)
+      .executeTakeFirst();
+    return { reply: JSON.parse(String(found(stored).reply)) };
   });
 }
 
 /** @param {import('../db/tables.js').Db} db */
 export const removeOldKeys = (db) =>
-  db.deleteFrom('idempotency_keys').where('created_at', '<', timeAgo(KEPT_MS)).execute();
+  db.deleteFrom('requests').where('created_at', '<', timeAgo(KEPT_MS)).execute();

@@ -1,8 +1,10 @@
 // A cursor is the sort key of the last row given, so rows added meanwhile shift nothing.
-import { isId, optionalText, record, whole } from '../../utils/fields.js';
+import { choice, isId, optionalText, record, whole } from '../../utils/fields.js';
 import { LIMITS } from '../../utils/limits.js';
 import { isStorable } from '../../utils/text.js';
 import { invalid } from '../errors.js';
+
+/** @import { Place } from '../db/names.js' */
 
 const CURSOR_CHARACTERS = 8_000;
 
@@ -24,6 +26,9 @@ export const listQuery = (filters) =>
       .default(LIMITS.pageDefault),
   });
 
+/** A filter that `true` turns on, and `false` leaves off. */
+export const switchFilter = () => choice(['true', 'false']);
+
 const badCursor = () => invalid([{ field: 'cursor', code: 'not_allowed' }]);
 
 /** For lists that count down. @param {string} cursor */
@@ -32,15 +37,17 @@ export function readNumberCursor(cursor) {
   return Number(cursor);
 }
 
-/** For lists by name. @param {{ nameKey: string | null, id: string }} row */
-export const nameCursor = ({ nameKey, id }) => `${id}.${Buffer.from(nameKey ?? '').toString('base64url')}`;
+/** For lists by name. @param {Place} place */
+export const nameCursor = ({ rank, nameKey, id }) =>
+  `${rank}.${id}.${Buffer.from(nameKey ?? '').toString('base64url')}`;
 
-/** @param {string} cursor @returns {[nameKey: string, id: string]} */
+/** @param {string | null} [cursor] @returns {Place | undefined} */
 export function readNameCursor(cursor) {
-  const [, id = '', encoded = ''] = /^([^.]+)\.([\w-]*)$/.exec(cursor) ?? [];
-  const key = Buffer.from(encoded, 'base64url').toString();
-  if (!isId(id) || !isStorable(key)) throw badCursor();
-  return [key, id];
+  if (!cursor) return undefined;
+  const [, rank, id = '', encoded = ''] = /^(\d)\.([^.]+)\.([\w-]*)$/.exec(cursor) ?? [];
+  const nameKey = Buffer.from(encoded, 'base64url').toString();
+  if (!isId(id) || !isStorable(nameKey)) throw badCursor();
+  return { rank: Number(rank), nameKey, id };
 }
 
 /**

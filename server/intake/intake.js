@@ -1,10 +1,10 @@
 // Watches for what the customer channel writes straight into the database.
 import groupBy from 'lodash/groupBy.js';
-import { nameKey } from '../db/names.js';
+import { nameColumns } from '../db/names.js';
 import { repeat } from '../repeat.js';
 import { takeIn, waitingOrders } from './takeIn.js';
 
-/** @import { Connection } from '../db/database.js' */
+/** @import { Database as Connection } from '../db/database.js' */
 
 const POLL_MS = 100;
 const BATCH = 100;
@@ -51,7 +51,7 @@ async function indexCustomers(connection) {
     for (const { id, store_id, name } of customers) {
       await db
         .updateTable('customers')
-        .set({ name_key: nameKey(name) })
+        .set(nameColumns(name))
         .where('id', '=', id)
         .where('store_id', '=', store_id)
         .execute();

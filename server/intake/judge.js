@@ -1,11 +1,11 @@
 // Decides what an order from the customer channel is worth, or why it cannot be taken in.
 import { check, instant, list, record, whole } from '../../utils/fields.js';
 import { LIMITS } from '../../utils/limits.js';
-import { lineTotal, priceLine } from '../../utils/pricing.js';
 import { orderSchema } from '../../utils/schemas.js';
+import { priceOrder } from '../orders/placing.js';
 
 /** @import { FieldError } from '../../utils/errorCodes.js' */
-/** @import { OrderItem } from '../../utils/types.js' */
+/** @import { OrderItem, Totals } from '../../utils/types.js' */
 
 /**
  * @typedef {{ productId: string, qty: number, unitPrice: number | null, lineDiscount: number | null }} WrittenLine
@@ -23,7 +23,7 @@ import { orderSchema } from '../../utils/schemas.js';
  */
 
 /**
- * @typedef {{ address: string | null, notes: string | null, createdAt: string, items: OrderItem[] }} SoundOrder
+ * @typedef {{ address: string | null, notes: string | null, createdAt: string, items: OrderItem[], totals: Totals }} SoundOrder
  */
 
 /** What only the channel can give. The rest follows the rules of a manual order. */
@@ -58,17 +58,16 @@ export function judgeOrder(written, lines, shelf) {
   if (written.customerId !== written.ownCustomerId) return { reason: 'customerId: not_found' };
 
   const { createdAt } = extra.value;
-  const items = [];
-  for (const [index, { productId, qty, unitPrice, lineDiscount }] of lines.entries()) {
-    const product = shelf.get(productId);
+  const wanted = [];
+  for (const [index, line] of lines.entries()) {
+    const product = shelf.get(line.productId);
     if (!product) return { reason: `items[${index}].productId: not_found` };
-    const priced =
-      unitPrice === null
-        ? priceLine(product, qty, Date.parse(createdAt))
-        : { unitPrice, qty, lineDiscount: lineDiscount ?? 0 };
-    if (lineTotal(priced) < 0) return refused([{ field: `items[${index}].lineDiscount`, code: 'too_large' }]);
-    items.push({ productId, nameSnapshot: product.name, ...priced });
+    wanted.push({ ...line, product });
   }
+  const { items, totals } = priceOrder(wanted, Date.parse(createdAt));
+  const belowZero = items.findIndex(({ lineTotal }) => lineTotal < 0);
+  if (belowZero !== -1) return refused([{ field: `items[${belowZero}].lineDiscount`, code: 'too_large' }]);
+
   const { address = null, notes = null } = common.value;
-  return { order: { address, notes, createdAt, items } };
+  return { order: { address, notes, createdAt, items, totals } };
 }

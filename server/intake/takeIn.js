@@ -1,8 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import { LIMITS } from '../../utils/limits.js';
-import { orderTotals } from '../../utils/pricing.js';
 import { ShopWriter } from '../db/shop.js';
-import { itemColumns, totalColumns } from '../orders/columns.js';
+import { itemColumns, totalColumns } from '../orders/placing.js';
 import { readShelf } from '../stock/shelf.js';
 import { takeOrderNumbers } from '../stores/stores.js';
 import { timeNow } from '../time.js';
@@ -103,11 +102,12 @@ export async function takeIn(tx, { storeId, ownerId, orderIds }) {
 
   const first = await takeOrderNumbers(shop, sound.length);
   const now = timeNow();
-  for (const [index, { id, address, notes, createdAt, items }] of sound.entries()) {
+  for (const [index, { id, address, notes, createdAt, totals }] of sound.entries()) {
     await shop
       .updateTable('orders')
-      .set({ number: first + index, address, notes, ...totalColumns(orderTotals(items)) })
+      .set({ number: first + index, address, notes, ...totalColumns(totals) })
       .set({
+        version: 1,
         courier_id: null,
         reject_reason: null,
         created_at: createdAt,
@@ -118,7 +118,7 @@ export async function takeIn(tx, { storeId, ownerId, orderIds }) {
       .where('number', 'is', null)
       .returning('id')
       .executeTakeFirstOrThrow();
-    await shop.announce('order.created', { id, status: 'new', courierId: null, updatedAt: now });
+    shop.announce('order.created', [id]);
     outcome.takenIn.push(id);
   }
   return outcome;

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { orderTotals, priceLine } from '../../utils/pricing.js';
 import { findOrAddCustomer, readCustomer } from '../customers/customers.js';
 import { Refusal, found, invalid } from '../errors.js';
 import { readShelf, takeStock } from '../stock/shelf.js';
 import { takeOrderNumbers } from '../stores/stores.js';
-import { itemColumns, totalColumns } from './columns.js';
+import { itemColumns, priceOrder, totalColumns } from './placing.js';
 
 /** @import { OrderInput } from '../../utils/schemas.js' */
 /** @import { Order } from '../../utils/types.js' */
@@ -16,18 +15,22 @@ function customerOf(shop, { customerId, customer }) {
   return customer ? findOrAddCustomer(shop, customer) : null;
 }
 
-/** @param {OrderInput['items']} lines @param {import('../stock/shelf.js').Shelf} shelf @param {number} now */
-function priceItems(lines, shelf, now) {
+/**
+ * Gives each line its product, which has to be on sale.
+ * @param {OrderInput['items']} items
+ * @param {import('../stock/shelf.js').Shelf} shelf
+ */
+function linesOnSale(items, shelf) {
   /** @type {import('../../utils/errorCodes.js').FieldError[]} */
   const errors = [];
-  const items = lines.map(({ productId, qty }, index) => {
+  const lines = items.map(({ productId, qty }, index) => {
     const product = found(shelf.get(productId));
     if (product.deleted) throw new Refusal('not_found');
     if (!product.active) errors.push({ field: `items[${index}].productId`, code: 'inactive_product' });
-    return { productId, nameSnapshot: product.name, ...priceLine(product, qty, now) };
+    return { product, qty };
   });
   if (errors.length > 0) throw invalid(errors);
-  return items;
+  return lines;
 }
 
 /** @param {ShopWriter} shop @param {Order} order */
@@ -62,14 +65,14 @@ export async function createManualOrder(shop, input) {
   const customer = await customerOf(shop, input);
   const shelf = await readShelf(shop, input.items, { lock: true });
   const now = new Date();
-  const items = priceItems(input.items, shelf, now.getTime());
-  const totals = orderTotals(items);
+  const { items, totals } = priceOrder(linesOnSale(input.items, shelf), now.getTime());
   if ((input.expectedTotal ?? totals.total) !== totals.total)
     throw new Refusal('price_changed', { total: totals.total });
 
   /** @type {Order} */
   const order = {
     id: randomUUID(),
+    version: 1,
     number: await takeOrderNumbers(shop, 1),
     status: input.handOver ? 'delivered' : 'accepted',
     source: 'manual',
@@ -87,6 +90,6 @@ export async function createManualOrder(shop, input) {
   };
   await insertOrder(shop, order);
   await takeStock(shop, order, shelf);
-  await shop.announce('order.created', order);
+  shop.announce('order.created', [order.id]);
   return order;
 }

@@ -1,6 +1,7 @@
 // Reading orders.
 import { expressionBuilder, sql } from 'kysely';
 import { OPEN_STATUSES } from '../../utils/orderStatus.js';
+import { withLineTotal } from '../../utils/quote.js';
 import { ShopReader } from '../db/shop.js';
 import { found } from '../errors.js';
 import { readNumberCursor, readPage } from '../http/paging.js';
@@ -24,6 +25,13 @@ const LINES = eb
   .whereRef('order_id', '=', 'orders.id')
   .where('order_items.store_id', 'is not', null);
 
+/** The statuses are written into the SQL, or the index of open orders would not be used. */
+const IS_OPEN = eb(
+  'status',
+  'in',
+  OPEN_STATUSES.map((status) => sql.lit(status)),
+);
+
 const ITEM = jsonObject({
   productId: 'product_id',
   nameSnapshot: 'name_snapshot',
@@ -34,6 +42,7 @@ const ITEM = jsonObject({
 
 const COLUMNS = /** @type {const} */ ([
   'orders.id',
+  'version',
   'number',
   'status',
   'source',
@@ -69,7 +78,7 @@ const toOrder = (row) => ({
   ...row,
   number: Number(row.number),
   customer: JSON.parse(String(row.customer)),
-  items: JSON.parse(String(row.items ?? '[]')),
+  items: JSON.parse(String(row.items ?? '[]')).map(withLineTotal),
 });
 
 const findOrderRow = ShopReader.readById((shop, id) => orderRows(shop).where('orders.id', '=', id));
@@ -87,11 +96,12 @@ export const readOrders = async (shop, ids) =>
 
 /**
  * @param {ShopReader} shop
- * @param {import('../http/paging.js').PageQuery & { status?: OrderStatus }} filters
+ * @param {import('../http/paging.js').PageQuery & { status?: OrderStatus, open?: string }} filters
  */
-export async function listOrders(shop, { status, cursor, limit }) {
+export async function listOrders(shop, { status, open, cursor, limit }) {
   let query = orderRows(shop).orderBy('number', 'desc');
   if (status) query = query.where('status', '=', status);
+  if (open === 'true') query = query.where(IS_OPEN);
   if (cursor) query = query.where('number', '<', readNumberCursor(cursor));
 
   const [page, { count }] = await Promise.all([
@@ -105,7 +115,7 @@ export async function listOrders(shop, { status, cursor, limit }) {
 export async function hasOpenOrders(shop, productId) {
   const open = await takenIn(shop)
     .select('orders.id')
-    .where('status', 'in', OPEN_STATUSES)
+    .where(IS_OPEN)
     .where(eb.exists(LINES.select('seq').where('product_id', '=', productId)))
     .limit(1)
     .executeTakeFirst();

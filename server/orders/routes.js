@@ -1,15 +1,15 @@
 import { choice } from '../../utils/fields.js';
 import { ORDER_ACTIONS, ORDER_STATUSES } from '../../utils/orderStatus.js';
 import { orderSchema, rejectionSchema } from '../../utils/schemas.js';
-import { createOnce } from '../http/idempotency.js';
+import { writeShopOnce } from '../http/idempotency.js';
 import { pathId, valid, validBody } from '../http/input.js';
-import { listQuery } from '../http/paging.js';
+import { listQuery, switchFilter } from '../http/paging.js';
 import { takeAction } from './actions.js';
 import { createManualOrder } from './manualOrder.js';
 import { listOrders, readOrder } from './orders.js';
 
 const ACTIONS = /** @type {import('../../utils/types.js').OrderAction[]} */ (Object.keys(ORDER_ACTIONS));
-const ordersQuery = listQuery({ status: choice(ORDER_STATUSES) });
+const ordersQuery = listQuery({ status: choice(ORDER_STATUSES), open: switchFilter() });
 
 /** @param {import('fastify').FastifyInstance} api */
 export async function orderRoutes(api) {
@@ -18,7 +18,7 @@ export async function orderRoutes(api) {
   api.post('/orders', async (request, reply) => {
     const input = validBody(orderSchema, request);
     reply.code(201);
-    return createOnce(request, input, (shop) => createManualOrder(shop, input));
+    return writeShopOnce(request, input, (shop) => createManualOrder(shop, input));
   });
 
   api.get('/orders/:id', async (request) => readOrder(request.shop, pathId(request)));
@@ -26,8 +26,8 @@ export async function orderRoutes(api) {
   for (const action of ACTIONS) {
     api.post(`/orders/:id/${action}`, async (request) => {
       const id = pathId(request);
-      const rejectReason = action === 'reject' ? validBody(rejectionSchema, request).reason : null;
-      return request.shop.write((shop) => takeAction(shop, { id, action, rejectReason }));
+      const input = action === 'reject' ? validBody(rejectionSchema, request) : {};
+      return writeShopOnce(request, input, (shop) => takeAction(shop, { id, action, ...input }));
     });
   }
 }

@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import { LIMITS } from '../../utils/limits.js';
 import { Refusal, found, invalid } from '../errors.js';
-import { ANYONE } from '../http/access.js';
+import { ANYONE, shopIn } from '../http/access.js';
 import { CACHE_FOR_GOOD } from '../http/caching.js';
 import { pathId } from '../http/input.js';
 import { convertPhoto } from './convert.js';
@@ -33,7 +33,7 @@ export async function photoRoutes(api, { database }) {
     if (!upload) throw invalid([{ field: 'file', code: 'required' }]);
     const sizes = await convertPhoto(upload);
     reply.code(201);
-    return request.shop.write((shop) => savePhoto(shop, sizes));
+    return request.write((tx) => savePhoto(shopIn(tx, request), sizes));
   });
 
   /** @param {'picture' | 'thumbnail'} size @returns {import('fastify').RouteHandlerMethod} */

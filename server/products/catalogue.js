@@ -1,7 +1,7 @@
 // Reading products.
 import { expressionBuilder } from 'kysely';
 import { effectivePrice } from '../../utils/pricing.js';
-import { nameAfter, nameMatches } from '../db/names.js';
+import { byName } from '../db/names.js';
 import { found } from '../errors.js';
 import { nameCursor, readNameCursor, readPage } from '../http/paging.js';
 import { toPhoto } from '../photos/photos.js';
@@ -15,8 +15,8 @@ const eb = expressionBuilder();
 
 const COLUMNS = /** @type {const} */ ([
   'products.id',
+  'version',
   'products.name',
-  'name_key as nameKey',
   'description',
   'price',
   'discounts',
@@ -54,6 +54,7 @@ function toProduct(row, now) {
   const discounts = parseDiscounts(row.discounts);
   return {
     id: row.id,
+    version: row.version,
     name: row.name,
     description: row.description,
     category: row.category,
@@ -72,16 +73,21 @@ function toProduct(row, now) {
 export const readProduct = async (shop, id) =>
   toProduct(found(await productRows(shop).where('products.id', '=', id).executeTakeFirst()), Date.now());
 
-/**
- * @param {ShopReader} shop
- * @param {import('../http/paging.js').PageQuery & { q?: string | null, category?: string | null, lowStock?: string }} filters
- */
-export function listProducts(shop, { q, category, lowStock, cursor, limit }) {
-  let query = productRows(shop).orderBy('name_key').orderBy('products.id');
-  if (q) query = query.where(nameMatches('products', q));
+/** Those that were deleted are left out. @param {ShopReader} shop @param {string[]} ids */
+export async function readProducts(shop, ids) {
+  const rows = await productRows(shop).where('products.id', 'in', ids).execute();
+  const now = Date.now();
+  return rows.map((row) => toProduct(row, now));
+}
+
+/** @typedef {{ q?: string | null, category?: string | null, lowStock?: string, active?: string }} ProductFilters */
+
+/** @param {ShopReader} shop @param {import('../http/paging.js').PageQuery & ProductFilters} filters */
+export function listProducts(shop, { q, category, lowStock, active, cursor, limit }) {
+  let query = byName(productRows(shop), { q: q ?? '', after: readNameCursor(cursor) });
   if (category) query = query.where('category_id', '=', categoryIdOf(shop, category));
   if (lowStock === 'true') query = query.where('low_stock', '=', eb.lit(true));
-  if (cursor) query = query.where(nameAfter('products', readNameCursor(cursor)));
+  if (active === 'true') query = query.where('active', '=', eb.lit(true));
 
   const now = Date.now();
   return readPage(query, { limit, toItem: (row) => toProduct(row, now), toCursor: nameCursor });

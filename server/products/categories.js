@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { randomUUID } from 'node:crypto';
-import { categoryKey, fold } from '../../utils/search.js';
+import { nameKeys } from '../../utils/nameKeys.js';
+import { categoryKey } from '../../utils/spelling.js';
 
 /** @import { ShopReader, ShopWriter } from '../db/shop.js' */
 
@@ -22,7 +23,7 @@ export async function listCategories(shop) {
     .execute();
   return sortBy(
     rows.map((row) => row.name),
-    [fold, categoryKey],
+    [(name) => nameKeys(name).order, categoryKey],
   );
 }
 

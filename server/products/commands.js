@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { nameKey } from '../db/names.js';
+import { nameColumns } from '../db/names.js';
 import { Refusal, found } from '../errors.js';
 import { hasOpenOrders } from '../orders/orders.js';
 import { setProductPhotos } from '../photos/photos.js';
+import { requireSeen } from '../seen.js';
 import { moveStock } from '../stock/movements.js';
 import { timeNow } from '../time.js';
 import { catalogue, parseDiscounts, readProduct } from './catalogue.js';
 import { joinCategory } from './categories.js';
 import { settleDiscounts } from './discounts.js';
+import { updateProduct } from './updateProduct.js';
 
 /** @import { ProductChange, ProductInput } from '../../utils/schemas.js' */
 /** @import { ShopWriter } from '../db/shop.js' */
@@ -29,7 +31,7 @@ export async function createProduct(shop, input) {
   const product = {
     id,
     name: input.name,
-    name_key: nameKey(input.name),
+    ...nameColumns(input.name),
     description: input.description ?? null,
     category_id: input.category ? await joinCategory(shop, id, input.category) : null,
     price: input.price,
@@ -40,6 +42,7 @@ export async function createProduct(shop, input) {
     updated_at: timeNow(),
   };
   await shop.insertInto('products', [product]).execute();
+  shop.announce('products.changed', [id]);
   if (input.imageIds?.length) await setProductPhotos(shop, id, input.imageIds);
   if (input.stock > 0) await moveStock(shop, { productId: id, delta: input.stock, reason: 'restock' });
   return readProduct(shop, id);
@@ -49,6 +52,7 @@ export async function createProduct(shop, input) {
 export async function changeProduct(shop, id, change) {
   const { name, category, stock, stockSeen } = change;
   const current = await lockProduct(shop, id);
+  await requireSeen(change.seen, () => readProduct(shop, id));
   const stored = parseDiscounts(current.discounts);
   const discounts = settleDiscounts(change.price ?? current.price, change.discounts ?? stored, stored);
 
@@ -58,20 +62,17 @@ export async function changeProduct(shop, id, change) {
     await moveStock(shop, { productId: id, delta: stock - current.stock, reason: 'correction' });
   }
 
-  await shop
-    .updateTable('products')
+  await updateProduct(shop, id)
     .set({
       name,
-      name_key: name && nameKey(name),
+      ...(name && nameColumns(name)),
       description: change.description,
       category_id: category && (await joinCategory(shop, id, category)),
       price: change.price,
       discounts,
       low_stock_threshold: change.lowStockThreshold,
       active: change.active,
-      updated_at: timeNow(),
     })
-    .where('id', '=', id)
     .execute();
   if (change.imageIds) await setProductPhotos(shop, id, change.imageIds);
   return readProduct(shop, id);
@@ -81,11 +82,8 @@ export async function changeProduct(shop, id, change) {
 export async function deleteProduct(shop, id) {
   await lockProduct(shop, id);
   const needed = await hasOpenOrders(shop, id);
-  const now = timeNow();
-  await shop
-    .updateTable('products')
-    .set({ active: false, updated_at: now, deleted_at: needed ? null : now })
-    .where('id', '=', id)
+  await updateProduct(shop, id)
+    .set({ active: false, deleted_at: needed ? null : timeNow() })
     .execute();
   if (!needed) await setProductPhotos(shop, id, []);
   return { outcome: needed ? 'deactivated' : 'deleted' };

@@ -1,9 +1,9 @@
-import { choice, optionalText } from '../../utils/fields.js';
+import { optionalText } from '../../utils/fields.js';
 import { LIMITS } from '../../utils/limits.js';
 import { productChangeSchema, productSchema } from '../../utils/schemas.js';
-import { createOnce } from '../http/idempotency.js';
+import { writeShopOnce } from '../http/idempotency.js';
 import { pathId, valid, validBody } from '../http/input.js';
-import { listQuery } from '../http/paging.js';
+import { listQuery, switchFilter } from '../http/paging.js';
 import { listProducts, readProduct } from './catalogue.js';
 import { listCategories } from './categories.js';
 import { changeProduct, createProduct, deleteProduct } from './commands.js';
@@ -11,7 +11,8 @@ import { changeProduct, createProduct, deleteProduct } from './commands.js';
 const productsQuery = listQuery({
   q: optionalText(LIMITS.name),
   category: optionalText(LIMITS.category),
-  lowStock: choice(['true', 'false']),
+  lowStock: switchFilter(),
+  active: switchFilter(),
 });
 
 /** @param {import('fastify').FastifyInstance} api */
@@ -23,7 +24,7 @@ export async function productRoutes(api) {
   api.post('/products', async (request, reply) => {
     const input = validBody(productSchema, request);
     reply.code(201);
-    return createOnce(request, input, (shop) => createProduct(shop, input));
+    return writeShopOnce(request, input, (shop) => createProduct(shop, input));
   });
 
   api.get('/products/:id', async (request) => readProduct(request.shop, pathId(request)));
@@ -31,11 +32,11 @@ export async function productRoutes(api) {
   api.patch('/products/:id', async (request) => {
     const id = pathId(request);
     const change = validBody(productChangeSchema, request);
-    return request.shop.write((shop) => changeProduct(shop, id, change));
+    return writeShopOnce(request, change, (shop) => changeProduct(shop, id, change));
   });
 
   api.delete('/products/:id', async (request) => {
     const id = pathId(request);
-    return request.shop.write((shop) => deleteProduct(shop, id));
+    return writeShopOnce(request, {}, (shop) => deleteProduct(shop, id));
   });
 }

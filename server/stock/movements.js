@@ -4,6 +4,7 @@ import { LIMITS } from '../../utils/limits.js';
 import { Refusal, found, invalid } from '../errors.js';
 import { readNumberCursor, readPage } from '../http/paging.js';
 import { catalogue } from '../products/catalogue.js';
+import { updateProduct } from '../products/updateProduct.js';
 import { timeNow } from '../time.js';
 
 /** @import { Movement } from '../../utils/types.js' */
@@ -16,16 +17,14 @@ import { timeNow } from '../time.js';
  * @param {Move} move
  */
 async function shift(shop, { productId, delta, reason }) {
-  // A cancelled order returns its stock even to a full shelf.
-  const capped = delta > 0 && reason !== 'cancel';
-  const row = await shop
-    .updateTable('products')
-    .set((eb) => ({ stock: eb('stock', '+', delta), updated_at: timeNow() }))
-    .where('id', '=', productId)
-    .where('deleted_at', 'is', null)
-    .where('stock', capped ? '<=' : '>=', capped ? LIMITS.stock - delta : -delta)
-    .returning('stock')
-    .executeTakeFirst();
+  let update = updateProduct(shop, productId).set((eb) => ({ stock: eb('stock', '+', delta) }));
+  // A cancelled order returns its stock even to a full shelf, or to a product that was deleted since.
+  if (reason !== 'cancel') {
+    update = update
+      .where('deleted_at', 'is', null)
+      .where('stock', delta > 0 ? '<=' : '>=', delta > 0 ? LIMITS.stock - delta : -delta);
+  }
+  const row = await update.returning('stock').executeTakeFirst();
   return row?.stock;
 }
 
@@ -82,7 +81,7 @@ export async function moveStockForOrder(shop, moves) {
   for (const move of moves) {
     if ((await shift(shop, move)) === undefined) throw new Error('Stock changed under its lock');
   }
-  await record(shop, moves);
+  if (moves.length > 0) await record(shop, moves);
 }
 
 /** @param {ShopReader} shop @param {string} productId @param {import('../http/paging.js').PageQuery} page */

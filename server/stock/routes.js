@@ -1,5 +1,5 @@
 import { movementSchema } from '../../utils/schemas.js';
-import { createOnce } from '../http/idempotency.js';
+import { writeShopOnce } from '../http/idempotency.js';
 import { pathId, valid, validBody } from '../http/input.js';
 import { listQuery } from '../http/paging.js';
 import { listMovements, moveStock } from './movements.js';
@@ -15,6 +15,6 @@ export async function stockRoutes(api) {
   api.post('/products/:id/stock-movements', async (request, reply) => {
     const move = { productId: pathId(request), ...validBody(movementSchema, request) };
     reply.code(201);
-    return createOnce(request, move, (shop) => moveStock(shop, move));
+    return writeShopOnce(request, move, (shop) => moveStock(shop, move));
   });
 }

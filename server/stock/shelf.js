@@ -9,7 +9,7 @@ import { moveStockForOrder } from './movements.js';
 /** @import { ShopWriter } from '../db/shop.js' */
 
 /**
- * @typedef {{ name: string, price: number, discounts: Discount[], stock: number, active: boolean, deleted: boolean }} ShelfProduct
+ * @typedef {{ id: string, name: string, price: number, discounts: Discount[], stock: number, active: boolean, deleted: boolean }} ShelfProduct
  */
 /** @typedef {Map<string, ShelfProduct>} Shelf */
 /** @typedef {Pick<Order, 'id' | 'items'>} OrderLines */
@@ -31,6 +31,7 @@ export async function readShelf(shop, lines, { lock }) {
     rows.map(({ id, name, price, discounts, stock, active, deleted_at }) => [
       id,
       {
+        id,
         name,
         price,
         discounts: parseDiscounts(discounts),
@@ -42,15 +43,6 @@ export async function readShelf(shop, lines, { lock }) {
   );
 }
 
-/** @param {OrderLines} order @param {'order' | 'cancel'} reason */
-const movesOf = ({ id, items }, reason) =>
-  sortBy([...quantitiesByProduct(items)], 0).map(([productId, qty]) => ({
-    productId,
-    delta: reason === 'order' ? -qty : qty,
-    reason,
-    orderId: id,
-  }));
-
 /**
  * Takes all of an order's stock, or refuses and names each short product.
  * @param {ShopWriter} shop
@@ -58,16 +50,40 @@ const movesOf = ({ id, items }, reason) =>
  * @param {Shelf} shelf Locked.
  */
 export async function takeStock(shop, order, shelf) {
+  const quantities = [...quantitiesByProduct(order.items)];
   /** @type {Shortage[]} */
   const shortages = [];
-  for (const [productId, requested] of quantitiesByProduct(order.items)) {
+  for (const [productId, requested] of quantities) {
     const { name, stock, deleted } = found(shelf.get(productId));
-    const available = deleted ? 0 : stock;
-    if (requested > available) shortages.push({ productId, name, requested, available });
+    if (deleted) shortages.push({ productId, name, requested, available: 0, deleted });
+    else if (requested > stock) shortages.push({ productId, name, requested, available: stock });
   }
   if (shortages.length > 0) throw new Refusal('insufficient_stock', shortages);
-  await moveStockForOrder(shop, movesOf(order, 'order'));
+  await moveStockForOrder(
+    shop,
+    sortBy(quantities, 0).map(([productId, qty]) => ({
+      productId,
+      delta: -qty,
+      reason: 'order',
+      orderId: order.id,
+    })),
+  );
 }
 
-/** @param {ShopWriter} shop @param {OrderLines} order */
-export const returnStock = (shop, order) => moveStockForOrder(shop, movesOf(order, 'cancel'));
+/**
+ * Gives back what the order's movements show it still holds, whatever its lines say.
+ * @param {ShopWriter} shop
+ * @param {string} orderId
+ */
+export async function returnStock(shop, orderId) {
+  const movements = await shop
+    .selectFrom('stock_movements')
+    .select(['product_id as productId', 'delta as qty'])
+    .where('order_id', '=', orderId)
+    .execute();
+  const held = [...quantitiesByProduct(movements)].filter(([, moved]) => moved < 0);
+  await moveStockForOrder(
+    shop,
+    sortBy(held, 0).map(([productId, moved]) => ({ productId, delta: -moved, reason: 'cancel', orderId })),
+  );
+}

@@ -1,36 +1,64 @@
 import { randomUUID } from 'node:crypto';
+import { ShopWriter } from '../db/shop.js';
 import { Refusal } from '../errors.js';
+import { requireSeen } from '../seen.js';
 
-/** @import { StoreInput } from '../../utils/schemas.js' */
+/** @import { StoreChange, StoreInput } from '../../utils/schemas.js' */
 /** @import { Store } from '../../utils/types.js' */
-/** @import { ShopReader, ShopWriter } from '../db/shop.js' */
+/** @import { Transaction } from '../db/database.js' */
+/** @import { ShopReader } from '../db/shop.js' */
 
-const COLUMNS = /** @type {const} */ (['id', 'name', 'business_type as businessType', 'phone', 'address']);
+/** @param {ShopReader} shop @returns {Promise<Store>} */
+export async function readStore(shop) {
+  const row = await shop
+    .selectFrom('stores')
+    .select(['id', 'version', 'name', 'business_type as businessType', 'phone', 'address'])
+    .executeTakeFirstOrThrow();
+  return { ...row, currency: 'MAD' };
+}
 
-/** @param {Omit<Store, 'currency'>} row @returns {Store} */
-const toStore = (row) => ({ ...row, currency: 'MAD' });
+/** The lock keeps two new stores from each being counted without the other. @param {Transaction} tx */
+async function countStores({ db, lock }) {
+  await lock('counting stores');
+  const { count } = await db
+    .selectFrom('stores')
+    .select(db.fn.countAll().as('count'))
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
 
-/** @param {import('../db/database.js').Transaction} tx @param {string} ownerId @param {StoreInput} input */
-export async function createStore({ db }, ownerId, { businessType, ...details }) {
-  const row = await db
+/**
+ * @param {Transaction} tx
+ * @param {{ ownerId: string, maxStores: number }} opening
+ * @param {StoreInput} input
+ */
+export async function createStore(tx, { ownerId, maxStores }, { businessType, ...details }) {
+  const created = await tx.db
     .insertInto('stores')
     .values({ id: randomUUID(), owner_id: ownerId, business_type: businessType, ...details })
     .onConflict((conflict) => conflict.column('owner_id').doNothing())
-    .returning(COLUMNS)
+    .returning('id')
     .executeTakeFirst();
-  if (!row) throw new Refusal('store_exists');
-  return toStore(row);
+  if (!created) throw new Refusal('store_exists');
+  if ((await countStores(tx)) > maxStores) throw new Refusal('stores_closed');
+
+  const shop = new ShopWriter(tx, { storeId: created.id, ownerId });
+  shop.announce('store.updated', [shop.id]);
+  return readStore(shop);
 }
 
-/** @param {ShopReader} shop */
-export const readStore = async (shop) =>
-  toStore(await shop.selectFrom('stores').select(COLUMNS).executeTakeFirstOrThrow());
+/** @param {ShopWriter} shop */
+export const lockStore = (shop) => shop.selectFrom('stores').select('id').forNoKeyUpdate().execute();
 
-/** @param {ShopWriter} shop @param {Partial<StoreInput>} change */
-export async function changeStore(shop, { name, businessType, phone, address }) {
-  if (name ?? businessType ?? phone ?? address) {
-    await shop.updateTable('stores').set({ name, business_type: businessType, phone, address }).execute();
-  }
+/** @param {ShopWriter} shop @param {StoreChange} change */
+export async function changeStore(shop, { name, businessType, phone, address, seen }) {
+  await lockStore(shop);
+  await requireSeen(seen, () => readStore(shop));
+  await shop
+    .updateTable('stores')
+    .set((eb) => ({ name, business_type: businessType, phone, address, version: eb('version', '+', 1) }))
+    .execute();
+  shop.announce('store.updated', [shop.id]);
   return readStore(shop);
 }
 

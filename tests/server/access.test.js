@@ -1,13 +1,14 @@
 // Every route, against every kind of caller who must not get through.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildApp } from '../../server/app.js';
+import { addRoutes, createApp } from '../../server/app.js';
 import { openDatabase } from '../../server/db/database.js';
 import { readSettings } from '../../server/settings.js';
 import { startBackend } from '../support/backend.js';
 import { Client, STORE, assertRefused, inDays, line, openSocket, pickup, signUp } from '../support/client.js';
 import { uploadPhoto } from '../support/photos.js';
 import { furnishStore, routesOf } from '../support/routes.js';
+import { until } from '../support/until.js';
 
 const backend = await startBackend();
 const { storage, server, outside, anyone, newOwner, orderOnline } = backend;
@@ -25,7 +26,8 @@ async function changingNothing(work) {
 test('the matrix holds every route that the server has', async () => {
   const settings = readSettings(storage.env);
   const database = await openDatabase(settings);
-  const app = buildApp(database, settings, process.stderr);
+  const app = createApp(settings, process.stderr);
+  addRoutes(app, database, settings);
   const served = [];
   app.addHook('onRoute', ({ method, url }) => void served.push(`${method} ${url}`));
   await app.ready();
@@ -68,10 +70,10 @@ test("an account with no store finds nothing on a store's routes", async () => {
   });
 });
 
-test("another store's ids in a path are not found", async () => {
+test("another store's ids and keys in a path are not found", async () => {
   const other = await newOwner();
   await changingNothing(async () => {
-    for (const route of guarded.filter(({ pattern }) => pattern.includes(':id')))
+    for (const route of guarded.filter(({ pattern }) => pattern.includes(':')))
       assertRefused(await call(other, route), 404, 'not_found');
   });
 });
@@ -154,12 +156,17 @@ test("a socket gets no other store's events", async () => {
   const own = await victim.owner.listen();
   const { id } = await orderOnline(victim.owner, [line(victim.product)]);
   await victim.owner.post(`/orders/${id}/accept`);
-  await own.orderEvents(2);
+  await victim.owner.patch('/store', { name: 'Private' });
+  await until(() =>
+    ['order.updated', 'products.changed', 'store.updated'].every((type) => own.ofType(type).length > 0),
+  );
 
   await storeless.post('/store', STORE);
   for (const [index, owner] of [other, storeless].entries()) {
     const order = await owner.sell([line(await owner.addProduct())]);
     assert.deepEqual(await sockets[index].orderEvents(1), [{ type: 'order.created', order }]);
+    const heard = JSON.stringify(sockets[index].events);
+    assert.ok(!heard.includes(victim.product.id) && !heard.includes(victim.owner.storeId));
   }
 });
 

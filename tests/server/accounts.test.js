@@ -12,7 +12,7 @@ import {
 } from '../support/client.js';
 import { until } from '../support/until.js';
 
-const { server, outside, anyone, newOwner } = await startBackend();
+const { storage, server, outside, anyone, newOwner } = await startBackend();
 
 const lastUse = (user, time) =>
   outside.query('UPDATE sessions SET last_used_at = ? WHERE profile_id = ?', [time, user.id]);
@@ -120,7 +120,7 @@ test('a store makes its creator an owner, once', async () => {
   assertRefused(await user.send('GET', '/store'), 404, 'not_found');
 
   const { status, body: store } = await user.send('POST', '/store', { ...STORE, phone: '٠٦ ٠٠ ٠٠ ٠٠ ٠٠' });
-  assert.deepEqual([status, store], [201, { id: store.id, ...STORE, currency: 'MAD' }]);
+  assert.deepEqual([status, store], [201, { id: store.id, version: 1, ...STORE, currency: 'MAD' }]);
   const { role, storeId } = await user.get('/profile');
   assert.deepEqual([role, storeId], ['owner', store.id]);
 
@@ -133,11 +133,30 @@ test('a store changes only in the fields given', async () => {
   const store = await owner.patch('/store', { currency: 'EUR' });
   assert.equal(store.currency, 'MAD');
   const changed = await owner.patch('/store', { businessType: 'handcraft', phone: '+33 6 00 00 00 01' });
-  assert.deepEqual(changed, { ...store, businessType: 'handcraft', phone: '+33600000001' });
+  assert.deepEqual(changed, {
+    ...store,
+    version: store.version + 1,
+    businessType: 'handcraft',
+    phone: '+33600000001',
+  });
   assertInvalid(await owner.send('PATCH', '/store', { phone: '06' }), 'phone', 'bad_phone');
   for (const field of Object.keys(STORE)) {
     assertInvalid(await owner.send('PATCH', '/store', { [field]: null }), field, 'required');
     assert.equal((await owner.send('PATCH', '/store', { [field]: '' })).status, 422, field);
   }
   assert.deepEqual(await owner.get('/store'), changed);
+});
+
+test('past MAX_STORES no store is opened, and those that exist go on', async () => {
+  const owner = await newOwner();
+  const [{ count }] = await outside.query('SELECT count(*) AS count FROM stores');
+  const { url, stop } = await storage.serve({ MAX_STORES: String(count + 1) });
+  await (await signUp(url)).post('/store', STORE);
+
+  const late = await signUp(url);
+  assertRefused(await late.send('POST', '/store', STORE), 403, 'stores_closed');
+  assert.equal((await late.get('/profile')).storeId, null);
+  assertRefused(await owner.at({ url }).send('POST', '/store', STORE), 409, 'store_exists');
+  await owner.at({ url }).addProduct();
+  await stop();
 });

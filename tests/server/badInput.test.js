@@ -88,7 +88,8 @@ for (const route of routes) {
     const encoded = [...texts.map((text) => encodeURIComponent(text.toWellFormed())), '%', '%ff', '%00'];
 
     const requests = [[`${path}?__proto__=1&constructor=1&toString=1&%ff`, body]];
-    if (pattern.includes(':id')) requests.push(...encoded.map((id) => [pattern.replace(':id', id), body]));
+    if (pattern.includes(':'))
+      requests.push(...encoded.map((id) => [pattern.replace(/:\w+/, () => id), body]));
     requests.push(...query.flatMap((name) => encoded.map((value) => [`${path}?${name}=${value}`])));
     if (body instanceof FormData)
       requests.push(...sample(fc.uint8Array(), 10).map((bytes) => [path, photoForm(bytes)]));

@@ -9,14 +9,15 @@ const { server, outside, newOwner, orderOnline } = await startBackend();
 
 const prices = ({ items }) => items.map(({ unitPrice, qty, lineDiscount }) => [unitPrice, qty, lineDiscount]);
 
-test("an order with only the contract's columns is numbered and priced, and reserves nothing", async () => {
+test('an order from the channel is numbered and priced, and reserves nothing', async () => {
   const owner = await newOwner();
   const product = await owner.addProduct({ price: 1999, discounts: [discount('percent', 25)] });
   const customer = { name: 'Zoé', phone: '+212600000007' };
-  const order = await orderOnline(owner, [line(product, 3)], { customer, notes: ' ' });
+  const order = await orderOnline(owner, [line(product, 3)], { customer, notes: ' ', version: 7 });
 
   assert.deepEqual(order, {
     id: order.id,
+    version: 1,
     number: 1,
     status: 'new',
     source: 'online',
@@ -34,7 +35,14 @@ test("an order with only the contract's columns is numbered and priced, and rese
     createdAt: new Date(order.createdAt).toISOString(),
     updatedAt: new Date(order.updatedAt).toISOString(),
     items: [
-      { productId: product.id, nameSnapshot: product.name, unitPrice: 1999, qty: 3, lineDiscount: 1500 },
+      {
+        productId: product.id,
+        nameSnapshot: product.name,
+        unitPrice: 1999,
+        qty: 3,
+        lineDiscount: 1500,
+        lineTotal: 4497,
+      },
     ],
   });
   assert.equal(await owner.stockOf(product), 10);

@@ -56,6 +56,7 @@ describe('store-owner', { concurrency: 2 }, () => {
     const bad = {
       PORT: ['web', '-1', '65536', '80.5'],
       RATE_LIMIT: ['off', '-1'],
+      MAX_STORES: ['none', '-1'],
       TRUST_PROXY: ['true', '0.0.0.0/0', '10.0.0.1/33'],
       DATABASE_URL: ['mysql://x'],
       FCM_URL: ['fcm'],

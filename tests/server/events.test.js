@@ -1,7 +1,10 @@
+import keyBy from 'lodash/keyBy.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
 import { startBackend } from '../support/backend.js';
 import { STORE, assertRefused, inDays, line, openSocket, pickup, signUp } from '../support/client.js';
+import { openRawSocket } from '../support/rawSocket.js';
 import { until } from '../support/until.js';
 
 const { storage, server, outside, anyone, newOwner, orderOnline } = await startBackend();
@@ -9,25 +12,115 @@ const { storage, server, outside, anyone, newOwner, orderOnline } = await startB
 // Opened now, so that its five seconds pass while the other tests run.
 const silent = openSocket(server.url);
 
+/** The products that a device would hold if it had nothing but these events. */
+function catalogueHeardBy(socket) {
+  const catalogue = {};
+  for (const { products, deletedIds } of socket.ofType('products.changed')) {
+    Object.assign(catalogue, keyBy(products, 'id'));
+    for (const id of deletedIds) delete catalogue[id];
+  }
+  return catalogue;
+}
+
 test("every socket of the owner's gets each order and each action, as the API gave it", async () => {
   const owner = await newOwner();
   const sockets = [await owner.listen(), await (await owner.signInAgain()).listen()];
   const product = await owner.addProduct();
 
-  const online = await orderOnline(owner, [line(product)]);
-  const expected = [{ type: 'order.created', order: online }];
-  for (const action of ['accept', 'prepare', 'ready', 'hand-over']) {
-    expected.push({ type: 'order.updated', order: await owner.post(`/orders/${online.id}/${action}`) });
+  const expected = [];
+  async function expect(type, order) {
+    expected.push({ type, order });
+    for (const socket of sockets) assert.deepEqual(await socket.orderEvents(expected.length), expected);
+    return order;
   }
-  const unwanted = await orderOnline(owner, [line(product)]);
-  expected.push({ type: 'order.created', order: unwanted });
-  expected.push({
-    type: 'order.updated',
-    order: await owner.post(`/orders/${unwanted.id}/reject`, { reason: 'Fermé' }),
-  });
-  expected.push({ type: 'order.created', order: await owner.sell([line(product)], { handOver: true }) });
 
-  for (const socket of sockets) assert.deepEqual(await socket.orderEvents(expected.length), expected);
+  const online = await expect('order.created', await orderOnline(owner, [line(product)]));
+  for (const action of ['accept', 'prepare', 'ready', 'hand-over'])
+    await expect('order.updated', await owner.post(`/orders/${online.id}/${action}`));
+  const unwanted = await expect('order.created', await orderOnline(owner, [line(product)]));
+  await expect('order.updated', await owner.post(`/orders/${unwanted.id}/reject`, { reason: 'Fermé' }));
+  await expect('order.created', await owner.sell([line(product)], { handOver: true }));
+});
+
+test('changes in quick succession give an event each, whose versions never go back and end at the last', async () => {
+  const owner = await newOwner();
+  const socket = await owner.listen();
+  const { id } = await owner.sell([line(await owner.addProduct())]);
+  const replies = await Promise.all(
+    ['prepare', 'ready', 'hand-over'].map((action) => owner.send('POST', `/orders/${id}/${action}`)),
+  );
+  const events = await socket.orderEvents(1 + replies.filter(({ status }) => status === 200).length);
+  const versions = events.map(({ order }) => order.version);
+  assert.deepEqual([events[0].type, versions], ['order.created', versions.toSorted()]);
+  assert.deepEqual(events.at(-1).order, await owner.get(`/orders/${id}`));
+});
+
+test('every change to a product reaches the other device, whatever moved its stock', async () => {
+  const owner = await newOwner();
+  const socket = await (await owner.signInAgain()).listen();
+  const [tea, salt] = [await owner.addProduct(), await owner.addProduct({ name: 'Sel' })];
+  const order = await orderOnline(owner, [line(tea), line(salt)]);
+
+  for (const change of [
+    () => {},
+    () => owner.patch(`/products/${tea.id}`, { price: 1 }),
+    () => owner.post(`/products/${tea.id}/stock-movements`, { delta: 5, reason: 'restock' }),
+    () => owner.sell([line(tea)], { handOver: true }),
+    () => owner.post(`/orders/${order.id}/accept`),
+    () => owner.must('DELETE', `/products/${salt.id}`),
+    () => owner.post(`/orders/${order.id}/cancel`),
+    () => owner.must('DELETE', `/products/${salt.id}`),
+  ]) {
+    await change();
+    const stored = keyBy(await owner.all('/products'), 'id');
+    await until(() => isDeepStrictEqual(catalogueHeardBy(socket), stored));
+  }
+  assert.deepEqual(socket.events.at(-1), { type: 'products.changed', products: [], deletedIds: [salt.id] });
+});
+
+test('a new store and each change to it reach the other device', async () => {
+  const user = await signUp(server.url);
+  const socket = await (await user.signInAgain()).listen();
+  for (const change of [() => user.post('/store', STORE), () => user.patch('/store', { name: 'Atlas' })]) {
+    const store = await change();
+    await until(() => isDeepStrictEqual(socket.events.at(-1), { type: 'store.updated', store }));
+  }
+});
+
+test('the largest order tells of all its products, and a socket that stops reading is cut off', async () => {
+  const owner = await newOwner();
+  const description = '😀'.repeat(2_000);
+  const products = await Promise.all(
+    Array.from({ length: 200 }, () => owner.addProduct({ description, stock: 100 })),
+  );
+  const [reading, stalled] = [await owner.listen(), await openRawSocket(owner)];
+  stalled.socket.pause();
+
+  // Each sale sends 1.6 MB. Twenty are more than the server and the system's buffers hold between them.
+  for (let sold = 1; sold <= 20; sold += 1) {
+    await owner.sell(products.map((product) => line(product)));
+    await until(
+      () =>
+        Object.values(catalogueHeardBy(reading)).filter(({ stock }) => stock === 100 - sold).length === 200,
+    );
+  }
+  stalled.socket.resume();
+  await until(
+    () =>
+      stalled.closeCode || stalled.count('products.changed') === reading.ofType('products.changed').length,
+  );
+  assert.deepEqual([stalled.closeCode, reading.isOpen()], [1006, true]);
+});
+
+test('a ping is answered on its own socket alone, and anything else is ignored', async () => {
+  const owner = await newOwner();
+  const [asking, other] = [await openRawSocket(owner), await owner.listen()];
+  for (const message of ['not json', 'null', '{"type":"auth"}', '{"type":"ping"}'])
+    asking.socket.send(message);
+  await until(() => asking.count('ping') > 0);
+  await owner.addProduct();
+  await until(() => asking.count('products.changed') === 1 && other.ofType('products.changed').length === 1);
+  assert.deepEqual([asking.count('ping') - other.ofType('ping').length, asking.closeCode], [1, undefined]);
 });
 
 test('a refused or repeated request sends nothing', async () => {

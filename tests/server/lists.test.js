@@ -1,7 +1,10 @@
+import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listOrder, nameMatcher } from '../../utils/search.js';
 import { startBackend } from '../support/backend.js';
 import { assertInvalid, line } from '../support/client.js';
+import { anyName, anyQuery } from '../support/names.js';
 
 const { newOwner } = await startBackend();
 
@@ -19,6 +22,8 @@ const NAMES = [
   'Huile d’olive',
   'Coca-Cola',
   'حليب ٣',
+  'Eau 1,5 L',
+  'Kit Kat',
 ];
 const SEARCHES = {
   creme: ['Crème'],
@@ -39,6 +44,11 @@ const SEARCHES = {
   "' or 1=1 --": [],
   '$1 ?': [],
   'thé noir': [],
+  الحليب: ['حليب ٣'],
+  cocacola: ['Coca-Cola'],
+  kitkat: ['Kit Kat'],
+  'eau 1.5l': ['Eau 1,5 L'],
+  huiles: ['Huile d’olive'],
 };
 
 /** A store in which each name is both a product and a customer. */
@@ -65,17 +75,63 @@ test('a search finds a name however it is typed, and takes wildcards as text', a
   }
 });
 
+test('the best match is listed first, on every page', async () => {
+  const ranked = ['Thé', 'Thé vert', 'Biscuit au thé', 'Menthe fraîche'];
+  const owner = await storeWith(ranked.toReversed());
+  for (const path of ['/products', '/customers'])
+    assert.deepEqual(await owner.names(path, { q: 'thé', limit: 1 }), ranked);
+});
+
+test('the server and the device find the same names, in the same order', async () => {
+  const sample = (arbitrary, numRuns) => fc.sample(arbitrary, { seed: 20270105, numRuns });
+  const names = sample(anyName, 100);
+  const owner = await storeWith(names);
+  const queries = ['', ...sample(anyQuery, 100), ...names.slice(0, 20)];
+
+  for (const path of ['/products', '/customers']) {
+    const rows = await owner.all(path);
+    // Digits in a customer search also match phone numbers.
+    for (const q of queries.filter((query) => path === '/products' || !/[\d٣]/.test(query))) {
+      const isFound = nameMatcher(q);
+      const onDevice = rows
+        .filter(({ name }) => isFound(name))
+        .toReversed()
+        .sort(listOrder(q));
+      assert.deepEqual(await owner.all(path, { q, limit: 12 }), onDevice, `${path} ${q}`);
+    }
+  }
+});
+
 test('a customer is found by any spelling or part of their phone', async () => {
   const owner = await storeWith(['First', 'Second', 'Café 77']);
   for (const q of ['06 00 00 01 01', '+212600000101', '00212 600000101', '٠٦٠٠٠٠٠١٠١', '0 00 101']) {
     assert.deepEqual(await owner.names('/customers', { q }), ['Second'], q);
   }
+  for (const q of ['+212 06 00', '00212 06', '212 (0)6 00', '+212\ufe0f 6'])
+    assert.equal((await owner.all('/customers', { q })).length, 3, q);
+  await owner.sell([line(await owner.addProduct())], {
+    customer: { name: 'Paris', phone: '+33 6 21 20 55 01' },
+  });
+  for (const q of ['+33 06 21', '21 20 55'])
+    assert.deepEqual(await owner.names('/customers', { q }), ['Paris'], q);
   assert.deepEqual(await owner.names('/customers', { q: '77' }), ['Café 77']);
   assert.deepEqual(Object.keys((await owner.all('/customers'))[0]), ['id', 'name', 'phone']);
 });
 
-test('names sort without regard to case or accents, alike on both engines', async () => {
-  const sorted = ['7up', 'a b', 'a-c', 'ab', 'eau', 'Épices', 'Farine', 'zeste', 'أتاي'];
+test('names sort without regard to case or accents, and numbers by value, alike on both engines', async () => {
+  const sorted = [
+    '7up',
+    'a b',
+    'a-c',
+    'ab',
+    'eau',
+    'Épices',
+    'Farine 1 kg',
+    'Farine 2 kg',
+    'Farine 10 kg',
+    'zeste',
+    'أتاي',
+  ];
   const owner = await storeWith(sorted.toReversed());
   for (const path of ['/products', '/customers'])
     assert.deepEqual(await owner.names(path, { limit: 2 }), sorted);
@@ -90,22 +146,29 @@ test('a name that folding makes very long is still stored, found and paged past'
 });
 
 test('paging neither repeats nor skips a row while others are added', async () => {
-  const owner = await storeWith(['m', 'm', 'm', 'm', 'm', 'n', 'n']);
+  const owner = await storeWith(['m', 'm', 'm', 'm', 'ma', 'a m', 'am', 'n']);
   const product = await owner.addProduct({ stock: 1000 });
   let added = 0;
   async function addToEveryList() {
-    const name = ['a', 'm', 'z'][added++ % 3];
+    const name = ['am', 'm', 'z m'][added++ % 3];
     await owner.addProduct({ name });
     await owner.sell([line(product)], {
       customer: { name, phone: `+2126000002${String(added).padStart(2, '0')}` },
     });
   }
 
-  for (const path of ['/products', '/customers', '/orders', `/products/${product.id}/stock-movements`]) {
-    const before = (await owner.all(path)).map(({ id }) => id);
+  for (const [path, q = ''] of [
+    ['/products'],
+    ['/products', 'm'],
+    ['/customers'],
+    ['/customers', 'm'],
+    ['/orders'],
+    [`/products/${product.id}/stock-movements`],
+  ]) {
+    const before = (await owner.all(path, { q })).map(({ id }) => id);
     const seen = [];
     for (let cursor = ''; cursor !== null; await addToEveryList()) {
-      const page = await owner.get(path, { limit: 3, cursor });
+      const page = await owner.get(path, { q, limit: 3, cursor });
       seen.push(...page.items.map(({ id }) => id));
       cursor = page.nextCursor;
     }

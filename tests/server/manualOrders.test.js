@@ -27,6 +27,7 @@ test('a manual order is accepted at once, priced from the catalogue, and frozen'
   assert.equal(status, 201);
   assert.deepEqual(order, {
     id: order.id,
+    version: 1,
     number: 1,
     status: 'accepted',
     source: 'manual',
@@ -44,8 +45,15 @@ test('a manual order is accepted at once, priced from the catalogue, and frozen'
     createdAt: order.createdAt,
     updatedAt: order.createdAt,
     items: [
-      { productId: tea.id, nameSnapshot: tea.name, unitPrice: 1999, qty: 3, lineDiscount: 1500 },
-      { productId: salt.id, nameSnapshot: 'Sel', unitPrice: 300, qty: 1, lineDiscount: 0 },
+      {
+        productId: tea.id,
+        nameSnapshot: tea.name,
+        unitPrice: 1999,
+        qty: 3,
+        lineDiscount: 1500,
+        lineTotal: 4497,
+      },
+      { productId: salt.id, nameSnapshot: 'Sel', unitPrice: 300, qty: 1, lineDiscount: 0, lineTotal: 300 },
     ],
   });
   assert.deepEqual([await owner.stockOf(tea), await owner.stockOf(salt)], [7, 9]);

@@ -52,6 +52,29 @@ test('accept takes the stock and cancel returns it, one movement a product', asy
   );
 });
 
+test('cancel returns what the order really took, also to a product that was deleted since', async () => {
+  const [product, deleted] = [await owner.addProduct(), await owner.addProduct()];
+  const order = await owner.sell([line(product, 3), line(deleted, 2)]);
+  await outside.query('UPDATE order_items SET qty = 9 WHERE order_id = ?', [order.id]);
+  await outside.query('UPDATE products SET deleted_at = updated_at WHERE id = ?', [deleted.id]);
+
+  assert.equal((await act(order, 'cancel')).status, 200);
+  assert.deepEqual(
+    await outside.query('SELECT stock FROM products WHERE id IN (?, ?)', [product.id, deleted.id]),
+    [{ stock: 10 }, { stock: 10 }],
+  );
+});
+
+test('each action raises the version by one, and a refused one does not', async () => {
+  const order = await orderOnline(owner, [line(await owner.addProduct())]);
+  const versions = [order.version];
+  for (const action of ['accept', 'accept', 'prepare', 'ready', 'hand-over']) {
+    await act(order, action);
+    versions.push((await owner.get(`/orders/${order.id}`)).version);
+  }
+  assert.deepEqual(versions, [1, 2, 2, 3, 4, 5]);
+});
+
 test('a blocked accept lists every short product and changes nothing', async () => {
   const [tea, milk, salt] = await Promise.all(
     [10, 0, 5].map((stock) => owner.addProduct({ name: `Has ${stock}`, stock })),
@@ -70,7 +93,7 @@ test('accept works on an inactive product, and a deleted one has nothing availab
   await owner.must('DELETE', `/products/${deleted.id}`);
   assert.equal((await act(await orderOnline(owner, [line(inactive)]), 'accept')).status, 200);
   assertRefused(await act(await orderOnline(owner, [line(deleted)]), 'accept'), 409, 'insufficient_stock', [
-    { productId: deleted.id, name: deleted.name, requested: 1, available: 0 },
+    { productId: deleted.id, name: deleted.name, requested: 1, available: 0, deleted: true },
   ]);
 });
 
@@ -122,4 +145,24 @@ test('orders list by number, highest first, with the count of new ones under eve
   });
   assert.deepEqual(await other.all('/orders', { status: 'new', limit: 1 }), [orders[2], orders[0]]);
   assertInvalid(await other.send('GET', '/orders?status=open'), 'status', 'not_allowed');
+});
+
+test('the open orders are those that are not delivered, rejected or cancelled', async () => {
+  const other = await newOwner();
+  const product = await other.addProduct();
+  for (const status of Object.keys(ALLOWED)) {
+    const { id } = await other.sell([line(product)]);
+    await outside.query('UPDATE orders SET status = ? WHERE id = ?', [status, id]);
+  }
+  const statuses = async (query) =>
+    (await other.all('/orders', { limit: 2, ...query })).map(({ status }) => status);
+  assert.deepEqual(await statuses({ open: true }), [
+    'out_for_delivery',
+    'ready',
+    'preparing',
+    'accepted',
+    'new',
+  ]);
+  assert.deepEqual(await statuses({ open: true, status: 'delivered' }), []);
+  assert.equal((await statuses({ open: false })).length, 8);
 });

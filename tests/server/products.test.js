@@ -16,6 +16,7 @@ test('a product needs only a name, a price and a stock', async () => {
   assert.equal(status, 201);
   assert.deepEqual(body, {
     id: body.id,
+    version: body.version,
     name: 'Thé',
     description: null,
     category: null,
@@ -38,6 +39,7 @@ test('a change touches only the fields given, and null or blank clears a text', 
   const product = await owner.addProduct({ ...full, discounts: [discount('percent', 25)] });
   const change = async (fields) => ({
     ...(await owner.patch(`/products/${product.id}`, fields)),
+    version: product.version,
     updatedAt: product.updatedAt,
   });
 
@@ -172,6 +174,21 @@ test('a category is one, whatever its case and spaces, in its first spelling', a
   );
   assert.deepEqual(await owner.names('/products', { category: 'pâtes' }), ['d']);
   assert.deepEqual(await owner.names('/products', { category: 'Unknown' }), []);
+});
+
+test('Arabic spellings of a category are one, and categories list in the order of names', async () => {
+  const owner = await newOwner();
+  for (const category of ['ألبان', 'البان', 'Rayon 10', 'Rayon 2']) await owner.addProduct({ category });
+  assert.deepEqual((await owner.get('/categories')).items, ['Rayon 2', 'Rayon 10', 'ألبان']);
+  assert.equal((await owner.all('/products', { category: 'اَلبان' })).length, 2);
+});
+
+test('inactive products are listed unless only active ones are asked for', async () => {
+  const owner = await newOwner();
+  await owner.addProduct({ name: 'Lait', stock: 0 });
+  await owner.addProduct({ name: 'Sel', stock: 0, active: false });
+  assert.deepEqual(await owner.names('/products', { lowStock: true }), ['Lait', 'Sel']);
+  assert.deepEqual(await owner.names('/products', { lowStock: true, active: true }), ['Lait']);
 });
 
 test('only a product that is alone in its category can respell it', async () => {

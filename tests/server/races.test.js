@@ -6,6 +6,7 @@ import { afterEach, test } from 'node:test';
 import { ON_POSTGRES, startBackend } from '../support/backend.js';
 import { assertBooksBalance } from '../support/books.js';
 import { PASSWORD, STORE, line, newEmail, pickup, signUp } from '../support/client.js';
+import { uploadPhoto } from '../support/photos.js';
 
 const { storage, server, outside, anyone, newOwner, orderOnline } = await startBackend();
 const servers = ON_POSTGRES ? [server, await storage.serve()] : [server];
@@ -88,7 +89,7 @@ test('one idempotency key many times at once makes one order', async () => {
   const product = await owner.addProduct();
   const replies = await race(
     owner,
-    'idempotency_keys',
+    'requests',
     times(10, () => ['POST', '/orders', pickup([line(product)]), { 'idempotency-key': 'one' }]),
   );
   const orders = await owner.all('/orders');
@@ -123,6 +124,37 @@ test('two forms that saw the same stock: one saves, and the other is told', asyn
   );
   assert.deepEqual(outcomes(replies), { 200: 1, stock_changed: 5 });
   assert.equal(await owner.stockOf(product), replies.find(({ status }) => status === 200).body.stock);
+});
+
+test('two forms that saw the same photos, or the same store: one saves, and the other is shown that', async () => {
+  const owner = await newOwner();
+  const { id } = await owner.addProduct();
+  const photos = await inTurn(6, () => uploadPhoto(owner));
+  for (const [table, path, change] of [
+    ['products', `/products/${id}`, (index) => ({ imageIds: [photos[index].id], seen: { images: [] } })],
+    ['stores', '/store', (index) => ({ name: `Name ${index}`, seen: { name: STORE.name } })],
+  ]) {
+    const replies = await race(
+      owner,
+      table,
+      times(6, (index) => ['PATCH', path, change(index)]),
+    );
+    assert.deepEqual(outcomes(replies), { 200: 1, changed_meanwhile: 5 });
+    const stored = await owner.get(path);
+    for (const { body } of replies) assert.deepEqual(body.details?.current ?? body, stored);
+  }
+});
+
+test('the last store that MAX_STORES allows goes to one of those who ask at once', async () => {
+  const [{ count }] = await outside.query('SELECT count(*) AS count FROM stores');
+  const { url, stop } = await storage.serve({ MAX_STORES: String(count + 1) });
+  const users = await inTurn(6, () => signUp(url));
+  const replies = await outside.stampede(
+    'stores',
+    users.map((user) => () => user.send('POST', '/store', STORE)),
+  );
+  assert.deepEqual(outcomes(replies), { 201: 1, stores_closed: 5 });
+  await stop();
 });
 
 test('delete against a sale never leaves an open order with a deleted product', async () => {

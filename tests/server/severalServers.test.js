@@ -27,12 +27,15 @@ describe('several servers on one database', { skip: !ON_POSTGRES && 'needs Postg
     const product = await first.addProduct();
 
     const order = await first.takenIn(await outside.placeOrder(owner.storeId, [line(product)]));
-    const expected = [
-      { type: 'order.created', order },
-      { type: 'order.updated', order: await second.post(`/orders/${order.id}/accept`) },
-      { type: 'order.updated', order: await third.post(`/orders/${order.id}/hand-over`) },
-    ];
-    for (const socket of sockets) assert.deepEqual(await socket.orderEvents(3), expected);
+    const expected = [];
+    for (const [type, change] of [
+      ['order.created', () => order],
+      ['order.updated', () => second.post(`/orders/${order.id}/accept`)],
+      ['order.updated', () => third.post(`/orders/${order.id}/hand-over`)],
+    ]) {
+      expected.push({ type, order: await change() });
+      for (const socket of sockets) assert.deepEqual(await socket.orderEvents(expected.length), expected);
+    }
 
     const next = await outside.placeOrder(owner.storeId, [line(product)]);
     await until(() => fcm.messages.length >= 2);

@@ -4,8 +4,8 @@ import chunk from 'lodash/chunk.js';
 import { randomUUID } from 'node:crypto';
 import { categoryKey } from '../../utils/search.js';
 import { openDatabase } from '../../server/db/database.js';
-import { nameKey } from '../../server/db/names.js';
-import { Shop } from '../../server/db/shop.js';
+import { nameColumns } from '../../server/db/names.js';
+import { ShopWriter } from '../../server/db/shop.js';
 import { takeOrderNumbers } from '../../server/stores/stores.js';
 
 export const WORDS = `Argan Safran Couscous Harissa Menthe Dattes Amandes Olives Cumin Tajine
@@ -48,7 +48,8 @@ export async function seedLargeShop({
     .select('owner_id')
     .where('id', '=', storeId)
     .executeTakeFirstOrThrow();
-  const write = (command) => new Shop(database, { storeId, ownerId: store.owner_id }).write(command);
+  const write = (command) =>
+    database.write((tx) => command(new ShopWriter(tx, { storeId, ownerId: store.owner_id })));
   const timeOf = (
     (now) => (index) =>
       new Date(now - (orderCount - index) * 120_000).toISOString()
@@ -62,7 +63,7 @@ export async function seedLargeShop({
     return {
       id: randomUUID(),
       name,
-      name_key: nameKey(name),
+      ...nameColumns(name),
       description: 'Produit local, préparé par une coopérative.',
       category_id: cycle(categories, index).id,
       price: (10 + (index % 190)) * 100,
@@ -78,7 +79,7 @@ export async function seedLargeShop({
     return {
       id: randomUUID(),
       name,
-      name_key: nameKey(name),
+      ...nameColumns(name),
       phone: `+212600${String(index).padStart(6, '0')}`,
     };
   });

@@ -6,14 +6,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { until } from './until.js';
 
-const TABLES = `profiles sessions devices stores categories products images product_images
-  customers orders order_items stock_movements idempotency_keys`.split(/\s+/);
+/** Two servers let this many of one store's writes reach the database at once. The rest queue behind them. */
+const MOST_WAITING = 8;
 
 function sqlite(dataDir) {
   const db = new Sqlite(join(dataDir, 'store.db'), { fileMustExist: true, timeout: 30_000 });
   // As in most drivers, and unlike this one.
   db.pragma('foreign_keys = OFF');
   return {
+    listTables: `SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name`,
     begin: () => db.exec('BEGIN IMMEDIATE'),
     lock: () => {},
     // The server's waiting cannot be seen from outside.
@@ -52,6 +53,7 @@ async function postgres(url) {
     ).length;
   }
   return {
+    listTables: `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' ORDER BY name`,
     begin: () => query('BEGIN'),
     lock: (table) => query(`LOCK TABLE ${table} IN EXCLUSIVE MODE`),
     untilWaiting: (count) => until(async () => (await waiting()) >= count),
@@ -62,7 +64,7 @@ async function postgres(url) {
 }
 
 export async function connectOutside({ DATA_DIR, DATABASE_URL }) {
-  const { begin, lock, untilWaiting, script, query, close } = DATABASE_URL
+  const { listTables, begin, lock, untilWaiting, script, query, close } = DATABASE_URL
     ? await postgres(DATABASE_URL)
     : sqlite(DATA_DIR);
 
@@ -143,7 +145,7 @@ export async function connectOutside({ DATA_DIR, DATABASE_URL }) {
     async stampede(table, requests) {
       const started = await whileLocked(table, async () => {
         const pending = requests.map((request) => request());
-        await untilWaiting(requests.length);
+        await untilWaiting(Math.min(requests.length, MOST_WAITING));
         return pending;
       });
       return Promise.all(started);
@@ -152,7 +154,7 @@ export async function connectOutside({ DATA_DIR, DATABASE_URL }) {
     /** Every row there is, to show that a request changed nothing. */
     async snapshot() {
       const tables = {};
-      for (const table of TABLES)
+      for (const { name: table } of await query(listTables))
         tables[table] = (await query(`SELECT * FROM ${table}`)).map((row) => JSON.stringify(row)).sort();
       return tables;
     },

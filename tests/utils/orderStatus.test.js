@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ORDER_ACTIONS, ORDER_STATUSES, canTakeAction, isLaterStatus } from '../../utils/orderStatus.js';
+import { OPEN_STATUSES, ORDER_ACTIONS, ORDER_STATUSES, canTakeAction } from '../../utils/orderStatus.js';
 
 const actionsFrom = (status, courierId = null) =>
   Object.keys(ORDER_ACTIONS).filter((action) => canTakeAction({ status, courierId }, action, 'owner'));
@@ -22,9 +22,9 @@ test("an order with another courier is not the owner's to hand over", () => {
   assert.deepEqual(actionsFrom('ready', 'someone else'), ['cancel']);
 });
 
-test('every action leads to a later status, which is how the app tells copies apart', () => {
-  for (const status of ORDER_STATUSES) {
-    for (const action of actionsFrom(status))
-      assert.ok(isLaterStatus(ORDER_ACTIONS[action], status), `${action} from ${status}`);
+test('an order is open for as long as it can still change status', () => {
+  for (const { from, to } of Object.values(ORDER_ACTIONS)) {
+    assert.ok(from.every((status) => OPEN_STATUSES.includes(status)));
+    assert.equal(OPEN_STATUSES.includes(to), actionsFrom(to).length > 0, to);
   }
 });

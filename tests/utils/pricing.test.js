@@ -1,13 +1,8 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  discountErrors,
-  effectivePrice,
-  nextPriceChange,
-  orderTotals,
-  priceLine,
-} from '../../utils/pricing.js';
+import { discountErrors, effectivePrice, nextPriceChange } from '../../utils/pricing.js';
+import { quoteOrder } from '../../utils/quote.js';
 import { forAll } from './property.js';
 
 const at = (ms) => new Date(ms).toISOString();
@@ -35,7 +30,7 @@ const anyProduct = fc.record({ price: anyPrice, discounts: fc.array(anyDiscount,
 test('a saving is rounded half up, once for each unit', () => {
   const tea = { price: 1999, discounts: [discount('percent', 25)] };
   assert.equal(effectivePrice(tea, 50), 1499);
-  assert.equal(orderTotals([priceLine(tea, 3, 50)]).total, 4497);
+  assert.equal(quoteOrder({ lines: [{ product: tea, qty: 3 }], at: 50 }).total, 4497);
   assert.equal(effectivePrice({ price: 435, discounts: [discount('percent', 10)] }, 50), 391);
   assert.equal(effectivePrice({ price: 1, discounts: [discount('percent', 90)] }, 50), 1);
 });
@@ -76,16 +71,35 @@ test('a price holds until the next change', () => {
   });
 });
 
-test('a total is the sum of quantities at their effective prices', () => {
-  forAll(fc.array(fc.tuple(anyProduct, fc.integer({ min: 1, max: 10_000 }))), anyTime, (lines, now) => {
-    const total = lines.reduce((sum, [product, qty]) => sum + effectivePrice(product, now) * qty, 0);
-    assert.deepEqual(orderTotals(lines.map(([product, qty]) => priceLine(product, qty, now))), {
+test('a quote is the sum of quantities at their effective prices, and an empty line adds nothing', () => {
+  const anyLine = fc.record({ product: anyProduct, qty: fc.nat(10_000) });
+  forAll(fc.array(anyLine), anyTime, (lines, now) => {
+    const priced = lines.map(({ product, qty }) => {
+      const lineTotal = effectivePrice(product, now) * qty;
+      return { unitPrice: product.price, qty, lineDiscount: product.price * qty - lineTotal, lineTotal };
+    });
+    const total = priced.reduce((sum, { lineTotal }) => sum + lineTotal, 0);
+    assert.deepEqual(quoteOrder({ lines, at: now }), {
+      lines: priced,
       subtotal: total,
       discountTotal: 0,
       deliveryFee: 0,
       total,
     });
   });
+});
+
+test("a price that the channel fixed stands, with its own saving and none of the product's", () => {
+  const product = { price: 2000, discounts: [discount('percent', 50)] };
+  const lines = [
+    { product, qty: 2, unitPrice: 1800, lineDiscount: null },
+    { product, qty: 2, unitPrice: 1800, lineDiscount: 100 },
+    { product, qty: 2, unitPrice: null, lineDiscount: null },
+  ];
+  assert.deepEqual(
+    quoteOrder({ lines, at: 50 }).lines.map(({ lineTotal }) => lineTotal),
+    [3600, 3500, 2000],
+  );
 });
 
 test('a fixed discount that has not ended must be less than the price', () => {

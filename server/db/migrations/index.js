@@ -1,0 +1,18 @@
+import { firstTables } from './001-first-tables.js';
+import { versions } from './002-versions.js';
+import { keysOfAccounts } from './003-keys-of-accounts.js';
+import { searchKeys } from './004-search-keys.js';
+import { roomToWrite } from './005-room-to-write.js';
+import { runAll } from './steps.js';
+
+/**
+ * A released migration is never edited: add the next one.
+ * @type {Record<string, import('../migrate.js').Migration>}
+ */
+export const MIGRATIONS = {
+  '001-first-tables': (db, engine) => runAll(db, firstTables(engine)),
+  '002-versions': versions,
+  '003-keys-of-accounts': keysOfAccounts,
+  '004-search-keys': searchKeys,
+  '005-room-to-write': roomToWrite,
+};
