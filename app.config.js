@@ -4,8 +4,9 @@
  */
 export default function configure({ config }) {
   const { API_URL, EAS_BUILD, GOOGLE_SERVICES_JSON } = process.env;
-  if (EAS_BUILD && !API_URL && process.env.EAS_BUILD_PROFILE !== 'development') {
-    throw new Error("Set API_URL to the server's HTTPS address: the app has no other way to find it.");
+  const isRelease = EAS_BUILD && process.env.EAS_BUILD_PROFILE !== 'development';
+  if (isRelease && !API_URL?.startsWith('https://')) {
+    throw new Error("Set API_URL to the server's https:// address: a release build can reach no other kind.");
   }
   return {
     ...config,

@@ -35,6 +35,7 @@ export default [
       // These guess wrong about CommonJS packages; tsc checks the same names.
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/namespace': ['error', { allowComputed: true }],
     },
   },
   {

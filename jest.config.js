@@ -11,6 +11,8 @@ const NEED_BABEL = [
   '@reduxjs/toolkit',
   'react-redux',
   'immer',
+  'p-limit',
+  'yocto-queue',
 ];
 
 /** @param {string} platform */

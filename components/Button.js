@@ -69,10 +69,11 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy,
  * @param {() => void} props.onPress
  * @param {import('./theme').Color} [props.color]
  * @param {boolean} [props.disabled]
+ * @param {boolean} [props.counts]
  */
-export function IconButton({ icon, label, onPress, color = 'muted', disabled }) {
+export function IconButton({ icon, label, color = 'muted', ...tap }) {
   return (
-    <Tap aria-label={label} onPress={() => onPress()} disabled={disabled} style={useStyles().icon}>
+    <Tap aria-label={label} {...tap} style={useStyles().icon}>
       <Icon name={icon} size={22} color={color} />
     </Tap>
   );

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
@@ -11,6 +11,7 @@ import { Text } from './Text';
  * @property {string} yes
  * @property {string} [no] Without it the dialog only informs.
  * @property {boolean} [danger]
+ * @property {AbortSignal} [signal] Withdraws the question, which counts as a no.
  */
 
 const ConfirmContext = createContext(/** @type {((question: Question) => Promise<boolean>) | null} */ (null));
@@ -36,11 +37,19 @@ export function ConfirmProvider({ children }) {
     [],
   );
 
-  /** @param {boolean} yes */
-  const answer = (yes) => {
-    setAsked(null);
-    asked?.resolve(yes);
-  };
+  const answer = useCallback(
+    (/** @type {boolean} */ yes) => {
+      setAsked(null);
+      asked?.resolve(yes);
+    },
+    [asked],
+  );
+
+  useEffect(() => {
+    const withdraw = () => answer(false);
+    asked?.signal?.addEventListener('abort', withdraw);
+    return () => asked?.signal?.removeEventListener('abort', withdraw);
+  }, [asked, answer]);
 
   return (
     <ConfirmContext.Provider value={confirm}>

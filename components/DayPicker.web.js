@@ -1,3 +1,5 @@
+import { useLocked } from './FormState';
+
 /** @type {import('react').CSSProperties} */
 const UNSEEN = {
   position: 'absolute',
@@ -17,6 +19,7 @@ export function DayPicker({ label, day, onChange }) {
       type="date"
       aria-label={label}
       value={day}
+      disabled={useLocked()}
       max="9998-12-31"
       style={UNSEEN}
       onClick={(event) => event.currentTarget.showPicker()}

@@ -1,6 +1,9 @@
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DirectionRoot } from './Direction';
+import { DoubleTapShield } from './DoubleTap';
+import { FormStateProvider } from './FormState';
+import { ClearOfKeyboard } from './keyboard';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { column, radius, space, themed } from './theme';
@@ -23,9 +26,14 @@ const useStyles = themed((colors) => ({
 
 /**
  * A sheet at the bottom, under the thumb. It is open while it is mounted.
- * @param {{ title: string, onClose: () => void, actions: ReactNode, children?: ReactNode }} props
+ * @param {object} props
+ * @param {string} props.title
+ * @param {() => void} props.onClose
+ * @param {ReactNode} props.actions
+ * @param {import('./FormState').FormState} [props.form] Governs the content, not the actions.
+ * @param {ReactNode} [props.children]
  */
-export function Dialog({ title, onClose, actions, children }) {
+export function Dialog({ title, onClose, actions, form, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -37,20 +45,21 @@ export function Dialog({ title, onClose, actions, children }) {
       onRequestClose={onClose}
     >
       <DirectionRoot style={styles.scrim}>
-        <KeyboardAvoidingView behavior="padding" style={styles.holder}>
+        <ClearOfKeyboard behavior="padding" style={styles.holder}>
           <View style={[styles.sheet, { paddingBottom: bottom }]}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <Text role="heading" size="title" strong>
                 {title}
               </Text>
-              {children}
+              <FormStateProvider form={form}>{children}</FormStateProvider>
             </ScrollView>
             <Stack gap="sm" style={styles.actions}>
               {actions}
             </Stack>
           </View>
-        </KeyboardAvoidingView>
+        </ClearOfKeyboard>
       </DirectionRoot>
+      <DoubleTapShield />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 import { Row, Stack } from './Stack';
 import { Icon } from './Icon';
+import { useErrorRef } from './Page';
 import { Text } from './Text';
 
 /** @typedef {{ label: string, hint?: string, error?: string }} FieldProps */
@@ -27,9 +28,10 @@ export function Field({ label, hint, error, children }) {
 
 /** @param {{ error?: string }} props */
 export function FieldError({ error }) {
+  const ref = useErrorRef();
   if (!error) return null;
   return (
-    <Row gap="xs" role="alert" aria-live="polite" accessible>
+    <Row ref={ref} gap="xs" role="alert" aria-live="polite" accessible>
       <Icon name="alert-circle" size={16} color="error" />
       <Text size="small" color="error" flex="grow">
         {error}

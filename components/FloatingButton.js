@@ -17,14 +17,18 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.primary,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)',
   },
+  // Faded, it would let the rows behind it show through.
+  disabled: { backgroundColor: colors.neutralGround },
 }));
 
 /** The "+" over a list. @param {{ label: string, onPress: () => void, disabled: boolean }} props */
 export function FloatingButton({ label, onPress, disabled }) {
+  const styles = useStyles();
+  const ink = disabled ? 'muted' : 'onPrimary';
   return (
-    <Tap onPress={onPress} disabled={disabled} style={useStyles().button}>
-      <Icon name="plus" size={24} color="onPrimary" />
-      <Text strong color="onPrimary">
+    <Tap onPress={onPress} disabled={disabled} style={styles.button} disabledStyle={styles.disabled}>
+      <Icon name="plus" size={24} color={ink} />
+      <Text strong color={ink}>
         {label}
       </Text>
     </Tap>

@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput } from 'react-native';
 import { useDirection } from './Direction';
+import { useLocked } from './FormState';
 import { textSizes } from './Text';
 import { font, height, space, useColors } from './theme';
 
@@ -29,6 +30,7 @@ export function Input({ style, ...props }) {
   const colors = useColors();
   return (
     <TextInput
+      readOnly={useLocked()}
       placeholderTextColor={colors.muted}
       {...props}
       style={[

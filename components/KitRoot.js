@@ -3,6 +3,7 @@ import { useColorScheme } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './Confirm';
 import { DirectionProvider, DirectionRoot } from './Direction';
+import { DoubleTapShield } from './DoubleTap';
 import { DarkProvider, themed } from './theme';
 import { ToastProvider } from './Toast';
 import { TouchRoot } from './TouchRoot';
@@ -43,6 +44,7 @@ export function KitRoot({ direction, children }) {
         <DarkProvider value={useColorScheme() === 'dark'}>
           <DirectionProvider value={direction}>
             <Window>{children}</Window>
+            <DoubleTapShield />
           </DirectionProvider>
         </DarkProvider>
       </TouchRoot>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import { Box } from './Box';
 import { Field } from './Field';
+import { useLocked } from './FormState';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { height, useDark } from './theme';
@@ -33,6 +34,7 @@ export function Select({ label, hint, error, value, options, emptyLabel, doneLab
         <View style={styles.cover}>
           <PickerSelect
             value={value}
+            disabled={useLocked()}
             items={options}
             placeholder={{ label: emptyLabel, value: '' }}
             onValueChange={(picked) => picked !== value && onChange(picked)}

@@ -9,7 +9,7 @@ const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
 });
 
-/** @typedef {import('react-native').ViewProps & { gap?: keyof typeof space, grow?: boolean }} StackProps */
+/** @typedef {import('react').ComponentPropsWithRef<typeof View> & { gap?: keyof typeof space, grow?: boolean }} StackProps */
 
 /** Children one under another. @param {StackProps} props */
 export function Stack({ gap, grow, style, ...props }) {

@@ -14,14 +14,21 @@ const styles = StyleSheet.create({
  * @param {object} props
  * @param {{ count: string, less: string, more: string }} props.labels
  * @param {string} props.value
+ * @param {boolean} props.isLast One less takes the stepper away, and something else comes under the thumb.
  * @param {boolean} props.invalid
  * @param {(text: string) => void} props.onChange
  * @param {(step: 1 | -1) => void} props.onStep
  */
-export function Stepper({ labels, value, invalid, onChange, onStep }) {
+export function Stepper({ labels, value, isLast, invalid, onChange, onStep }) {
   return (
     <Box invalid={invalid} style={styles.stepper}>
-      <IconButton icon="minus" color="primary" label={labels.less} onPress={() => onStep(-1)} />
+      <IconButton
+        icon="minus"
+        color="primary"
+        label={labels.less}
+        counts={!isLast}
+        onPress={() => onStep(-1)}
+      />
       <Input
         aria-label={labels.count}
         inputMode="numeric"
@@ -30,7 +37,7 @@ export function Stepper({ labels, value, invalid, onChange, onStep }) {
         onChangeText={onChange}
         style={styles.count}
       />
-      <IconButton icon="plus" color="primary" label={labels.more} onPress={() => onStep(1)} />
+      <IconButton icon="plus" color="primary" label={labels.more} counts onPress={() => onStep(1)} />
     </Box>
   );
 }

@@ -1,4 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { useFirstHalf } from './DoubleTap';
+import { useLocked } from './FormState';
 import { height } from './theme';
 
 const styles = StyleSheet.create({
@@ -8,20 +10,28 @@ const styles = StyleSheet.create({
 });
 
 /**
- * Anything that can be tapped: large enough for a thumb, and showing that it was pressed.
- * @param {Omit<import('react-native').PressableProps, 'style'> & Pick<import('react-native').ViewProps, 'style'>} props
+ * @typedef {object} TapOptions
+ * @property {() => void} onPress
+ * @property {boolean} [counts] Every tap counts, however quick, as on a "+".
+ * @property {import('react-native').ViewProps['style']} [style]
+ * @property {import('react-native').ViewProps['style']} [disabledStyle]
  */
-export function Tap({ style, ...props }) {
+
+/**
+ * Anything that can be tapped: large enough for a thumb, showing that it was pressed, and once for a double tap.
+ * @param {Omit<import('react-native').PressableProps, 'style' | 'onPress'> & TapOptions} props
+ */
+export function Tap({ onPress, counts, disabled, style, disabledStyle = styles.disabled, ...props }) {
+  const isFirstHalf = useFirstHalf();
+  // The control that started the save keeps the focus.
+  const locked = useLocked() && !props['aria-busy'];
   return (
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        props.disabled && styles.disabled,
-      ]}
+      disabled={disabled || locked}
+      onPress={(event) => (counts || isFirstHalf(event)) && onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && disabledStyle]}
     />
   );
 }

@@ -5,8 +5,11 @@ import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
 import { StoreSetupScreen } from './StoreSetupScreen';
 
-/** @typedef {{ SignIn: undefined, SignUp: undefined, StoreSetup: undefined }} EntryRoutes */
-/** @typedef {import('@react-navigation/stack').StackScreenProps<EntryRoutes>} EntryProps */
+/** @typedef {{ SignIn: { email?: string } | undefined, SignUp: undefined, StoreSetup: undefined }} EntryRoutes */
+/**
+ * @template {keyof EntryRoutes} Name
+ * @typedef {import('@react-navigation/stack').StackScreenProps<EntryRoutes, Name>} EntryProps
+ */
 
 const Entry = /** @type {typeof createStackNavigator<EntryRoutes>} */ (createStackNavigator)();
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Awning } from '@kit/Awning';
-import { Page, Screen } from '@kit/Screen';
+import { Page } from '@kit/Page';
+import { Screen } from '@kit/Screen';
 import { Row, Stack } from '@kit/Stack';
 import { Star } from '@kit/Star';
 import { Text } from '@kit/Text';
@@ -14,9 +15,9 @@ const useStyles = themed((colors) => ({
 
 /**
  * The frame of the screens for getting in. Its sign scrolls away, to leave room for the keyboard.
- * @param {{ title: string, footer: import('react').ReactNode, children: import('react').ReactNode }} props
+ * @param {{ title: string, form: import('@kit/FormState').FormState, footer: import('react').ReactNode, children: import('react').ReactNode }} props
  */
-export function Shopfront({ title, footer, children }) {
+export function Shopfront({ title, form, footer, children }) {
   const { t } = useWords();
   const styles = useStyles();
   const banner = (
@@ -38,7 +39,7 @@ export function Shopfront({ title, footer, children }) {
     </>
   );
   return (
-    <Screen footer={footer}>
+    <Screen form={form} footer={footer}>
       <Page banner={banner}>
         <Text role="heading" size="title" strong>
           {title}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Button } from '@kit/Button';
 import { Field } from '@kit/Field';
 import { Notice } from '@kit/Notice';
@@ -6,26 +7,35 @@ import { EmailField, PasswordField } from '@shop/forms/fields';
 import { useForm } from '@shop/forms/useForm';
 import { LanguageChoice } from '@shop/LanguageChoice';
 import { useWords } from '../src/i18n/useWords';
-import { useSignInMutation } from '../src/state/accountApi';
 import { useAppDispatch, useAppSelector } from '../src/state/hooks';
 import { chooseLanguage } from '../src/state/language';
-import { asFailure } from '../src/state/views';
+import { useEntry } from '../src/state/useEntry';
 import { check } from '../utils/fields.js';
 import { signInSchema } from '../utils/schemas.js';
 import { Shopfront } from './Shopfront';
 
-/** @param {import('./EntryNavigator').EntryProps} props */
-export function SignInScreen({ navigation }) {
+/** @param {import('./EntryNavigator').EntryProps<'SignIn'>} props */
+export function SignInScreen({ navigation, route }) {
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const expired = useAppSelector((state) => state.session.expired);
-  const [signIn] = useSignInMutation();
+  const { signIn } = useEntry();
   const form = useForm({ email: '', password: '' }, (values) => check(signInSchema, values));
-  const submit = () => form.submit(async (credentials) => asFailure((await signIn(credentials)).error));
+  const submit = () => form.submit(signIn);
+
+  // Sign up hands over an email that has an account. It must not stay in a browser's address.
+  const { update } = form;
+  const email = route.params?.email;
+  useEffect(() => {
+    if (email === undefined) return;
+    update((values) => ({ ...values, email }));
+    navigation.setParams({ email: undefined });
+  }, [email, update, navigation]);
 
   return (
     <Shopfront
       title={t('account.welcome')}
+      form={form}
       footer={
         <>
           <FailureNotice failure={form.failure} />

@@ -4,30 +4,36 @@ import { FailureNotice } from '@shop/forms/FailureNotice';
 import { EmailField, PasswordField } from '@shop/forms/fields';
 import { useForm } from '@shop/forms/useForm';
 import { useWords } from '../src/i18n/useWords';
-import { useSignUpMutation } from '../src/state/accountApi';
-import { asFailure } from '../src/state/views';
+import { useEntry } from '../src/state/useEntry';
 import { check } from '../utils/fields.js';
 import { LIMITS } from '../utils/limits.js';
 import { signUpSchema } from '../utils/schemas.js';
 import { Shopfront } from './Shopfront';
 
-/** @param {import('./EntryNavigator').EntryProps} props */
+/** @param {import('./EntryNavigator').EntryProps<'SignUp'>} props */
 export function SignUpScreen({ navigation }) {
   const { t, format } = useWords();
-  const [signUp] = useSignUpMutation();
+  const { signUp } = useEntry();
   const form = useForm({ displayName: '', email: '', password: '' }, (values) =>
     check(signUpSchema, { ...values, locale: format.locale }),
   );
-  const submit = () => form.submit(async (account) => asFailure((await signUp(account)).error));
+  const submit = () => form.submit(signUp);
+  const email = form.field('email');
+  const taken = form.failure?.code === 'email_taken';
 
   return (
     <Shopfront
       title={t('account.signUp')}
+      form={form}
       footer={
         <>
-          <FailureNotice failure={form.failure} />
+          <FailureNotice failure={taken ? undefined : form.failure} />
           <Button label={t('account.createAccount')} busy={form.saving} onPress={submit} />
-          <Button kind="quiet" label={t('account.haveAccount')} onPress={() => navigation.popTo('SignIn')} />
+          <Button
+            kind="quiet"
+            label={t(taken ? 'account.signInAs' : 'account.haveAccount')}
+            onPress={() => navigation.popTo('SignIn', email.value ? { email: email.value } : undefined)}
+          />
         </>
       }
     >
@@ -37,10 +43,10 @@ export function SignUpScreen({ navigation }) {
         autoCapitalize="words"
         {...form.field('displayName')}
       />
-      <EmailField {...form.field('email')} />
+      <EmailField {...email} error={taken ? t('failure.email_taken') : email.error} />
       <PasswordField
         autoComplete="new-password"
-        hint={t('account.passwordHint', { limit: LIMITS.passwordMin })}
+        hint={t('field.too_short', { count: LIMITS.passwordMin, limit: LIMITS.passwordMin })}
         onSubmitEditing={submit}
         {...form.field('password')}
       />

@@ -1,34 +1,63 @@
+import { useCallback, useEffect } from 'react';
 import { Button } from '@kit/Button';
+import { useConfirm } from '@kit/Confirm';
+import { Notice } from '@kit/Notice';
 import { FailureNotice } from '@shop/forms/FailureNotice';
 import { StoreForm, useStoreForm } from '@shop/StoreForm';
 import { useWords } from '../src/i18n/useWords';
-import { useCreateStoreMutation, useLazyStoreQuery } from '../src/state/accountApi';
-import { useAppDispatch } from '../src/state/hooks';
+import { accountApi, useCreateStoreMutation } from '../src/state/accountApi';
+import { failureIn } from '../src/state/api';
+import { useAppDispatch, useAppSelector } from '../src/state/hooks';
 import { signedOut, storeOpened } from '../src/state/session';
-import { asFailure } from '../src/state/views';
+import { useWrite } from '../src/state/useWrite';
 import { Shopfront } from './Shopfront';
 
 export function StoreSetupScreen() {
   const { t } = useWords();
+  const confirm = useConfirm();
   const dispatch = useAppDispatch();
+  const unsure = useAppSelector(({ writes }) =>
+    Object.values(writes).find(({ outcome }) => outcome === 'unsure'),
+  );
   const [createStore] = useCreateStoreMutation();
-  const [fetchStore] = useLazyStoreQuery();
   const form = useStoreForm();
 
-  /** @param {import('../utils/schemas.js').StoreInput} details */
-  async function save(details) {
-    const created = await createStore(details);
-    // After a lost reply, or a set-up on another device, the store is there to be opened.
-    const { data: store, error } = created.error?.code === 'store_exists' ? await fetchStore() : created;
-    if (store) dispatch(storeOpened(store.id));
-    return asFailure(error);
+  /** Opens the account's store, if it has one by now. */
+  const openStore = useCallback(async () => {
+    const found = await dispatch(
+      accountApi.endpoints.store.initiate(undefined, { subscribe: false, forceRefetch: true }),
+    );
+    if (found.data) dispatch(storeOpened(found.data.id));
+    return failureIn(found);
+  }, [dispatch]);
+
+  const write = useWrite(openStore);
+  // The app may have been closed while the store was being saved.
+  useEffect(() => void openStore(), [openStore]);
+
+  /** @param {import('../utils/schemas.js').StoreInput} data */
+  async function save(data) {
+    const failure = await write({
+      about: data.name,
+      request: (idempotencyKey) => createStore({ data, idempotencyKey }),
+      onSaved: ({ id }) => dispatch(storeOpened(id)),
+    });
+    if (failure?.code !== 'store_exists') return failure;
+    await confirm({
+      title: t('failure.store_exists'),
+      message: t('store.existsMessage'),
+      yes: t('store.open'),
+    });
+    return openStore();
   }
 
   return (
     <Shopfront
       title={t('store.setup')}
+      form={form}
       footer={
         <>
+          {unsure && <Notice tone="progress" text={`${t('outcome.unsure')} ${unsure.about}`} />}
           <FailureNotice failure={form.failure} />
           <Button label={t('store.open')} busy={form.saving} onPress={() => form.submit(save)} />
         </>

@@ -73,6 +73,9 @@ function compress() {
   }
 }
 
+// EAS installs the packages, and so runs this, before each build of the phone app.
+if (process.env.EAS_BUILD) process.exit();
+
 // For a global install from git, npm runs this without having installed the app's packages.
 if (process.env.npm_config_global === 'true') await import('./install.js');
 

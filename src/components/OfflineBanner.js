@@ -10,17 +10,17 @@ const useStyles = themed((colors) => ({
   content: { ...column, paddingHorizontal: space.lg, paddingVertical: space.xs },
 }));
 
-/** @param {{ syncedAt: number | null }} props */
-export function OfflineBanner({ syncedAt }) {
+/** @param {{ trouble: 'offline' | 'failing', syncedAt: number | null }} props */
+export function OfflineBanner({ trouble, syncedAt }) {
   const { t, format } = useWords();
   const styles = useStyles();
   return (
     <View role="alert" aria-live="polite" accessible style={styles.band}>
       <Row gap="md" style={styles.content}>
-        <Icon name="wifi-off" color="attention" />
+        <Icon name={trouble === 'offline' ? 'wifi-off' : 'alert-triangle'} color="attention" />
         <Stack grow>
           <Text size="small" strong color="attention">
-            {t('offline.title')}
+            {t(trouble === 'offline' ? 'offline.title' : 'offline.failing')}
           </Text>
           {syncedAt !== null && (
             <Text size="small" color="attention">

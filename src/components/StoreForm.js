@@ -6,21 +6,28 @@ import { formatPhone } from '../../utils/phone.js';
 import { storeSchema } from '../../utils/schemas.js';
 import { useWords } from '../i18n/useWords';
 import { PhoneField } from './forms/fields';
-import { useForm } from './forms/useForm';
+import { useEditForm } from './forms/useEditForm';
 
 /** @param {import('../../utils/types.js').Store} [store] */
 const storeValues = (store) => ({
   name: store?.name ?? '',
-  businessType: store?.businessType ?? '',
+  businessType: store?.businessType ?? /** @type {const} */ (''),
   phone: store ? formatPhone(store.phone) : '',
   address: store?.address ?? '',
 });
 
 /** @param {import('../../utils/types.js').Store} [store] */
-export const useStoreForm = (store) =>
-  useForm(storeValues(store), (values) =>
-    check(storeSchema, { ...values, businessType: values.businessType || undefined }),
-  );
+export function useStoreForm(store) {
+  const { t } = useWords();
+  return useEditForm(store, {
+    toValues: storeValues,
+    read: (values) => check(storeSchema, { ...values, businessType: values.businessType || undefined }),
+    show: (name, values) =>
+      name === 'businessType' && values.businessType
+        ? t(`store.types.${values.businessType}`)
+        : values[/** @type {keyof typeof values} */ (name)],
+  });
+}
 
 /** @param {{ form: ReturnType<typeof useStoreForm> }} props */
 export function StoreForm({ form }) {

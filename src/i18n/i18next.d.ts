@@ -1,7 +1,7 @@
-import type { en } from './en';
+import type { textsIn } from './texts/index.js';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: ReturnType<typeof textsIn> };
   }
 }

@@ -2,9 +2,8 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { DEFAULT_LOCALE, LOCALES } from '../../utils/choices.js';
-import { ar } from './ar';
-import { en } from './en';
-import { fr } from './fr';
+import './pluralRules';
+import { textsIn } from './texts/index.js';
 
 /** @import { Locale } from '../../utils/types.js' */
 
@@ -27,7 +26,7 @@ export const currentLocale = () => /** @type {Locale} */ (i18n.language);
 export const isolate = (text) => (currentLocale() === 'ar' ? `\u2068${text}\u2069` : text);
 
 i18n.use(initReactI18next).init({
-  resources: { fr: { translation: fr }, ar: { translation: ar }, en: { translation: en } },
+  resources: Object.fromEntries(LOCALES.map((locale) => [locale, { translation: textsIn(locale) }])),
   lng: deviceLocale(),
   initAsync: false,
   // React shows values as text, so the only escape that they need is for direction.

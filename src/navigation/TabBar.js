@@ -4,13 +4,8 @@ import { Tap } from '@kit/Tap';
 import { Text } from '@kit/Text';
 import { column, height, radius, space, themed } from '@kit/theme';
 import { useWords } from '../i18n/useWords';
+import { TABS } from '../screens/routes';
 import { useNewOrdersQuery } from '../state/ordersApi';
-
-const TABS = /** @type {const} */ ({
-  Orders: { icon: 'shopping-bag', title: 'orders.title' },
-  Products: { icon: 'package', title: 'products.title' },
-  More: { icon: 'menu', title: 'more.title' },
-});
 
 const useStyles = themed((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
@@ -48,7 +43,6 @@ export function TabBar({ state, navigation, insets }) {
               key={key}
               role="tab"
               aria-selected={current}
-
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
@@ -59,7 +53,7 @@ export function TabBar({ state, navigation, insets }) {
                 {t(title)}
               </Text>
               {waiting && (
-                <View role="img" aria-label={t('orders.waiting', { new: newCount })} style={styles.count}>
+                <View role="img" aria-label={t('orders.waiting', { count: newCount })} style={styles.count}>
                   <Text size="small" strong center color="card" flex="fixed">
                     {newCount}
                   </Text>

@@ -1,6 +1,8 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
 import { JPEG_QUALITY, sizeToSend } from './photoSize';
 
 /**
@@ -12,11 +14,21 @@ import { JPEG_QUALITY, sizeToSend } from './photoSize';
  * @param {import('./pickPhotos').PickedPhoto} photo
  */
 export async function shrinkPhoto(photo) {
-  const upright = await ImageManipulator.manipulate(photo.uri).renderAsync();
-  const small = await ImageManipulator.manipulate(upright).resize(sizeToSend(upright)).renderAsync();
-  // JPEG would turn a clear background black.
-  const format = photo.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  return (await small.saveAsync({ format, compress: JPEG_QUALITY })).uri;
+  /** A bitmap lies outside JavaScript's heap, so the collector is in no hurry to free it. @type {{ release(): void }[]} */
+  const held = [];
+  /** @template {{ release(): void }} Native @param {Native} native */
+  const hold = (native) => (held.push(native), native);
+  try {
+    const upright = hold(await hold(ImageManipulator.manipulate(photo.uri)).renderAsync());
+    const small = hold(
+      await hold(ImageManipulator.manipulate(upright)).resize(sizeToSend(upright)).renderAsync(),
+    );
+    // JPEG would turn a clear background black.
+    const format = photo.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+    return (await small.saveAsync({ format, compress: JPEG_QUALITY })).uri;
+  } finally {
+    for (const native of held) native.release();
+  }
 }
 
 /** Resolves on any reply, and rejects when there is none. @param {string} uri @param {Upload} upload */
@@ -29,7 +41,9 @@ export async function uploadPhoto(uri, { url, headers, signal, onProgress }) {
     signal,
     onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
   });
-  return { status, data: JSON.parse(body) };
+  // A proxy answers with a page, and its status still counts.
+  const data = attempt(JSON.parse, body);
+  return { status, data: isError(data) ? body : data };
 }
 
 /** Removes the photos that were shown, picked or shrunk on this phone. */

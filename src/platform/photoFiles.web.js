@@ -1,6 +1,9 @@
 import axios from 'axios';
 import { JPEG_QUALITY, sizeToSend } from './photoSize';
 
+/** A phone's own uploader gives up on a silent server. A browser would wait without end. */
+const LONGEST_UPLOAD_MS = 5 * 60_000;
+
 /** @type {typeof import('./photoFiles.js').shrinkPhoto} */
 export async function shrinkPhoto(photo) {
   const upright = await createImageBitmap(/** @type {File} */ (photo.file));
@@ -20,7 +23,13 @@ export async function uploadPhoto(uri, { url, headers, signal, onProgress }) {
   return axios.postForm(
     url,
     { file },
-    { headers, signal, validateStatus: null, onUploadProgress: ({ progress = 0 }) => onProgress(progress) },
+    {
+      headers,
+      signal,
+      timeout: LONGEST_UPLOAD_MS,
+      validateStatus: null,
+      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+    },
   );
 }
 

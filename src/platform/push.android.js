@@ -1,7 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import once from 'lodash/once';
+import { AppState } from 'react-native';
 import { PUSH_CHANNEL } from '../../utils/choices.js';
+
+export const GETS_PUSH = true;
+
+const TAPS_TAKEN = 'device.pushTapsTaken';
+const TAPS_REMEMBERED = 20;
 
 // A question in the middle of every reconnection would be worse than no push.
 const askPermission = once(() => Notifications.requestPermissionsAsync());
@@ -12,7 +19,10 @@ async function askForToken(channelName) {
   await Notifications.setNotificationChannelAsync(PUSH_CHANNEL, {
     name: channelName,
     importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
   });
+  // A channel cannot be changed once made, and this one, from release 0.1, never vibrated.
+  await Notifications.deleteNotificationChannelAsync('orders');
   // The token is worth having even after a refusal: the owner may allow notifications in the settings.
   await askPermission();
   return (await Notifications.getDevicePushTokenAsync()).data;
@@ -27,21 +37,40 @@ export function watchPushToken(channelName, onToken) {
   return () => subscription.remove();
 }
 
-/** A tap opens its order once. @param {Notifications.NotificationResponse | null} response */
-function takeOrderId(response) {
+/**
+ * Gives a tap's data once. Android reports the tap that started the app again whenever it restores the app.
+ * @param {Notifications.NotificationResponse | null} response
+ */
+async function takeTap(response) {
+  if (!response) return undefined;
   Notifications.clearLastNotificationResponse();
-  const data = response?.notification.request.content.data;
-  return data?.type === 'new_order' && typeof data.orderId === 'string' ? data.orderId : undefined;
+  const { identifier, content } = response.notification.request;
+  /** @type {string[]} */
+  const taken = JSON.parse((await AsyncStorage.getItem(TAPS_TAKEN)) ?? '[]');
+  if (taken.includes(identifier)) return undefined;
+  await AsyncStorage.setItem(
+    TAPS_TAKEN,
+    JSON.stringify([identifier, ...taken].slice(0, TAPS_REMEMBERED)),
+  ).catch(console.warn);
+  return content.data;
 }
 
-export const takeLaunchOrderId = () => takeOrderId(Notifications.getLastNotificationResponse());
+export const takeLaunchPush = () => takeTap(Notifications.getLastNotificationResponse());
 
 /** @type {typeof import('./push.js').watchPushTaps} */
 export function watchPushTaps(onTap) {
-  const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
-    const orderId = takeOrderId(response);
-    if (orderId) onTap(orderId);
+  const subscription = Notifications.addNotificationResponseReceivedListener(async (response) => {
+    const push = await takeTap(response);
+    if (push) onTap(push);
   });
+  return () => subscription.remove();
+}
+
+/** Android shows no more of an app's notifications once 50 are in the tray. */
+export function keepTrayClear() {
+  const clear = () => Notifications.dismissAllNotificationsAsync().catch(console.warn);
+  clear();
+  const subscription = AppState.addEventListener('change', (state) => state === 'active' && clear());
   return () => subscription.remove();
 }
 

@@ -1,19 +1,74 @@
+// Every screen of the day's work, declared once: its address, its parameters and its code.
+import { OrderDetailScreen } from './orders/OrderDetailScreen';
+import { OrdersScreen } from './orders/OrdersScreen';
+
+/** @typedef {import('react').ComponentType<any>} Component */
+
 /**
- * The screens of the day's work, and what each is opened with.
- * @typedef {object} Routes
- * @property {import('@react-navigation/native').NavigatorScreenParams<TabRoutes> | undefined} Tabs
- * @property {{ id: string }} OrderDetail
- * @property {undefined} ManualOrder
- * @property {{ id?: string } | undefined} ProductEdit
- * @property {{ id: string }} StockAdjust
+ * A screen with `load` stays out of the first download.
+ * @template Params
+ * @typedef {{ path: string, params?: Params } & ({ component: Component } | { load: () => Promise<Component> })} Route
  */
 
-/** @typedef {{ Orders: undefined, Products: undefined, More: undefined }} TabRoutes */
+/**
+ * @typedef {Route<undefined> & { icon: import('@kit/Icon').IconName, title: import('i18next').ParseKeys }} Tab
+ */
+
+export const TABS = {
+  Orders: /** @type {Tab} */ ({
+    path: 'orders',
+    icon: 'shopping-bag',
+    title: 'orders.title',
+    component: OrdersScreen,
+  }),
+
+  Products: /** @type {Tab} */ ({
+    path: 'products',
+    icon: 'package',
+    title: 'products.title',
+    load: async () => (await import('./products/ProductsScreen')).ProductsScreen,
+  }),
+
+  More: /** @type {Tab} */ ({
+    path: 'more',
+    icon: 'menu',
+    title: 'more.title',
+    load: async () => (await import('./more/MoreScreen')).MoreScreen,
+  }),
+};
+
+/** These cover the tabs. */
+export const SCREENS = {
+  OrderDetail: /** @type {Route<{ id: string }>} */ ({ path: 'orders/:id', component: OrderDetailScreen }),
+
+  ManualOrder: /** @type {Route<undefined>} */ ({
+    path: 'new-order',
+    load: async () => (await import('./orders/ManualOrderScreen')).ManualOrderScreen,
+  }),
+
+  ProductEdit: /** @type {Route<{ id?: string, category?: string } | undefined>} */ ({
+    path: 'product/:id?',
+    load: async () => (await import('./products/ProductEditScreen')).ProductEditScreen,
+  }),
+
+  // `needed` is a quantity, as an address carries it.
+  StockAdjust: /** @type {Route<{ id: string, needed?: string }>} */ ({
+    path: 'product/:id/stock',
+    load: async () => (await import('./products/StockAdjustScreen')).StockAdjustScreen,
+  }),
+
+  StoreEdit: /** @type {Route<undefined>} */ ({
+    path: 'more/store',
+    load: async () => (await import('./more/StoreEditScreen')).StoreEditScreen,
+  }),
+};
+
+/** @template Table @typedef {{ [Name in keyof Table]: Table[Name] extends Route<infer Params> ? Params : never }} ParamsOf */
+/** @typedef {ParamsOf<typeof TABS>} TabRoutes */
+/** @typedef {ParamsOf<typeof SCREENS> & { Tabs: import('@react-navigation/native').NavigatorScreenParams<TabRoutes> | undefined }} Routes */
 
 /**
  * @template {keyof Routes} Name
  * @typedef {import('@react-navigation/stack').StackScreenProps<Routes, Name>} ScreenProps
  */
 /** @typedef {{ navigation: Pick<ScreenProps<'Tabs'>['navigation'], 'navigate'> }} TabProps */
-
-export {};

@@ -1,8 +1,8 @@
-import { api } from './api';
+import { api, tagged } from './api';
 
 /** @import { SignInInput, SignUpInput, StoreInput } from '../../utils/schemas.js' */
 /** @import { Locale, Profile, Store } from '../../utils/types.js' */
-/** @import { Mutation, Query } from './api' */
+/** @import { Keyed, Mutation, Query } from './api' */
 /** @import { Account } from './session' */
 
 export const accountApi = api.injectEndpoints({
@@ -24,21 +24,14 @@ export const accountApi = api.injectEndpoints({
     }),
 
     /** @type {Query<Store, void>} */
-    store: build.query({ query: () => ({ url: '/store' }), providesTags: ['Store'] }),
+    store: build.query({ query: () => ({ url: '/store' }), providesTags: tagged('Store') }),
 
-    /** @type {Mutation<Store, StoreInput>} */
-    createStore: build.mutation({ query: (data) => ({ method: 'POST', url: '/store', data }) }),
+    /** @type {Mutation<Store, Keyed<StoreInput>>} */
+    createStore: build.mutation({ query: (write) => ({ method: 'POST', url: '/store', ...write }) }),
 
-    /** @type {Mutation<Store, StoreInput>} */
-    changeStore: build.mutation({ query: (data) => ({ method: 'PATCH', url: '/store', data }) }),
+    /** @type {Mutation<Store, Keyed<Partial<StoreInput> & { seen: Partial<Store> }>>} */
+    changeStore: build.mutation({ query: (write) => ({ method: 'PATCH', url: '/store', ...write }) }),
   }),
 });
 
-export const {
-  useSignUpMutation,
-  useSignInMutation,
-  useStoreQuery,
-  useLazyStoreQuery,
-  useCreateStoreMutation,
-  useChangeStoreMutation,
-} = accountApi;
+export const { useStoreQuery, useCreateStoreMutation, useChangeStoreMutation } = accountApi;

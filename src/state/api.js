@@ -1,5 +1,8 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { baseQuery } from './http';
+import { isUnanswered } from '../../utils/failure.js';
+import { baseQuery } from './request';
+
+/** @import { Failure } from '../../utils/failure.js' */
 
 export const TAGS = /** @type {const} */ ([
   'Store',
@@ -7,7 +10,9 @@ export const TAGS = /** @type {const} */ ([
   'NewOrders',
   'Products',
   'Categories',
+  'Movements',
   'Customers',
+  'Unanswered',
 ]);
 
 /** Each subject adds its endpoints. What is cached shows at once, and is fetched again behind it. */
@@ -17,6 +22,24 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });
+
+/**
+ * A query's tags. One that got no answer is also tagged so, and is tried again while the link is up.
+ * @param {(typeof TAGS)[number]} type
+ * @returns {(data: any, failure: Failure | undefined, arg: any) => import('@reduxjs/toolkit/query').TagDescription<(typeof TAGS)[number]>[]}
+ */
+export const tagged = (type) => (_data, failure, arg) => [
+  { type, id: typeof arg === 'string' ? arg : undefined },
+  ...(isUnanswered(failure) ? [/** @type {const} */ ('Unanswered')] : []),
+];
+
+/**
+ * RTK Query also allows for an error thrown by the app's own code.
+ * @param {{ error?: Failure | import('@reduxjs/toolkit').SerializedError }} result
+ * @returns {Failure | undefined}
+ */
+export const failureIn = ({ error }) =>
+  error && ('message' in error ? { code: 'internal' } : /** @type {Failure} */ (error));
 
 /** How every list of the API is paged. */
 export const BY_CURSOR = {
@@ -49,7 +72,7 @@ export const BY_CURSOR = {
  */
 
 /**
- * The body of a create, and the key that makes its repeat harmless.
+ * The body of a write, and the key that makes its repeat harmless.
  * @template Body
- * @typedef {{ data: Body, idempotencyKey: string }} Create
+ * @typedef {{ data: Body, idempotencyKey: string }} Keyed
  */

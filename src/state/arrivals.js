@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { ordersChanged } from './news';
 import { ordersApi } from './ordersApi';
 import { signedOut } from './session';
 
@@ -25,8 +26,12 @@ export const arrivals = createSlice({
   name: 'arrivals',
   initialState,
   reducers: {
-    ordersChanged(state, /** @type {import('@reduxjs/toolkit').PayloadAction<Order[]>} */ { payload }) {
-      for (const order of payload) notice(state, order);
+    /** The first look failed, so whatever this device has not shown yet is news when it comes. */
+    startedOffline(
+      state,
+      /** @type {import('@reduxjs/toolkit').PayloadAction<number>} */ { payload: highestShown },
+    ) {
+      state.highest ??= highestShown;
     },
     arrivalDismissed(state) {
       state.order = null;
@@ -35,6 +40,9 @@ export const arrivals = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(signedOut, () => initialState)
+      .addCase(ordersChanged, (state, { payload }) => {
+        for (const order of payload) notice(state, order);
+      })
       .addMatcher(ordersApi.endpoints.newOrders.matchFulfilled, (state, { payload: { items } }) => {
         // What was waiting before the app opened is the badge's to show.
         state.highest ??= items[0]?.number ?? 0;
@@ -42,4 +50,4 @@ export const arrivals = createSlice({
       }),
 });
 
-export const { ordersChanged, arrivalDismissed } = arrivals.actions;
+export const { startedOffline, arrivalDismissed } = arrivals.actions;

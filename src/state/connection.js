@@ -1,17 +1,24 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 import { signedOut } from './session';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 
-const initialState = { online: true, syncedAt: /** @type {number | null} */ (null) };
+const initialState = {
+  /** The server answers, whatever the device says of its network. */
+  online: true,
+  /** It answers that it cannot do its work. */
+  failing: false,
+  /** Counts the answers, so that a probe can tell whether any came while it waited. */
+  answers: 0,
+  syncedAt: /** @type {number | null} */ (null),
+};
 
-/** The app is online while the server answers, whatever the device says of its network. */
 export const connection = createSlice({
   name: 'connection',
   initialState,
   reducers: {
-    answered(state) {
-      state.online = true;
+    answered(state, /** @type {PayloadAction<{ failing: boolean } | undefined>} */ { payload }) {
+      Object.assign(state, { online: true, answers: state.answers + 1 }, payload);
     },
     unanswered(state) {
       state.online = false;
@@ -24,3 +31,9 @@ export const connection = createSlice({
 });
 
 export const { answered, unanswered, synced } = connection.actions;
+
+/** Something was slow or failed. The probe decides whether the link is to blame. */
+export const linkDoubted = createAction('connection/linkDoubted');
+
+/** Changes may have been missed, so whatever is on screen must be read again. */
+export const fellBehind = createAction('connection/fellBehind');

@@ -1,11 +1,10 @@
 import axios from 'axios';
 import debounce from 'lodash/debounce';
-import { ERROR_STATUS } from '../../utils/errorCodes.js';
-import { correctClock, serverNow } from '../platform/clock';
+import pLimit from 'p-limit';
+import { failureOf } from '../../utils/failure.js';
+import { correctClock } from '../platform/clock';
 import { uploadPhoto } from '../platform/photoFiles';
 import { serverUrl } from '../platform/serverUrl';
-import { answered, synced, unanswered } from './connection';
-import { signedOut } from './session';
 
 /** @import { Failure } from '../../utils/failure.js' */
 
@@ -19,8 +18,16 @@ import { signedOut } from './session';
  * @property {{ uri: string, onProgress: (fraction: number) => void }} [photo]
  */
 
+/**
+ * @template Data
+ * @typedef {{ data: Data, error?: undefined } | { data?: undefined, error: Failure }} Result
+ */
+
 const TIMEOUT_MS = 12_000;
 const UPLOAD_STALL_MS = 30_000;
+
+/** Photos that share a weak link would each seem to have stalled. */
+const oneAtATime = pLimit(1);
 
 /**
  * An upload may take long on a weak link, so it times out only when it stops moving.
@@ -37,7 +44,9 @@ function upload(url, headers, { uri, onProgress }) {
     headers,
     signal: stalled.signal,
     onProgress(fraction) {
-      watchdog();
+      // 100% means that the system holds the last bytes. They go on moving, with no more reports.
+      if (fraction < 1) watchdog();
+      else watchdog.cancel();
       onProgress(fraction);
     },
   }).finally(watchdog.cancel);
@@ -46,11 +55,11 @@ function upload(url, headers, { uri, onProgress }) {
 /**
  * @param {Request} request
  * @param {Record<string, string>} headers
- * @returns {Promise<{ status: number, data: any }>}
+ * @returns {Promise<Parameters<typeof failureOf>[0]>}
  */
 async function exchange({ url: path, method, params, data, photo }, headers) {
   const url = `${serverUrl}/api${path}`;
-  if (photo) return upload(url, headers, photo);
+  if (photo) return oneAtATime(upload, url, headers, photo);
   const reply = await axios({
     url,
     method,
@@ -65,35 +74,19 @@ async function exchange({ url: path, method, params, data, photo }, headers) {
 }
 
 /**
- * Sends one request, and never throws. A page from a proxy or a Wi-Fi portal is not a reply from the server.
+ * Sends one request, and never throws.
  * @param {Request} request
- * @param {string | undefined} token
- * @returns {Promise<{ data: unknown, error?: undefined } | { data?: undefined, error: Failure }>}
+ * @param {string} [token]
+ * @returns {Promise<Result<any>>}
  */
 export async function send(request, token) {
   const headers = {
     ...(token && { Authorization: `Bearer ${token}` }),
     ...(request.idempotencyKey && { 'Idempotency-Key': request.idempotencyKey }),
   };
-  const { status, data } = await exchange(request, headers).catch(() => ({ status: 0, data: null }));
+  const reply = await exchange(request, headers).catch(() => ({ status: 0, data: null }));
+  const { status, data } = reply;
   if (status === 204) return { data: null };
   if (status >= 200 && status < 300 && typeof data === 'object') return { data };
-  if (Object.hasOwn(ERROR_STATUS, data?.code)) return { error: { code: data.code, details: data.details } };
-  return { error: { code: status === 413 ? 'too_large' : 'offline' } };
-}
-
-/** @type {import('@reduxjs/toolkit/query').BaseQueryFn<Request, unknown, Failure>} */
-export async function baseQuery(request, { dispatch, getState, type }) {
-  const state = /** @type {() => { session: ReturnType<typeof import('./session').session.reducer> }} */ (
-    getState
-  );
-  const token = state().session.account?.token;
-  const result = await send(request, token);
-
-  // A late reply to an earlier session says nothing about this one.
-  if (!token || token !== state().session.account?.token) return result;
-  dispatch(result.error?.code === 'offline' ? unanswered() : answered());
-  if (result.error?.code === 'unauthorized') dispatch(signedOut({ expired: true }));
-  if (!result.error && type === 'query') dispatch(synced(serverNow()));
-  return result;
+  return { error: failureOf(reply) };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { asLocale, currentLocale, deviceLocale, directionOf, i18n } from '../i18n';
 import { applyDirection } from '../platform/direction';
+import { GETS_PUSH } from '../platform/push';
 import { accountApi } from './accountApi';
 
 /** @import { Locale } from '../../utils/types.js' */
@@ -21,15 +22,15 @@ export const restoreLanguage = async () =>
   speak(asLocale(await AsyncStorage.getItem(CHOSEN)) ?? deviceLocale());
 
 /**
- * Tells the server of a change, made in the app or in the device's settings. Signing in is none.
+ * Tells the server the language of this device, once for each change. A counter PC left in its own default
+ * says nothing, since the pushes go to a phone.
  * @returns {AppThunk}
  */
 export const sendLanguage = () => async (dispatch, getState) => {
   const locale = currentLocale();
-  const heard = await AsyncStorage.getItem(HEARD);
-  if (heard === locale || !getState().session.account) return;
-  const { error } =
-    heard === null ? {} : await dispatch(accountApi.endpoints.setLocale.initiate(locale, { track: false }));
+  const [[, chosen], [, heard]] = await AsyncStorage.multiGet([CHOSEN, HEARD]);
+  if (heard === locale || !(chosen || GETS_PUSH) || !getState().session.account) return;
+  const { error } = await dispatch(accountApi.endpoints.setLocale.initiate(locale, { track: false }));
   if (!error && getState().session.account) await AsyncStorage.setItem(HEARD, locale);
 };
 
@@ -39,10 +40,7 @@ export const sendLanguage = () => async (dispatch, getState) => {
  * @returns {AppThunk}
  */
 export const chooseLanguage = (locale) => async (dispatch) => {
-  await AsyncStorage.multiSet([
-    [CHOSEN, locale],
-    [HEARD, 'none'],
-  ]);
+  await Promise.all([AsyncStorage.setItem(CHOSEN, locale), AsyncStorage.removeItem(HEARD)]);
   await speak(locale);
   await dispatch(sendLanguage());
 };

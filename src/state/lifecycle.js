@@ -1,30 +1,19 @@
-import throttle from 'lodash/throttle';
-import { stopPush } from '../platform/push';
+import { keepTrayClear, stopPush } from '../platform/push';
 import { api } from './api';
 import { forgetAccount, keepAccount, readAccount } from './device';
-import { send } from './http';
+import { hearEvents } from './events';
+import { holdKeptQueries } from './kept';
 import { restoreLanguage } from './language';
-import { goLive } from './live';
-import { offlineCopyWriter, restoreOfflineCopy } from './offlineCopy';
+import { watchLink } from './link';
+import { changes, listen } from './listen';
+import { keepOfflineCopy, restoreOfflineCopy } from './offlineCopy';
+import { offerPushToken } from './pushToken';
 import { started } from './session';
-import { watch } from './watch';
+import { sessionEnder } from './signOut';
+import { keepWrites, restoreWrites } from './writesOnDisk';
 
 /** @import { Account } from './session' */
 /** @import { AppStore } from './store' */
-
-const SAVE_MS = 1_000;
-const RETRY_MS = 5_000;
-
-/**
- * Ends a session on the server as soon as that can be reached. The token is by then in memory alone.
- * @param {string} token
- * @param {AbortSignal} stopped
- */
-async function endSession(token, stopped) {
-  const { error } = await send({ method: 'POST', url: '/auth/sign-out' }, token);
-  if (error && error.code !== 'unauthorized' && !stopped.aborted)
-    setTimeout(endSession, RETRY_MS, token, stopped);
-}
 
 /**
  * Storage that cannot be read is a signed-out device, or an empty cache; never an app that will not start.
@@ -37,6 +26,25 @@ async function restore({ dispatch }) {
   // After a sign-out with no network, the push service has yet to be told.
   else stopPush().catch(() => {});
   dispatch(started(account));
+  if (account) await restoreWrites(dispatch).catch(console.warn);
+}
+
+/**
+ * Starts all that runs while someone is signed in. Gives the functions that stop it.
+ * @param {AppStore} store
+ * @param {Account} account
+ */
+function serve(store, { token, profile: { id, role } }) {
+  const always = [watchLink(store), keepWrites(store)];
+  if (!role) return always;
+  return [
+    ...always,
+    holdKeptQueries(store, role),
+    keepOfflineCopy(store, id, role),
+    hearEvents(store, token),
+    offerPushToken(store),
+    keepTrayClear(),
+  ];
 }
 
 /**
@@ -46,37 +54,33 @@ async function restore({ dispatch }) {
  */
 export function run(store) {
   const stopped = new AbortController();
-  const writeCopy = offlineCopyWriter();
-  const save = throttle(() => writeCopy(store.getState()).catch(console.warn), SAVE_MS, {
-    leading: false,
-  });
-  let stopLive = () => {};
-  /** @type {Account | null} */
-  let last = null;
+  const endSession = sessionEnder(stopped.signal);
+  /** @type {(() => void)[]} */
+  let stops = [];
+  const stopServing = () => stops.splice(0).forEach((stop) => stop());
 
-  /** @param {Account | null} account */
-  function follow(account) {
-    stopLive();
-    stopLive = account?.profile.storeId ? goLive(store, account.token) : () => {};
-    if (account) {
-      keepAccount(account).catch(console.warn);
-    } else if (last) {
-      store.dispatch(api.util.resetApiState());
-      forgetAccount();
-      endSession(last.token, stopped.signal);
-    }
-    last = account;
-  }
-
-  const watchers = [
-    watch(store, (state) => state.session.account, follow),
-    watch(store, (state) => state.api.queries, save),
-    watch(store, (state) => state.connection.syncedAt, save),
-  ];
+  const stopFollowing = store.dispatch(
+    listen({
+      predicate: changes((state) => state.session.account),
+      effect(_action, { getState, getOriginalState }) {
+        const [{ account, expired }, left] = [getState().session, getOriginalState().session.account];
+        stopServing();
+        if (account) {
+          stops = serve(store, account);
+          keepAccount(account).catch(console.warn);
+        } else if (left) {
+          if (!expired) endSession(left.token);
+          store.dispatch(api.util.resetApiState());
+          forgetAccount();
+        }
+      },
+    }),
+  );
   restore(store);
 
   return () => {
     stopped.abort();
-    for (const stop of [...watchers, stopLive, save.cancel]) stop();
+    stopFollowing();
+    stopServing();
   };
 }

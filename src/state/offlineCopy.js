@@ -1,29 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import takeWhile from 'lodash/takeWhile';
-import { shallowEqual } from 'react-redux';
-import { accountApi } from './accountApi';
+import throttle from 'lodash/throttle';
 import { api } from './api';
 import { synced } from './connection';
-import { cachedOrderLists } from './orderCache';
-import { ordersApi } from './ordersApi';
-import { productsApi } from './productsApi';
+import { FIRST_COPY, upgraded } from './firstOfflineCopy';
+import { KEPT } from './kept';
+import { changes, listen } from './listen';
 
-/** @import { AppDispatch, RootState } from './store' */
+/** @import { AppDispatch, AppStore } from './store' */
 
-/** A copy in another shape needs another key. */
-const COPY = 'account.offlineCopy.1';
+const COPY = 'account.offlineCopy.';
 const SYNCED_AT = 'account.syncedAt';
+const SAVE_MS = 1_000;
 
 /** Android reads at most about 2 MB from one entry, and a character can take three bytes. */
 const BUDGET_CHARACTERS = 600_000;
 
+/** Sorted, so that the first release's copy is read first, and a newer part stands over it. */
+const copyKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(COPY)).sort();
+
 /**
  * The first pages of a list that fit, the last perhaps cut short. A restored list is fetched again from its start.
  * @param {import('./api').Pages<unknown>} list
- * @param {number} budget
  */
-function fitted({ pages, pageParams }, budget) {
-  let left = budget;
+function fitted({ pages, pageParams }) {
+  let left = BUDGET_CHARACTERS;
   const kept = [];
   for (const { items, nextCursor } of pages) {
     const fitting = takeWhile(items, (item) => (left -= JSON.stringify(item).length) >= 0);
@@ -34,62 +35,64 @@ function fitted({ pages, pageParams }, budget) {
   return { pages: kept, pageParams: pageParams.slice(0, kept.length) };
 }
 
-/** The only parts of the cache that reach the disk. @param {RootState} state */
-function keptParts(state) {
-  const products = productsApi.endpoints.products.select({})(state).data;
-  return {
-    lists: [
-      ...cachedOrderLists(state).map(({ filter, list }) => ({
-        endpointName: 'orders',
-        arg: filter,
-        value: list,
-      })),
-      ...(products ? [{ endpointName: 'products', arg: {}, value: products }] : []),
-    ],
-    others: [
-      { endpointName: 'newOrders', value: ordersApi.endpoints.newOrders.select()(state).data },
-      { endpointName: 'categories', value: productsApi.endpoints.categories.select()(state).data },
-      { endpointName: 'store', value: accountApi.endpoints.store.select()(state).data },
-    ].filter(({ value }) => value !== undefined),
-  };
-}
+/**
+ * Writes each kept query to the disk when it has changed, and again if that failed. Gives the function that stops it.
+ * @param {AppStore} store
+ * @param {string} ownerId
+ * @param {keyof typeof KEPT} role
+ */
+export function keepOfflineCopy({ dispatch, getState }, ownerId, role) {
+  /** What the disk holds, by key. @type {Map<string, unknown>} */
+  const written = new Map();
+  let keeping = true;
 
-/** Gives the function that saves the copy. The lists are written only when one of them has changed. */
-export function offlineCopyWriter() {
-  /** @type {unknown[]} */
-  let written = [];
+  /** @param {string} key @param {unknown} value @param {() => unknown} toStored */
+  async function write(key, value, toStored) {
+    if (value === undefined || written.get(key) === value) return;
+    await AsyncStorage.setItem(key, JSON.stringify(toStored()));
+    written.set(key, value);
+  }
 
-  /** @param {RootState} state */
-  return async (state) => {
-    const { account } = state.session;
-    if (!account) return;
-    const { lists, others } = keptParts(state);
-    const values = [...lists, ...others].map(({ value }) => value);
-    const writes = [AsyncStorage.setItem(SYNCED_AT, JSON.stringify(state.connection.syncedAt))];
+  async function writeAll() {
+    const state = getState();
+    const { syncedAt } = state.connection;
+    await Promise.all(
+      Object.entries(KEPT[role]).map(([name, { endpoint, arg }]) => {
+        const { data } = endpoint.select(arg)(state);
+        return write(COPY + name, data, () => ({
+          ownerId,
+          entries: [{ endpointName: endpoint.name, arg, value: data.pages ? fitted(data) : data }],
+        }));
+      }),
+    );
+    if (!keeping) return;
+    // Only now, so that the time never speaks for a copy that was not written.
+    await write(SYNCED_AT, syncedAt, () => syncedAt);
+    // Another release may have kept other parts.
+    const others = (await copyKeys()).filter((key) => !(key.slice(COPY.length) in KEPT[role]));
+    if (others.length > 0) await AsyncStorage.multiRemove(others);
+  }
 
-    if (!shallowEqual(values, written)) {
-      written = values;
-      const cut = lists.map((list) => ({
-        ...list,
-        value: fitted(list.value, BUDGET_CHARACTERS / lists.length),
-      }));
-      writes.push(
-        AsyncStorage.setItem(
-          COPY,
-          JSON.stringify({ ownerId: account.profile.id, entries: [...cut, ...others] }),
-        ),
-      );
-    }
-    await Promise.all(writes);
+  const save = throttle(() => void writeAll().catch(() => keeping && save()), SAVE_MS, { leading: false });
+  const stops = [changes((state) => state.api.queries), changes((state) => state.connection.syncedAt)].map(
+    (predicate) => dispatch(listen({ predicate, effect: () => void save() })),
+  );
+
+  return () => {
+    keeping = false;
+    save.cancel();
+    for (const stop of stops) stop();
   };
 }
 
 /** @param {AppDispatch} dispatch @param {string} ownerId */
 export async function restoreOfflineCopy(dispatch, ownerId) {
-  const [copy, syncedAt] = (await AsyncStorage.multiGet([COPY, SYNCED_AT])).map(([, json]) =>
-    JSON.parse(json ?? 'null'),
+  const stored = await AsyncStorage.multiGet([SYNCED_AT, ...(await copyKeys())]);
+  const [syncedAt, ...parts] = stored.map(([key, json]) =>
+    JSON.parse(json ?? 'null', key === FIRST_COPY ? upgraded : undefined),
   );
-  if (copy?.ownerId !== ownerId) return;
-  dispatch(api.util.upsertQueryEntries(copy.entries));
+  const entries = parts.filter((part) => part?.ownerId === ownerId).flatMap((part) => part.entries);
+  if (entries.length === 0) return;
+  dispatch(api.util.upsertQueryEntries(entries));
   dispatch(synced(syncedAt));
 }

@@ -1,10 +1,10 @@
-import { BY_CURSOR, api } from './api';
+import { BY_CURSOR, api, tagged } from './api';
 
 /** @import { MovementInput, ProductChange, ProductInput } from '../../utils/schemas.js' */
-/** @import { Movement, Photo, Product } from '../../utils/types.js' */
-/** @import { Create, List, Mutation, Query } from './api' */
+/** @import { Movement, Product } from '../../utils/types.js' */
+/** @import { Keyed, List, Mutation, Query } from './api' */
 
-/** @typedef {{ q?: string, category?: string, lowStock?: true }} ProductFilter */
+/** @typedef {{ q?: string, category?: string, lowStock?: true, active?: true }} ProductFilter */
 
 /** @param {string} id */
 const productUrl = (id) => `/products/${encodeURIComponent(id)}`;
@@ -15,39 +15,32 @@ export const productsApi = api.injectEndpoints({
     products: build.infiniteQuery({
       query: ({ queryArg, pageParam }) => ({ url: '/products', params: { ...queryArg, cursor: pageParam } }),
       infiniteQueryOptions: BY_CURSOR,
-      providesTags: ['Products'],
+      providesTags: tagged('Products'),
     }),
 
-    /** Once no screen shows it, a list's copy is the fresher one. @type {Query<Product, string>} */
+    /** @type {Query<Product, string>} */
     product: build.query({
       query: (id) => ({ url: productUrl(id) }),
-      providesTags: ['Products'],
-      keepUnusedDataFor: 0,
+      providesTags: tagged('Products'),
     }),
 
     /** @type {Query<{ items: string[] }, void>} */
-    categories: build.query({ query: () => ({ url: '/categories' }), providesTags: ['Categories'] }),
+    categories: build.query({ query: () => ({ url: '/categories' }), providesTags: tagged('Categories') }),
 
-    /** @type {Mutation<Product, Create<ProductInput>>} */
+    /** @type {Mutation<Product, Keyed<ProductInput>>} */
     createProduct: build.mutation({
-      query: (create) => ({ method: 'POST', url: '/products', ...create }),
-      invalidatesTags: ['Products', 'Categories'],
+      query: (write) => ({ method: 'POST', url: '/products', ...write }),
     }),
 
-    /** @type {Mutation<Product, { id: string, data: ProductChange }>} */
+    /** @type {Mutation<Product, { id: string } & Keyed<ProductChange>>} */
     changeProduct: build.mutation({
-      query: ({ id, data }) => ({ method: 'PATCH', url: productUrl(id), data }),
-      invalidatesTags: ['Products', 'Categories'],
+      query: ({ id, ...write }) => ({ method: 'PATCH', url: productUrl(id), ...write }),
     }),
 
-    /** @type {Mutation<{ outcome: 'deleted' | 'deactivated' }, string>} */
+    /** @type {Mutation<{ outcome: 'deleted' | 'deactivated' }, { id: string, idempotencyKey: string }>} */
     deleteProduct: build.mutation({
-      query: (id) => ({ method: 'DELETE', url: productUrl(id) }),
-      invalidatesTags: ['Products', 'Categories'],
+      query: ({ id, ...write }) => ({ method: 'DELETE', url: productUrl(id), ...write }),
     }),
-
-    /** @type {Mutation<Photo, NonNullable<import('./http').Request['photo']>>} */
-    uploadPhoto: build.mutation({ query: (photo) => ({ url: '/images', photo }) }),
 
     /** @type {List<Movement, string>} */
     movements: build.infiniteQuery({
@@ -56,13 +49,13 @@ export const productsApi = api.injectEndpoints({
         params: { cursor: pageParam },
       }),
       infiniteQueryOptions: BY_CURSOR,
-      providesTags: ['Products'],
+      providesTags: tagged('Movements'),
     }),
 
-    /** @type {Mutation<Movement & { stock: number }, Create<MovementInput> & { id: string }>} */
+    /** @type {Mutation<Movement & { stock: number }, Keyed<MovementInput> & { id: string }>} */
     adjustStock: build.mutation({
-      query: ({ id, ...create }) => ({ method: 'POST', url: `${productUrl(id)}/stock-movements`, ...create }),
-      invalidatesTags: ['Products'],
+      query: ({ id, ...write }) => ({ method: 'POST', url: `${productUrl(id)}/stock-movements`, ...write }),
+      invalidatesTags: ['Movements'],
     }),
   }),
 });
@@ -74,7 +67,6 @@ export const {
   useCreateProductMutation,
   useChangeProductMutation,
   useDeleteProductMutation,
-  useUploadPhotoMutation,
   useMovementsInfiniteQuery,
   useAdjustStockMutation,
 } = productsApi;

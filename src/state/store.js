@@ -1,24 +1,23 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from './api';
 import { arrivals } from './arrivals';
 import { connection } from './connection';
 import { effects } from './effects';
+import { deletedProducts } from './productCache';
 import { session } from './session';
+import { writes } from './writes';
+
+const reducer = combineSlices(api, session, connection, arrivals, writes, deletedProducts);
 
 export const createStore = () =>
   configureStore({
-    reducer: {
-      api: api.reducer,
-      session: session.reducer,
-      connection: connection.reducer,
-      arrivals: arrivals.reducer,
-    },
+    reducer,
     middleware: (defaults) =>
       // These development checks walk the whole cache on every action.
       defaults({ immutableCheck: false, serializableCheck: false }).prepend(effects()).concat(api.middleware),
   });
 
 /** @typedef {ReturnType<typeof createStore>} AppStore */
-/** @typedef {ReturnType<AppStore['getState']>} RootState */
+/** @typedef {ReturnType<typeof reducer>} RootState */
 /** @typedef {AppStore['dispatch']} AppDispatch */
 /** @typedef {(dispatch: AppDispatch, getState: () => RootState) => Promise<void>} AppThunk */

@@ -1,12 +1,18 @@
 // What screens read: the server's answer, or the nearest thing in the cache until there is one.
-import { useCallback, useMemo } from 'react';
-import { categoryKey, nameMatcher } from '../../utils/search.js';
-import { isLowStock } from '../../utils/stock.js';
+import { useMemo } from 'react';
+import { useStoreQuery } from './accountApi';
+import { failureIn } from './api';
 import { useAppSelector } from './hooks';
-import { cachedOrder } from './orderCache';
-import { ordersApi, useOrderQuery, useOrdersInfiniteQuery } from './ordersApi';
+import { isOpen, orderCache, orderRules } from './orderCache';
+import {
+  OPEN_ORDERS,
+  ordersApi,
+  useCustomersQuery,
+  useOrderQuery,
+  useOrdersInfiniteQuery,
+} from './ordersApi';
 import { itemsOf } from './pages';
-import { cachedProduct } from './productCache';
+import { productCache, productRules } from './productCache';
 import {
   productsApi,
   useCategoriesQuery,
@@ -15,26 +21,20 @@ import {
   useProductsInfiniteQuery,
 } from './productsApi';
 
-/** @import { Failure } from '../../utils/failure.js' */
-/** @import { Order, OrderStatus, Product } from '../../utils/types.js' */
+/** @import { OrderStatus } from '../../utils/types.js' */
 /** @import { Pages } from './api' */
 /** @import { ProductFilter } from './productsApi' */
 /** @import { RootState } from './store' */
 
-/**
- * RTK Query also allows for an error thrown by the app's own code.
- * @param {Failure | import('@reduxjs/toolkit').SerializedError | undefined} error
- * @returns {Failure | undefined}
- */
-export const asFailure = (error) =>
-  error && ('message' in error ? { code: 'internal' } : /** @type {Failure} */ (error));
+/** What a screen shows in place of something that has not come. @param {Parameters<typeof failureIn>[0] & { refetch: () => PromiseLike<unknown> }} query */
+const waitingFor = (query) => ({ failure: failureIn(query), refetch: query.refetch });
 
 /**
  * @template Item
  * @typedef {object} ListQuery
  * @property {Pages<Item>} [currentData]
  * @property {Pages<Item>} [data] The last answer, perhaps to another filter.
- * @property {Parameters<typeof asFailure>[0]} [error]
+ * @property {Parameters<typeof failureIn>[0]['error']} [error]
  * @property {boolean} isFetching
  * @property {boolean} hasNextPage
  * @property {() => unknown} fetchNextPage
@@ -44,25 +44,22 @@ export const asFailure = (error) =>
 /**
  * @template Item
  * @param {ListQuery<Item>} query
- * @param {(state: RootState) => { data?: Pages<Item> }} [selectWhole] The list with no filter.
- * @param {(item: Item) => boolean} [passes] Filters that list here, until the server answers.
+ * @param {(state: RootState) => { data?: Pages<Item> }} [selectWhole] A kept list that holds this one.
+ * @param {import('./listCache').ListRules<Item>} [rules] Draws this list from that one, until the server answers.
  */
-function useList(
-  { currentData, data, error, isFetching, hasNextPage, fetchNextPage, refetch },
-  selectWhole,
-  passes,
-) {
+function useList(query, selectWhole, rules) {
+  const { currentData, data, isFetching, hasNextPage, fetchNextPage } = query;
+  const { failure, refetch } = waitingFor(query);
   const whole = useAppSelector((state) => (currentData ? undefined : selectWhole?.(state).data));
-  const failure = asFailure(error);
   const wholeIsHere = whole?.pages.at(-1)?.nextCursor === null;
 
   const lastAnswer = useMemo(() => itemsOf(data), [data]);
   const matches = useMemo(() => {
-    if (currentData || !passes) return lastAnswer;
+    if (currentData || !rules) return lastAnswer;
     // Narrowing the last answer keeps the rows that will stay, as a search grows letter by letter.
-    const narrowed = wholeIsHere ? [] : lastAnswer.filter(passes);
-    return narrowed.length > 0 ? narrowed : itemsOf(whole).filter(passes);
-  }, [currentData, lastAnswer, whole, wholeIsHere, passes]);
+    const narrowed = wholeIsHere ? [] : lastAnswer.filter(rules.passes);
+    return (narrowed.length > 0 ? narrowed : itemsOf(whole).filter(rules.passes)).sort(rules.compare);
+  }, [currentData, lastAnswer, whole, wholeIsHere, rules]);
 
   // With nothing to show yet, the last rows stay for the next to reuse: that costs far less than drawing new ones.
   const outdated = !currentData && !failure && matches.length === 0 && lastAnswer.length > 0;
@@ -80,27 +77,20 @@ function useList(
 }
 
 const selectAllOrders = ordersApi.endpoints.orders.select({});
+const selectOpenOrders = ordersApi.endpoints.orders.select(OPEN_ORDERS);
 const selectAllProducts = productsApi.endpoints.products.select({});
 
 /** @param {OrderStatus | undefined} status */
 export function useOrders(status) {
-  const hasStatus = useCallback((/** @type {Order} */ order) => order.status === status, [status]);
-  return useList(useOrdersInfiniteQuery({ status }), selectAllOrders, hasStatus);
-}
-
-/** @param {ProductFilter} filter */
-function productTest({ q = '', category, lowStock }) {
-  const isFound = nameMatcher(q);
-  return (/** @type {Product} */ product) =>
-    (!lowStock || isLowStock(product)) &&
-    (category === undefined || categoryKey(product.category ?? '') === categoryKey(category)) &&
-    isFound(product.name);
+  const rules = useMemo(() => orderRules({ status }), [status]);
+  const selectWhole = isOpen(status) ? selectOpenOrders : selectAllOrders;
+  return useList(useOrdersInfiniteQuery({ status }), selectWhole, rules);
 }
 
 /** @param {ProductFilter} filter Keep it the same object while it means the same. */
 export function useProducts(filter) {
-  const isWanted = useMemo(() => productTest(filter), [filter]);
-  return useList(useProductsInfiniteQuery(filter), selectAllProducts, isWanted);
+  const rules = useMemo(() => productRules(filter), [filter]);
+  return useList(useProductsInfiniteQuery(filter), selectAllProducts, rules);
 }
 
 /** @type {string[]} */
@@ -112,14 +102,25 @@ export const useCategories = () => useCategoriesQuery().data?.items ?? NO_CATEGO
 export const useMovements = (productId) => useList(useMovementsInfiniteQuery(productId));
 
 /** @param {string} id */
-export function useOrder(id) {
-  const { error, refetch } = useOrderQuery(id);
-  return { order: useAppSelector((state) => cachedOrder(state, id)), failure: asFailure(error), refetch };
-}
+export const useOrder = (id) => ({
+  ...waitingFor(useOrderQuery(id)),
+  order: useAppSelector((state) => orderCache.newest(state).get(id)),
+});
 
 /** @param {string} id */
-export function useProduct(id) {
-  const { currentData, error, refetch } = useProductQuery(id);
-  const product = useAppSelector((state) => currentData ?? cachedProduct(state, id));
-  return { product, failure: asFailure(error), refetch };
+export const useProduct = (id) => ({
+  ...waitingFor(useProductQuery(id)),
+  product: useAppSelector((state) => productCache.newest(state).get(id)),
+  deleted: useAppSelector((state) => id in state.deletedProducts),
+});
+
+export function useStore() {
+  const query = useStoreQuery();
+  return { ...waitingFor(query), store: query.data };
+}
+
+/** @param {string} search @param {{ skip: boolean }} options */
+export function useCustomers(search, options) {
+  const query = useCustomersQuery(search, options);
+  return { ...waitingFor(query), found: query.data?.items };
 }

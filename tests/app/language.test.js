@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { getLocales } from 'expo-localization';
-import { I18nManager } from 'react-native';
+import { I18nManager, Platform } from 'react-native';
+import { line } from '../support/client.js';
 import { launch, see, signedInOwner, tap } from '../support/app/phone.js';
 
 beforeEach(() => jest.spyOn(I18nManager, 'forceRTL'));
@@ -28,7 +28,7 @@ test("a language chosen in More outranks the phone's, and reaches the server", a
   const { unmount } = launch();
   await tap('More', 'tab');
   await tap('Français', 'radio');
-  await waitFor(async () => expect((await owner.api('GET', '/profile')).locale).toBe('fr'));
+  await waitFor(async () => expect((await owner.get('/profile')).locale).toBe('fr'));
   unmount();
 
   launch();
@@ -36,14 +36,35 @@ test("a language chosen in More outranks the phone's, and reaches the server", a
   expect(reloadAppAsync).not.toHaveBeenCalled();
 });
 
-test("a change of the phone's own language reaches the server too", async () => {
-  getLocales.mockReturnValue([{ languageCode: 'en' }]);
-  const owner = await signedInOwner();
-  const { unmount } = launch();
-  await waitFor(async () => expect(await AsyncStorage.getItem('account.languageHeard')).toBe('en'));
-  unmount();
-
+test("the phone's own language reaches the server where the phone gets the pushes", async () => {
   getLocales.mockReturnValue([{ languageCode: 'fr' }]);
+  const owner = await signedInOwner();
+  const tea = await owner.addProduct();
   launch();
-  await waitFor(async () => expect((await owner.api('GET', '/profile')).locale).toBe('fr'));
+  await see('Aucune commande pour l’instant');
+  owner.writeOrder([line(tea)]);
+  await see('Client Essai');
+  await waitFor(async () =>
+    expect((await owner.get('/profile')).locale).toBe(Platform.OS === 'android' ? 'fr' : 'en'),
+  );
+});
+
+test('Arabic has its six plural forms on Hermes, which has no Intl.PluralRules', () => {
+  const { PluralRules } = Intl;
+  delete Intl.PluralRules;
+  try {
+    jest.isolateModules(() => {
+      const { i18n } = require('../../src/i18n');
+      const texts = [1, 2, 3, 11, 100].map((count) => i18n.t('orders.waiting', { count, lng: 'ar' }));
+      expect(texts.map((text) => text.replace(/[\u2068\u2069]/g, ''))).toEqual([
+        'طلب جديد واحد',
+        'طلبان جديدان',
+        '3 طلبات جديدة',
+        '11 طلبًا جديدًا',
+        '100 طلب جديد',
+      ]);
+    });
+  } finally {
+    Intl.PluralRules = PluralRules;
+  }
 });

@@ -1,21 +1,23 @@
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
-import { placeOrders } from '../../src/state/orderCache';
+import { placeRows } from '../../src/state/listCache';
+import { orderRules } from '../../src/state/orderCache';
 import { itemsOf } from '../../src/state/pages';
 import * as time from '../../utils/time.js';
+import { line } from '../support/client.js';
 import { launch, see, signedInOwner } from '../support/app/phone.js';
 
 test('a live event redraws only its own row', async () => {
   const owner = await signedInOwner();
   const tea = await owner.addProduct();
   const orders = [];
-  for (let count = 0; count < 4; count += 1) orders.push(await owner.sell(tea));
+  for (let count = 0; count < 4; count += 1) orders.push(await owner.sell([line(tea)]));
   launch();
   await waitFor(async () => expect(await see('Accepted')).toHaveLength(1 + orders.length));
 
   // Each row formats its own time once whenever it is drawn.
   const drawn = jest.spyOn(time, 'formatDateTime');
-  await owner.api('POST', `/orders/${orders[1].id}/prepare`);
+  await owner.post(`/orders/${orders[1].id}/prepare`);
   await waitFor(async () => expect(await see('Preparing')).toHaveLength(2));
   expect(new Set(drawn.mock.calls.map(([createdAt]) => createdAt))).toEqual(new Set([orders[1].createdAt]));
 });
@@ -44,7 +46,8 @@ test('a list with changes placed in it is the start of the list that the server 
       const changed = new Map(
         after.filter((_, index) => known[index]?.[1] !== null).map((one) => [one.id, one]),
       );
-      const placed = placeOrders(placeOrders({ pages }, filter, changed), filter, changed);
+      const rules = orderRules({ status: filter });
+      const placed = placeRows(placeRows({ pages }, rules, changed), rules, changed);
 
       const { items, nextCursor } = pages.at(-1);
       const floor = nextCursor ? items.at(-1).number : 0;

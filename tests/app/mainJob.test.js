@@ -1,19 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { createAudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Image } from 'expo-image';
 import { keychain } from 'expo-secure-store';
-import { randomUUID } from 'node:crypto';
-import { Linking } from 'react-native';
+import { Linking, Vibration } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
-import { PASSWORD, signInElsewhere } from '../support/app/owner.js';
+import { PASSWORD, newEmail, signInBeside, line } from '../support/client.js';
 import { fill, launch, see, server, signedInOwner, tap } from '../support/app/phone.js';
 
 const onDisk = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 test('a new owner signs up, adds a product, and takes an order from arrival to hand over', async () => {
-  const email = `${randomUUID()}@example.test`;
+  const email = newEmail();
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
   launch();
   await tap('Create an account');
   await fill({ 'Your name': 'Owner', Email: email, Password: PASSWORD });
@@ -28,12 +28,14 @@ test('a new owner signs up, adds a product, and takes an order from arrival to h
   await tap('Save');
   await see('Stock: 10');
 
-  const owner = await signInElsewhere(server, email);
-  const [tea] = await owner.list('/products');
-  owner.writeOrder([[tea, 2]]);
+  const owner = await signInBeside(server, email);
+  const [tea] = await owner.all('/products');
+  owner.writeOrder([line(tea, 2)]);
   await screen.findByLabelText('1 new');
   await tap(/New order #1/);
   expect(createAudioPlayer().play).toHaveBeenCalledTimes(1);
+  expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: true }));
+  expect(vibrate).toHaveBeenCalledTimes(1);
   jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await tap(/^Call/);
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+212600000001');
@@ -54,9 +56,9 @@ test('a walk-in sale takes four taps', async () => {
   expect(await owner.stockOf(tea)).toBe(9);
 });
 
-test('an order opens after a restart with no connection, and signing out then leaves nothing', async () => {
+test('an order opens after a restart with no connection, and signing out then leaves nothing of the store', async () => {
   const owner = await signedInOwner();
-  await owner.orderOnline([[await owner.addProduct(), 3]]);
+  await owner.orderOnline([line(await owner.addProduct(), 3)]);
   const { unmount } = launch();
   await waitFor(async () => expect(await onDisk()).toContain('Client Essai'));
   unmount();
@@ -75,9 +77,10 @@ test('an order opens after a restart with no connection, and signing out then le
     await see('Sign out?');
     await tap('Sign out');
     await see('Welcome back');
-    expect([await onDisk(), keychain.size]).toEqual(['[]', 0]);
+    expect([await onDisk(), [...keychain.keys()]]).toEqual(['[]', ['device.endingSessions']]);
     expect(Image.clearDiskCache).toHaveBeenCalled();
   } finally {
     axios.interceptors.request.eject(noNetwork);
   }
+  await waitFor(() => expect(keychain.size).toBe(0));
 });

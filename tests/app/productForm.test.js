@@ -1,6 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, screen } from '@testing-library/react-native';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { unreleased } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { fill, launch, see, signedInOwner, tap } from '../support/app/phone.js';
 
@@ -13,7 +19,7 @@ async function editTea() {
   return async () => {
     await tap('Save');
     await see('Product saved');
-    return owner.api('GET', `/products/${id}`);
+    return owner.get(`/products/${id}`);
   };
 }
 
@@ -27,6 +33,39 @@ test('a photo from the gallery is shrunk to a JPEG, shown and saved', async () =
   expect(launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 5 }));
   expect(screen.UNSAFE_getAllByProps({ uri: 'file:///cache/1600x1200.jpeg' })).not.toHaveLength(0);
   expect((await save()).images).toHaveLength(1);
+  expect(unreleased.size).toBe(0);
+});
+
+test('a form comes back, with its photos, when the app was killed behind the camera', async () => {
+  const owner = await signedInOwner();
+  const { id } = await owner.addProduct();
+  const { unmount } = launch();
+  await tap('Products', 'tab');
+  await tap(/Thé vert/);
+  await fill({ Price: '25' });
+  launchImageLibraryAsync.mockResolvedValueOnce({
+    assets: [{ uri: 'file:///picked.png', mimeType: 'image/png' }],
+  });
+  await tap('Gallery');
+  await see('1/5');
+  requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  await tap('Camera');
+  await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+  unmount();
+
+  await owner.patch(`/products/${id}`, { name: 'Thé noir' });
+  getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: 'file:///taken.jpg' }] });
+  launch();
+  await see('2/5');
+  await screen.findByDisplayValue('Thé noir');
+  await tap('Save');
+  await see('Product saved');
+  expect(await owner.get(`/products/${id}`)).toMatchObject({
+    name: 'Thé noir',
+    price: 2500,
+    images: [{}, {}],
+  });
 });
 
 test('a camera that may not be used says what to do', async () => {

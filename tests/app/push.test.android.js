@@ -1,17 +1,21 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
 import { PUSH_CHANNEL } from '../../utils/choices.js';
+import { line } from '../support/client.js';
 import { launch, see, signedInOwner, tap } from '../support/app/phone.js';
 
-const tapOn = ({ id }) => ({
-  notification: { request: { content: { data: { type: 'new_order', orderId: id } } } },
+const tapOn = ({ id }, more) => ({
+  notification: {
+    request: { identifier: `message-${id}`, content: { data: { type: 'new_order', orderId: id, ...more } } },
+  },
 });
 
 async function ownerWithOrder() {
   const owner = await signedInOwner();
-  return owner.orderOnline([[await owner.addProduct(), 1]]);
+  return owner.orderOnline([line(await owner.addProduct())]);
 }
 
 test('with permission denied, the token is still registered and the banner still shows', async () => {
@@ -26,14 +30,14 @@ test('with permission denied, the token is still registered and the banner still
   await waitFor(() => expect(registered).toEqual([[204, { token: 'this-phone', platform: 'android' }]]));
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
     PUSH_CHANNEL,
-    expect.objectContaining({ name: 'New orders' }),
+    expect.objectContaining({ name: 'New orders', enableVibrate: true }),
   );
 
   Notifications.addPushTokenListener.mock.lastCall[0]({ data: 'a-new-token' });
   await waitFor(() =>
     expect(registered.at(-1)).toEqual([204, { token: 'a-new-token', platform: 'android' }]),
   );
-  owner.writeOrder([[tea, 1]]);
+  owner.writeOrder([line(tea)]);
   await see('New order #1');
 });
 
@@ -54,6 +58,39 @@ test('a tap opens its order from a cold start too, with the list behind it', asy
   await see('#1');
 });
 
+test('the tap that started the app does not reopen its order when Android restores the app', async () => {
+  const response = tapOn(await ownerWithOrder());
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(response).mockReturnValueOnce(response);
+  const { unmount } = launch();
+  await see('Order #1');
+  unmount();
+
+  launch();
+  await see('#1');
+  expect(screen.queryByText('Order #1')).toBeNull();
+});
+
+test('a push for a burst of orders opens the list', async () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(
+    tapOn(await ownerWithOrder(), { count: '12' }),
+  );
+  launch();
+  await see('#1');
+  expect(screen.queryByText('Order #1')).toBeNull();
+});
+
+test('the tray is cleared at the start, and each time the app comes to the front', async () => {
+  await signedInOwner();
+  launch();
+  await see('No orders yet');
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+  act(() => {
+    for (const state of ['background', 'active'])
+      for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
+  });
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(2);
+});
+
 test('signing out has the push service forget the phone', async () => {
   await signedInOwner();
   launch();
@@ -70,7 +107,7 @@ test('in Expo Go, which has no push, the app runs without it', async () => {
   const tea = await owner.addProduct();
   launch();
   await see('No orders yet');
-  owner.writeOrder([[tea, 1]]);
+  owner.writeOrder([line(tea)]);
   await see('New order #1');
   expect(Notifications.getDevicePushTokenAsync).not.toHaveBeenCalled();
 });

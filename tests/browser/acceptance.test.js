@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eventually } from '../support/app/owner.js';
+import { line } from '../support/client.js';
 import { photoFile, setUpShops } from '../support/browser/shop.js';
+import { untilEqual } from '../support/until.js';
 
 const { shared, newShop } = setUpShops();
 
@@ -25,11 +26,11 @@ test('check 2: a product with two images and stock appears in the list', async (
 
   const row = app.button(/Thé vert.*20\.00\sDH.*Stock: 10/);
   await row.waitFor();
-  const [{ images, price }] = await owner.list('/products');
+  const [{ images, price }] = await owner.all('/products');
   assert.deepEqual([price, images.length], [2000, 2]);
   const shown = () =>
     row.locator('img').evaluate((image) => image.naturalWidth > 0 && new URL(image.src).pathname);
-  await eventually(async () => assert.equal(await shown(), images[0].thumbnailUrl));
+  await untilEqual(shown, images[0].thumbnailUrl);
 });
 
 test('check 3: a running discount of 25% shows a price of 15.00', async (t) => {
@@ -43,13 +44,13 @@ test('check 3: a running discount of 25% shows a price of 15.00', async (t) => {
   await app.tap('Save');
 
   await app.button(/Thé vert.*15\.00\sDH.*Was 20\.00/).waitFor();
-  assert.equal((await owner.list('/products'))[0].effectivePrice, 1500);
+  assert.equal((await owner.all('/products'))[0].effectivePrice, 1500);
 });
 
 test('check 4: an order written to the database appears as New, and is pushed', async (t) => {
   const { owner, start } = await newShop(t);
   const tea = await owner.addProduct();
-  await owner.api('PUT', '/device', { token: 'the-owners-phone', platform: 'android' });
+  await owner.must('PUT', '/device', { token: 'the-owners-phone', platform: 'android' });
   const app = await start();
   await app.see('No orders yet');
   await app.page.evaluate(() => {
@@ -59,40 +60,35 @@ test('check 4: an order written to the database appears as New, and is pushed', 
   });
 
   // How fast it comes is the benchmark's to say.
-  const orderId = owner.writeOrder([[tea, 2]]);
+  const orderId = owner.writeOrder([line(tea, 2)]);
   await app.button(/#1.*Client Essai.*40\.00\sDH.*New$/).waitFor();
   await app.see('New order #1');
   await app.page.getByRole('tab', { name: 'Orders 1 new' }).waitFor();
   assert.match(await app.page.evaluate(() => window.played), /new-order.*\.wav$/);
-  await eventually(() => {
-    assert.deepEqual(
-      shared.fcm.messages.map(({ token, data }) => [token, data]),
-      [['the-owners-phone', { type: 'new_order', orderId }]],
-    );
-  });
+  await untilEqual(
+    () => shared.fcm.messages.map(({ token, data }) => [token, data]),
+    [['the-owners-phone', { type: 'new_order', orderId }]],
+  );
 });
 
 test('check 5: Accept is blocked on short stock, and lists the short item', async (t) => {
   const { owner, start } = await newShop(t);
   const [tea, sugar] = [await owner.addProduct(), await owner.addProduct({ name: 'Sucre' })];
-  const order = await owner.orderOnline([
-    [tea, 12],
-    [sugar, 1],
-  ]);
+  const order = await owner.orderOnline([line(tea, 12), line(sugar)]);
   const app = await start();
   await app.tap(/Client Essai/);
   await app.tap('Accept');
 
   await app.button('Thé vert Needed: 12 · Left: 10').waitFor();
   assert.equal(await app.button(/Needed/).count(), 1);
-  assert.equal((await owner.api('GET', `/orders/${order.id}`)).status, 'new');
+  assert.equal((await owner.get(`/orders/${order.id}`)).status, 'new');
   assert.deepEqual([await owner.stockOf(tea), await owner.stockOf(sugar)], [10, 10]);
 });
 
 test('check 6: Accept and Cancel move stock, with two movements', async (t) => {
   const { owner, start } = await newShop(t);
   const tea = await owner.addProduct();
-  const order = await owner.orderOnline([[tea, 3]]);
+  const order = await owner.orderOnline([line(tea, 3)]);
   const app = await start();
 
   async function seeStockAfter(taps, status, stock) {
@@ -108,7 +104,7 @@ test('check 6: Accept and Cancel move stock, with two movements', async (t) => {
   await seeStockAfter(['Accept'], 'Accepted', 7);
   await seeStockAfter(['Cancel order', 'Yes, cancel it'], 'Cancelled', 10);
 
-  const movements = await owner.list(`/products/${tea.id}/stock-movements`);
+  const movements = await owner.all(`/products/${tea.id}/stock-movements`);
   assert.deepEqual(
     movements.filter(({ orderId }) => orderId === order.id).map(({ reason, delta }) => [reason, delta]),
     [
@@ -120,7 +116,7 @@ test('check 6: Accept and Cancel move stock, with two movements', async (t) => {
 
 test('check 12: offline, an order opens under the banner with its actions disabled', async (t) => {
   const { owner, start } = await newShop(t);
-  await owner.orderOnline([[await owner.addProduct(), 3]]);
+  await owner.orderOnline([line(await owner.addProduct(), 3)]);
   const app = await start();
   await app.see('Client Essai');
 

@@ -1,12 +1,14 @@
-import axios from 'axios';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PASSWORD, eventually, signInElsewhere } from '../support/app/owner.js';
+import { Client, PASSWORD, STORE, signUp, signInBeside, line } from '../support/client.js';
 import { setUpShops } from '../support/browser/shop.js';
+import { startServerProcess } from '../support/serverProcess.js';
+import { until, untilEqual } from '../support/until.js';
 
 const { shared, open, newShop } = setUpShops();
 
-const asDevice = ({ token }) => ({ headers: { authorization: `Bearer ${token}` }, validateStatus: null });
+const asDevice = ({ account }) => new Client(shared.server.url, account.token);
+const localeOf = (owner) => async () => (await owner.get('/profile')).locale;
 
 test('a new owner signs up, adds a product, and takes an order from arrival to hand over', async (t) => {
   const app = await open(t, { locale: 'fr' });
@@ -23,9 +25,9 @@ test('a new owner signs up, adds a product, and takes an order from arrival to h
   await app.tap('Enregistrer');
   await app.see('Stock : 10');
 
-  const owner = await signInElsewhere(shared.server, 'shop@example.com');
-  const [tea] = await owner.list('/products');
-  owner.writeOrder([[tea, 2]]);
+  const owner = await signInBeside(shared.server, 'shop@example.com');
+  const [tea] = await owner.all('/products');
+  owner.writeOrder([line(tea, 2)]);
   await app.tap(/Nouvelle commande n°\s1/);
   for (const step of ['Accepter', 'Préparer', 'Marquer prête']) await app.tap(step);
   await app.button('Marquer prête').waitFor({ state: 'hidden' });
@@ -34,14 +36,14 @@ test('a new owner signs up, adds a product, and takes an order from arrival to h
   await app.tap('Confirmer');
   await app.see('Livrée');
 
-  assert.deepEqual([owner.profile.locale, (await owner.api('GET', '/store')).phone], ['fr', '+212600000009']);
-  assert.deepEqual([(await owner.list('/orders'))[0].status, await owner.stockOf(tea)], ['delivered', 8]);
+  assert.deepEqual([owner.profile.locale, (await owner.get('/store')).phone], ['fr', '+212600000009']);
+  assert.deepEqual([(await owner.all('/orders'))[0].status, await owner.stockOf(tea)], ['delivered', 8]);
 });
 
 test("a refusal is told in the owner's language, at its field", async (t) => {
   const { owner } = await newShop(t);
   const app = await open(t, { locale: 'ar' });
-  await app.fill({ 'البريد الإلكتروني': owner.email, 'كلمة السر': 'not the password' });
+  await app.fill({ 'البريد الإلكتروني': 'someone@example.com', 'كلمة السر': 'not the password' });
   await app.tap('تسجيل الدخول');
   await app.see('البريد الإلكتروني أو كلمة السر غير صحيحة.');
 
@@ -49,8 +51,14 @@ test("a refusal is told in the owner's language, at its field", async (t) => {
   await app.fill({ اسمك: 'تاجر', 'البريد الإلكتروني': owner.email, 'كلمة السر': PASSWORD });
   await app.tap('أنشئ حسابي');
   await app.see(/يوجد حساب بهذا البريد/);
+  assert.equal(await app.text(/يوجد حساب بهذا البريد/).count(), 1);
   assert.equal(await app.field('البريد الإلكتروني').getAttribute('aria-invalid'), 'true');
   assert.equal(await app.page.locator('html').getAttribute('dir'), 'rtl');
+
+  await app.tap('الدخول بهذا البريد');
+  await app.see('مرحبًا بك');
+  await untilEqual(() => app.field('البريد الإلكتروني').inputValue(), owner.email);
+  await untilEqual(() => new URL(app.page.url()).search, '');
 });
 
 test('a device in another language gets French', async (t) => {
@@ -66,7 +74,7 @@ test('a language chosen offline lasts, and reaches the server later', async (t) 
   await app.choose('العربية');
   await app.see('متجري');
   await app.context.setOffline(false);
-  await eventually(async () => assert.equal((await owner.api('GET', '/profile')).locale, 'ar'));
+  await untilEqual(localeOf(owner), 'ar');
   await app.page.reload();
   await app.see('متجري');
 });
@@ -82,39 +90,87 @@ test("the store's details are changed from More", async (t) => {
   await app.tap('Save');
   await app.see('Store details saved');
   await app.see('Dar Atay');
-  assert.equal((await owner.api('GET', '/store')).phone, '+212600000002');
+  assert.equal((await owner.get('/store')).phone, '+212600000002');
 });
 
 test('a session that the server ends signs the app out', async (t) => {
   const { owner, start } = await newShop(t);
   const app = await start();
   await app.see('No orders yet');
-  await axios.post(`${shared.server.url}/api/auth/sign-out`, {}, asDevice(owner.account));
+  await asDevice(owner).post('/auth/sign-out');
   await app.see('Your session has ended. Sign in again.');
 });
 
-test('signing out offline leaves nothing on the device, and ends the session later', async (t) => {
+test('signing out offline leaves nothing of the store, and ends the session at a later start', async (t) => {
   const { owner, start } = await newShop(t);
-  await owner.orderOnline([[await owner.addProduct(), 1]]);
+  await owner.orderOnline([line(await owner.addProduct())]);
   const app = await start({ path: '/more' });
-  const stored = () => app.page.evaluate(() => JSON.stringify({ ...localStorage }));
-  await eventually(async () => assert.match(await stored(), /Client Essai/));
+  await until(async () => (await app.stored()).includes('Client Essai'));
 
-  await app.context.setOffline(true);
+  await app.cut();
   await app.tap('Sign out');
   await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await app.button('Sign in').waitFor();
-  assert.equal(await stored(), '{}');
+  await untilEqual(app.stored, JSON.stringify({ 'device.endingSessions': owner.account.token }));
+  await app.page.reload();
+  await app.button('Sign in').waitFor();
 
-  await app.context.setOffline(false);
-  await eventually(async () =>
-    assert.equal((await axios.get(`${shared.server.url}/api/profile`, asDevice(owner.account))).status, 401),
-  );
-  assert.equal(await stored(), '{}');
+  await app.mend();
+  await untilEqual(async () => (await asDevice(owner).send('GET', '/profile')).status, 401);
+  await untilEqual(app.stored, '{}');
 
   const next = await newShop(t);
   await app.fill({ Email: next.owner.email, Password: PASSWORD });
   await app.tap('Sign in');
   await app.tab('Orders');
   await app.see('No orders yet');
+});
+
+test('the account takes the language chosen on Sign in, also at a later sign-in', async (t) => {
+  const [first, second] = [(await newShop(t)).owner, (await newShop(t)).owner];
+  const app = await open(t);
+  await app.choose('العربية');
+  for (const owner of [first, second]) {
+    await app.fill({ 'البريد الإلكتروني': owner.email, 'كلمة السر': PASSWORD });
+    await app.tap('تسجيل الدخول');
+    await untilEqual(localeOf(owner), 'ar');
+    await app.tab('المزيد');
+    await app.tap('تسجيل الخروج');
+    await app.page.getByRole('dialog').getByRole('button', { name: 'تسجيل الخروج' }).click();
+  }
+});
+
+test('a browser left in its own language does not change that of the pushes', async (t) => {
+  const { owner, start } = await newShop(t, { locale: 'ar' });
+  const tea = await owner.addProduct();
+  const app = await start({ locale: 'fr' });
+  await app.see('Aucune commande pour l’instant');
+  owner.writeOrder([line(tea)]);
+  await app.see('Client Essai');
+  assert.equal(await localeOf(owner)(), 'ar');
+});
+
+test('a locked-out owner is told how long the lock lasts', async (t) => {
+  const server = await startServerProcess({ env: { RATE_LIMIT: '' } });
+  t.after(() => server.stop());
+  const guess = { email: 'shop@example.com', password: 'a wrong guess' };
+  for (let count = 0; count < 10; count += 1)
+    await new Client(server.url).send('POST', '/auth/sign-in', guess);
+
+  const app = await open(t, { url: server.url });
+  await app.fill({ Email: guess.email, Password: guess.password });
+  await app.tap('Sign in');
+  await app.see('Too many attempts. Try again in 15 minutes.');
+});
+
+test('a store set up on another device meanwhile is opened, and the owner is told', async (t) => {
+  const user = await signUp(shared.server.url);
+  const app = await open(t, { account: { token: user.token, profile: await user.get('/profile') } });
+  await app.fill({ 'Store name': 'Hanout', Phone: '0600000009', Address: 'Fès' });
+  await app.field('Type of business').selectOption('Grocery');
+  await user.post('/store', STORE);
+  await app.tap('Open my store');
+  await app.see(/What you typed here was not saved/);
+  await app.tap('Open my store');
+  await app.see(STORE.name);
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { line } from '../support/client.js';
 import { SHOP_NETWORK_NAME } from '../support/browser/device.js';
 import { photoFile, setUpShops } from '../support/browser/shop.js';
 
@@ -19,9 +20,9 @@ test("the app works over plain HTTP on a shop's own network", async (t) => {
   await app.tap('Save');
   await app.see('Product saved');
 
-  const [amlou] = await owner.list('/products');
+  const [amlou] = await owner.all('/products');
   assert.equal(amlou.images.length, 1);
-  owner.writeOrder([[amlou, 1]]);
+  owner.writeOrder([line(amlou)]);
   await app.see('New order #1');
 });
 
@@ -44,7 +45,7 @@ test("the browser's Back button leaves a screen, and asks first when its form wa
 test('a long list draws only the rows in view, and keeps its place behind an order', async (t) => {
   const { owner, start } = await newShop(t);
   const tea = await owner.addProduct({ stock: 500 });
-  for (let count = 0; count < 110; count += 1) await owner.sell(tea);
+  for (let count = 0; count < 110; count += 1) await owner.sell([line(tea)]);
   const app = await start();
   await app.see('#110');
   const pagesAsked = [];

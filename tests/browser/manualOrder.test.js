@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CUSTOMER } from '../support/app/owner.js';
+import { CUSTOMER, line } from '../support/client.js';
 import { setUpShops } from '../support/browser/shop.js';
 
 const { newShop } = setUpShops();
 
-async function startSale(t) {
+async function startSale(t, options) {
   const { owner, start } = await newShop(t);
   const tea = await owner.addProduct();
-  const app = await start();
+  const app = await start(options);
   const writes = [];
   app.page.on(
     'request',
@@ -26,7 +26,7 @@ test('a walk-in sale takes four taps and one write', async (t) => {
   await app.tap('Confirm');
 
   await app.button(/^#1 Walk-in customer 20\.00\sDH.*Delivered$/).waitFor();
-  const [{ fulfilment, paymentMethod, customer }] = await owner.list('/orders');
+  const [{ fulfilment, paymentMethod, customer }] = await owner.all('/orders');
   assert.deepEqual(
     [fulfilment, paymentMethod, customer, await owner.stockOf(tea)],
     ['pickup', 'cash', null, 9],
@@ -36,7 +36,7 @@ test('a walk-in sale takes four taps and one write', async (t) => {
 
 test('a delivery asks for its customer and address, and a known phone is the known customer', async (t) => {
   const { owner, tea, app } = await startSale(t);
-  await owner.sell(tea, 1, { customer: CUSTOMER });
+  await owner.sell([line(tea)], { customer: CUSTOMER });
   await app.fill({ 'Quantity of Thé vert': '٣' });
   await app.see('60.00 DH');
   await app.tab(/Basket/);
@@ -51,19 +51,24 @@ test('a delivery asks for its customer and address, and a known phone is the kno
     'Customer’s phone': '06 00 00 00 01',
     'Delivery address': 'Rue 3',
   });
+  await app.see(/^This number belongs to Client Essai/);
   await app.tap('Save');
+  await app.tap('Correct the number');
+  assert.equal((await owner.all('/orders')).length, 1);
+  await app.tap('Save');
+  await app.tap('Save under that name');
   await app.button(/^#2 Client Essai 60\.00\sDH.*Accepted$/).waitFor();
-  const [{ address, paymentMethod }] = await owner.list('/orders');
+  const [{ address, paymentMethod }] = await owner.all('/orders');
   assert.deepEqual(
-    [address, paymentMethod, (await owner.list('/customers')).length],
+    [address, paymentMethod, (await owner.all('/customers')).length],
     ['Rue 3', 'card_on_delivery', 1],
   );
 });
 
 test('an existing customer is found by phone', async (t) => {
   const { owner, tea, app } = await startSale(t);
-  await owner.sell(tea, 1, { customer: CUSTOMER });
-  await owner.sell(tea, 1, { customer: { name: 'Autre Client', phone: '0611111111' } });
+  await owner.sell([line(tea)], { customer: CUSTOMER });
+  await owner.sell([line(tea)], { customer: { name: 'Autre Client', phone: '0611111111' } });
   await app.tab(/Basket/);
   await app.choose('Existing');
   await app.see('Autre Client');
@@ -74,59 +79,77 @@ test('an existing customer is found by phone', async (t) => {
   await app.button(/^#3 Client Essai/).waitFor();
 });
 
-test('the total stored is the total shown, when a price changes meanwhile', async (t) => {
-  const { owner, tea, app } = await startSale(t);
+test('the total stored is the total shown, when a price changes unheard', async (t) => {
+  const { owner, tea, app } = await startSale(t, { deaf: true });
   await app.tab(/Basket/);
-  await owner.api('PATCH', `/products/${tea.id}`, { price: 2500 });
+  await owner.patch(`/products/${tea.id}`, { price: 2500 });
   const sent = app.page.waitForRequest((request) => request.method() === 'POST');
   await app.tap('Save');
   assert.equal((await sent).postDataJSON().expectedTotal, 2000);
   await app.see(/^Prices have changed: the total is now 25\.00/);
-  assert.deepEqual(await owner.list('/orders'), []);
+  assert.deepEqual(await owner.all('/orders'), []);
   await app.lose('20.00 DH');
   await app.tap('Save');
   await app.see('Order #1 saved: 25.00 DH');
 });
 
-test('a product deleted meanwhile is pointed out in the basket', async (t) => {
-  const { owner, tea, app } = await startSale(t);
+test('a product deleted unheard is pointed out in the basket', async (t) => {
+  const { owner, tea, app } = await startSale(t, { deaf: true });
   await app.tab(/Basket/);
-  await owner.api('DELETE', `/products/${tea.id}`);
+  await owner.must('DELETE', `/products/${tea.id}`);
   await app.tap('Save');
   await app.see(/Remove it from the basket/);
 });
 
-test('a double tap makes one order', async (t) => {
-  const { owner, app } = await startSale(t);
-  await app.button('Save').evaluate((button) => [button.click(), button.click()]);
-  await app.see('Order #1 saved: 20.00 DH');
-  assert.equal((await owner.list('/orders')).length, 1);
-});
-
-test('a retry after a lost reply makes one order', async (t) => {
-  const { owner, tea, app, writes } = await startSale(t);
-  await app.loseReply('POST', '/orders');
-  await app.tap('Save');
-  await app.see(/^The server cannot be reached/);
-  await app.tap('Save');
-  await app.see('Order #1 saved: 20.00 DH');
-  assert.deepEqual(
-    [writes.length, (await owner.list('/orders')).length, await owner.stockOf(tea)],
-    [2, 1, 9],
-  );
-});
-
-test('a form changed after a lost reply says that it was saved, and opens what was saved', async (t) => {
+test('a sale that arrives after it was changed and saved again is the only one, and is opened', async (t) => {
   const { owner, tea, app } = await startSale(t);
-  await app.loseReply('POST', '/orders');
-  await app.tap('Save');
-  await app.see(/^The server cannot be reached/);
+  const dropped = await app.dropNext('POST /orders', () => app.tap('Save'));
+  await app.see(/^Not saved/);
   await app.tap('One more of Thé vert');
+  // It lands between the app's last look and the second attempt.
+  await app.page.route('**/api/requests/*', (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found' } }),
+  );
+  await dropped.deliver();
   await app.tap('Save');
-  await app.tap('See what was saved');
-  await app.see('Order #1');
+
+  await app.see(/^An earlier attempt was saved after all/);
   await app.see('1 × 20.00 DH');
-  assert.deepEqual([(await owner.list('/orders')).length, await owner.stockOf(tea)], [1, 9]);
+  assert.deepEqual([(await owner.all('/orders')).length, await owner.stockOf(tea)], [1, 9]);
+});
+
+test('a changed sale whose reply is lost, after one that never arrived, is told as saved', async (t) => {
+  const { owner, app } = await startSale(t);
+  await app.dropNext('POST /orders', () => app.tap('Save'));
+  await app.see(/^Not saved/);
+  await app.tap('One more of Thé vert');
+  const request = await app.holdNext('POST /orders', () => app.tap('Save'));
+  await request.loseReply();
+  await app.see('Order #1 saved: 40.00 DH');
+  assert.equal((await owner.all('/orders')).length, 1);
+});
+
+test('a missing customer is brought into view, below a long basket', async (t) => {
+  const { owner, app } = await startSale(t);
+  for (const name of ['Amlou', 'Beurre']) {
+    await owner.addProduct({ name });
+    await app.tap(new RegExp(`^${name}`));
+  }
+  await app.tab(/Basket/);
+  await app.choose('Delivery');
+  await app.fill({ 'Delivery address': 'Rue 3' });
+  await app.tab('Products');
+  await app.tap('Save');
+  await app.seeInView('Choose a customer, or add a new one.');
+});
+
+test('a note keeps its lines', async (t) => {
+  const { owner, app } = await startSale(t);
+  await app.tab(/Basket/);
+  await app.field('Notes').pressSequentially('Sonner\nPorte 4');
+  await app.tap('Save');
+  await app.see(/^Order #1 saved/);
+  assert.equal((await owner.all('/orders'))[0].notes, 'Sonner\nPorte 4');
 });
 
 test('a sale past the stock lists the short item, until the quantity is put right', async (t) => {

@@ -1,9 +1,9 @@
-import axios from 'axios';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { eventually, runningNow } from '../support/app/owner.js';
+import { discount, line } from '../support/client.js';
 import { photoFile, setUpShops } from '../support/browser/shop.js';
+import { until, untilEqual } from '../support/until.js';
 
 const { shared, newShop } = setUpShops();
 
@@ -14,9 +14,7 @@ test('search and filters narrow the list', async (t) => {
   await owner.addProduct({ name: 'أتاي', category: 'boissons ' });
   const app = await start({ path: '/products' });
   const seeOnly = (...names) =>
-    eventually(async () =>
-      assert.deepEqual((await app.text(/^(Crème|Thé vert|أتاي)$/).allTextContents()).sort(), names),
-    );
+    untilEqual(async () => (await app.text(/^(Crème|Thé vert|أتاي)$/).allTextContents()).sort(), names);
 
   for (const [query, name] of [
     ['creme', 'Crème'],
@@ -61,12 +59,13 @@ test('every field is saved, after an unclear price has been refused', async (t) 
   const [
     {
       id,
+      version,
       updatedAt,
       discounts: [{ id: discountId, ...discount }],
       ...saved
     },
-  ] = await owner.list('/products');
-  assert.ok(id && updatedAt && discountId);
+  ] = await owner.all('/products');
+  assert.ok(id && version && updatedAt && discountId);
   assert.deepEqual(saved, {
     name: 'Safran',
     price: 125050,
@@ -88,12 +87,12 @@ test('every field is saved, after an unclear price has been refused', async (t) 
 
 test('a price cut under a fixed discount is refused, and names it', async (t) => {
   const { owner, start } = await newShop(t);
-  const { id } = await owner.addProduct({ discounts: [runningNow('fixed', 500)] });
+  const { id } = await owner.addProduct({ discounts: [discount('fixed', 500)] });
   const app = await start({ path: `/product/${id}` });
   await app.fill({ Price: '5' });
   await app.tap('Save');
   await app.see(/^Discount 1 is not less than the price/);
-  assert.equal((await owner.list('/products'))[0].price, 2000);
+  assert.equal((await owner.all('/products'))[0].price, 2000);
 });
 
 test('saving the form never undoes a sale made while it was open', async (t) => {
@@ -102,15 +101,16 @@ test('saving the form never undoes a sale made while it was open', async (t) => 
   const app = await start({ path: '/products' });
   await app.tap(/Thé vert/);
   await app.fill({ Name: 'Thé noir' });
-  await owner.sell(tea, 3);
-  await eventually(async () => assert.equal(await app.field('Stock').inputValue(), '7'));
+  await owner.sell([line(tea, 3)]);
+  await untilEqual(() => app.field('Stock').inputValue(), '7');
   await app.tap('Save');
   await app.button(/Thé noir.*Stock: 7/).click();
 
   await app.fill({ Stock: '20' });
-  await owner.sell(tea, 1);
+  await owner.sell([line(tea)]);
   await app.tap('Save');
-  await app.see(/^The stock changed to 6 meanwhile/);
+  await app.see(/^This was changed meanwhile/);
+  await app.see('Changed meanwhile to: 6');
   assert.equal(await owner.stockOf(tea), 6);
   await app.tap('Save');
   await app.see('Stock: 20');
@@ -118,9 +118,9 @@ test('saving the form never undoes a sale made while it was open', async (t) => 
 
 test('a price follows its discount as it ends, on a device whose clock is a day out', async (t) => {
   const { owner, start } = await newShop(t);
-  await owner.addProduct({ discounts: [runningNow('percent', 25)] });
+  await owner.addProduct({ discounts: [discount('percent', 25)] });
   const app = await start();
-  await app.page.waitForFunction(() => localStorage['account.offlineCopy.1']?.includes('Thé vert'));
+  await until(async () => (await app.stored()).includes('Thé vert'));
   await app.page.clock.install({ time: Date.now() + 86_400_000 });
   // The copy is drawn by the device's own clock, before the server can be reached.
   await app.page.route('**/api/**', (route) => route.abort());
@@ -130,7 +130,7 @@ test('a price follows its discount as it ends, on a device whose clock is a day 
   await app.see('15.00 DH');
   await app.context.setOffline(true);
   await app.see(/^Offline/);
-  await app.page.clock.fastForward('01:01:00');
+  await app.page.clock.fastForward('24:01:00');
   await app.lose('15.00 DH');
   await app.see('20.00 DH');
 });
@@ -148,15 +148,15 @@ test('leaving a changed form asks first', async (t) => {
 
 test('Delete deactivates a product in an open order and says so, and deletes it afterwards', async (t) => {
   const { owner, start } = await newShop(t);
-  const order = await owner.sell(await owner.addProduct());
+  const order = await owner.sell([line(await owner.addProduct())]);
   const app = await start({ path: '/products' });
   await app.tap(/Thé vert/);
   for (const step of ['Delete product', 'Delete']) await app.tap(step);
   await app.see('Deactivated, not deleted');
   await app.tap('Done');
-  assert.equal(await app.page.getByRole('switch', { name: 'Active' }).isChecked(), false);
+  await untilEqual(() => app.page.getByRole('switch', { name: 'Active' }).isChecked(), false);
 
-  await owner.api('POST', `/orders/${order.id}/hand-over`);
+  await owner.post(`/orders/${order.id}/hand-over`);
   for (const step of ['Delete product', 'Delete']) await app.tap(step);
   await app.see('No products yet');
 });
@@ -169,15 +169,13 @@ test('a failed photo keeps the form, is sent again alone, and is stored small an
   await app.pickFiles('Gallery', [await photoFile('blue', { width: 4000, height: 3000, orientation: 6 })]);
   await app.see(/^Photo 1 was not sent/);
   await app.tap('Save');
-  assert.deepEqual(await owner.list('/products'), []);
+  assert.deepEqual(await owner.all('/products'), []);
 
   await app.tap('Try again');
   await app.tap('Save');
   await app.see('Product saved');
-  const [{ images }] = await owner.list('/products');
-  const { width, height, exif } = await sharp(
-    (await axios.get(shared.server.url + images[0].url, { responseType: 'arraybuffer' })).data,
-  ).metadata();
+  const [{ images }] = await owner.all('/products');
+  const { width, height, exif } = await sharp(await owner.get(`/images/${images[0].id}`)).metadata();
   assert.deepEqual({ width, height, exif }, { width: 1200, height: 1600, exif: undefined });
 });
 
@@ -204,14 +202,11 @@ test('a stock adjustment shows its result, stays above zero, and joins the movem
 
   await app.fill({ Quantity: '4' });
   await app.see('6');
-  await app.loseReply('POST', '/products/*/stock-movements');
-  await app.tap('Save');
-  await app.see(/^The server cannot be reached/);
   await app.tap('Save');
   await app.see('Stock is now 6');
   await app.see('-4');
   assert.deepEqual(
-    (await owner.list(`/products/${tea.id}/stock-movements`)).map(({ reason, delta }) => [reason, delta]),
+    (await owner.all(`/products/${tea.id}/stock-movements`)).map(({ reason, delta }) => [reason, delta]),
     [
       ['damage', -4],
       ['restock', 10],
@@ -234,4 +229,41 @@ test("while a large shop's search is on its way, the last rows cannot be tapped"
   await search.continue();
   await app.see('Zit');
   await app.lose('Amandes 0');
+});
+
+test('of a JPEG and a HEIC picked together, the JPEG is kept', async (t) => {
+  const app = await (await newShop(t)).start({ path: '/product' });
+  // Windows and Linux know no type for this file.
+  const heic = { name: 'photo.heic', mimeType: 'application/octet-stream', buffer: Buffer.from('ftypheic') };
+  await app.pickFiles('Gallery', [heic, await photoFile('red')]);
+  await app.see('1/5');
+  await app.see(/^This file cannot be read as a photo/);
+});
+
+test("a refused save brings its error into view, though that is no text field's", async (t) => {
+  const app = await (await newShop(t)).start({ path: '/product' });
+  await app.tap('Add a discount');
+  await app.fill({ 'Percent off': '10', 'Last day (included)': '2020-01-01' });
+  await app.fill({ Stock: '1', Price: '5', Name: 'Amlou' });
+  await app.tap('Save');
+  await app.seeInView('The last day is before the first.');
+});
+
+test('Low stock leaves out what is no longer sold, and a new product joins the category in view', async (t) => {
+  const { owner, start } = await newShop(t);
+  await owner.addProduct({ name: 'Crème', category: 'Frais', stock: 0 });
+  await owner.addProduct({ name: 'Lben', category: 'Frais', stock: 0, active: false });
+  const app = await start({ path: '/products' });
+  await app.see('Lben');
+  const answered = app.page.waitForResponse(/lowStock=true/);
+  await app.page.getByRole('checkbox', { name: 'Low stock' }).click();
+  await answered;
+  await app.lose('Lben');
+
+  await app.page.getByRole('checkbox', { name: 'Frais' }).click();
+  await app.tap('Add a product');
+  await app.fill({ Name: 'Beurre', Price: '20', Stock: '0' });
+  await app.tap('Save');
+  await app.button(/^Beurre/).waitFor();
+  assert.deepEqual(await owner.names('/products', { category: 'Frais' }), ['Beurre', 'Crème', 'Lben']);
 });

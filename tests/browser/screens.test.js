@@ -2,10 +2,8 @@
 import axe from 'axe-core';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ar } from '../../src/i18n/ar.js';
-import { en } from '../../src/i18n/en.js';
-import { fr } from '../../src/i18n/fr.js';
-import { PASSWORD, STORE, runningNow } from '../support/app/owner.js';
+import { textsIn } from '../../src/i18n/texts/index.js';
+import { PASSWORD, discount, line } from '../support/client.js';
 import { photoFile, setUpShops } from '../support/browser/shop.js';
 
 const { open, newShop } = setUpShops();
@@ -35,7 +33,7 @@ async function stockShop(owner) {
     price: 1_234_550,
     stock: 125_000,
     category: 'Huiles et condiments',
-    discounts: [runningNow('percent', 25)],
+    discounts: [discount('percent', 25)],
   });
   const tea = await owner.addProduct({
     name: LONG_ARABIC,
@@ -44,32 +42,27 @@ async function stockShop(owner) {
     category: 'مشروبات',
   });
   await owner.addProduct({ name: 'Sucre 2 kg', stock: 0, active: false });
-  await owner.sell(oil, 12, { handOver: true });
+  await owner.sell([line(oil, 12)], { handOver: true });
   const customer = { name: 'Association des résidents du quartier administratif', phone: '+212600000001' };
-  await owner.orderOnline(
-    [
-      [oil, 2],
-      [tea, 4],
-    ],
-    {
-      customer,
-      notes: 'المرجو الاتصال قبل الوصول',
-      address: 'Résidence des Orangers, immeuble 12, appartement 34, Casablanca',
-    },
-  );
-  return tea;
+  await owner.orderOnline([line(oil, 2), line(tea, 4)], {
+    customer,
+    notes: 'المرجو الاتصال قبل الوصول',
+    address: 'Résidence des Orangers, immeuble 12, appartement 34, Casablanca',
+  });
+  return { oil, tea };
 }
 
-for (const [name, locale, words, look] of [
-  ['French', 'fr', fr, {}],
-  ['Arabic', 'ar', ar, {}],
-  ['English, dark', 'en', en, { colorScheme: 'dark' }],
-  ['French, large text', 'fr', fr, { textSize: '140%' }],
-  ['Arabic, large text', 'ar', ar, { textSize: '140%' }],
-  ['English, large text', 'en', en, { textSize: '140%' }],
+for (const [name, locale, look] of [
+  ['French', 'fr', {}],
+  ['Arabic', 'ar', {}],
+  ['English, dark', 'en', { colorScheme: 'dark' }],
+  ['French, large text', 'fr', { textSize: '140%' }],
+  ['Arabic, large text', 'ar', { textSize: '140%' }],
+  ['English, large text', 'en', { textSize: '140%' }],
 ]) {
   test(`every screen fits and has no serious fault of access: ${name}`, async (t) => {
     const { textSize = '100%', ...options } = look;
+    const words = textsIn(locale);
     const faults = [];
     let count = 0;
 
@@ -105,11 +98,12 @@ for (const [name, locale, words, look] of [
     await visitor.fill({ [words.store.phone]: '06 00 00 00 01' });
     await inspect(visitor, 'store-setup');
 
-    const { owner, start } = await newShop(t, { locale, store: { ...STORE, name: LONG_FRENCH } });
+    const { owner, start } = await newShop(t, { locale });
+    await owner.patch('/store', { name: LONG_FRENCH });
     const app = await start({ locale, path: '/products', ...options });
     await app.see(words.products.empty);
     await inspect(app, 'no-products');
-    const tea = await stockShop(owner);
+    const { oil, tea } = await stockShop(owner);
     await app.page.reload();
     await app.see(LONG_FRENCH);
     await inspect(app, 'products');
@@ -134,6 +128,11 @@ for (const [name, locale, words, look] of [
       .scrollIntoViewIfNeeded();
     await inspect(app, 'stock-movements');
     await app.tap(words.common.back);
+    await app.fill({ [words.product.price]: '900' });
+    await owner.patch(`/products/${oil.id}`, { price: 1_234_500 });
+    await app.tap(words.common.save);
+    await app.see(words.failure.changed_meanwhile);
+    await inspect(app, 'product-changed-meanwhile');
     await app.tap(words.common.save);
 
     await app.tab(words.orders.title);
@@ -147,7 +146,7 @@ for (const [name, locale, words, look] of [
     await app.tap(words.order.actions.reject);
     await inspect(app, 'order-reject');
     await app.tap(words.order.keep);
-    await owner.api('POST', `/products/${tea.id}/stock-movements`, { delta: 5, reason: 'restock' });
+    await owner.post(`/products/${tea.id}/stock-movements`, { delta: 5, reason: 'restock' });
     await app.tap(words.order.actions.accept);
     await app.button(words.order.actions.prepare).waitFor();
     await inspect(app, 'order-accepted');
@@ -168,8 +167,21 @@ for (const [name, locale, words, look] of [
     await app.tap(words.order.handOverYes);
 
     await app.tab(words.more.title);
-    owner.writeOrder([[tea, 1]]);
-    await app.button(words.orders.dismiss).waitFor();
+    await app.tap(words.more.edit);
+    await app.fill({ [words.store.address]: 'Rue 4' });
+    await inspect(app, 'store');
+    const saving = await app.holdNext('PATCH /store', () => app.tap(words.common.save));
+    await app.tap(words.common.back);
+    await app.see(words.leave.savingTitle);
+    await inspect(app, 'still-saving');
+    await app.tap(words.leave.yes);
+    await saving.drop();
+    await app.see(words.outcome.unsaved);
+    await inspect(app, 'not-saved');
+    await app.tap(words.common.dismiss);
+
+    owner.writeOrder([line(tea)]);
+    await app.button(words.common.dismiss).waitFor();
     await inspect(app, 'more-banner');
     await app.context.setOffline(true);
     await app.see(words.offline.title);

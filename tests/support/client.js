@@ -1,7 +1,9 @@
 // Calls the API over real HTTP, as the app does.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import WebSocket from 'ws';
+import { placeOnlineOrder } from '../../scripts/demo/channel.js';
 import { until } from './until.js';
 
 export const PASSWORD = 'a long sample password';
@@ -11,6 +13,8 @@ export const STORE = {
   phone: '+212600000000',
   address: '1 rue Atlas',
 };
+
+export const CUSTOMER = { name: 'Client Essai', phone: '+212600000001' };
 
 export const newEmail = () => `${randomUUID()}@example.com`;
 export const line = (product, qty = 1) => ({ productId: product.id, qty });
@@ -149,6 +153,22 @@ export class Client {
     });
   }
 
+  /** Writes an order as the customer channel does, on SQLite, and gives its id. */
+  writeOrder(items, details) {
+    const order = {
+      storeId: this.storeId,
+      customer: CUSTOMER,
+      address: 'Rue 2, Casablanca',
+      items,
+      ...details,
+    };
+    return placeOnlineOrder(join(this.dataDir, 'store.db'), order);
+  }
+
+  orderOnline(items, details) {
+    return this.takenIn(this.writeOrder(items, details));
+  }
+
   async listen() {
     const socket = openSocket(this.url, { type: 'auth', token: this.token });
     await until(() => socket.ofType('ready').length > 0);
@@ -174,4 +194,23 @@ export async function signUp(url, fields) {
 export async function openStore(url, fields) {
   const owner = await signUp(url, fields);
   return Object.assign(owner, { storeId: (await owner.post('/store', STORE)).id });
+}
+
+/** An owner's client beside the app under test. It is a second device, and the customer channel. */
+export async function signInBeside({ url, dataDir }, email) {
+  const { token, profile } = await new Client(url).post('/auth/sign-in', { email, password: PASSWORD });
+  return Object.assign(new Client(url, token), {
+    id: profile.id,
+    email,
+    storeId: profile.storeId,
+    profile,
+    dataDir,
+  });
+}
+
+/** A new owner with an empty store. `account` is a session of its own, for the app under test. */
+export async function openStoreBeside(server, fields) {
+  const { email, token } = await openStore(server.url, { locale: 'en', ...fields });
+  const owner = await signInBeside(server, email);
+  return Object.assign(owner, { account: { token, profile: owner.profile } });
 }

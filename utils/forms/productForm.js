@@ -1,4 +1,4 @@
-import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
 import { formatAmount, parseAmount } from '../money.js';
 import { parsePercent, parseWhole } from '../numbers.js';
 import { discountErrors, discountedPrice } from '../pricing.js';
@@ -24,17 +24,18 @@ const DEFAULT_DISCOUNT_DAYS = 7;
  * What the form shows for a product, or for a new one.
  * @param {Product | undefined} product
  * @param {Locale} locale
+ * @param {string} [newIn] The category in which a new one starts.
  */
-export const productValues = (product, locale) => ({
+export const productValues = (product, locale, newIn = '') => ({
   name: product?.name ?? '',
   price: product ? formatAmount(product.price, locale) : '',
   stock: product ? String(product.stock) : '',
   description: product?.description ?? '',
-  category: product?.category ?? '',
+  category: product ? (product.category ?? '') : newIn,
   lowStockThreshold: product?.lowStockThreshold ? String(product.lowStockThreshold) : '',
   active: product?.active ?? true,
   /** @type {PhotoValue[]} */
-  photos: (product?.images ?? []).map(({ id, url, thumbnailUrl }) => ({
+  images: (product?.images ?? []).map(({ id, url, thumbnailUrl }) => ({
     key: id,
     uri: url,
     thumbnailUri: thumbnailUrl,
@@ -91,20 +92,25 @@ export function readProduct(values, now) {
     })),
   }));
   const { price = 0, discounts = [] } = reading.value ?? {};
-  return withErrors(reading, discountErrors({ price, discounts }, now));
+  // Photos added on two devices at once can pass the limit.
+  const tooMany = values.images.length > LIMITS.photos;
+  return withErrors(reading, [
+    ...discountErrors({ price, discounts }, now),
+    ...(tooMany ? [/** @type {const} */ ({ field: 'images', code: 'too_many', limit: LIMITS.photos })] : []),
+  ]);
 }
 
 /**
  * Only what the owner changed, so that saving undoes nothing done elsewhere while the form was open.
  * @param {ProductInput} product The whole form, read.
- * @param {ProductValues} values
- * @param {ProductValues} seen What the form showed before the owner's changes.
+ * @param {{ changed: string[], seen: Partial<Product> }} edit
  * @returns {ProductChange}
  */
-export function productChange(product, values, seen) {
-  const changed = Object.entries(product).filter(([field]) => {
-    const shownAs = /** @type {keyof ProductValues} */ (field === 'imageIds' ? 'photos' : field);
-    return !isEqual(values[shownAs], seen[shownAs]);
-  });
-  return { ...Object.fromEntries(changed), stockSeen: Number(seen.stock) };
-}
+export const productChange = (product, { changed, seen }) => ({
+  ...pick(
+    product,
+    changed.map((name) => (name === 'images' ? 'imageIds' : name)),
+  ),
+  stockSeen: seen.stock,
+  seen,
+});

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { parseWhole } from '../numbers.js';
-import { orderTotals, priceLine } from '../pricing.js';
+import { quoteOrder } from '../quote.js';
 import { orderSchema } from '../schemas.js';
 import { readForm, withErrors } from './readForm.js';
 
@@ -56,18 +56,26 @@ export function withStep(lines, product, step) {
   return qty < 1 ? lines.filter((other) => other !== line) : withQuantity(lines, product, String(qty));
 }
 
-/** Takes in newer copies of the basket's products. @param {BasketLine[]} lines @param {Product[]} products */
-export const withProducts = (lines, products) =>
+/**
+ * Takes in newer copies of the basket's products. A deleted one becomes inactive, which the form points out.
+ * @param {BasketLine[]} lines
+ * @param {{ products: Product[], deletedIds?: string[] }} news
+ */
+export const withNews = (lines, { products, deletedIds = [] }) =>
   lines.map((line) => {
-    const product = products.find(
-      ({ id, updatedAt }) => id === line.product.id && updatedAt >= line.product.updatedAt,
-    );
-    return product && product !== line.product ? { ...line, product } : line;
+    const product = deletedIds.includes(line.product.id)
+      ? { ...line.product, active: false }
+      : products.reduce(
+          (best, other) => (other.id === best.id && other.version > best.version ? other : best),
+          line.product,
+        );
+    return product === line.product ? line : { ...line, product };
   });
 
 /** @param {BasketLine[]} lines @param {number} now */
 export const basketTotal = (lines, now) =>
-  orderTotals(lines.map((line) => priceLine(line.product, quantityOf(line), now))).total;
+  quoteOrder({ lines: lines.map((line) => ({ product: line.product, qty: quantityOf(line) })), at: now })
+    .total;
 
 /** The screen adds `expectedTotal`, since that must be the very total it shows. @param {SaleValues} values */
 export function readSale(values) {

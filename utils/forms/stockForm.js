@@ -11,6 +11,10 @@ import { readForm, withErrors } from './readForm.js';
 /** @type {StockValues} */
 export const NO_ADJUSTMENT = { direction: 'add', delta: '', reason: 'restock' };
 
+/** Starts with what is missing, where an order needs more than is in stock. @param {number} missing */
+export const adjustmentFor = (missing) =>
+  missing > 0 ? { ...NO_ADJUSTMENT, delta: String(missing) } : NO_ADJUSTMENT;
+
 const SIGN = /^[-+−–]/;
 const USUAL_REASON = /** @type {const} */ ({ add: 'restock', remove: 'damage' });
 

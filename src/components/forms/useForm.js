@@ -1,20 +1,25 @@
 import { getIn, setIn, useFormik } from 'formik';
-import isEqual from 'lodash/isEqual';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { fieldErrorsOf } from '../../../utils/failure.js';
-import { failureText, fieldErrorText } from '../../i18n/failures';
+import { fieldErrorText } from '../../i18n/failures';
 import { useWords } from '../../i18n/useWords';
 
 /** @import { Failure } from '../../../utils/failure.js' */
 
 /**
- * Refusals that belong to one field, though the server names none.
- * @type {Partial<Record<Failure['code'], string>>}
+ * "Check the fields marked in red" is for errors that have a field.
+ * @param {Failure | undefined} refusal
+ * @param {object} values
+ * @returns {Failure | undefined}
  */
-const BLAMED_FIELD = { email_taken: 'email', stock_changed: 'stock' };
+function explained(refusal, values) {
+  const isShown = fieldErrorsOf(refusal).some(({ field }) => field.split(/\W/)[0] in values);
+  return refusal?.code === 'invalid' && !isShown ? { code: 'refused' } : refusal;
+}
 
 /**
  * A form that checks a field once it is left and then on each change, and shows the server's reason at its field.
+ * Give it to its `Screen` or `Dialog`, which locks it while it saves.
  * @template {import('formik').FormikValues} Values
  * @template Request
  * @param {Values} initialValues
@@ -22,52 +27,43 @@ const BLAMED_FIELD = { email_taken: 'email', stock_changed: 'stock' };
  */
 export function useForm(initialValues, read) {
   const words = useWords();
-  const formik = useFormik({ initialValues, onSubmit: async (values) => read(values) });
-  const { values, setFormikState } = formik;
-  const [seen, setSeen] = useState(initialValues);
-  const [refusal, setRefusal] = useState(/** @type {Failure | undefined} */ (undefined));
-  const [saving, setSaving] = useState(false);
-  const busy = useRef(false);
+  // `submit` is given its own way to save, since a form can have two buttons.
+  const formik = useFormik({ initialValues, onSubmit() {} });
+  const { values, submitCount: attempts, isSubmitting: saving, setFormikState } = formik;
+  const refusal = /** @type {Failure | undefined} */ (formik.status);
   const inputs = useRef(/** @type {Map<string, { focus(): void } | null>} */ (new Map()));
-
-  const submitted = formik.submitCount > 0;
-  const { errors = [] } = read(values);
+  const reading = read(values);
+  const { errors = [] } = reading;
 
   /** @param {string} name @param {boolean} [isAmount] */
   function errorAt(name, isAmount) {
-    const checked = submitted || getIn(formik.touched, name) === true;
-
+    const checked = attempts > 0 || getIn(formik.touched, name) === true;
     const error = [...(checked ? errors : []), ...fieldErrorsOf(refusal)].find(({ field }) => field === name);
-    if (error) return fieldErrorText(words, error, isAmount);
-    return refusal && BLAMED_FIELD[refusal.code] === name ? failureText(words, refusal) : undefined;
+    return error && fieldErrorText(words, error, isAmount);
   }
 
-  /** Brings the first of these fields into view. @param {(string | undefined)[]} names */
-  function focusFirst(names) {
-    const [, input] = [...inputs.current].find(([name, mounted]) => mounted && names.includes(name)) ?? [];
-    input?.focus();
-  }
+  const focusFirstError = useEffectEvent(() =>
+    [...inputs.current].find(([name, input]) => input && errorAt(name))?.[1]?.focus(),
+  );
+  useEffect(() => {
+    if (attempts > 0 && !saving) focusFirstError();
+  }, [attempts, saving]);
 
   /**
-   * Gives the request to `save` if the form is right, and otherwise the errors to `onErrors`. Taps are ignored meanwhile.
+   * Gives the request to `save` if the form is right, and otherwise calls `onErrors`.
    * @param {(request: Request) => Promise<Failure | undefined | void>} save
-   * @param {(fields: string[]) => void} [onErrors]
+   * @param {() => void} [onErrors]
    */
   async function submit(save, onErrors) {
-    if (busy.current) return;
-    busy.current = true;
-    setSaving(true);
-    setRefusal(undefined);
+    if (saving) return;
+    formik.setStatus(undefined);
+    await formik.submitForm();
     try {
-      const reading = /** @type {ReturnType<typeof read>} */ (await formik.submitForm());
       const failure = reading.errors ? undefined : ((await save(reading.value)) ?? undefined);
-      setRefusal(failure);
-      const fields = (reading.errors ?? fieldErrorsOf(failure)).map(({ field }) => field);
-      if (fields.length > 0) onErrors?.(fields);
-      focusFirst([...fields, failure && BLAMED_FIELD[failure.code]]);
+      formik.setStatus(failure);
+      if (reading.errors || failure?.code === 'invalid') onErrors?.();
     } finally {
-      busy.current = false;
-      setSaving(false);
+      formik.setSubmitting(false);
     }
   }
 
@@ -80,39 +76,30 @@ export function useForm(initialValues, read) {
 
   /** A change by the owner, after which the last refusal may no longer hold. */
   const update = useCallback(
-    (/** @type {(values: Values) => Values} */ change) => {
-      setRefusal(undefined);
-      absorb(change);
-    },
-    [absorb],
+    (/** @type {(values: Values) => Values} */ change) =>
+      setFormikState((state) => ({ ...state, values: change(state.values), status: undefined })),
+    [setFormikState],
   );
 
   /** @param {string} name @param {unknown} value */
   const set = (name, value) => update((current) => setIn(current, name, value));
 
   /** @type {Failure | undefined} */
-  const failure = submitted && errors.length > 0 ? { code: 'invalid', details: errors } : refusal;
+  const failure =
+    attempts > 0 && errors.length > 0 ? { code: 'invalid', details: errors } : explained(refusal, values);
 
   return {
     values,
-    /** What the form showed before the owner's changes. */
-    seen,
-    dirty: !isEqual(values, seen),
+    dirty: formik.dirty,
     saving,
+    attempts,
     failure,
     errorAt,
     submit,
     absorb,
     update,
-    setSeen,
     set,
-    forgetRefusal: () => setRefusal(undefined),
-
-    /** @param {Values} fresh */
-    reset(fresh) {
-      formik.resetForm({ values: fresh });
-      setSeen(fresh);
-    },
+    reset: (/** @type {Values} */ fresh) => formik.resetForm({ values: fresh }),
 
     /** The props of a text field. @param {string} name @param {{ isAmount?: boolean }} [options] */
     field: (name, { isAmount } = {}) => ({
@@ -127,6 +114,7 @@ export function useForm(initialValues, read) {
 }
 
 /**
+ * What the fields of a form need of it.
  * @template {import('formik').FormikValues} Values
- * @typedef {ReturnType<typeof useForm<Values, any>>} Form
+ * @typedef {Omit<ReturnType<typeof useForm<Values, any>>, 'submit'>} Form
  */

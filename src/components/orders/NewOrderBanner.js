@@ -10,7 +10,8 @@ import { useWords } from '../../i18n/useWords';
 const useStyles = themed((colors) => ({
   // It floats, so that nothing moves under a thumb that is on its way.
   layer: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'box-none' },
-  margin: { ...column, padding: space.xs },
+  // It leaves Back uncovered.
+  margin: { ...column, padding: space.xs, paddingStart: height.touch + space.sm },
   banner: {
     minHeight: height.row,
     backgroundColor: colors.attentionGround,
@@ -48,7 +49,7 @@ export function NewOrderBanner({ order, onOpen, onDismiss }) {
               </Stack>
             </Row>
           </Tap>
-          <IconButton icon="x" color="attention" label={t('orders.dismiss')} onPress={onDismiss} />
+          <IconButton icon="x" color="attention" label={t('common.dismiss')} onPress={onDismiss} />
         </Row>
       </View>
     </View>

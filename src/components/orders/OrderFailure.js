@@ -9,34 +9,47 @@ import { FailureNotice } from '../forms/FailureNotice';
 
 const styles = StyleSheet.create({ shortages: { maxHeight: 168 } });
 
+/** @import { Shortage } from '../../../utils/types.js' */
+
+/** @param {{ shortage: Shortage }} props */
+function ShortItem({ shortage: { name, requested, available, deleted } }) {
+  const { t, format } = useWords();
+  const figures = { requested: format.whole(requested), available: format.whole(available) };
+  return (
+    <Row>
+      <Stack grow>
+        <Text typed strong color="error">
+          {name}
+        </Text>
+        <Text size="small" color="error">
+          {t(deleted ? 'order.shortDeleted' : 'order.shortage', figures)}
+        </Text>
+      </Stack>
+      {!deleted && <Icon name="chevron-right" color="error" />}
+    </Row>
+  );
+}
+
 /**
- * Why an order was refused. Each short item leads to its stock.
- * @param {{ failure: import('../../../utils/failure.js').Failure | undefined, onAdjust: (productId: string) => void }} props
+ * Why an order was refused. Each short item that still exists leads to its stock.
+ * @param {{ failure: import('../../../utils/failure.js').Failure | undefined, onAdjust: (shortage: Shortage) => void }} props
  */
 export function OrderFailure({ failure, onAdjust }) {
-  const { t, format } = useWords();
+  const { t } = useWords();
   if (failure?.code !== 'insufficient_stock') return <FailureNotice failure={failure} />;
+  const canAdjust = failure.details.some(({ deleted }) => !deleted);
   return (
-    <Notice text={t('order.shortStock')}>
+    <Notice text={t(canAdjust ? 'order.shortStock' : 'failure.insufficient_stock')}>
       <ScrollView style={styles.shortages}>
-        {failure.details.map(({ productId, name, requested, available }) => (
-          <Tap key={productId} onPress={() => onAdjust(productId)}>
-            <Row>
-              <Stack grow>
-                <Text typed strong color="error">
-                  {name}
-                </Text>
-                <Text size="small" color="error">
-                  {t('order.shortage', {
-                    requested: format.whole(requested),
-                    available: format.whole(available),
-                  })}
-                </Text>
-              </Stack>
-              <Icon name="chevron-right" color="error" />
-            </Row>
-          </Tap>
-        ))}
+        {failure.details.map((shortage) =>
+          shortage.deleted ? (
+            <ShortItem key={shortage.productId} shortage={shortage} />
+          ) : (
+            <Tap key={shortage.productId} onPress={() => onAdjust(shortage)}>
+              <ShortItem shortage={shortage} />
+            </Tap>
+          ),
+        )}
       </ScrollView>
     </Notice>
   );

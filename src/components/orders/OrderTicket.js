@@ -15,7 +15,7 @@ function Line({ item }) {
         <Text color="muted">
           {t('order.times', { qty: format.whole(item.qty), price: format.money(item.unitPrice) })}
         </Text>
-        <Text>{format.money(item.unitPrice * item.qty)}</Text>
+        <Text>{format.money(item.lineTotal + item.lineDiscount)}</Text>
       </Row>
       {item.lineDiscount > 0 && (
         <Row spread wrap>

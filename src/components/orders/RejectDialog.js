@@ -23,6 +23,7 @@ export function RejectDialog({ disabled, onReject, onClose }) {
   return (
     <Dialog
       title={t('order.rejectTitle')}
+      form={form}
       onClose={onClose}
       actions={
         <>
@@ -34,7 +35,7 @@ export function RejectDialog({ disabled, onReject, onClose }) {
             disabled={disabled}
             onPress={() => form.submit(onReject)}
           />
-          <Button kind="quiet" label={t('order.keep')} onPress={onClose} />
+          <Button kind="quiet" label={t(form.saving ? 'common.dismiss' : 'order.keep')} onPress={onClose} />
         </>
       }
     >
@@ -51,7 +52,7 @@ export function RejectDialog({ disabled, onReject, onClose }) {
           );
         })}
       </Row>
-      <TextField label={t('order.rejectReason')} {...form.field('reason')} />
+      <TextField label={t('order.rejectReason')} multiline {...form.field('reason')} />
     </Dialog>
   );
 }

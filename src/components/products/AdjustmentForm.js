@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Card, Divider } from '@kit/Card';
 import { Choice } from '@kit/Choice';
 import { Field, FieldError } from '@kit/Field';
@@ -27,22 +28,26 @@ function Figure({ label, stock, color }) {
 /**
  * @param {object} props
  * @param {import('../../../utils/types.js').Product} props.product
+ * @param {number | undefined} props.needed By the order that led here.
  * @param {import('../forms/useForm').Form<import('../../../utils/forms/stockForm.js').StockValues>} props.form
  */
-export function AdjustmentForm({ product, form }) {
+export function AdjustmentForm({ product, needed, form }) {
   const { t, format } = useWords();
-  const after = product.stock + (readAdjustment(form.values).value?.delta ?? 0);
+  // During a save, the product's stock may already hold this very change.
+  const [stock, setStock] = useState(product.stock);
+  if (!form.saving && stock !== product.stock) setStock(product.stock);
+  const after = stock + (readAdjustment(form.values).value?.delta ?? 0);
   return (
     <Card>
       <Text typed strong>
         {product.name}
       </Text>
       <Row aria-live="polite">
-        <Figure label={t('stock.now')} stock={product.stock} />
+        <Figure label={t('stock.now')} stock={stock} />
         <Icon name="chevron-right" color="muted" />
         <Figure label={t('stock.after')} stock={after} color={after < 0 ? 'error' : 'primary'} />
       </Row>
-      {after < 0 && <FieldError error={t('stock.belowZero', { stock: format.whole(product.stock) })} />}
+      {after < 0 && <FieldError error={t('stock.belowZero', { stock: format.whole(stock) })} />}
       <Divider />
       <Choice
         label={t('stock.direction')}
@@ -55,6 +60,7 @@ export function AdjustmentForm({ product, form }) {
       />
       <CountField
         label={t('stock.amount')}
+        hint={needed === undefined ? undefined : t('stock.needed', { needed: format.whole(needed) })}
         {...form.field('delta')}
         onChange={(delta) => form.update((values) => withDelta(values, delta))}
       />

@@ -39,6 +39,7 @@ export function CategoryField({ categories, field }) {
           { value: NEW, label: t('product.newCategory') },
         ]}
         value={naming ? NEW : field.value}
+        error={naming ? undefined : field.error}
         onChange={pick}
       />
       {naming && <TextField label={t('product.categoryName')} {...field} onChange={name} />}

@@ -3,6 +3,7 @@ import { Button, IconButton } from '@kit/Button';
 import { Card, Divider } from '@kit/Card';
 import { Choice } from '@kit/Choice';
 import { DayField } from '@kit/DayField';
+import { FieldError } from '@kit/Field';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { DISCOUNT_KINDS } from '../../../utils/choices.js';
@@ -72,12 +73,13 @@ function Discount({ form, index, price }) {
       <DayField
         label={t('discounts.firstDay')}
         {...showing(dayOf(startsAt))}
+        error={form.errorAt(`${at}.startsAt`)}
         onChange={(day) => form.set(`${at}.startsAt`, startOfDay(day))}
       />
       <DayField
         label={t('discounts.lastDay')}
         {...showing(lastDayBefore(endsAt))}
-        error={endsAt <= startsAt ? t('field.ends_before_start') : undefined}
+        error={endsAt <= startsAt ? t('field.ends_before_start') : form.errorAt(`${at}.endsAt`)}
         onChange={(day) => form.set(`${at}.endsAt`, endOfDay(day))}
       />
       <Divider />
@@ -95,6 +97,7 @@ export function DiscountsCard({ form }) {
       {discounts.map((_discount, index) => (
         <Discount key={index} form={form} index={index} price={preview.discounts[index]?.price} />
       ))}
+      <FieldError error={form.errorAt('discounts')} />
       {discounts.length > 0 && preview.price > 0 && (
         <Row spread wrap>
           <Text>{t('discounts.priceNow')}</Text>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button, IconButton } from '@kit/Button';
 import { Card } from '@kit/Card';
 import { Carousel } from '@kit/Carousel';
+import { FieldError } from '@kit/Field';
 import { Notice } from '@kit/Notice';
 import { ProgressBar } from '@kit/ProgressBar';
 import { Row, Stack } from '@kit/Stack';
@@ -72,12 +73,13 @@ function Upload({ place, upload: { progress, failure }, disabled, onRetry }) {
  * @param {PhotoValue[]} props.photos
  * @param {Record<string, UploadState | undefined>} props.uploads The photos not yet on the server, by key.
  * @param {string | undefined} props.problem Why the last pick fell short.
+ * @param {string | undefined} props.error
  * @param {boolean} props.disabled
  * @param {(source: 'camera' | 'gallery') => void} props.onPick
  * @param {(photo: PhotoValue) => void} props.onRetry
  * @param {(photos: PhotoValue[]) => void} props.onChange
  */
-export function PhotosCard({ photos, uploads, problem, disabled, onPick, onRetry, onChange }) {
+export function PhotosCard({ photos, uploads, problem, error, disabled, onPick, onRetry, onChange }) {
   const { t } = useWords();
   const styles = useStyles();
   const [wanted, setWanted] = useState(0);
@@ -148,6 +150,7 @@ export function PhotosCard({ photos, uploads, problem, disabled, onPick, onRetry
           )
         );
       })}
+      <FieldError error={error} />
       {problem !== undefined && <Notice tone="attention" text={problem} />}
       {photos.length < LIMITS.photos && (
         <Row wrap>

@@ -3,6 +3,7 @@ import { Card } from '@kit/Card';
 import { Choice } from '@kit/Choice';
 import { FieldError } from '@kit/Field';
 import { Icon } from '@kit/Icon';
+import { Notice } from '@kit/Notice';
 import { SearchField } from '@kit/SearchField';
 import { Row, Stack } from '@kit/Stack';
 import { Tap } from '@kit/Tap';
@@ -71,8 +72,13 @@ function CustomerFinder({ search: { text, onChange, found, failure }, onChoose }
   );
 }
 
-/** @param {{ form: SaleForm, search: CustomerSearch }} props */
-export function CustomerCard({ form, search }) {
+/**
+ * @param {object} props
+ * @param {SaleForm} props.form
+ * @param {CustomerSearch} props.search
+ * @param {Customer | undefined} props.phoneOwner Who already has the number typed for a new customer.
+ */
+export function CustomerCard({ form, search, phoneOwner }) {
   const { t } = useWords();
   const { customerMode, chosenCustomer } = form.values;
   return (
@@ -88,6 +94,7 @@ export function CustomerCard({ form, search }) {
         <>
           <TextField label={t('sale.customerName')} autoCapitalize="words" {...form.field('customer.name')} />
           <PhoneField label={t('sale.customerPhone')} {...form.field('customer.phone')} />
+          {phoneOwner && <Notice tone="attention" text={t('sale.phoneKnown', { name: phoneOwner.name })} />}
         </>
       )}
       {customerMode === 'existing' &&

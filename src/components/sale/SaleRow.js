@@ -6,6 +6,7 @@ import { Stepper } from '@kit/Stepper';
 import { Tap } from '@kit/Tap';
 import { Text } from '@kit/Text';
 import { basketTotal } from '../../../utils/forms/saleForm.js';
+import { parseWhole } from '../../../utils/numbers.js';
 import { useWords } from '../../i18n/useWords';
 import { ProductSummary } from '../products/ProductSummary';
 import { usePriceClock } from '../products/usePriceClock';
@@ -32,7 +33,7 @@ function Sale({ product, qty, error, onStep, onType }) {
   return (
     <RowCard marked={qty !== undefined}>
       <Stack gap="sm">
-        <Tap disabled={!product.active} onPress={() => onStep(product, 1)}>
+        <Tap counts disabled={!product.active} onPress={() => onStep(product, 1)}>
           <ProductSummary product={product} />
         </Tap>
         {qty !== undefined && (
@@ -44,6 +45,7 @@ function Sale({ product, qty, error, onStep, onType }) {
                 more: t('sale.more', { name }),
               }}
               value={qty}
+              isLast={(parseWhole(qty).value ?? 0) <= 1}
               invalid={error !== undefined}
               onChange={(text) => onType(product, text)}
               onStep={(step) => onStep(product, step)}

@@ -36,7 +36,7 @@ export function TermsCard({ form }) {
           onChange={(chosen) => form.set('paymentMethod', chosen)}
         />
       </Field>
-      <TextField label={t('order.notes')} {...form.field('notes')} />
+      <TextField label={t('order.notes')} multiline {...form.field('notes')} />
     </Card>
   );
 }

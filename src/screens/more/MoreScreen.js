@@ -1,28 +1,26 @@
-import { useState } from 'react';
 import { Button } from '@kit/Button';
 import { Card } from '@kit/Card';
 import { useConfirm } from '@kit/Confirm';
-import { Page, Screen } from '@kit/Screen';
+import { Page } from '@kit/Page';
+import { Screen } from '@kit/Screen';
 import { Detail } from '@shop/Detail';
 import { LanguageChoice } from '@shop/LanguageChoice';
 import { Pending } from '@shop/Pending';
 import { useWords } from '../../i18n/useWords';
-import { useStoreQuery } from '../../state/accountApi';
 import { useAppDispatch, useOnline, useProfile } from '../../state/hooks';
 import { chooseLanguage } from '../../state/language';
 import { signedOut } from '../../state/session';
-import { asFailure } from '../../state/views';
+import { useStore } from '../../state/views';
 import { TabHeader } from '../headers';
-import { StoreEditor } from './StoreEditor';
 
-export function MoreScreen() {
+/** @param {import('../routes').TabProps} props */
+export function MoreScreen({ navigation }) {
   const { t, format } = useWords();
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
   const online = useOnline();
   const profile = useProfile();
-  const { data: store, error, refetch } = useStoreQuery();
-  const [editing, setEditing] = useState(false);
+  const { store, failure, refetch } = useStore();
 
   async function signOut() {
     const question = {
@@ -35,7 +33,6 @@ export function MoreScreen() {
     if (await confirm(question)) dispatch(signedOut({ expired: false }));
   }
 
-  if (store && editing) return <StoreEditor store={store} onDone={() => setEditing(false)} />;
   return (
     <Screen inTabs header={<TabHeader title={t('more.title')} />}>
       <Page>
@@ -50,11 +47,11 @@ export function MoreScreen() {
                 icon="edit-2"
                 label={t('more.edit')}
                 disabled={!online}
-                onPress={() => setEditing(true)}
+                onPress={() => navigation.navigate('StoreEdit')}
               />
             </>
           ) : (
-            <Pending failure={asFailure(error)} onRetry={refetch} />
+            <Pending failure={failure} onRetry={refetch} />
           )}
         </Card>
         <Card title={t('common.language')}>

@@ -14,12 +14,14 @@ import { SaleSummary } from '@shop/sale/SaleSummary';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
 import { useCreateOrderMutation } from '../../state/ordersApi';
+import { useWrite } from '../../state/useWrite';
 import { BackHeader } from '../headers';
-import { useCreate } from '../useCreate';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { SaleCatalogue } from './SaleCatalogue';
 import { SaleDetails } from './SaleDetails';
 import { useBasket } from './useBasket';
+import { usePhoneOwner } from './usePhoneOwner';
+import { useShortages } from './useShortages';
 
 /** After these refusals, the basket's prices or products are out of date. */
 const STALE_BASKET = ['price_changed', 'not_found', 'invalid', 'insufficient_stock'];
@@ -31,45 +33,46 @@ export function ManualOrderScreen({ navigation }) {
   const confirm = useConfirm();
   const toast = useToast();
   const online = useOnline();
-  const create = useCreate();
   const [createOrder] = useCreateOrderMutation();
   const [part, setPart] = useState(/** @type {'catalogue' | 'details'} */ ('catalogue'));
   const [handingOver, setHandingOver] = useState(false);
 
   const form = useForm(WALK_IN, readSale);
   const basket = useBasket(form);
-  const release = useLeaveGuard(form.dirty);
+  const phoneOwner = usePhoneOwner(form.values);
+  const refusal = useShortages(form.failure);
+  const leave = useLeaveGuard(form);
+  const write = useWrite((id) => id && leave.replace('OrderDetail', { id }));
   const { items, paymentMethod } = form.values;
   const total = basketTotal(items, usePriceClock(items.flatMap(({ product }) => product.discounts)));
 
+  /** @param {import('../../../utils/types.js').Customer} known */
+  const agreesTo = ({ name }) =>
+    confirm({
+      title: t('sale.phoneKnownTitle'),
+      message: t('sale.phoneKnown', { name }),
+      yes: t('sale.phoneKnownYes'),
+      no: t('sale.phoneKnownNo'),
+    });
+
   /** @param {import('../../../utils/schemas.js').OrderInput} order */
   async function save(order) {
+    const { owner, failure: cause } = await phoneOwner.check();
+    if (cause) return /** @type {const} */ ({ code: 'not_saved', details: { cause } });
+    if (owner && !(await agreesTo(owner))) return setPart('details');
     if (order.handOver && !(await confirm(handOverQuestion(words, total, paymentMethod)))) return undefined;
-    const data = { ...order, expectedTotal: total };
-    const failure = await create((idempotencyKey) => createOrder({ data, idempotencyKey }), {
-      onCreated(created) {
-        toast(
-          t(order.handOver ? 'sale.handedOver' : 'sale.saved', {
-            number: created.number,
-            total: format.money(created.total),
-          }),
-        );
-        release();
-        navigation.goBack();
-      },
-      onAlreadySaved(id) {
-        release();
-        navigation.replace('OrderDetail', { id });
+
+    const failure = await write({
+      about: t('sale.about', { total: format.money(total) }),
+      request: (idempotencyKey) => createOrder({ data: { ...order, expectedTotal: total }, idempotencyKey }),
+      onSaved(saved) {
+        const figures = { number: saved.number, total: format.money(saved.total) };
+        toast(t(order.handOver ? 'sale.handedOver' : 'sale.saved', figures));
+        leave.close();
       },
     });
     if (failure && STALE_BASKET.includes(failure.code)) await basket.refetch();
     return failure;
-  }
-
-  /** @param {string} id */
-  function adjustStock(id) {
-    form.forgetRefusal();
-    navigation.navigate('StockAdjust', { id });
   }
 
   /** @param {boolean} handOver */
@@ -77,7 +80,7 @@ export function ManualOrderScreen({ navigation }) {
     busy: form.saving && handingOver === handOver,
     disabled: !online || items.length === 0,
     onPress() {
-      if (!form.saving) setHandingOver(handOver);
+      setHandingOver(handOver);
       form.submit(
         (order) => save({ ...order, handOver }),
         () => setPart('details'),
@@ -87,10 +90,11 @@ export function ManualOrderScreen({ navigation }) {
 
   return (
     <Screen
+      form={form}
       header={<BackHeader title={t('sale.title')} />}
       footer={
         <>
-          <OrderFailure failure={form.failure} onAdjust={adjustStock} />
+          <OrderFailure {...refusal} />
           <SaleSummary sale={form.values} total={total} onEdit={() => setPart('details')} />
           <Row wrap even>
             <Button grow kind="secondary" label={t('common.save')} {...button(false)} />
@@ -110,7 +114,7 @@ export function ManualOrderScreen({ navigation }) {
       {part === 'catalogue' ? (
         <SaleCatalogue basket={basket} onAddProduct={() => navigation.navigate('ProductEdit')} />
       ) : (
-        <SaleDetails form={form} basket={basket} />
+        <SaleDetails form={form} basket={basket} phoneOwner={phoneOwner.known} />
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useConfirm } from '@kit/Confirm';
-import { Page, Screen } from '@kit/Screen';
+import { Page } from '@kit/Page';
+import { Screen } from '@kit/Screen';
 import { handOverQuestion } from '@shop/orders/handOverQuestion';
 import { OrderActions, buttonsFor } from '@shop/orders/OrderActions';
 import { OrderCustomer, OrderSummary } from '@shop/orders/OrderFacts';
@@ -11,8 +12,11 @@ import { Pending } from '@shop/Pending';
 import { useWords } from '../../i18n/useWords';
 import { useOnline, useProfile } from '../../state/hooks';
 import { useActOnOrderMutation } from '../../state/ordersApi';
-import { asFailure, useOrder } from '../../state/views';
+import { useWrite } from '../../state/useWrite';
+import { useOrder } from '../../state/views';
 import { BackHeader } from '../headers';
+import { useAttempt } from '../useAttempt';
+import { useShortages } from './useShortages';
 
 /** @import { Order, OrderAction } from '../../../utils/types.js' */
 
@@ -35,60 +39,57 @@ function questionBefore(words, order, action) {
   };
 }
 
-/** @param {import('../routes').ScreenProps<'OrderDetail'>} props */
-export function OrderDetailScreen({ navigation, route }) {
-  const { id } = route.params;
+/** @param {{ order: Order }} props */
+function OrderDetail({ order }) {
+  const { id, number, status, version } = order;
   const words = useWords();
   const { t } = words;
   const confirm = useConfirm();
   const online = useOnline();
   const ownerId = useProfile()?.id ?? '';
-  const { order, failure, refetch } = useOrder(id);
-  const [act, acting] = useActOnOrderMutation();
-  const [rejecting, setRejecting] = useState(false);
+  const write = useWrite();
+  const [actOnOrder] = useActOnOrderMutation();
+  const attempt = /** @type {typeof useAttempt<{ name: OrderAction, version: number }>} */ (useAttempt)();
+  const [askedToReject, setRejecting] = useState(false);
+  const buttons = buttonsFor(order, ownerId);
+  // The dialog closes once the order can no longer be rejected, by this device's doing or another's.
+  const rejecting = askedToReject && buttons.some(({ action }) => action === 'reject');
 
-  if (!order) {
-    return (
-      <Screen header={<BackHeader title={t('order.untitled')} />}>
-        <Pending failure={failure} onRetry={refetch} />
-      </Screen>
-    );
+  // A refusal is about the order as it was, unless it is the one that says how the order has changed.
+  const { failure } = attempt;
+  const holds =
+    attempt.action?.version === version ||
+    (failure?.code === 'invalid_transition' && failure.details.status === status);
+  const refusal = useShortages(holds ? failure : undefined);
+
+  /** @param {OrderAction} action @param {{ reason: string }} [data] */
+  const send = (action, data) =>
+    write({
+      about: `${t('order.title', { number })} · ${t(`order.actions.${action}`)}`,
+      subjectId: id,
+      request: (idempotencyKey) => actOnOrder({ id, action, data, idempotencyKey }),
+    });
+
+  /** @param {OrderAction} name */
+  async function take(name) {
+    if (name === 'reject') return setRejecting(true);
+    const question = questionBefore(words, order, name);
+    if (!question || (await confirm(question))) await attempt.run({ name, version }, () => send(name));
   }
-
-  /** @param {OrderAction} action */
-  const take = async (action) => {
-    if (action === 'reject') return setRejecting(true);
-    const question = questionBefore(words, order, action);
-    return (!question || (await confirm(question))) && act({ id, action });
-  };
 
   /** @param {{ reason: string }} data */
-  async function reject(data) {
-    const { error } = await act({ id, action: 'reject', data });
-    if (!error) setRejecting(false);
-    return asFailure(error);
-  }
-
-  /** @param {string} productId */
-  function adjustStock(productId) {
-    acting.reset();
-    navigation.navigate('StockAdjust', { id: productId });
-  }
-
-  const buttons = buttonsFor(order, ownerId);
-  // The offline banner says it while it is true, and the order is fetched again when it is not.
-  const refusal = rejecting || acting.error?.code === 'offline' ? undefined : asFailure(acting.error);
+  const reject = (data) => attempt.run({ name: 'reject', version }, () => send('reject', data));
 
   return (
     <Screen
-      header={<BackHeader title={t('order.title', { number: order.number })} />}
+      header={<BackHeader title={t('order.title', { number })} />}
       footer={
-        (buttons.length > 0 || refusal) && (
+        (buttons.length > 0 || refusal.failure) && (
           <>
-            <OrderFailure failure={refusal} onAdjust={adjustStock} />
+            {!rejecting && <OrderFailure {...refusal} />}
             <OrderActions
               buttons={buttons}
-              running={acting.isLoading ? acting.originalArgs?.action : undefined}
+              running={attempt.running ? attempt.action?.name : undefined}
               disabled={!online}
               onAction={take}
             />
@@ -102,6 +103,18 @@ export function OrderDetailScreen({ navigation, route }) {
         <OrderCustomer order={order} />
       </Page>
       {rejecting && <RejectDialog disabled={!online} onReject={reject} onClose={() => setRejecting(false)} />}
+    </Screen>
+  );
+}
+
+/** @param {import('../routes').ScreenProps<'OrderDetail'>} props */
+export function OrderDetailScreen({ route }) {
+  const { t } = useWords();
+  const { order, failure, refetch } = useOrder(route.params.id);
+  if (order) return <OrderDetail order={order} />;
+  return (
+    <Screen header={<BackHeader title={t('order.untitled')} />}>
+      <Pending failure={failure} onRetry={refetch} />
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ export function SaleCatalogue({ basket: { rowOf, freshen }, onAddProduct }) {
   const filter = useMemo(() => ({ q: search.query || undefined }), [search.query]);
   const products = useProducts(filter);
 
-  useEffect(() => freshen(products.items), [freshen, products.items]);
+  useEffect(() => freshen({ products: products.items }), [freshen, products.items]);
 
   return (
     <Body>

@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldError } from '@kit/Field';
 import { Notice } from '@kit/Notice';
-import { Page } from '@kit/Screen';
+import { Page } from '@kit/Page';
 import { space } from '@kit/theme';
 import { CustomerCard } from '@shop/sale/CustomerCard';
 import { SaleRow } from '@shop/sale/SaleRow';
 import { TermsCard } from '@shop/sale/TermsCard';
 import { useWords } from '../../i18n/useWords';
-import { useCustomersQuery } from '../../state/ordersApi';
-import { asFailure } from '../../state/views';
+import { useCustomers } from '../../state/views';
 import { useSearch } from '../useSearch';
 
 // Rows bring their own margins, as in a list.
@@ -16,13 +15,16 @@ const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg, marginBo
 
 /**
  * The part of a manual order that holds its terms, its customer and its lines.
- * @param {{ form: import('@shop/sale/CustomerCard').SaleForm, basket: import('./useBasket').Basket }} props
+ * @param {object} props
+ * @param {import('@shop/sale/CustomerCard').SaleForm} props.form
+ * @param {import('./useBasket').Basket} props.basket
+ * @param {import('../../../utils/types.js').Customer | undefined} props.phoneOwner
  */
-export function SaleDetails({ form, basket }) {
+export function SaleDetails({ form, basket, phoneOwner }) {
   const { t } = useWords();
   const { items, customerMode } = form.values;
   const { text, query, onChange } = useSearch();
-  const { data, error } = useCustomersQuery(query, { skip: customerMode !== 'existing' });
+  const { found, failure } = useCustomers(query, { skip: customerMode !== 'existing' });
 
   return (
     <Page>
@@ -37,7 +39,7 @@ export function SaleDetails({ form, basket }) {
         </View>
       )}
       <TermsCard form={form} />
-      <CustomerCard form={form} search={{ text, onChange, found: data?.items, failure: asFailure(error) }} />
+      <CustomerCard form={form} search={{ text, onChange, found, failure }} phoneOwner={phoneOwner} />
     </Page>
   );
 }

@@ -1,9 +1,7 @@
 import { useCallback } from 'react';
-import { withProducts, withQuantity, withStep } from '../../../utils/forms/saleForm.js';
-import { useAppDispatch } from '../../state/hooks';
-import { productsApi } from '../../state/productsApi';
+import { withNews, withQuantity, withStep } from '../../../utils/forms/saleForm.js';
+import { useProductNews } from '../../state/useProductNews';
 
-/** @import { BasketLine } from '../../../utils/forms/saleForm.js' */
 /** @import { Product } from '../../../utils/types.js' */
 
 /**
@@ -11,7 +9,6 @@ import { productsApi } from '../../state/productsApi';
  * @param {import('@shop/sale/CustomerCard').SaleForm} form
  */
 export function useBasket({ values: { items }, absorb, update, errorAt }) {
-  const dispatch = useAppDispatch();
   const onStep = useCallback(
     (/** @type {Product} */ product, /** @type {1 | -1} */ step) =>
       update((sale) => ({ ...sale, items: withStep(sale.items, product, step) })),
@@ -23,22 +20,18 @@ export function useBasket({ values: { items }, absorb, update, errorAt }) {
     [update],
   );
   const freshen = useCallback(
-    (/** @type {Product[]} */ products) =>
-      absorb((sale) => ({ ...sale, items: withProducts(sale.items, products) })),
+    (/** @type {Parameters<typeof withNews>[1]} */ news) =>
+      absorb((sale) => ({ ...sale, items: withNews(sale.items, news) })),
     [absorb],
   );
-
-  /** A deleted product comes back as inactive, which the form points out. @param {BasketLine} line */
-  async function fetchProduct({ product }) {
-    const { data, error } = await dispatch(
-      productsApi.endpoints.product.initiate(product.id, { subscribe: false, forceRefetch: true }),
-    );
-    return error?.code === 'not_found' ? { ...product, active: false } : (data ?? product);
-  }
+  const refetch = useProductNews(
+    items.map(({ product }) => product.id),
+    freshen,
+  );
 
   return {
     freshen,
-    refetch: async () => freshen(await Promise.all(items.map(fetchProduct))),
+    refetch,
 
     /** The props of a product's `SaleRow`. @param {Product} product */
     rowOf(product) {

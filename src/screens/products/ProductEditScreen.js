@@ -1,11 +1,9 @@
 import { Button } from '@kit/Button';
 import { useConfirm } from '@kit/Confirm';
-import { Notice } from '@kit/Notice';
-import { Page, Screen } from '@kit/Screen';
+import { Page } from '@kit/Page';
+import { Screen } from '@kit/Screen';
 import { useToast } from '@kit/Toast';
-import { fieldErrorsOf } from '../../../utils/failure.js';
 import { productChange } from '../../../utils/forms/productForm.js';
-import { FailureNotice } from '@shop/forms/FailureNotice';
 import { DiscountsCard } from '@shop/products/DiscountsCard';
 import { PhotosCard } from '@shop/products/PhotosCard';
 import { DetailsCard, EssentialsCard } from '@shop/products/ProductFields';
@@ -16,84 +14,63 @@ import {
   useCreateProductMutation,
   useDeleteProductMutation,
 } from '../../state/productsApi';
-import { asFailure, useCategories } from '../../state/views';
+import { useWrite } from '../../state/useWrite';
+import { useCategories } from '../../state/views';
 import { BackHeader } from '../headers';
-import { useCreate } from '../useCreate';
+import { SaveFooter } from '../SaveFooter';
+import { useAttempt } from '../useAttempt';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { usePhotos } from './usePhotos';
 import { useProductForm } from './useProductForm';
 import { WithProduct } from './WithProduct';
 
-/** @import { Failure } from '../../../utils/failure.js' */
-/** @import { ProductInput } from '../../../utils/schemas.js' */
 /** @import { Product } from '../../../utils/types.js' */
 /** @typedef {import('../routes').ScreenProps<'ProductEdit'>} Props */
 
-/**
- * A price cut is refused because of a discount further down the form, so the reason names it.
- * @param {{ failure: Failure | undefined }} props
- */
-function ProductFailure({ failure }) {
-  const { t } = useWords();
-  const blamed = fieldErrorsOf(failure).find(({ code }) => code === 'not_below_price');
-  if (!blamed) return <FailureNotice failure={failure} />;
-  return <Notice text={t('discounts.notBelowPrice', { place: Number(/\d+/.exec(blamed.field)) + 1 })} />;
-}
-
-/** @param {Pick<Props, 'navigation'> & { product?: Product }} props */
-function ProductEditor({ navigation, product }) {
+/** @param {Props & { product?: Product, deleted?: boolean }} props */
+function ProductEditor({ navigation, route, product, deleted }) {
   const { t } = useWords();
   const confirm = useConfirm();
   const toast = useToast();
   const online = useOnline();
   const categories = useCategories();
-  const form = useProductForm(product);
+  const form = useProductForm(product, route.params?.category);
   const photos = usePhotos(form);
-  const release = useLeaveGuard(form.dirty);
-  const create = useCreate();
+  const deletion = useAttempt();
+  const busy = form.saving || deletion.running === true;
+  const leave = useLeaveGuard({ dirty: form.dirty && !deleted, saving: busy });
+  const write = useWrite((id) => !product && leave.replace('ProductEdit', { id }));
   const [createProduct] = useCreateProductMutation();
   const [changeProduct] = useChangeProductMutation();
-  const [deleteProduct, deleting] = useDeleteProductMutation();
+  const [deleteProduct] = useDeleteProductMutation();
 
   /** @param {string} done */
   function finish(done) {
     toast(done);
-    release();
-    navigation.goBack();
+    leave.close();
   }
 
-  /** @param {ProductInput} data */
-  const saveNew = (data) =>
-    create((idempotencyKey) => createProduct({ data, idempotencyKey }), {
-      onCreated: () => finish(t('product.saved')),
-      onAlreadySaved(id) {
-        release();
-        navigation.replace('ProductEdit', { id });
-      },
-    });
-
-  /** @param {string} id @param {ProductInput} whole */
-  async function saveChange(id, whole) {
-    const failure = asFailure(
-      (await changeProduct({ id, data: productChange(whole, form.values, form.seen) })).error,
+  function save() {
+    deletion.forget();
+    form.submit((fields, edit) =>
+      write({
+        about: t('product.about', { name: fields.name }),
+        subjectId: product?.id,
+        async request(idempotencyKey) {
+          const imageIds = await photos.imageIds();
+          if (!imageIds) return { error: { code: 'photo_unsent' } };
+          const data = { ...fields, imageIds };
+          return product
+            ? changeProduct({ id: product.id, data: productChange(data, edit), idempotencyKey })
+            : createProduct({ data, idempotencyKey });
+        },
+        onSaved: () => finish(t('product.saved')),
+      }),
     );
-    if (!failure) finish(t('product.saved'));
-    // The owner now knows the new stock, so saving again is their decision.
-    if (failure?.code === 'stock_changed')
-      form.setSeen((seen) => ({ ...seen, stock: String(failure.details.stock) }));
-    return failure;
   }
 
-  /** @param {ProductInput} fields */
-  async function save(fields) {
-    deleting.reset();
-    const imageIds = await photos.imageIds();
-    if (!imageIds) return undefined;
-    return product ? saveChange(product.id, { ...fields, imageIds }) : saveNew({ ...fields, imageIds });
-  }
-
-  /** @param {string} id */
-  async function remove(id) {
+  /** @param {Product} doomed */
+  async function remove({ id, name }) {
     const question = {
       title: t('product.deleteTitle'),
       message: t('product.deleteMessage'),
@@ -101,33 +78,42 @@ function ProductEditor({ navigation, product }) {
       no: t('common.cancel'),
       danger: true,
     };
-    const outcome = (await confirm(question)) && (await deleteProduct(id)).data?.outcome;
-    if (outcome === 'deleted') finish(t('product.deleted'));
-    if (outcome === 'deactivated')
-      confirm({
-        title: t('product.deactivatedTitle'),
-        message: t('product.deactivatedMessage'),
-        yes: t('common.done'),
-      });
+    if (!(await confirm(question))) return;
+    await deletion.run('delete', () =>
+      write({
+        about: t('product.aboutDeleting', { name }),
+        subjectId: id,
+        request: (idempotencyKey) => deleteProduct({ id, idempotencyKey }),
+        onSaved({ outcome }) {
+          if (outcome === 'deleted') return finish(t('product.deleted'));
+          confirm({
+            title: t('product.deactivatedTitle'),
+            message: t('product.deactivatedMessage'),
+            yes: t('common.done'),
+          });
+        },
+      }),
+    );
+  }
+
+  /** @returns {import('../../../utils/failure.js').Failure | undefined} */
+  function failure() {
+    if (deleted && !busy) return { code: 'not_found' };
+    if (photos.failed) return { code: 'photo_unsent' };
+    return deletion.failure ?? (form.failure?.code === 'photo_unsent' ? undefined : form.failure);
   }
 
   return (
     <Screen
+      form={{ saving: busy, attempts: form.attempts }}
       header={<BackHeader title={t(product ? 'product.editTitle' : 'product.newTitle')} />}
       footer={
-        <>
-          {photos.failed ? (
-            <Notice text={t('photos.unsent')} />
-          ) : (
-            <ProductFailure failure={asFailure(deleting.error) ?? form.failure} />
-          )}
-          <Button
-            label={t('common.save')}
-            busy={form.saving}
-            disabled={!online || photos.picking}
-            onPress={() => form.submit(save)}
-          />
-        </>
+        <SaveFooter
+          failure={failure()}
+          saving={form.saving}
+          disabled={deleted || photos.picking}
+          onSave={save}
+        />
       }
     >
       <Page>
@@ -143,9 +129,9 @@ function ProductEditor({ navigation, product }) {
             kind="danger"
             icon="trash-2"
             label={t('product.delete')}
-            busy={deleting.isLoading}
-            disabled={!online}
-            onPress={() => remove(product.id)}
+            busy={deletion.running}
+            disabled={!online || deleted}
+            onPress={() => remove(product)}
           />
         )}
       </Page>
@@ -154,13 +140,13 @@ function ProductEditor({ navigation, product }) {
 }
 
 /** @param {Props} props */
-export function ProductEditScreen({ navigation, route }) {
+export function ProductEditScreen(props) {
   const { t } = useWords();
-  const id = route.params?.id;
-  if (!id) return <ProductEditor navigation={navigation} />;
+  const id = props.route.params?.id;
+  if (!id) return <ProductEditor {...props} />;
   return (
     <WithProduct id={id} title={t('product.editTitle')}>
-      {(product) => <ProductEditor navigation={navigation} product={product} />}
+      {(product, deleted) => <ProductEditor {...props} product={product} deleted={deleted} />}
     </WithProduct>
   );
 }

@@ -11,6 +11,9 @@ import { useCategories, useProducts } from '../../state/views';
 import { TabHeader } from '../headers';
 import { useSearch } from '../useSearch';
 
+/** What is no longer sold needs no restocking. */
+const LOW_STOCK = /** @type {const} */ ({ lowStock: true, active: true });
+
 /** @param {import('../routes').TabProps} props */
 export function ProductsScreen({ navigation }) {
   const words = useWords();
@@ -24,14 +27,14 @@ export function ProductsScreen({ navigation }) {
   const category = categories.find((name) => name === chosen);
 
   const filter = useMemo(
-    () => ({ q: search.query || undefined, category, lowStock: lowStock || undefined }),
+    () => ({ q: search.query || undefined, category, ...(lowStock && LOW_STOCK) }),
     [search.query, category, lowStock],
   );
   const products = useProducts(filter);
   const filtered = Object.values(filter).some(Boolean);
   const noneYet = products.complete && products.items.length === 0 && !filtered;
 
-  const add = () => navigation.navigate('ProductEdit');
+  const add = () => navigation.navigate('ProductEdit', category === undefined ? undefined : { category });
   const open = useCallback(
     (/** @type {string} */ id) => navigation.navigate('ProductEdit', { id }),
     [navigation],

@@ -1,22 +1,21 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '@kit/Button';
 import { Body, Screen } from '@kit/Screen';
 import { Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { space } from '@kit/theme';
 import { useToast } from '@kit/Toast';
-import { NO_ADJUSTMENT, readAdjustment } from '../../../utils/forms/stockForm.js';
-import { FailureNotice } from '@shop/forms/FailureNotice';
+import { NO_ADJUSTMENT, adjustmentFor, readAdjustment } from '../../../utils/forms/stockForm.js';
+import { parseWhole } from '../../../utils/numbers.js';
 import { useForm } from '@shop/forms/useForm';
 import { PagedList } from '@shop/PagedList';
 import { AdjustmentForm } from '@shop/products/AdjustmentForm';
 import { MovementRow } from '@shop/products/MovementRow';
 import { useWords } from '../../i18n/useWords';
-import { useOnline } from '../../state/hooks';
 import { useAdjustStockMutation } from '../../state/productsApi';
+import { useWrite } from '../../state/useWrite';
 import { useMovements } from '../../state/views';
 import { BackHeader } from '../headers';
-import { useCreate } from '../useCreate';
+import { SaveFooter } from '../SaveFooter';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { WithProduct } from './WithProduct';
 
@@ -25,40 +24,39 @@ const styles = StyleSheet.create({ top: { padding: space.lg, paddingBottom: spac
 /** @param {{ item: import('../../../utils/types.js').Movement }} row */
 const renderMovement = ({ item }) => <MovementRow movement={item} />;
 
-/** @param {{ product: import('../../../utils/types.js').Product }} props */
-function StockAdjuster({ product }) {
+/** @param {{ product: import('../../../utils/types.js').Product, deleted: boolean, needed: number | undefined }} props */
+function StockAdjuster({ product, deleted, needed }) {
   const { t, format } = useWords();
   const toast = useToast();
-  const online = useOnline();
-  const create = useCreate();
   const [adjustStock] = useAdjustStockMutation();
   const movements = useMovements(product.id);
-  const form = useForm(NO_ADJUSTMENT, readAdjustment);
-  useLeaveGuard(form.values.delta !== '');
+  const form = useForm(adjustmentFor((needed ?? 0) - product.stock), readAdjustment);
+  const write = useWrite(() => form.reset(NO_ADJUSTMENT));
+  useLeaveGuard({ saving: form.saving, dirty: form.dirty && form.values.delta !== '' });
 
   /** @param {import('../../../utils/schemas.js').MovementInput} data */
   const save = (data) =>
-    create((idempotencyKey) => adjustStock({ id: product.id, data, idempotencyKey }), {
-      onCreated({ stock }) {
+    write({
+      about: t('stock.about', { name: product.name, delta: format.signed(data.delta) }),
+      subjectId: product.id,
+      request: (idempotencyKey) => adjustStock({ id: product.id, data, idempotencyKey }),
+      onSaved({ stock }) {
         toast(t('stock.saved', { stock: format.whole(stock) }));
         form.reset(NO_ADJUSTMENT);
       },
-      onAlreadySaved: () => form.reset(NO_ADJUSTMENT),
     });
 
   return (
     <Screen
+      form={form}
       header={<BackHeader title={t('stock.title')} />}
       footer={
-        <>
-          <FailureNotice failure={form.failure} />
-          <Button
-            label={t('common.save')}
-            busy={form.saving}
-            disabled={!online}
-            onPress={() => form.submit(save)}
-          />
-        </>
+        <SaveFooter
+          failure={deleted ? { code: 'not_found' } : form.failure}
+          saving={form.saving}
+          disabled={deleted}
+          onSave={() => form.submit(save)}
+        />
       }
     >
       <Body>
@@ -68,7 +66,7 @@ function StockAdjuster({ product }) {
           empty={{ icon: 'list', tone: 'neutral', title: t('stock.empty'), hint: t('stock.emptyHint') }}
           header={
             <Stack gap="lg" style={styles.top}>
-              <AdjustmentForm product={product} form={form} />
+              <AdjustmentForm product={product} needed={needed} form={form} />
               <Text role="heading" size="title" strong>
                 {t('stock.movements')}
               </Text>
@@ -83,9 +81,12 @@ function StockAdjuster({ product }) {
 /** @param {import('../routes').ScreenProps<'StockAdjust'>} props */
 export function StockAdjustScreen({ route }) {
   const { t } = useWords();
+  const { id, needed = '' } = route.params;
   return (
-    <WithProduct id={route.params.id} title={t('stock.title')}>
-      {(product) => <StockAdjuster product={product} />}
+    <WithProduct id={id} title={t('stock.title')}>
+      {(product, deleted) => (
+        <StockAdjuster product={product} deleted={deleted} needed={parseWhole(needed).value} />
+      )}
     </WithProduct>
   );
 }

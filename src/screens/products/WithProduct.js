@@ -1,15 +1,21 @@
+import { useState } from 'react';
 import { Screen } from '@kit/Screen';
 import { Pending } from '@shop/Pending';
 import { useProduct } from '../../state/views';
 import { BackHeader } from '../headers';
 
+/** @import { Product } from '../../../utils/types.js' */
+
 /**
- * Holds a screen back until its product is at hand.
- * @param {{ id: string, title: string, children: (product: import('../../../utils/types.js').Product) => import('react').ReactNode }} props
+ * Holds a screen back until its product is at hand. If that is deleted later, the screen stays, and is told.
+ * @param {{ id: string, title: string, children: (product: Product, deleted: boolean) => import('react').ReactNode }} props
  */
 export function WithProduct({ id, title, children }) {
-  const { product, failure, refetch } = useProduct(id);
-  if (product) return children(product);
+  const { product, deleted, failure, refetch } = useProduct(id);
+  const [last, setLast] = useState(product);
+  if (product && product !== last) setLast(product);
+
+  if (last) return children(product ?? last, deleted);
   return (
     <Screen header={<BackHeader title={title} />}>
       <Pending failure={failure} onRetry={refetch} />

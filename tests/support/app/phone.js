@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure, render, screen, userEvent } from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { App } from '../../../App';
-import { newOwner } from './owner.js';
+import { openStoreBeside } from '../client.js';
 
 export const server = JSON.parse(process.env.TEST_SERVER);
 
@@ -11,21 +12,29 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeEach(async () => {
   jest.clearAllMocks();
   keychain.clear();
+  lastTapped = undefined;
   await AsyncStorage.clear();
 });
+
+let lastTapped;
 
 export const launch = () => render(<App />);
 
 /** An owner with a store, signed in on this phone. */
 export async function signedInOwner() {
-  const owner = await newOwner(server);
+  const owner = await openStoreBeside(server);
   keychain.set('account.session', JSON.stringify(owner.account));
   return owner;
 }
 
 export const see = (text) => screen.findAllByText(text);
-export const tap = async (name, role = 'button') =>
-  userEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+
+/** As a person does: never so soon after the last tap on the same control as to be its second half. */
+export async function tap(name, role = 'button') {
+  if (lastTapped === String(name)) await sleep(600);
+  lastTapped = String(name);
+  await userEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+}
 
 export async function fill(values) {
   for (const [label, text] of Object.entries(values))

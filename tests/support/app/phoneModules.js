@@ -38,7 +38,23 @@ jest.mock('expo-constants', () => ({
   expoConfig: { extra: { apiUrl: JSON.parse(process.env.TEST_SERVER).url } },
 }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
+// Android reports the network's state at every change of its capabilities, signal strength among them.
+jest.mock('expo-network', () => {
+  const listeners = new Set();
+  let state = { type: 'WIFI', isConnected: true, isInternetReachable: true };
+  return {
+    report(change) {
+      state = { ...state, ...change };
+      for (const listener of listeners) listener(state);
+    },
+    getNetworkStateAsync: async () => state,
+    addNetworkStateListener(listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+  };
+});
 
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
@@ -58,13 +74,14 @@ jest.mock('expo-audio', () => {
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationChannelAsync: jest.fn(),
+  deleteNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   getDevicePushTokenAsync: jest.fn(async () => ({ type: 'android', data: 'this-phone' })),
   addPushTokenListener: jest.fn(() => ({ remove() {} })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
   unregisterForNotificationsAsync: jest.fn(),
 }));
 
@@ -76,23 +93,40 @@ jest.mock('expo-image', () => ({
 }));
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
 }));
 
-// A picked photo is 4000 by 3000, and a saved one carries its size and format in its name.
+// A picked photo is 4000 by 3000, and a saved one carries its size and format in its name. Contexts and images hold
+// native memory until they are released, and cannot be used after that.
 jest.mock('expo-image-manipulator', () => {
-  const image = (size) => ({
-    ...size,
-    resize: image,
-    renderAsync: async () => image(size),
-    saveAsync: async ({ format }) => ({ uri: `file:///cache/${size.width}x${size.height}.${format}` }),
-  });
-  return {
-    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
-    ImageManipulator: { manipulate: () => image({ width: 4000, height: 3000 }) },
-  };
+  const unreleased = new Set();
+  function shared(methods) {
+    const object = { ...methods, release: () => unreleased.delete(object) };
+    unreleased.add(object);
+    return object;
+  }
+  function living(object) {
+    if (!unreleased.has(object)) throw new Error('Cannot use shared object that was already released');
+    return object;
+  }
+  function image(size) {
+    const saveAsync = async ({ format }) =>
+      living(made) && { uri: `file:///cache/${size.width}x${size.height}.${format}` };
+    const made = shared({ ...size, saveAsync });
+    return made;
+  }
+  function manipulate(source) {
+    let { width, height } = typeof source === 'string' ? { width: 4000, height: 3000 } : living(source);
+    const context = shared({
+      resize: (size) => (({ width, height } = size), context),
+      renderAsync: async () => living(context) && image({ width, height }),
+    });
+    return context;
+  }
+  return { unreleased, SaveFormat: { JPEG: 'jpeg', PNG: 'png' }, ImageManipulator: { manipulate } };
 });
 
 // An upload really sends a picture, and resolves on any reply, as the phone's does.

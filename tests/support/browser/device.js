@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
 import { chromium } from 'playwright-core';
+import { until } from '../until.js';
 
 const LOCALES = { fr: 'fr-MA', ar: 'ar-MA', en: 'en-GB' };
 
@@ -17,9 +18,19 @@ export const launchChromium = () =>
     ],
   });
 
-/** A small phone, far from Morocco's time zone, with the app open. `account` signs it in beforehand. */
-export async function openDevice(browser, url, { account, locale = 'en', path = '/', ...options } = {}) {
-  const localStorage = account ? [{ name: 'account.session', value: JSON.stringify(account) }] : [];
+const API = '**/api/**';
+
+/**
+ * A small phone, far from Morocco's time zone, with the app open. `account` signs it in beforehand, `stored` fills
+ * its storage, `cut` starts it out of the server's reach, `deaf` keeps events from it, and `prepare` gets the page first.
+ */
+export async function openDevice(
+  browser,
+  url,
+  { account, locale = 'en', path = '/', stored, cut, deaf, prepare, ...options } = {},
+) {
+  const entries = { ...(account && { 'account.session': JSON.stringify(account) }), ...stored };
+  const localStorage = Object.entries(entries).map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({
     viewport: { width: 360, height: 740 },
     locale: LOCALES[locale] ?? locale,
@@ -37,7 +48,53 @@ export async function openDevice(browser, url, { account, locale = 'en', path = 
     'console',
     (message) => /Content Security Policy/.test(message.text()) && faults.push(message.text()),
   );
+
+  const link = { cut: false, routed: false };
+  /** The API goes out of reach. The page's own files do not, so it can be reloaded. */
+  async function cutLink() {
+    link.cut = true;
+    if (!link.routed) {
+      await page.route(API, (route) => (link.cut ? route.abort() : route.fallback()));
+      await page.routeWebSocket('**/api/events', (socket) =>
+        link.cut ? socket.close() : socket.connectToServer(),
+      );
+    }
+    link.routed = true;
+  }
+
+  if (cut) await cutLink();
+  if (deaf) {
+    await page.routeWebSocket('**/api/events', (socket) =>
+      socket
+        .connectToServer()
+        .onMessage((message) => /^{"type":"(ready|ping)"/.test(message) && socket.send(message)),
+    );
+  }
+  await prepare?.(page);
   await page.goto(url + path);
+
+  /** Holds back the request, such as "POST /orders/:id/accept", that `cause` leads to. The test decides its fate. */
+  async function holdNext(name, cause) {
+    const [method, pattern] = name.split(' ');
+    let hold;
+    const held = new Promise((resolve) => (hold = resolve));
+    await page.route(`**/api${pattern.replace(':id', '*')}`, (route) => {
+      if (!hold || route.request().method() !== method) return route.fallback();
+      hold(route);
+      hold = null;
+    });
+    await cause();
+    const route = await held;
+    const request = route.request();
+    const deliver = async () =>
+      fetch(request.url(), { method, headers: request.headers(), body: request.postData() });
+    return {
+      pass: () => route.continue(),
+      drop: () => route.abort(),
+      deliver,
+      loseReply: () => deliver().then(() => route.abort()),
+    };
+  }
 
   const exact = (name) => ({ name, exact: typeof name === 'string' });
   const text = (wanted) =>
@@ -64,15 +121,39 @@ export async function openDevice(browser, url, { account, locale = 'en', path = 
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(name).click()]);
       await chooser.setFiles(files);
     },
-    /** The next such request reaches the server, and its reply never comes back. */
-    async loseReply(method, path) {
-      let lost = false;
-      await page.route(`**/api${path}`, async (route) => {
-        if (lost || route.request().method() !== method) return route.fallback();
-        lost = true;
-        await route.fetch();
-        return route.abort();
+
+    async seeInView(wanted) {
+      const isUncovered = (node) => {
+        const { x, y, width, height } = node.getBoundingClientRect();
+        return node.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+      };
+      await until(() => text(wanted).first().evaluate(isUncovered));
+    },
+
+    /** Taps, and then whatever lies at that spot after 120 and 400 ms. The page keeps the time, so load cannot stretch it. */
+    async doubleTap(control) {
+      await control.click({ trial: true });
+      await control.evaluate((node) => {
+        const { x, y, width, height } = node.getBoundingClientRect();
+        const at = { clientX: x + width / 2, clientY: y + height / 2, detail: 1, bubbles: true };
+        const tap = () =>
+          document.elementFromPoint(at.clientX, at.clientY).dispatchEvent(new MouseEvent('click', at));
+        const taps = [0, 120, 400].map(
+          (ms) => new Promise((resolve) => setTimeout(() => resolve(tap()), ms)),
+        );
+        return Promise.all(taps);
       });
+    },
+
+    stored: () => page.evaluate(() => JSON.stringify({ ...window.localStorage })),
+    kept: (part) => page.evaluate((key) => window.localStorage.getItem(key), `account.offlineCopy.${part}`),
+    cut: cutLink,
+    mend: () => void (link.cut = false),
+    holdNext,
+    async dropNext(name, cause) {
+      const request = await holdNext(name, cause);
+      await request.drop();
+      return request;
     },
   };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
 import sharp from 'sharp';
-import { newOwner } from '../app/owner.js';
+import { openStoreBeside } from '../client.js';
 import { startFcm } from '../fcm.js';
 import { startServerProcess } from '../serverProcess.js';
 import { launchChromium, openDevice } from './device.js';
@@ -29,7 +29,7 @@ export function setUpShops() {
     shared,
     open,
     async newShop(t, ownerOptions) {
-      const owner = await newOwner(shared.server, ownerOptions);
+      const owner = await openStoreBeside(shared.server, ownerOptions);
       return { owner, start: (options) => open(t, { account: owner.account, ...options }) };
     },
   };

@@ -1,0 +1,111 @@
+export const en = {
+  account: {
+    welcome: 'Welcome back',
+    signIn: 'Sign in',
+    signUp: 'Create an account',
+    createAccount: 'Create my account',
+    haveAccount: 'I already have an account',
+    displayName: 'Your name',
+    email: 'Email',
+    password: 'Password',
+    showPassword: 'Show the password',
+    hidePassword: 'Hide the password',
+    signInAs: 'Sign in with this email',
+  },
+  store: {
+    setup: 'Set up your store',
+    open: 'Open my store',
+    name: 'Store name',
+    businessType: 'Type of business',
+    phone: 'Phone',
+    address: 'Address',
+    types: { grocery: 'Grocery', restaurant: 'Restaurant', handcraft: 'Handcraft', other: 'Other' },
+    existsMessage:
+      'It was set up on another device. What you typed here was not saved: you can change its details in More.',
+  },
+  more: {
+    title: 'More',
+    store: 'My store',
+    edit: 'Edit details',
+    saved: 'Store details saved',
+    account: 'Account',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutMessage: 'This device will forget the store and stop showing its orders.',
+  },
+};
+
+/** @type {import('./index.js').Translation<typeof en>} */
+export const fr = {
+  account: {
+    welcome: 'Bienvenue',
+    signIn: 'Se connecter',
+    signUp: 'Créer un compte',
+    createAccount: 'Créer mon compte',
+    haveAccount: 'J’ai déjà un compte',
+    displayName: 'Votre nom',
+    email: 'E-mail',
+    password: 'Mot de passe',
+    showPassword: 'Afficher le mot de passe',
+    hidePassword: 'Masquer le mot de passe',
+    signInAs: 'Se connecter avec cet e-mail',
+  },
+  store: {
+    setup: 'Votre boutique',
+    open: 'Ouvrir ma boutique',
+    name: 'Nom de la boutique',
+    businessType: 'Type de commerce',
+    phone: 'Téléphone',
+    address: 'Adresse',
+    types: { grocery: 'Épicerie', restaurant: 'Restaurant', handcraft: 'Artisanat', other: 'Autre' },
+    existsMessage:
+      'Elle a été créée sur un autre appareil. Votre saisie n’a pas été enregistrée\u00a0: vous pourrez modifier ses informations dans Plus.',
+  },
+  more: {
+    title: 'Plus',
+    store: 'Ma boutique',
+    edit: 'Modifier les informations',
+    saved: 'Informations enregistrées',
+    account: 'Compte',
+    signOut: 'Se déconnecter',
+    signOutTitle: 'Se déconnecter\u00a0?',
+    signOutMessage: 'Cet appareil oubliera la boutique et n’affichera plus ses commandes.',
+  },
+};
+
+/** @type {import('./index.js').Translation<typeof en>} */
+export const ar = {
+  account: {
+    welcome: 'مرحبًا بك',
+    signIn: 'تسجيل الدخول',
+    signUp: 'إنشاء حساب',
+    createAccount: 'أنشئ حسابي',
+    haveAccount: 'لديّ حساب',
+    displayName: 'اسمك',
+    email: 'البريد الإلكتروني',
+    password: 'كلمة السر',
+    showPassword: 'إظهار كلمة السر',
+    hidePassword: 'إخفاء كلمة السر',
+    signInAs: 'الدخول بهذا البريد',
+  },
+  store: {
+    setup: 'إعداد متجرك',
+    open: 'افتح متجري',
+    name: 'اسم المتجر',
+    businessType: 'نوع النشاط',
+    phone: 'الهاتف',
+    address: 'العنوان',
+    types: { grocery: 'بقالة', restaurant: 'مطعم', handcraft: 'صناعة تقليدية', other: 'نشاط آخر' },
+    existsMessage: 'أُنشئ على جهاز آخر. لم يُحفظ ما كتبته هنا، ويمكنك تعديل معلوماته من «المزيد».',
+  },
+  more: {
+    title: 'المزيد',
+    store: 'متجري',
+    edit: 'تعديل المعلومات',
+    saved: 'تم حفظ معلومات المتجر',
+    account: 'الحساب',
+    signOut: 'تسجيل الخروج',
+    signOutTitle: 'تسجيل الخروج؟',
+    signOutMessage: 'ستُمسح بيانات المتجر من هذا الجهاز ولن تظهر عليه طلباته.',
+  },
+};

@@ -1,0 +1,91 @@
+export const en = {
+  app: { name: 'Store Owner', tagline: 'Your products, stock and orders, always right.' },
+  common: {
+    back: 'Back',
+    save: 'Save',
+    cancel: 'Cancel',
+    done: 'Done',
+    retry: 'Try again',
+    loading: 'Loading',
+    choose: 'Choose',
+    clearSearch: 'Clear the search',
+    all: 'All',
+    total: 'Total',
+    currency: 'DH',
+    money: '{{amount}}\u00a0DH',
+    language: 'Language',
+    dismiss: 'Dismiss',
+  },
+  list: {
+    restNotKept: 'The rest will load when the connection is back.',
+    failed: 'This could not be loaded',
+    notKept: 'This was not kept on the device. It will load when the connection is back.',
+  },
+  offline: {
+    title: 'Offline: you can look, but not change',
+    since: 'Last synced {{time}}',
+    failing: 'The server is in trouble: changes may not be saved',
+  },
+};
+
+/** @type {import('./index.js').Translation<typeof en>} */
+export const fr = {
+  app: { name: 'Store Owner', tagline: 'Vos produits, votre stock et vos commandes, toujours à jour.' },
+  common: {
+    back: 'Retour',
+    save: 'Enregistrer',
+    cancel: 'Annuler',
+    done: 'OK',
+    retry: 'Réessayer',
+    loading: 'Chargement',
+    choose: 'Choisir',
+    clearSearch: 'Effacer la recherche',
+    all: 'Tout',
+    total: 'Total',
+    currency: 'DH',
+    money: '{{amount}}\u00a0DH',
+    language: 'Langue',
+    dismiss: 'Fermer',
+  },
+  list: {
+    restNotKept: 'La suite s’affichera au retour de la connexion.',
+    failed: 'Chargement impossible',
+    notKept: 'Ces données ne sont pas sur l’appareil. Elles s’afficheront au retour de la connexion.',
+  },
+  offline: {
+    title: 'Hors ligne\u00a0: consultation seule',
+    since: 'Dernière synchro\u00a0: {{time}}',
+    failing: 'Le serveur est en difficulté\u00a0: l’enregistrement peut échouer',
+  },
+};
+
+/** @type {import('./index.js').Translation<typeof en>} */
+export const ar = {
+  app: { name: 'Store Owner', tagline: 'منتجاتك ومخزونك وطلباتك، مضبوطة دائمًا.' },
+  common: {
+    back: 'رجوع',
+    save: 'حفظ',
+    cancel: 'إلغاء',
+    done: 'تم',
+    retry: 'إعادة المحاولة',
+    loading: 'جارٍ التحميل',
+    choose: 'اختر',
+    clearSearch: 'مسح البحث',
+    all: 'الكل',
+    total: 'المجموع',
+    currency: 'درهم',
+    money: '{{amount}}\u00a0درهم',
+    language: 'اللغة',
+    dismiss: 'إغلاق',
+  },
+  list: {
+    restNotKept: 'سيظهر الباقي عند عودة الاتصال.',
+    failed: 'تعذّر التحميل',
+    notKept: 'هذه البيانات غير محفوظة على الجهاز. ستظهر عند عودة الاتصال.',
+  },
+  offline: {
+    title: 'لا يوجد اتصال: الاطلاع فقط',
+    since: 'آخر مزامنة: {{time}}',
+    failing: 'الخادم يواجه مشكلة: قد لا تُحفظ التغييرات',
+  },
+};

@@ -1,0 +1,33 @@
+import { parsePhone } from '../../../utils/phone.js';
+import { fold } from '../../../utils/spelling.js';
+import { failureIn } from '../../state/api';
+import { useAppDispatch } from '../../state/hooks';
+import { ordersApi, useCustomersQuery } from '../../state/ordersApi';
+
+/**
+ * One number is one customer, so a "new" one with a known number is saved under the known name.
+ * @param {import('../../../utils/forms/saleForm.js').SaleValues} sale
+ */
+export function usePhoneOwner({ customerMode, customer }) {
+  const dispatch = useAppDispatch();
+  const phone = customerMode === 'new' ? parsePhone(customer.phone) : null;
+  const { currentData } = useCustomersQuery(phone ?? '', { skip: phone === null });
+
+  /** @param {typeof currentData} page */
+  const otherIn = (page) =>
+    page?.items.find((known) => known.phone === phone && fold(known.name) !== fold(customer.name));
+
+  return {
+    /** Who has that number under another name, as far as is known yet. */
+    known: otherIn(currentData),
+
+    /** The same, asked now: Save may be quicker than the first answer. */
+    async check() {
+      if (phone === null) return {};
+      const result = await dispatch(
+        ordersApi.endpoints.customers.initiate(phone, { subscribe: false, forceRefetch: true }),
+      );
+      return { owner: otherIn(result.data), failure: failureIn(result) };
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import throttle from 'lodash/throttle';
+import { AppState } from 'react-native';
+import { serverNow } from '../platform/clock';
+import { watchNetwork } from '../platform/network';
+import { fellBehind, linkDoubted, synced } from './connection';
+import { listen } from './listen';
+import { ordersChanged, productsChanged, storeChanged } from './news';
+import { openSocket } from './socket';
+
+/** In a rush, events are drawn together at this pace. */
+const BATCH_MS = 100;
+
+/**
+ * Turns the server's events into news. Gives the function that stops it.
+ * @param {import('./store').AppStore} store
+ * @param {string} token
+ */
+export function hearEvents({ dispatch, getState }, token) {
+  const isOnline = () => getState().connection.online;
+
+  /** @type {import('../../utils/types.js').LiveEvent[]} */
+  const batch = [];
+  const flush = throttle(() => {
+    const events = batch.splice(0);
+    const orders = events.flatMap((event) => ('order' in event ? [event.order] : []));
+    const catalogue = events.filter((event) => event.type === 'products.changed');
+    if (orders.length > 0) dispatch(ordersChanged(orders));
+    if (catalogue.length === 0) return;
+    const products = catalogue.flatMap((event) => event.products);
+    dispatch(productsChanged({ products, deletedIds: catalogue.flatMap((event) => event.deletedIds) }));
+  }, BATCH_MS);
+
+  const socket = openSocket(token, {
+    onEvent(event) {
+      if (event.type === 'ready') return dispatch(fellBehind());
+      if (event.type === 'ping') return isOnline() && dispatch(synced(serverNow()));
+      if (event.type === 'store.updated') return dispatch(storeChanged(event.store));
+      batch.push(event);
+      return flush();
+    },
+    onSilence: () => dispatch(linkDoubted()),
+    // Where a network lets requests through but no socket, this makes the app poll.
+    onLost: () => isOnline() && dispatch(fellBehind()),
+  });
+
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && socket.reconnect());
+  const stops = [
+    socket.close,
+    flush.cancel,
+    () => foreground.remove(),
+    watchNetwork(() => {
+      dispatch(linkDoubted());
+      socket.reconnect();
+    }),
+    dispatch(
+      listen({
+        predicate: (_action, now, before) => now.connection.online && !before.connection.online,
+        effect: socket.reconnect,
+      }),
+    ),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,31 @@
+// The queries that each role keeps fresh, whichever screens are visited. They alone reach the disk.
+import { accountApi } from './accountApi';
+import { OPEN_ORDERS, ordersApi } from './ordersApi';
+import { productsApi } from './productsApi';
+
+/** @typedef {{ endpoint: { name: string, initiate: Function, select: Function }, arg?: object }} Kept */
+
+/** @type {Record<NonNullable<import('../../utils/types.js').Profile['role']>, Record<string, Kept>>} */
+export const KEPT = {
+  owner: {
+    orders: { endpoint: ordersApi.endpoints.orders, arg: {} },
+    openOrders: { endpoint: ordersApi.endpoints.orders, arg: OPEN_ORDERS },
+    newOrders: { endpoint: ordersApi.endpoints.newOrders },
+    products: { endpoint: productsApi.endpoints.products, arg: {} },
+    categories: { endpoint: productsApi.endpoints.categories },
+    store: { endpoint: accountApi.endpoints.store },
+  },
+};
+
+/**
+ * Gives the function that lets them go.
+ * @param {import('./store').AppStore} store
+ * @param {keyof typeof KEPT} role
+ */
+export function holdKeptQueries({ dispatch }, role) {
+  /** @type {{ unsubscribe(): void }[]} */
+  const held = Object.values(KEPT[role]).map(({ endpoint, arg }) =>
+    dispatch(endpoint.initiate(arg, { forceRefetch: true })),
+  );
+  return () => held.forEach((query) => query.unsubscribe());
+}

@@ -1,0 +1,14 @@
+// What has changed on the server, whether an event or a reply told of it.
+import { createAction } from '@reduxjs/toolkit';
+
+/** @import { ActionCreatorWithPayload as Creator } from '@reduxjs/toolkit' */
+/** @import { Order, Product, Store } from '../../utils/types.js' */
+
+/** @type {Creator<Order[]>} */
+export const ordersChanged = createAction('news/ordersChanged');
+
+/** @type {Creator<{ products: Product[], deletedIds: string[] }>} */
+export const productsChanged = createAction('news/productsChanged');
+
+/** @type {Creator<Store>} */
+export const storeChanged = createAction('news/storeChanged');

@@ -1,0 +1,118 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { isUnanswered } from '../../utils/failure.js';
+import { failureIn } from './api';
+import { findOut, pause } from './findOut';
+import { useAppDispatch } from './hooks';
+import { listen } from './listen';
+import { writeChanged, writeForgotten, writeNoted } from './writes';
+
+/** @import { Failure } from '../../utils/failure.js' */
+/** @import { Write } from './writes' */
+
+/**
+ * @template Reply
+ * @typedef {Pick<Write, 'about' | 'subjectId'> & {
+ *   request: (idempotencyKey: string) => PromiseLike<{ data?: Reply } & Parameters<typeof failureIn>[0]>,
+ *   onSaved?: (reply: Reply) => void,
+ * }} Change
+ */
+
+/**
+ * Sends a change, and where no reply comes, finds out whether it was stored.
+ * @template Reply
+ * @param {import('./store').AppDispatch} dispatch
+ * @param {Write} write
+ * @param {Change<Reply>['request']} request
+ * @param {boolean} sentBefore An earlier attempt under this key may yet arrive.
+ * @returns {Promise<{ reply?: Reply, failure?: Failure }>}
+ */
+async function settle(dispatch, write, request, sentBefore) {
+  const result = await request(write.key);
+  const failure = failureIn(result);
+  if (!failure || !isUnanswered(failure)) return { reply: result.data, failure };
+
+  const found = await dispatch(findOut(write));
+  if (!found) return { failure: { code: 'not_saved', details: { cause: failure } } };
+  if (!sentBefore) return found;
+  // The key is used up, so a repeat writes nothing. Its answer tells which attempt used it.
+  await pause();
+  return settle(dispatch, write, request, sentBefore);
+}
+
+/** The writes of one screen. @param {import('./store').AppDispatch} dispatch */
+function createWriter(dispatch) {
+  // A key lasts until something is stored under it.
+  let key = nanoid();
+  let sentBefore = false;
+  let left = false;
+
+  function renewKey() {
+    key = nanoid();
+    sentBefore = false;
+  }
+
+  return {
+    /**
+     * @template Reply
+     * @param {Change<Reply>} change
+     * @returns {Promise<Failure | undefined>}
+     */
+    async send({ about, subjectId, request, onSaved }) {
+      /** @type {Write} */
+      const write = { key, about, subjectId, sentAt: Date.now(), outcome: 'sending', left };
+      dispatch(writeNoted(write));
+      const { reply, failure } = await settle(dispatch, write, request, sentBefore);
+
+      if (failure?.code === 'idempotency_mismatch') {
+        dispatch(writeNoted({ ...write, outcome: 'late', subjectId: subjectId ?? failure.details?.id }));
+        return undefined;
+      }
+      if (failure?.code === 'not_saved') {
+        sentBefore = true;
+        dispatch(writeChanged({ key, outcome: 'unsaved' }));
+      } else if (left) {
+        dispatch(writeChanged({ key, outcome: failure ? 'unsaved' : 'saved', refusal: failure }));
+      } else {
+        dispatch(writeForgotten(key));
+        if (failure) return failure;
+        renewKey();
+        onSaved?.(/** @type {Reply} */ (reply));
+      }
+      return failure;
+    },
+
+    /** Gives the function to call when the screen closes. @param {(subjectId: string | undefined) => void} onLate */
+    open(onLate) {
+      left = false;
+      const stopListening = dispatch(
+        listen({
+          actionCreator: writeNoted,
+          effect({ payload: write }) {
+            if (write.key !== key || write.outcome !== 'late') return;
+            renewKey();
+            onLate(write.subjectId);
+          },
+        }),
+      );
+      return () => {
+        stopListening();
+        left = true;
+        dispatch(writeChanged({ key, left }));
+      };
+    },
+  };
+}
+
+/**
+ * Gives the function by which a screen changes something on the server: once, however often it is tried, and with
+ * its true outcome told. If the screen closes first, the app's notices tell it.
+ * @param {(subjectId: string | undefined) => void} [onLate] An attempt that was called unsaved arrived after all.
+ */
+export function useWrite(onLate) {
+  const dispatch = useAppDispatch();
+  const [writer] = useState(() => createWriter(dispatch));
+  const tellLate = useEffectEvent((/** @type {string | undefined} */ subjectId) => onLate?.(subjectId));
+  useEffect(() => writer.open((subjectId) => tellLate(subjectId)), [writer]);
+  return writer.send;
+}

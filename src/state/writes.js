@@ -1,0 +1,58 @@
+// The changes that this device has sent, for as long as there is something to tell about them.
+import { createSlice } from '@reduxjs/toolkit';
+import { ordersChanged } from './news';
+import { signedOut } from './session';
+
+/** @import { PayloadAction } from '@reduxjs/toolkit' */
+
+/**
+ * @typedef {object} Write
+ * @property {string} key Its `Idempotency-Key`.
+ * @property {string} about What the owner would call it.
+ * @property {string} [subjectId] The order or product concerned.
+ * @property {number} sentAt
+ * @property {'sending' | 'unsure' | 'saved' | 'unsaved' | 'late'} outcome
+ *   `unsure` got no reply, and is being asked about. `late` reached the server after it was called unsaved.
+ * @property {boolean} [doubted] It has been unsure.
+ * @property {import('../../utils/failure.js').Failure} [refusal] Why the server would not save it.
+ * @property {boolean} [left] Its screen has closed, so the app as a whole tells its outcome.
+ */
+
+const initialState = /** @type {Record<string, Write>} */ ({});
+
+/** @param {typeof initialState} state @param {(string | undefined)[]} subjectIds */
+function forgetUnsaved(state, subjectIds) {
+  for (const { key, outcome, subjectId } of Object.values(state)) {
+    if (outcome === 'unsaved' && subjectId && subjectIds.includes(subjectId)) delete state[key];
+  }
+}
+
+export const writes = createSlice({
+  name: 'writes',
+  initialState,
+  reducers: {
+    /** Trying again deals with what was not saved before. */
+    writeNoted(state, /** @type {PayloadAction<Write>} */ { payload }) {
+      forgetUnsaved(state, [payload.subjectId]);
+      state[payload.key] = payload;
+    },
+    writeChanged(state, /** @type {PayloadAction<Pick<Write, 'key'> & Partial<Write>>} */ { payload }) {
+      if (payload.key in state) Object.assign(state[payload.key], payload);
+    },
+    writeForgotten(state, /** @type {PayloadAction<string>} */ { payload }) {
+      delete state[payload];
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedOut, () => initialState)
+      // So does the order moving on.
+      .addCase(ordersChanged, (state, { payload }) =>
+        forgetUnsaved(
+          state,
+          payload.map(({ id }) => id),
+        ),
+      ),
+});
+
+export const { writeNoted, writeChanged, writeForgotten } = writes.actions;

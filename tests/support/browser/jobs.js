@@ -1,0 +1,223 @@
+// Every form and action of the app. The tests of the three promises run over this list, and one of them fails
+// when a route that writes is missing from it.
+import { PASSWORD, line, newEmail, signUp } from '../client.js';
+
+/*
+ * route      The request that the job ends in.
+ * arrange    Prepares the server, and gives where the app starts, and `state`, which reads what the job changes.
+ * fillIn     What is typed or chosen before the taps.
+ * taps       The buttons to press. The last one sends the request.
+ * states     The state before the job, and after it has been done once.
+ * saved      What the screen says once it is done.
+ * elsewhere  A change by another device, and what this screen then shows.
+ * entry      The job comes before the day's work: its screen has no Back.
+ */
+
+const onOrder = (action, before, taps, states, saved) => ({
+  route: `POST /orders/:id/${action}`,
+  async arrange(owner) {
+    const tea = await owner.addProduct();
+    const { id } = await owner.orderOnline([line(tea)]);
+    for (const step of before) await owner.post(`/orders/${id}/${step}`);
+    return { id, path: `/orders/${id}`, state: async () => (await owner.get(`/orders/${id}`)).status };
+  },
+  taps,
+  states,
+  saved,
+  async elsewhere(owner, { id }) {
+    if (before.length === 0) await owner.post(`/orders/${id}/accept`);
+    await owner.post(`/orders/${id}/cancel`);
+    return 'Cancelled';
+  },
+});
+
+const withTea = (pathOf, state) => async (owner) => {
+  const { id } = await owner.addProduct();
+  return { id, path: pathOf(id), state: () => state(owner, { id }) };
+};
+
+const repriced =
+  (shown) =>
+  async (owner, { id }) => {
+    await owner.patch(`/products/${id}`, { price: 2750 });
+    return shown;
+  };
+
+const sale = (taps, status, saved) => ({
+  route: 'POST /orders',
+  arrange: withTea(
+    () => '/new-order',
+    async (owner) => (await owner.all('/orders')).map((order) => order.status),
+  ),
+  async fillIn(app) {
+    await app.tap(/^Thé vert/);
+    await app.tab(/Basket/);
+  },
+  taps,
+  states: [[], [status]],
+  saved,
+  async elsewhere(owner, { id }) {
+    await owner.post(`/products/${id}/stock-movements`, { delta: 5, reason: 'restock' });
+    return 'Stock: 15';
+  },
+});
+
+export const JOBS = {
+  'Sign up': {
+    route: 'POST /auth/sign-up',
+    entry: true,
+    async arrange(owner) {
+      const email = newEmail();
+      const state = async () =>
+        (await owner.send('POST', '/auth/sign-in', { email, password: PASSWORD })).status;
+      return { account: undefined, path: '/sign-up', email, state };
+    },
+    fillIn: (app, { email }) => app.fill({ 'Your name': 'Owner', Email: email, Password: PASSWORD }),
+    taps: ['Create my account'],
+    states: [401, 200],
+    saved: 'Set up your store',
+    unsaved: /^The server cannot be reached/,
+  },
+
+  'Store setup': {
+    route: 'POST /store',
+    entry: true,
+    async arrange(owner) {
+      const user = await signUp(owner.url);
+      const account = { token: user.token, profile: await user.get('/profile') };
+      return { account, state: async () => (await user.send('GET', '/store')).body.name };
+    },
+    async fillIn(app) {
+      await app.fill({ 'Store name': 'Hanout', Phone: '0600000009', Address: 'Fès' });
+      await app.field('Type of business').selectOption('Grocery');
+    },
+    taps: ['Open my store'],
+    states: [undefined, 'Hanout'],
+    saved: 'No orders yet',
+  },
+
+  "The store's details": {
+    route: 'PATCH /store',
+    arrange: (owner) => ({ path: '/more/store', state: async () => (await owner.get('/store')).address }),
+    fillIn: (app) => app.fill({ Address: 'Rue 9' }),
+    taps: ['Save'],
+    states: ['1 rue Atlas', 'Rue 9'],
+    saved: 'Store details saved',
+    async elsewhere(owner) {
+      await owner.patch('/store', { address: 'Rue 7' });
+      return 'Changed meanwhile to: Rue 7';
+    },
+  },
+
+  'A new product': {
+    route: 'POST /products',
+    arrange: (owner) => ({ path: '/product', state: () => owner.names('/products') }),
+    fillIn: (app) => app.fill({ Name: 'Amlou', Price: '45', Stock: '2' }),
+    taps: ['Save'],
+    states: [[], ['Amlou']],
+    saved: 'Product saved',
+  },
+
+  "A product's price": {
+    route: 'PATCH /products/:id',
+    arrange: withTea(
+      (id) => `/product/${id}`,
+      async (owner, { id }) => (await owner.get(`/products/${id}`)).price,
+    ),
+    fillIn: (app) => app.fill({ Price: '25' }),
+    taps: ['Save'],
+    states: [2000, 2500],
+    saved: 'Product saved',
+    elsewhere: repriced('Changed meanwhile to: 27.50'),
+  },
+
+  'Deleting a product': {
+    route: 'DELETE /products/:id',
+    arrange: withTea(
+      (id) => `/product/${id}`,
+      (owner) => owner.names('/products'),
+    ),
+    taps: ['Delete product', 'Delete'],
+    states: [['Thé vert'], []],
+    saved: 'Product deleted',
+    async elsewhere(owner, { id }) {
+      await owner.must('DELETE', `/products/${id}`);
+      return /^This no longer exists/;
+    },
+  },
+
+  'Adjusting stock': {
+    route: 'POST /products/:id/stock-movements',
+    arrange: withTea(
+      (id) => `/product/${id}/stock`,
+      (owner, product) => owner.stockOf(product),
+    ),
+    fillIn: (app) => app.fill({ Quantity: '5' }),
+    taps: ['Save'],
+    states: [10, 15],
+    saved: 'Stock is now 15',
+    async elsewhere(owner, { id }) {
+      await owner.post(`/products/${id}/stock-movements`, { delta: -3, reason: 'damage' });
+      return '-3';
+    },
+  },
+
+  'A sale, saved': sale(['Save'], 'accepted', 'Order #1 saved: 20.00 DH'),
+  'A sale, handed over': sale(
+    ['Save and hand over', 'Confirm'],
+    'delivered',
+    'Order #1 handed over: 20.00 DH',
+  ),
+
+  Accept: onOrder('accept', [], ['Accept'], ['new', 'accepted'], 'Accepted'),
+  Reject: {
+    ...onOrder('reject', [], ['Reject the order'], ['new', 'rejected'], 'Rejected'),
+    async fillIn(app) {
+      await app.tap('Reject');
+      await app.choose('Store closed');
+    },
+    back: 'Dismiss',
+  },
+  'Start preparing': onOrder(
+    'prepare',
+    ['accept'],
+    ['Start preparing'],
+    ['accepted', 'preparing'],
+    'Preparing',
+  ),
+  'Mark ready': onOrder('ready', ['accept', 'prepare'], ['Mark ready'], ['preparing', 'ready'], 'Ready'),
+  'Hand over': onOrder(
+    'hand-over',
+    ['accept'],
+    ['Hand over', 'Confirm'],
+    ['accepted', 'delivered'],
+    'Delivered',
+  ),
+  Cancel: onOrder(
+    'cancel',
+    ['accept'],
+    ['Cancel order', 'Yes, cancel it'],
+    ['accepted', 'cancelled'],
+    'Cancelled',
+  ),
+};
+
+/** Opens a job's screen on a store of its own, and fills it in. `writes` counts the requests that it has sent. */
+export async function startJob({ start, owner }, job, options) {
+  const scene = await job.arrange(owner);
+  const { id, email, state, ...where } = scene;
+  const app = await start({ ...where, ...options });
+  const writes = [];
+  const [method, pattern] = job.route.split(' ');
+  const isTheJob = new RegExp(`/api${pattern.replace(':id', '[^/]+')}$`);
+  app.page.on(
+    'request',
+    (sent) => sent.method() === method && isTheJob.test(sent.url()) && writes.push(sent),
+  );
+  await job.fillIn?.(app, scene);
+
+  async function tapAll() {
+    for (const name of job.taps) await app.tap(name);
+  }
+  return { app, owner, scene, state, writes, tapAll };
+}
