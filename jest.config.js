@@ -1,5 +1,8 @@
 // The app's tests run once as Android and once as iOS, since a browser never runs the phones' code paths.
 
+// The tests' own client needs Node's fetch, which Expo would replace with a native module's.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 /** Packages that ship syntax which Jest cannot load as it is. */
 const NEED_BABEL = [
   '(jest-)?react-native',

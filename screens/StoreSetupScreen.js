@@ -33,7 +33,9 @@ export function StoreSetupScreen() {
 
   const write = useWrite(openStore);
   // The app may have been closed while the store was being saved.
-  useEffect(() => void openStore(), [openStore]);
+  useEffect(() => {
+    if (!unsure) openStore();
+  }, [unsure, openStore]);
 
   /** @param {import('../utils/schemas.js').StoreInput} data */
   async function save(data) {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useToast } from '@kit/Toast';
 import { NewOrderBanner } from '@shop/orders/NewOrderBanner';
 import { OfflineBanner } from '@shop/OfflineBanner';
@@ -53,12 +53,16 @@ export function OutcomeNotices() {
 
 /**
  * Rings, and shows the newest order over whichever screen is open.
- * @param {{ onOpen: (id: string) => void }} props
+ * @param {{ navigation: import('@react-navigation/native').NavigationContainerRef<import('../screens/routes').Routes> }} props
  */
-export function ArrivalNotice({ onOpen }) {
+export function ArrivalNotice({ navigation }) {
   const dispatch = useAppDispatch();
   const order = useAppSelector((state) => state.arrivals.order);
   const dismiss = () => dispatch(arrivalDismissed());
+  const overTabs = useSyncExternalStore(
+    useCallback((onChange) => navigation.addListener('state', onChange), [navigation]),
+    () => navigation.isReady() && navigation.getRootState()?.index !== 0,
+  );
 
   useEffect(() => {
     if (!order) return undefined;
@@ -72,10 +76,11 @@ export function ArrivalNotice({ onOpen }) {
   return (
     <NewOrderBanner
       order={order}
+      besideBack={overTabs}
       onDismiss={dismiss}
       onOpen={() => {
         dismiss();
-        onOpen(order.id);
+        navigation.navigate('OrderDetail', { id: order.id });
       }}
     />
   );

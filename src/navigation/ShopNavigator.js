@@ -52,7 +52,7 @@ export function ShopNavigator() {
             ))}
           </Root.Navigator>
         </Navigation>
-        <ArrivalNotice onOpen={(id) => navigation.navigate('OrderDetail', { id })} />
+        <ArrivalNotice navigation={navigation} />
       </Stack>
       <Preloader />
     </Stack>

@@ -1,6 +1,5 @@
 // The changes that this device has sent, for as long as there is something to tell about them.
 import { createSlice } from '@reduxjs/toolkit';
-import { ordersChanged } from './news';
 import { signedOut } from './session';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
@@ -9,7 +8,7 @@ import { signedOut } from './session';
  * @typedef {object} Write
  * @property {string} key Its `Idempotency-Key`.
  * @property {string} about What the owner would call it.
- * @property {string} [subjectId] The order or product concerned.
+ * @property {string} [subjectId] What it changes, such as an order.
  * @property {number} sentAt
  * @property {'sending' | 'unsure' | 'saved' | 'unsaved' | 'late'} outcome
  *   `unsure` got no reply, and is being asked about. `late` reached the server after it was called unsaved.
@@ -20,20 +19,15 @@ import { signedOut } from './session';
 
 const initialState = /** @type {Record<string, Write>} */ ({});
 
-/** @param {typeof initialState} state @param {(string | undefined)[]} subjectIds */
-function forgetUnsaved(state, subjectIds) {
-  for (const { key, outcome, subjectId } of Object.values(state)) {
-    if (outcome === 'unsaved' && subjectId && subjectIds.includes(subjectId)) delete state[key];
-  }
-}
-
 export const writes = createSlice({
   name: 'writes',
   initialState,
   reducers: {
     /** Trying again deals with what was not saved before. */
     writeNoted(state, /** @type {PayloadAction<Write>} */ { payload }) {
-      forgetUnsaved(state, [payload.subjectId]);
+      for (const { key, outcome, subjectId } of Object.values(state)) {
+        if (outcome === 'unsaved' && subjectId && subjectId === payload.subjectId) delete state[key];
+      }
       state[payload.key] = payload;
     },
     writeChanged(state, /** @type {PayloadAction<Pick<Write, 'key'> & Partial<Write>>} */ { payload }) {
@@ -43,16 +37,7 @@ export const writes = createSlice({
       delete state[payload];
     },
   },
-  extraReducers: (builder) =>
-    builder
-      .addCase(signedOut, () => initialState)
-      // So does the order moving on.
-      .addCase(ordersChanged, (state, { payload }) =>
-        forgetUnsaved(
-          state,
-          payload.map(({ id }) => id),
-        ),
-      ),
+  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
 export const { writeNoted, writeChanged, writeForgotten } = writes.actions;

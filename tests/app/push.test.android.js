@@ -45,7 +45,7 @@ test('a tap on a notification opens its order', async () => {
   const order = await ownerWithOrder();
   launch();
   await see('Client Essai');
-  act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](tapOn(order)));
+  await act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](tapOn(order)));
   expect(await see('Order #1')).toHaveLength(1);
 });
 

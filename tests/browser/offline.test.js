@@ -158,13 +158,13 @@ test('every open order opens offline, however many sales came after it', async (
         const { setItem } = Storage.prototype;
         let refusals = 3;
         Storage.prototype.setItem = function refuse(key, value) {
-          if (key.includes('offlineCopy') && value.includes('Client Essai') && refusals-- > 0)
+          if (key.includes('openOrders') && value.includes('Client Essai') && refusals-- > 0)
             throw new Error('Quota');
           return setItem.call(this, key, value);
         };
       }),
   });
-  await until(async () => (await app.stored()).includes('Client Essai'));
+  await until(async () => (await app.kept('openOrders'))?.includes('Client Essai'));
 
   await app.cut();
   await app.page.reload();

@@ -82,10 +82,11 @@ test('a request that arrives after it was called unsaved is told too', async (t)
 
 test('while a stock adjustment is on its way, its preview counts it once', async (t) => {
   const job = JOBS['Adjusting stock'];
-  const { app, tapAll } = await startJob(await newShop(t), job);
-  const slow = await app.holdNext(job.route, tapAll);
-  await slow.deliver();
-  await app.see('+5');
+  const { app, owner, scene, tapAll } = await startJob(await newShop(t), job);
+  await (await app.holdNext(job.route, tapAll)).deliver();
+  // The new name comes with the new stock.
+  await owner.patch(`/products/${scene.id}`, { name: 'Thé noir' });
+  await app.see('Thé noir');
   assert.deepEqual(await app.text(/^\d+$/).allTextContents(), ['10', '15']);
 });
 
@@ -119,6 +120,16 @@ test('"Not saved" follows the owner off the order, until it is dealt with', asyn
   await app.tap('Accept');
   await app.button('Hand over').waitFor();
   await app.lose(/^Not saved/);
+});
+
+test('a Cancel that was not saved is still told when the order moves on elsewhere', async (t) => {
+  const job = JOBS.Cancel;
+  const { app, owner, scene, tapAll } = await startJob(await newShop(t), job);
+  await app.dropNext(job.route, tapAll);
+  await app.see(/^Not saved/);
+  await owner.post(`/orders/${scene.id}/prepare`);
+  await app.see('Preparing');
+  assert.equal(await app.text(/^Not saved/).count(), 1);
 });
 
 test('a slow save that is refused after its form was left says why', async (t) => {

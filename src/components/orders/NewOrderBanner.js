@@ -10,8 +10,8 @@ import { useWords } from '../../i18n/useWords';
 const useStyles = themed((colors) => ({
   // It floats, so that nothing moves under a thumb that is on its way.
   layer: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'box-none' },
-  // It leaves Back uncovered.
-  margin: { ...column, padding: space.xs, paddingStart: height.touch + space.sm },
+  margin: { ...column, padding: space.xs },
+  besideBack: { paddingStart: height.touch + space.sm },
   banner: {
     minHeight: height.row,
     backgroundColor: colors.attentionGround,
@@ -22,14 +22,14 @@ const useStyles = themed((colors) => ({
 }));
 
 /**
- * @param {{ order: import('../../../utils/types.js').Order, onOpen: () => void, onDismiss: () => void }} props
+ * @param {{ order: import('../../../utils/types.js').Order, besideBack: boolean, onOpen: () => void, onDismiss: () => void }} props
  */
-export function NewOrderBanner({ order, onOpen, onDismiss }) {
+export function NewOrderBanner({ order, besideBack, onOpen, onDismiss }) {
   const { t, format } = useWords();
   const styles = useStyles();
   return (
     <View style={styles.layer}>
-      <View style={styles.margin}>
+      <View style={[styles.margin, besideBack && styles.besideBack]}>
         <Row role="alert" aria-live="assertive" style={styles.banner}>
           <Tap onPress={onOpen} style={styles.open}>
             <Row gap="md">

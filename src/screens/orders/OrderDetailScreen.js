@@ -41,7 +41,7 @@ function questionBefore(words, order, action) {
 
 /** @param {{ order: Order }} props */
 function OrderDetail({ order }) {
-  const { id, number, status, version } = order;
+  const { id, number, status } = order;
   const words = useWords();
   const { t } = words;
   const confirm = useConfirm();
@@ -49,16 +49,16 @@ function OrderDetail({ order }) {
   const ownerId = useProfile()?.id ?? '';
   const write = useWrite();
   const [actOnOrder] = useActOnOrderMutation();
-  const attempt = /** @type {typeof useAttempt<{ name: OrderAction, version: number }>} */ (useAttempt)();
+  const attempt = /** @type {typeof useAttempt<OrderAction>} */ (useAttempt)();
   const [askedToReject, setRejecting] = useState(false);
   const buttons = buttonsFor(order, ownerId);
   // The dialog closes once the order can no longer be rejected, by this device's doing or another's.
   const rejecting = askedToReject && buttons.some(({ action }) => action === 'reject');
 
-  // A refusal is about the order as it was, unless it is the one that says how the order has changed.
+  // A failure is told while its action can still be taken, or while it explains why that no longer can.
   const { failure } = attempt;
   const holds =
-    attempt.action?.version === version ||
+    buttons.some(({ action }) => action === attempt.action) ||
     (failure?.code === 'invalid_transition' && failure.details.status === status);
   const refusal = useShortages(holds ? failure : undefined);
 
@@ -74,11 +74,11 @@ function OrderDetail({ order }) {
   async function take(name) {
     if (name === 'reject') return setRejecting(true);
     const question = questionBefore(words, order, name);
-    if (!question || (await confirm(question))) await attempt.run({ name, version }, () => send(name));
+    if (!question || (await confirm(question))) await attempt.run(name, () => send(name));
   }
 
   /** @param {{ reason: string }} data */
-  const reject = (data) => attempt.run({ name: 'reject', version }, () => send('reject', data));
+  const reject = (data) => attempt.run('reject', () => send('reject', data));
 
   return (
     <Screen
@@ -89,7 +89,7 @@ function OrderDetail({ order }) {
             {!rejecting && <OrderFailure {...refusal} />}
             <OrderActions
               buttons={buttons}
-              running={attempt.running ? attempt.action?.name : undefined}
+              running={attempt.running ? attempt.action : undefined}
               disabled={!online}
               onAction={take}
             />

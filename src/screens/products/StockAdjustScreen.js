@@ -38,7 +38,7 @@ function StockAdjuster({ product, deleted, needed }) {
   const save = (data) =>
     write({
       about: t('stock.about', { name: product.name, delta: format.signed(data.delta) }),
-      subjectId: product.id,
+      subjectId: `${product.id}/stock`,
       request: (idempotencyKey) => adjustStock({ id: product.id, data, idempotencyKey }),
       onSaved({ stock }) {
         toast(t('stock.saved', { stock: format.whole(stock) }));
