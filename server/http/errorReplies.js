@@ -7,6 +7,8 @@ import { Refusal } from '../errors.js';
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error instanceof DatabaseBusy) return new Refusal('busy');
+  // The caller hung up, which is no fault of the server's.
+  if (error.name === 'AbortError') return new Refusal('bad_request');
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new Refusal('too_large');
   if (statusCode === 403 || statusCode === 414) return new Refusal('not_found');

@@ -1,9 +1,22 @@
+import { expressionBuilder, sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '../../utils/limits.js';
 import { Refusal } from '../errors.js';
+import { lockStore } from '../stores/stores.js';
 import { DAY_MS, timeAgo, timeNow } from '../time.js';
 
 /** @import { ShopWriter } from '../db/shop.js' */
 /** @import { Db } from '../db/tables.js' */
+
+/** @type {import('kysely').ExpressionBuilder<import('../db/tables.js').Tables, 'images'>} */
+const eb = expressionBuilder();
+
+const IS_UNUSED = eb.not(
+  eb.exists(eb.selectFrom('product_images').select('image_id').whereRef('image_id', '=', 'images.id')),
+);
+
+/** Written as in the index `images_by_store`, which then answers without reading a photo. */
+const BYTES = sql`length(picture) + length(thumbnail)`;
 
 /** @param {string} id @returns {import('../../utils/types.js').Photo} */
 export const toPhoto = (id) => ({
@@ -12,8 +25,24 @@ export const toPhoto = (id) => ({
   thumbnailUrl: `/api/images/${id}/thumbnail`,
 });
 
+/**
+ * Refuses one more photo where the store has too many bytes of them, or too many that no product uses.
+ * @param {import('../db/shop.js').ShopReader} shop
+ * @param {number} addedBytes
+ */
+export async function requireQuota(shop, addedBytes) {
+  const { bytes, unused } = await shop
+    .selectFrom('images')
+    .select(({ fn }) => [fn.sum(BYTES).as('bytes'), fn.countAll().filterWhere(IS_UNUSED).as('unused')])
+    .executeTakeFirstOrThrow();
+  if (Number(bytes) + addedBytes > LIMITS.storePhotoBytes) throw new Refusal('photo_quota');
+  if (Number(unused) >= LIMITS.unusedPhotos) throw new Refusal('too_many_photos');
+}
+
 /** @param {ShopWriter} shop @param {{ picture: Buffer, thumbnail: Buffer }} sizes */
 export async function savePhoto(shop, sizes) {
+  await lockStore(shop);
+  await requireQuota(shop, sizes.picture.length + sizes.thumbnail.length);
   const id = randomUUID();
   await shop.insertInto('images', [{ id, touched_at: timeNow(), ...sizes }]).execute();
   return toPhoto(id);
@@ -68,13 +97,12 @@ export async function setProductPhotos(shop, productId, imageIds) {
 
 /** Removes photos that no product has used for a day. @param {Db} db */
 export function removeUnusedPhotos(db) {
-  const uses = db.selectFrom('product_images').select('image_id');
   const unused = db
     .selectFrom('images')
     .select('id')
     .where('touched_at', '<', timeAgo(DAY_MS))
-    .where((eb) => eb.not(eb.exists(uses.where('image_id', '=', eb.ref('images.id')))))
+    .where(IS_UNUSED)
     .forUpdate()
     .skipLocked();
-  return db.deleteFrom('images').where('id', 'in', unused).execute();
+  return db.deleteFrom('images').where('id', 'in', unused);
 }

@@ -1,23 +1,13 @@
 import multipart from '@fastify/multipart';
 import { LIMITS } from '../../utils/limits.js';
-import { Refusal, found, invalid } from '../errors.js';
+import { Refusal, found } from '../errors.js';
 import { ANYONE, shopIn } from '../http/access.js';
 import { CACHE_FOR_GOOD } from '../http/caching.js';
 import { pathId } from '../http/input.js';
-import { convertPhoto } from './convert.js';
-import { readPhoto, savePhoto } from './photos.js';
-
-/** @param {import('fastify').FastifyRequest} request */
-async function readUpload(request) {
-  try {
-    const part = request.isMultipart() ? await request.file() : undefined;
-    const bytes = await part?.toBuffer();
-    return part?.fieldname === 'file' ? bytes : undefined;
-  } catch (error) {
-    const tooLarge = error instanceof Error && 'statusCode' in error && error.statusCode === 413;
-    throw new Refusal(tooLarge ? 'too_large' : 'bad_request');
-  }
-}
+import { Converter } from './convert.js';
+import { readPhoto, requireQuota, savePhoto } from './photos.js';
+import { createPhotoQueue } from './queue.js';
+import { readUpload, whenCancelled } from './upload.js';
 
 /**
  * @param {import('fastify').FastifyInstance} api
@@ -28,10 +18,20 @@ export async function photoRoutes(api, { database }) {
     limits: { fileSize: LIMITS.photoBytes, fields: 10, fieldSize: 1024, parts: 11 },
   });
 
+  const queue = createPhotoQueue();
+  const converter = new Converter();
+  api.addHook('onClose', () => converter.stop());
+
   api.post('/images', async (request, reply) => {
-    const upload = await readUpload(request);
-    if (!upload) throw invalid([{ field: 'file', code: 'required' }]);
-    const sizes = await convertPhoto(upload);
+    const { shop, headers } = request;
+    const cancelled = whenCancelled(reply);
+    if (await database.isNearlyFull()) throw new Refusal('disk_full');
+
+    const sizes = await queue.withRoom(shop.id, Number(headers['content-length'] ?? Infinity), async () => {
+      await requireQuota(shop, 0);
+      const upload = await readUpload(request, cancelled);
+      return queue.inTurn(shop.id, () => converter.convert(upload, cancelled));
+    });
     reply.code(201);
     return request.write((tx) => savePhoto(shopIn(tx, request), sizes));
   });

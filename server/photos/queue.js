@@ -1,0 +1,52 @@
+// Keeps the memory that uploads take within bounds, however many come at once.
+import pLimit from 'p-limit';
+import { LIMITS } from '../../utils/limits.js';
+import { Refusal } from '../errors.js';
+import { createLanes } from '../lanes.js';
+
+/** Room for uploads that are arriving or waiting. One store cannot take all of it. */
+const ROOM_BYTES = 3 * LIMITS.photoBytes;
+const STORE_ROOM_BYTES = 2 * LIMITS.photoBytes;
+/** A small file can take as long to decode as a large one, so it counts as this much. */
+const LEAST_BYTES = 1024 * 1024;
+
+export function createPhotoQueue() {
+  /** @type {Set<{ storeId: string, bytes: number }>} */
+  const uploads = new Set();
+  const oneAtATime = pLimit(1);
+  const oneOfEachStore = createLanes(1);
+
+  /** @param {{ bytes: number }[]} some */
+  const bytesOf = (some) => some.reduce((sum, { bytes }) => sum + bytes, 0);
+
+  return {
+    /**
+     * Holds room for an upload while `handle` runs, or refuses it before any of it is read.
+     * @template Result
+     * @param {string} storeId
+     * @param {number} announcedBytes
+     * @param {() => Promise<Result>} handle
+     */
+    async withRoom(storeId, announcedBytes, handle) {
+      const upload = { storeId, bytes: Math.min(Math.max(announcedBytes, LEAST_BYTES), LIMITS.photoBytes) };
+      const all = [...uploads, upload];
+      const own = all.filter((other) => other.storeId === storeId);
+      if (bytesOf(all) > ROOM_BYTES || bytesOf(own) > STORE_ROOM_BYTES) throw new Refusal('busy');
+
+      uploads.add(upload);
+      try {
+        return await handle();
+      } finally {
+        uploads.delete(upload);
+      }
+    },
+
+    /**
+     * Decodes one photo at a time, with the stores taking turns.
+     * @template Result
+     * @param {string} storeId
+     * @param {() => Promise<Result>} decode
+     */
+    inTurn: (storeId, decode) => oneOfEachStore(storeId, () => oneAtATime(decode)),
+  };
+}
