@@ -1,17 +1,22 @@
-import { removeIdleSessions } from './accounts/sessions.js';
+import { lastUseOfAnySession, removeIdleSessions } from './accounts/sessions.js';
 import { removeOldKeys } from './http/idempotency.js';
 import { removeUnusedPhotos } from './photos/photos.js';
+import { removeStalePushes } from './push/outbox.js';
 import { repeat } from './repeat.js';
 import { HOUR_MS } from './time.js';
 
+/** @type {((db: import('./db/tables.js').Db, now: number) => { execute(): Promise<unknown> })[]} */
+const REMOVALS = [removeUnusedPhotos, removeStalePushes, removeOldKeys, removeIdleSessions];
+
 /**
- * Removes what has had its day, at start-up and then hourly.
- * @param {import('./db/database.js').Database} connection
+ * Removes unused photos, stale pushes, old idempotency keys and ended sessions, at start-up and then hourly.
+ * @param {import('./db/database.js').Database} database
  * @param {import('./repeat.js').Log} log
  */
-export const startHousekeeping = (connection, log) =>
+export const startHousekeeping = (database, log) =>
   repeat({ name: 'Housekeeping', pauseMs: HOUR_MS, log }, async () => {
-    for (const remove of [removeUnusedPhotos, removeOldKeys, removeIdleSessions]) {
-      await connection.write(async ({ db }) => void (await remove(db)));
-    }
+    // Keys and sessions age only up to the server's last use, so a clock that has jumped ahead removes none.
+    const now = Math.min(Date.now(), await lastUseOfAnySession(database.db));
+    for (const remove of REMOVALS)
+      await database.write(({ db }) => remove(db, now).execute(), 'housekeeping');
   });

@@ -4,6 +4,7 @@ import { openDatabase } from './db/database.js';
 import { OperatorError, messageOf } from './errors.js';
 import { startHousekeeping } from './housekeeping.js';
 import { startIntake } from './intake/intake.js';
+import { startSending } from './push/sending.js';
 
 /** @import { Settings } from './settings.js' */
 
@@ -27,6 +28,15 @@ async function listen(app, { host, port }) {
   return `http://${host.includes(':') ? `[${host}]` : host}:${address.port}`;
 }
 
+/**
+ * A sender for each platform that is set up. Its library is loaded only then.
+ * @param {Settings} settings
+ * @returns {Promise<Record<string, import('./push/sending.js').Send>>}
+ */
+async function connectSenders({ fcmCredentials: credentials, fcmUrl: url }) {
+  return credentials ? { android: (await import('./push/fcm.js')).connectToFcm({ credentials, url }) } : {};
+}
+
 /** @param {Settings} settings @param {{ write(line: string): unknown }} logStream */
 export async function startServer(settings, logStream = process.stderr) {
   const app = createApp(settings, logStream);
@@ -43,12 +53,10 @@ export async function startServer(settings, logStream = process.stderr) {
   }
 
   try {
-    const { fcmCredentials: credentials, fcmUrl } = settings;
-    const push = credentials
-      ? (await import('./push/push.js')).startPush(database, { credentials, url: fcmUrl }, app.log)
-      : { notify() {}, stop() {} };
+    const senders = await connectSenders(settings);
     const url = await listen(app, settings);
-    stops.push(push.stop, startIntake(database, app.log, push.notify), startHousekeeping(database, app.log));
+    stops.push(startIntake(database, app.log), startHousekeeping(database, app.log));
+    if (Object.keys(senders).length > 0) stops.push(startSending(database, senders, app.log));
     return { url, app, close };
   } catch (error) {
     await close();

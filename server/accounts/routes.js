@@ -1,5 +1,4 @@
 import { deviceSchema, profileChangeSchema, signInSchema, signUpSchema } from '../../utils/schemas.js';
-import { Refusal } from '../errors.js';
 import { ANYONE, SIGNED_IN } from '../http/access.js';
 import { writeOnce } from '../http/idempotency.js';
 import { validBody } from '../http/input.js';
@@ -22,15 +21,7 @@ export async function accountRoutes(api, { database, limits }) {
 
   api.post('/auth/sign-in', entry, async (request) => {
     const input = validBody(signInSchema, request);
-    const uncount = limits.countGuess(request, input.email);
-    try {
-      const admitted = await signIn(database, input);
-      uncount();
-      return admitted;
-    } catch (error) {
-      if (!(error instanceof Refusal)) uncount();
-      throw error;
-    }
+    return limits.countGuess(request, input.email, () => signIn(database, input));
   });
 
   api.post('/auth/sign-out', SIGNED_IN, async (request, reply) => {
@@ -46,8 +37,8 @@ export async function accountRoutes(api, { database, limits }) {
   });
 
   api.put('/device', SIGNED_IN, async (request, reply) => {
-    const { token } = validBody(deviceSchema, request);
-    await request.write((tx) => registerDevice(tx, request.session.id, token));
+    const device = validBody(deviceSchema, request);
+    await request.write((tx) => registerDevice(tx, request.session.id, device));
     reply.code(204);
   });
 }

@@ -8,12 +8,12 @@ import { DAY_MS, HOUR_MS, timeAgo, timeNow } from '../time.js';
 /** @typedef {{ id: string, profileId: string, storeId: string | null, lastUsedAt: string }} Session */
 
 const IDLE_LIMIT_MS = 60 * DAY_MS;
-
-/** A session last used before this has ended. */
-const idleCutoff = () => timeAgo(IDLE_LIMIT_MS);
+/** An ended session's row is kept this long, in case it only seems ended to a clock that is wrong. */
+const KEPT_MS = 365 * DAY_MS;
 
 /** @param {Db} db */
-export const liveSessions = (db) => db.selectFrom('sessions').where('last_used_at', '>', idleCutoff());
+export const liveSessions = (db) =>
+  db.selectFrom('sessions').where('last_used_at', '>', timeAgo(IDLE_LIMIT_MS));
 
 /** Gives the token, of which only the hash is stored. @param {Transaction} tx @param {string} profileId */
 export async function startSession({ db }, profileId) {
@@ -52,6 +52,15 @@ export async function endSessions({ db, announce }, { profileId, id }) {
   announce({ type: 'sessions.ended', to: [profileId] });
 }
 
-/** @param {Db} db */
-export const removeIdleSessions = (db) =>
-  db.deleteFrom('sessions').where('last_used_at', '<=', idleCutoff()).execute();
+/** In milliseconds; Infinity where there is no session. @param {Db} db */
+export async function lastUseOfAnySession(db) {
+  const { last } = await db
+    .selectFrom('sessions')
+    .select(db.fn.max('last_used_at').as('last'))
+    .executeTakeFirstOrThrow();
+  return last ? Date.parse(last) : Infinity;
+}
+
+/** @param {Db} db @param {number} now */
+export const removeIdleSessions = (db, now) =>
+  db.deleteFrom('sessions').where('last_used_at', '<', timeAgo(KEPT_MS, now));

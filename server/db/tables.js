@@ -18,7 +18,7 @@
  */
 
 /** @typedef {{ id: string, profile_id: string, last_used_at: string }} Sessions `id` is the token's hash. */
-/** @typedef {{ id: string, session_id: string, token: string }} Devices `id` is the push token's hash. */
+/** @typedef {{ id: string, session_id: string, token: string, platform: string }} Devices `id` is the push token's hash. */
 
 /**
  * @typedef {object} Stores
@@ -135,6 +135,18 @@
  */
 
 /**
+ * A push that one session's phone is still owed.
+ * @typedef {object} Pushes
+ * @property {GeneratedAlways<number>} seq
+ * @property {string} session_id
+ * @property {import('../push/kinds.js').PushKind} kind
+ * @property {string} subject_id The id of what it is about, such as an order.
+ * @property {string} created_at
+ * @property {Generated<number>} attempts
+ * @property {string | null} held_until Until then a server is sending it, or it awaits a retry.
+ */
+
+/**
  * The tables whose rows belong to one store.
  * @typedef {object} StoreTables
  * @property {Stores} stores
@@ -154,6 +166,7 @@
  * @property {Sessions} sessions
  * @property {Devices} devices
  * @property {Requests} requests
+ * @property {Pushes} pushes
  * @property {{ filler: string }} write_probe Empty, but for a moment during a health check.
  */
 

@@ -112,6 +112,6 @@ export async function requestRoutes(api, { database }) {
   });
 }
 
-/** @param {import('../db/tables.js').Db} db */
-export const removeOldKeys = (db) =>
-  db.deleteFrom('requests').where('created_at', '<', timeAgo(KEPT_MS)).execute();
+/** @param {import('../db/tables.js').Db} db @param {number} now */
+export const removeOldKeys = (db, now) =>
+  db.deleteFrom('requests').where('created_at', '<', timeAgo(KEPT_MS, now));

@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { Refusal } from '../errors.js';
+import { createLanes } from '../lanes.js';
 
 /** @import { FastifyInstance, FastifyRequest } from 'fastify' */
 
@@ -13,41 +14,50 @@ const WRONG_PASSWORD_WINDOW_MS = 15 * MINUTE_MS;
  * @typedef {object} RateLimits
  * @property {(request: FastifyRequest) => Promise<void>} countUser
  * @property {(request: FastifyRequest) => Promise<void>} countEntry A sign-up or a sign-in.
- * @property {(request: FastifyRequest, email: string) => () => void} countGuess
- *   Counts a password as wrong before it is checked, so that guesses sent together count too.
- *   Gives a function that takes the count back.
+ * @property {<Result>(request: FastifyRequest, email: string, signIn: () => Promise<Result>) => Promise<Result>} countGuess
+ *   Runs a sign-in, and counts it if it is refused.
  */
 
 /** @type {RateLimits} */
-const NO_LIMITS = { countUser: async () => {}, countEntry: async () => {}, countGuess: () => () => {} };
+const NO_LIMITS = {
+  countUser: async () => {},
+  countEntry: async () => {},
+  countGuess: (_request, _email, signIn) => signIn(),
+};
 
 /**
- * The plugin cannot take a count back, so wrong passwords are counted here.
+ * The plugin counts every request, so wrong passwords are counted here.
+ * Guesses for one email from one address take turns, so that those sent together cannot pass the limit.
  * @returns {RateLimits['countGuess']}
  */
 function guessCounter() {
-  /** @type {Map<string, { count: number, endsAt: number }>} */
+  /** The oldest come first. @type {Map<string, { count: number, endsAt: number }>} */
   const windows = new Map();
+  const inTurn = createLanes(1);
 
-  return (request, email) => {
+  /** @param {string} key */
+  function windowOf(key) {
     const now = Date.now();
-    // The oldest windows come first.
-    for (const [key, { endsAt }] of windows) {
+    for (const [oldest, { endsAt }] of windows) {
       if (endsAt > now) break;
-      windows.delete(key);
+      windows.delete(oldest);
     }
+    return windows.get(key) ?? { count: 0, endsAt: now + WRONG_PASSWORD_WINDOW_MS };
+  }
 
+  return (request, email, signIn) => {
     const key = `${request.ip} ${email}`;
-    const window = windows.get(key) ?? { count: 0, endsAt: now + WRONG_PASSWORD_WINDOW_MS };
-    if (window.count >= WRONG_PASSWORDS) {
-      throw new Refusal('rate_limited', null, Math.ceil((window.endsAt - now) / 1000));
-    }
-    window.count += 1;
-    windows.set(key, window);
-    return () => {
-      window.count -= 1;
-      if (window.count === 0 && windows.get(key) === window) windows.delete(key);
-    };
+    return inTurn(key, async () => {
+      const { count, endsAt } = windowOf(key);
+      if (count >= WRONG_PASSWORDS)
+        throw new Refusal('rate_limited', null, Math.ceil((endsAt - Date.now()) / 1000));
+      try {
+        return await signIn();
+      } catch (error) {
+        if (error instanceof Refusal) windows.set(key, { count: count + 1, endsAt });
+        throw error;
+      }
+    });
   };
 }
 

@@ -1,90 +1,64 @@
-// Watches for what the customer channel writes straight into the database.
-import groupBy from 'lodash/groupBy.js';
-import { nameColumns } from '../db/names.js';
-import { repeat } from '../repeat.js';
-import { takeIn, waitingOrders } from './takeIn.js';
+// Watches for what the customer channel writes straight into the database. Each store is served by itself.
+import chunk from 'lodash/chunk.js';
+import { repeatForEach } from '../repeat.js';
+import { customersJob } from './customers.js';
+import { ordersJob } from './orders.js';
 
-/** @import { Database as Connection } from '../db/database.js' */
+/** @import { Database, Transaction } from '../db/database.js' */
+/** @import { Db } from '../db/tables.js' */
+
+/**
+ * @typedef {object} Outcome
+ * @property {number} claimed How many of the rows were still waiting, and not held by another server.
+ * @property {{ id: string, reason: string }[]} setAside
+ */
+
+/**
+ * One kind of row that the channel writes.
+ * @typedef {object} IntakeJob
+ * @property {string} row What the log calls one.
+ * @property {(db: Db) => Promise<{ storeId: string }[]>} findStores Those that have rows waiting.
+ * @property {(db: Db, storeId: string, limit: number) => Promise<{ id: string }[]>} findWaiting Oldest first.
+ * @property {(tx: Transaction, storeId: string, ids: string[]) => Promise<Outcome>} takeIn
+ */
+
+/** A job comes after those whose rows it names, so that an order's customer can be found when the order shows. */
+const JOBS = [customersJob, ordersJob];
 
 const POLL_MS = 100;
-const BATCH = 100;
+const ROWS_A_LOOK = 2_000;
+/** Few, since on SQLite every request waits while a transaction runs. */
+const ROWS_A_TRANSACTION = 25;
 
-/** Oldest first. An order with no lines yet is passed over. @param {Connection} connection */
-const findWaiting = ({ db }) =>
-  waitingOrders(db)
-    .select(['orders.id', 'store_id as storeId'])
-    .select((eb) => [
-      eb.selectFrom('stores').select('owner_id').whereRef('stores.id', '=', 'orders.store_id').as('ownerId'),
-      eb
-        .selectFrom('order_items')
-        .select('seq')
-        .whereRef('order_id', '=', 'orders.id')
-        .orderBy('seq')
-        .limit(1)
-        .as('firstLine'),
-    ])
-    .where((eb) =>
-      eb.exists(eb.selectFrom('order_items').select('seq').whereRef('order_id', '=', 'orders.id')),
-    )
-    .orderBy('created_at')
-    .orderBy('firstLine')
-    .limit(BATCH)
-    .execute();
+/** @param {Database} database @param {import('../repeat.js').Log} log */
+export function startIntake(database, log) {
+  async function findStores() {
+    const found = await Promise.all(JOBS.map((job) => job.findStores(database.db)));
+    return found.flat().map(({ storeId }) => storeId);
+  }
 
-/**
- * The channel's customers come with no key to search and sort them by. Gives how many got one.
- * @param {Connection} connection
- */
-async function indexCustomers(connection) {
-  /** @param {import('../db/tables.js').Db} db */
-  const waiting = (db) =>
-    db
-      .selectFrom('customers')
-      .select(['id', 'store_id', 'name'])
-      .where('name_key', 'is', null)
-      .orderBy('created_at')
-      .limit(BATCH);
-  if (!(await waiting(connection.db).executeTakeFirst())) return 0;
-
-  return connection.write(async ({ db }) => {
-    const customers = await waiting(db).forNoKeyUpdate().skipLocked().execute();
-    for (const { id, store_id, name } of customers) {
-      await db
-        .updateTable('customers')
-        .set(nameColumns(name))
-        .where('id', '=', id)
-        .where('store_id', '=', store_id)
-        .execute();
+  /** @param {string} storeId @param {() => Promise<boolean>} mayGoOn */
+  async function serveStore(storeId, mayGoOn) {
+    // The last job looks first, so that whatever its rows name is there for the earlier jobs to find.
+    const waiting = [];
+    for (const job of JOBS.toReversed()) {
+      if (!(await mayGoOn())) return;
+      waiting.unshift({ job, rows: await job.findWaiting(database.db, storeId, ROWS_A_LOOK) });
     }
-    return customers.length;
-  });
+
+    for (const { job, rows } of waiting) {
+      for (const ids of chunk(
+        rows.map(({ id }) => id),
+        ROWS_A_TRANSACTION,
+      )) {
+        if (!(await mayGoOn())) return;
+        const { claimed, setAside } = await database.write((tx) => job.takeIn(tx, storeId, ids), storeId);
+        for (const bad of setAside) log.warn({ storeId, ...bad }, `${job.row} was set aside`);
+        // Another server is at these rows. Going past it would number the orders out of turn.
+        if (claimed === 0) break;
+      }
+    }
+  }
+
+  return repeatForEach({ name: 'Intake', pauseMs: POLL_MS, log }, findStores, serveStore);
 }
-
-/**
- * @param {Connection} connection
- * @param {import('../repeat.js').Log} log
- * @param {(identity: import('../db/shop.js').ShopIdentity, orderIds: string[]) => void} onTakenIn Called after the commit, on this server alone.
- */
-export const startIntake = (connection, log, onTakenIn) =>
-  repeat({ name: 'Intake', pauseMs: POLL_MS, log }, async () => {
-    const waiting = await findWaiting(connection);
-    // After the look, so that an order's customer can be found by the time the order shows.
-    const indexed = await indexCustomers(connection);
-
-    let handled = 0;
-    // One transaction a store, and one store's failure holds up no other.
-    const batches = Object.values(groupBy(waiting, 'storeId')).map(async (orders) => {
-      const [{ storeId, ownerId }] = orders;
-      const orderIds = orders.map(({ id }) => id);
-      const { takenIn, setAside } = await connection.write((tx) =>
-        takeIn(tx, { storeId, ownerId, orderIds }),
-      );
-      for (const bad of setAside) log.warn({ storeId, ...bad }, 'An online order was set aside');
-      if (ownerId !== null && takenIn.length > 0) onTakenIn({ storeId, ownerId }, takenIn);
-      handled += takenIn.length + setAside.length;
-    });
-    // A failure is reported only once every batch has ended, so that two rounds never overlap.
-    await Promise.allSettled(batches);
-    await Promise.all(batches);
-    return handled === BATCH || indexed === BATCH;
-  });

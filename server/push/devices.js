@@ -8,9 +8,9 @@ import { sha256 } from '../hash.js';
  * A push token belongs to one session, and a session has one token.
  * @param {Transaction} tx
  * @param {string} sessionId
- * @param {string} token
+ * @param {{ token: string, platform: string }} device
  */
-export async function registerDevice({ db }, sessionId, token) {
+export async function registerDevice({ db }, sessionId, { token, platform }) {
   const session = await liveSessions(db)
     .select('id')
     .where('id', '=', sessionId)
@@ -21,22 +21,23 @@ export async function registerDevice({ db }, sessionId, token) {
   await db.deleteFrom('devices').where('session_id', '=', sessionId).execute();
   await db
     .insertInto('devices')
-    .values({ id: sha256(token), session_id: sessionId, token })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ session_id: sessionId }))
+    .values({ id: sha256(token), session_id: sessionId, token, platform })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ session_id: sessionId, platform }))
     .execute();
 }
 
 /**
- * The phones on which this owner is signed in.
+ * The phone of a session that has not ended.
  * @param {import('../db/tables.js').Db} db
- * @param {string} ownerId
+ * @param {string} sessionId
  */
-export const devicesOf = (db, ownerId) =>
+export const findDevice = (db, sessionId) =>
   liveSessions(db)
     .innerJoin('devices', 'devices.session_id', 'sessions.id')
     .innerJoin('profiles', 'profiles.id', 'sessions.profile_id')
-    .select(['devices.id', 'devices.token', 'profiles.locale'])
-    .where('sessions.profile_id', '=', ownerId);
+    .select(['devices.id', 'token', 'platform', 'locale'])
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
 
 /** @param {Transaction} tx @param {string} id */
 export const forgetDevice = ({ db }, id) => db.deleteFrom('devices').where('id', '=', id).execute();

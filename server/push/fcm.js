@@ -2,16 +2,13 @@
 import { JWT, gaxios } from 'google-auth-library';
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { PUSH_CHANNEL } from '../../utils/choices.js';
 import { OperatorError } from '../errors.js';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 const TIMEOUT_MS = 10_000;
 
-/**
- * `again` may succeed later; `failed` will not.
- * @typedef {{ outcome: 'sent' | 'unregistered' | 'again' | 'failed', cause?: string, waitMs?: number }} Attempt
- * @typedef {(message: object) => Promise<Attempt>} Send
- */
+/** @import { Attempt, Notice, Send } from './sending.js' */
 
 /** @param {string} path */
 function readServiceAccount(path) {
@@ -58,6 +55,14 @@ function judge(error) {
   };
 }
 
+/** @param {Notice} notice */
+const toMessage = ({ token, text, data, tag, ttlSeconds }) => ({
+  token,
+  notification: text,
+  data,
+  android: { priority: 'high', ttl: `${ttlSeconds}s`, notification: { channel_id: PUSH_CHANNEL, tag } },
+});
+
 /** @param {{ credentials: string, url: string }} options @returns {Send} */
 export function connectToFcm({ credentials, url }) {
   const account = readServiceAccount(credentials);
@@ -77,8 +82,8 @@ export function connectToFcm({ credentials, url }) {
     },
   });
 
-  return (message) =>
+  return (notice) =>
     client
-      .request({ url: sendUrl, method: 'POST', data: { message }, retry: false })
+      .request({ url: sendUrl, method: 'POST', data: { message: toMessage(notice) }, retry: false })
       .then(() => ({ outcome: 'sent' }), judge);
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
-import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, readFileSync, readdirSync, statSync, watch, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { readSettings } from '../../server/settings.js';
@@ -153,4 +154,20 @@ describe('store-owner', { concurrency: 2 }, () => {
       await assertBooksBalance(await restored.connect());
     },
   );
+
+  test('an interrupted backup leaves no file behind', { skip: ON_POSTGRES && 'needs SQLite' }, async (t) => {
+    const large = await startBackend({ t });
+    await large.outside.script('CREATE TABLE ballast AS SELECT zeroblob(100000000)');
+    const { folder } = await createStorage({ t });
+    const watcher = watch(folder);
+    t.after(() => watcher.close());
+
+    const backup = spawn(process.execPath, [join(ROOT, 'server/cli.js'), 'backup', join(folder, 'copy.db')], {
+      env: { ...CLEAN_ENV, ...large.storage.env },
+    });
+    watcher.once('change', () => backup.kill('SIGINT'));
+    const [code] = await once(backup, 'close');
+    // On a loaded machine the copy can be finished before the signal comes.
+    assert.deepEqual(readdirSync(folder), code === 0 ? ['copy.db'] : []);
+  });
 });

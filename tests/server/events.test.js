@@ -1,26 +1,15 @@
 import keyBy from 'lodash/keyBy.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isDeepStrictEqual } from 'node:util';
 import { startBackend } from '../support/backend.js';
 import { STORE, assertRefused, inDays, line, openSocket, pickup, signUp } from '../support/client.js';
-import { openRawSocket } from '../support/rawSocket.js';
-import { until } from '../support/until.js';
+import { heardBy, openRawSocket } from '../support/sockets.js';
+import { until, untilEqual } from '../support/until.js';
 
 const { storage, server, outside, anyone, newOwner, orderOnline } = await startBackend();
 
 // Opened now, so that its five seconds pass while the other tests run.
 const silent = openSocket(server.url);
-
-/** The products that a device would hold if it had nothing but these events. */
-function catalogueHeardBy(socket) {
-  const catalogue = {};
-  for (const { products, deletedIds } of socket.ofType('products.changed')) {
-    Object.assign(catalogue, keyBy(products, 'id'));
-    for (const id of deletedIds) delete catalogue[id];
-  }
-  return catalogue;
-}
 
 test("every socket of the owner's gets each order and each action, as the API gave it", async () => {
   const owner = await newOwner();
@@ -73,7 +62,7 @@ test('every change to a product reaches the other device, whatever moved its sto
   ]) {
     await change();
     const stored = keyBy(await owner.all('/products'), 'id');
-    await until(() => isDeepStrictEqual(catalogueHeardBy(socket), stored));
+    await untilEqual(() => heardBy(socket).products, stored);
   }
   assert.deepEqual(socket.events.at(-1), { type: 'products.changed', products: [], deletedIds: [salt.id] });
 });
@@ -83,7 +72,7 @@ test('a new store and each change to it reach the other device', async () => {
   const socket = await (await user.signInAgain()).listen();
   for (const change of [() => user.post('/store', STORE), () => user.patch('/store', { name: 'Atlas' })]) {
     const store = await change();
-    await until(() => isDeepStrictEqual(socket.events.at(-1), { type: 'store.updated', store }));
+    await untilEqual(() => socket.events.at(-1), { type: 'store.updated', store });
   }
 });
 
@@ -101,7 +90,7 @@ test('the largest order tells of all its products, and a socket that stops readi
     await owner.sell(products.map((product) => line(product)));
     await until(
       () =>
-        Object.values(catalogueHeardBy(reading)).filter(({ stock }) => stock === 100 - sold).length === 200,
+        Object.values(heardBy(reading).products).filter(({ stock }) => stock === 100 - sold).length === 200,
     );
   }
   stalled.socket.resume();

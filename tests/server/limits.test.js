@@ -144,6 +144,12 @@ test('ten wrong passwords lock one email out from one address, for 15 minutes', 
   assert.equal((await signIn(owner.email, PASSWORD)).status, 200);
 });
 
+test('right passwords sent at once are all let in', async () => {
+  const guest = new Client((await storage.serve({ RATE_LIMIT: '6000' })).url);
+  const signIn = () => guest.send('POST', '/auth/sign-in', { email: owner.email, password: PASSWORD });
+  assert.deepEqual(await statuses(20, signIn), Array(20).fill(200));
+});
+
 test('RATE_LIMIT=0 turns the sign-in limits off too', async () => {
   const guess = () => backend.anyone.send('POST', '/auth/sign-in', { email: owner.email, password: 'wrong' });
   assert.deepEqual(await statuses(61, guess), Array(61).fill(401));

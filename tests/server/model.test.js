@@ -1,10 +1,14 @@
 // Random commands, against a model of the shop that shares no code with the server.
 import fc from 'fast-check';
+import keyBy from 'lodash/keyBy.js';
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { startBackend } from '../support/backend.js';
 import { assertBooksBalance } from '../support/books.js';
 import { discount, line, pickup } from '../support/client.js';
+import { heardBy } from '../support/sockets.js';
+import { untilEqual } from '../support/until.js';
 
 const { outside, newOwner, orderOnline } = await startBackend();
 
@@ -57,6 +61,16 @@ const COMMANDS = {
         Object.assign(product, { price, percent, active: !flag }, amount !== stockSeen && { stock: amount }),
     };
   },
+  rename(model, { index, price }) {
+    const stale = price % 2 === 0;
+    const product = pick(model.products, index);
+    const seen = { price: product.price, stock: product.stock + Number(stale), active: product.active };
+    return {
+      request: ['PATCH', `/products/${product.id}`, { name: `Name ${price}`, seen }],
+      refusal: (product.deleted && 'not_found') || (stale && 'changed_meanwhile'),
+      apply() {},
+    };
+  },
   remove(model, { index }) {
     const product = pick(model.products, index);
     const needed = model.orders.some(
@@ -85,7 +99,7 @@ const COMMANDS = {
         (stale && 'price_changed') ||
         (isShort(lines) && 'insufficient_stock'),
       apply({ id }) {
-        model.orders.push({ id, lines, total, status: flag ? 'delivered' : 'accepted' });
+        model.orders.push({ id, version: 1, lines, total, status: flag ? 'delivered' : 'accepted' });
         move(lines, -1);
       },
     };
@@ -100,6 +114,7 @@ const COMMANDS = {
         (action === 'accept' && isShort(order.lines) && 'insufficient_stock'),
       apply() {
         order.status = status;
+        order.version += 1;
         move(order.lines, { accept: -1, cancel: 1 }[action] ?? 0);
       },
     };
@@ -111,6 +126,7 @@ const steps = fc.array(
   fc.record({
     kind: fc.constantFrom(
       'remove',
+      'rename',
       'adjust',
       'adjust',
       'edit',
@@ -128,6 +144,7 @@ const steps = fc.array(
     percent: fc.nat(90),
     stale: rarely,
     flag: rarely,
+    repeated: rarely,
     action: fc.constantFrom('accept', 'accept', ...Object.keys(NEXT)),
     basket: fc.array(fc.tuple(fc.nat(99), fc.integer({ min: 1, max: 5 })), { minLength: 1, maxLength: 3 }),
   }),
@@ -136,6 +153,7 @@ const steps = fc.array(
 
 async function play(script, seen) {
   const owner = await newOwner();
+  const socket = await owner.listen();
   const model = { products: [], orders: [] };
   for (const price of [1999, 435, 1, 2000, 705]) {
     model.products.push({
@@ -155,12 +173,17 @@ async function play(script, seen) {
         lines,
         total: totalOf(lines),
         status: 'new',
+        version: 1,
       });
       continue;
     }
     const { request, refusal, apply } = COMMANDS[step.kind](model, step);
     const before = refusal && (await outside.snapshot());
-    const { status, body } = await owner.send(...request);
+    const [method, path, input] = request;
+    const key = randomUUID();
+    const send = () => owner.send(method, path, input, { 'idempotency-key': key });
+    const { status, body } = await send();
+    if (step.repeated) assert.deepEqual((await send()).body, body);
     assert.equal(status >= 400 && body.code, refusal || false);
     if (refusal) assert.deepEqual(await outside.snapshot(), before);
     else apply(body);
@@ -173,19 +196,29 @@ async function play(script, seen) {
     );
   }
 
-  const summary = ({ id, status, total }) => [id, status, total];
+  const summary = ({ id, version, status, total }) => [id, version, status, total];
   assert.deepEqual((await owner.all('/orders')).map(summary), model.orders.map(summary).reverse());
   await assertBooksBalance(outside);
+
+  // A device that had nothing but the events ends up with the same shop.
+  const stored = {
+    products: keyBy(await owner.all('/products'), 'id'),
+    orders: keyBy(await owner.all('/orders'), 'id'),
+  };
+  await untilEqual(() => heardBy(socket), stored);
 }
 
-test('stock, totals and statuses follow the model, and a refused command changes nothing', async () => {
+test('stock, totals and statuses follow the model, and a refused or repeated command changes nothing', async () => {
   const seen = new Set();
   await fc.assert(
     fc.asyncProperty(steps, (script) => play(script, seen)),
     { seed: 20270105, numRuns: 6, unbiased: true, endOnFailure: true },
   );
 
-  const outcomes = `accepted preparing ready delivered rejected cancelled adjust edit deleted deactivated
-    not_found invalid insufficient_stock invalid_transition price_changed stock_changed`.split(/\s+/);
+  const outcomes =
+    `accepted preparing ready delivered rejected cancelled adjust edit rename deleted deactivated
+    not_found invalid insufficient_stock invalid_transition price_changed stock_changed changed_meanwhile`.split(
+      /\s+/,
+    );
   assert.deepEqual([...seen].sort(), outcomes.sort(), 'the run reaches every outcome');
 });

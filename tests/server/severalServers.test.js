@@ -1,3 +1,4 @@
+import sum from 'lodash/sum.js';
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { ON_POSTGRES, createStorage } from '../support/backend.js';
@@ -27,6 +28,7 @@ describe('several servers on one database', { skip: !ON_POSTGRES && 'needs Postg
     const product = await first.addProduct();
 
     const order = await first.takenIn(await outside.placeOrder(owner.storeId, [line(product)]));
+    await until(() => fcm.messages.length > 0);
     const expected = [];
     for (const [type, change] of [
       ['order.created', () => order],
@@ -47,16 +49,55 @@ describe('several servers on one database', { skip: !ON_POSTGRES && 'needs Postg
     assert.equal(servers.map(({ log }) => log()).join(''), '');
   });
 
+  test('each push is sent by one of them, and a backlog is numbered in its order', async (t) => {
+    const fcm = await startFcm();
+    t.after(fcm.stop);
+    const storage = await createStorage({ t });
+    const servers = await Promise.all([1, 2, 3].map(() => storage.serve()));
+    const outside = await storage.connect();
+    const owner = await openStore(servers[0].url);
+    const product = await owner.addProduct();
+    const phones = ['a', 'b', 'c', 'd'];
+    for (const token of phones)
+      await (await owner.signInAgain()).must('PUT', '/device', { token, platform: 'android' });
+
+    const written = [];
+    await outside.transaction(async () => {
+      while (written.length < 200) written.push(await outside.writeOrder(owner.storeId, [line(product)]));
+    });
+    await owner.takenIn(written.at(-1));
+    // The pushes are held until several servers are after each of them, and then let go.
+    await outside.whileLocked('pushes', async () => {
+      await Promise.all([1, 2, 3].map(() => storage.serve(fcm.env)));
+      await outside.untilWaiting(3 + 2 * phones.length);
+    });
+    await until(async () => (await outside.query('SELECT 1 FROM pushes')).length === 0);
+
+    assert.deepEqual(
+      (await owner.all('/orders')).map(({ id }) => id),
+      written.toReversed(),
+    );
+    for (const phone of phones) {
+      const counts = fcm.messages
+        .filter(({ token }) => token === phone)
+        .map(({ data }) => Number(data.count ?? 1));
+      assert.equal(sum(counts), 200);
+    }
+  });
+
   test('they ride out a crash of the database', async (t) => {
     const cluster = await startCluster();
     const storage = await createStorage({ t, adminUrl: cluster.url }).finally(() => t.after(cluster.stop));
+    const fcm = await startFcm();
+    t.after(fcm.stop);
     const servers = await Promise.all([storage.spawn(), storage.spawn()]);
     const owner = await openStore(servers[0].url);
     const product = await owner.addProduct();
-    const before = await owner.sell([line(product)]);
+    await owner.must('PUT', '/device', { token: 'phone', platform: 'android' });
+    const blocker = await storage.connect();
+    const before = await owner.takenIn(await blocker.placeOrder(owner.storeId, [line(product)]));
     const socket = await owner.at(servers[1]).listen();
 
-    const blocker = await storage.connect();
     let interrupted;
     await assert.rejects(
       blocker.whileLocked('products', async () => {
@@ -81,6 +122,8 @@ describe('several servers on one database', { skip: !ON_POSTGRES && 'needs Postg
     );
     assert.deepEqual(await owner.all('/orders'), [manual, online, before]);
     await assertBooksBalance(outside);
+    await storage.serve(fcm.env);
+    await until(() => fcm.messages.some(({ data }) => data.orderId === before.id));
 
     const password = new URL(cluster.url).password;
     for (const server of servers)

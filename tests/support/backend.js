@@ -52,8 +52,7 @@ export async function createStorage({ t, adminUrl = process.env.TEST_DATABASE_UR
 
     async connect() {
       const outside = await connectOutside(env);
-      track(outside.close);
-      return outside;
+      return { ...outside, close: track(outside.close) };
     },
   };
 }

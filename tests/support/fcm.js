@@ -30,6 +30,7 @@ export function fcmError(errorCode, headers = {}) {
 const isWellFormed = (message) =>
   typeof message?.token === 'string' &&
   Object.values(message.data ?? {}).every((value) => typeof value === 'string') &&
+  /^\d+(\.\d{1,9})?s$/.test(message.android?.ttl ?? '0s') &&
   Buffer.byteLength(JSON.stringify([message.data, message.notification])) <= 4096;
 
 /**

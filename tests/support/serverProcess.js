@@ -57,5 +57,5 @@ export async function startServerProcess({ env = {} } = {}) {
     await stop();
     throw new Error(`The server did not start:\n${log}`);
   }
-  return { url, dataDir, pid: child.pid, stop, log: () => log };
+  return { url, dataDir, pid: child.pid, stop, log: () => log, closeLog: () => child.stderr.destroy() };
 }

@@ -3,6 +3,7 @@ import { versions } from './002-versions.js';
 import { keysOfAccounts } from './003-keys-of-accounts.js';
 import { searchKeys } from './004-search-keys.js';
 import { roomToWrite } from './005-room-to-write.js';
+import { outbox } from './006-outbox.js';
 import { runAll } from './steps.js';
 
 /**
@@ -15,4 +16,5 @@ export const MIGRATIONS = {
   '003-keys-of-accounts': keysOfAccounts,
   '004-search-keys': searchKeys,
   '005-room-to-write': roomToWrite,
+  '006-outbox': outbox,
 };

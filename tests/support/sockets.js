@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy.js';
 import WebSocket from 'ws';
 import { until } from './until.js';
 
@@ -12,4 +13,15 @@ export async function openRawSocket({ url, token }) {
   socket.on('error', () => {});
   await until(() => raw.count('ready') > 0);
   return raw;
+}
+
+/** The products and orders, by id, that a device would hold if it had nothing but a socket's events. */
+export function heardBy({ events }) {
+  const [products, orders] = [{}, {}];
+  for (const event of events) {
+    if (event.order) orders[event.order.id] = event.order;
+    Object.assign(products, keyBy(event.products, 'id'));
+    for (const id of event.deletedIds ?? []) delete products[id];
+  }
+  return { products, orders };
 }
