@@ -22,8 +22,12 @@ export const i18n = createInstance();
 
 export const currentLocale = () => /** @type {Locale} */ (i18n.language);
 
-/** Keeps a number, a phone or a French name in its own order inside Arabic text. @param {string} text */
-export const isolate = (text) => (currentLocale() === 'ar' ? `\u2068${text}\u2069` : text);
+/**
+ * Keeps a number, a phone or a French name in its own order inside Arabic text, and an Arabic name inside French.
+ * @param {string} text
+ */
+export const isolate = (text) =>
+  currentLocale() === 'ar' || /[\u0600-\u06ff]/.test(text) ? `\u2068${text}\u2069` : text;
 
 i18n.use(initReactI18next).init({
   resources: Object.fromEntries(LOCALES.map((locale) => [locale, { translation: textsIn(locale) }])),

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { getLocales } from 'expo-localization';
 import { I18nManager, Platform } from 'react-native';
+import { i18n } from '../../src/i18n';
 import { line } from '../support/client.js';
 import { launch, see, signedInOwner, tap } from '../support/app/phone.js';
 
@@ -49,13 +50,18 @@ test("the phone's own language reaches the server where the phone gets the pushe
   );
 });
 
+test('an Arabic name inside French leaves the figure after it in place', async () => {
+  await i18n.changeLanguage('fr');
+  expect(i18n.t('stock.about', { name: 'زيت', delta: '+3' })).toBe('Stock de \u2068زيت\u2069\u00a0: +3');
+});
+
 test('Arabic has its six plural forms on Hermes, which has no Intl.PluralRules', () => {
   const { PluralRules } = Intl;
   delete Intl.PluralRules;
   try {
     jest.isolateModules(() => {
-      const { i18n } = require('../../src/i18n');
-      const texts = [1, 2, 3, 11, 100].map((count) => i18n.t('orders.waiting', { count, lng: 'ar' }));
+      const fresh = require('../../src/i18n').i18n;
+      const texts = [1, 2, 3, 11, 100].map((count) => fresh.t('orders.waiting', { count, lng: 'ar' }));
       expect(texts.map((text) => text.replace(/[\u2068\u2069]/g, ''))).toEqual([
         'طلب جديد واحد',
         'طلبان جديدان',
