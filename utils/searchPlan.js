@@ -10,6 +10,7 @@ import { fold } from './spelling.js';
  * @typedef {object} SearchPlan
  * @property {NameTest} match Which names are found.
  * @property {NameTest[]} ranks A name's rank is the first of these that it passes. The lowest comes first.
+ * @property {string[]} starts A name whose joined key starts with one of these ranks before all that do not.
  */
 
 const ARABIC_WORD = /^[\u0621-\u064a]/;
@@ -84,7 +85,7 @@ export function searchPlan(query) {
     .replace(/(\S)-(?=\S)/g, '$1 ')
     .split(' ')
     .filter(Boolean);
-  if (typedWords.length === 0) return { match: [], ranks: [] };
+  if (typedWords.length === 0) return { match: [], ranks: [], starts: [] };
 
   const words = typedWords.map(readWord);
   const typed = runTogether(typedWords.join(' '));
@@ -99,5 +100,6 @@ export function searchPlan(query) {
       ...readings.map((texts) => [texts.map((text) => inJoined(`${EDGE}${text}`))]),
       words.map(startsAWord),
     ],
+    starts: readings.flat().map((text) => `${EDGE}${text}`),
   };
 }

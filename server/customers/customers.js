@@ -28,12 +28,12 @@ export async function findOrAddCustomer(shop, { name, phone }) {
 
 /** @param {ShopReader} shop @param {import('../http/paging.js').PageQuery & { q?: string | null }} filters */
 export function listCustomers(shop, { q, cursor, limit }) {
-  const query = byName(customers(shop).where('name_key', 'is not', null), {
+  const read = byName(customers(shop).where('name_key', 'is not', null), {
     q: q ?? '',
     after: readNameCursor(cursor),
     alsoFound: phoneSearchDigits(q ?? '').map((digits) => holds('phone', digits)),
   });
-  return readPage(query, {
+  return readPage(read, {
     limit,
     toItem: ({ id, name, phone }) => ({ id, name, phone }),
     toCursor: nameCursor,

@@ -28,6 +28,12 @@ function rankOf(ranks) {
   return sql`case ${sql.join(cases, sql` `)} else ${sql.lit(ranks.length)} end`;
 }
 
+/** The keys hold no character as high as this. */
+const LAST_CHARACTER = '\u{10ffff}';
+
+/** A range, so that an index can find it. @param {string} start */
+const startsWith = (start) => eb.between(sql.ref('name_joined'), start, `${start}${LAST_CHARACTER}`);
+
 /**
  * Narrows a list to what a search finds, and orders it as `listOrder` does on the device.
  * @template Tables, Row
@@ -37,10 +43,10 @@ function rankOf(ranks) {
  * @param {string} search.q
  * @param {Place} [search.after] Where the page before ended.
  * @param {Expression<SqlBool>[]} [search.alsoFound] Rows that are found whatever their name.
- * @returns {SelectQueryBuilder<Tables, Table, Row & Place>}
+ * @returns {(count: number) => Promise<(Row & Place)[]>} Reads the first rows.
  */
 export function byName(rows, { q, after, alsoFound = [] }) {
-  const { match, ranks } = searchPlan(q);
+  const { match, ranks, starts } = searchPlan(q);
   const isSearch = match.length > 0;
   const rank = isSearch ? rankOf(ranks) : sql.lit(0);
 
@@ -53,5 +59,12 @@ export function byName(rows, { q, after, alsoFound = [] }) {
       : sql`(name_key, id) > (${after.nameKey}, ${after.id})`;
     query = query.where(later.$castTo());
   }
-  return /** @type {never} */ (query.orderBy(sql.ref('name_key')).orderBy(sql.ref('id')));
+  query = query.orderBy(sql.ref('name_key')).orderBy(sql.ref('id'));
+
+  return async (count) => {
+    const page = query.limit(count);
+    // Names that start with the query often fill the page, and then no other name has to be read.
+    const first = isSearch ? await page.where(eb.or(starts.map(startsWith))).execute() : [];
+    return /** @type {never} */ (first.length === count ? first : await page.execute());
+  };
 }

@@ -53,12 +53,12 @@ export function readNameCursor(cursor) {
 /**
  * Reads one row more than the page holds, to learn whether another page follows.
  * @template Row, Item
- * @param {{ limit(count: number): { execute(): Promise<Row[]> } }} query
+ * @param {(count: number) => Promise<Row[]>} read Gives the first rows.
  * @param {{ limit: number, toItem: (row: Row) => Item, toCursor: (row: Row) => string | number }} page
  * @returns {Promise<import('../../utils/types.js').Page<Item>>}
  */
-export async function readPage(query, { limit, toItem, toCursor }) {
-  const rows = await query.limit(limit + 1).execute();
+export async function readPage(read, { limit, toItem, toCursor }) {
+  const rows = await read(limit + 1);
   return {
     items: rows.slice(0, limit).map(toItem),
     nextCursor: rows.length > limit ? String(toCursor(rows[limit - 1])) : null,

@@ -105,7 +105,11 @@ export async function listOrders(shop, { status, open, cursor, limit }) {
   if (cursor) query = query.where('number', '<', readNumberCursor(cursor));
 
   const [page, { count }] = await Promise.all([
-    readPage(query, { limit, toItem: toOrder, toCursor: (row) => Number(row.number) }),
+    readPage((count) => query.limit(count).execute(), {
+      limit,
+      toItem: toOrder,
+      toCursor: (row) => Number(row.number),
+    }),
     takenIn(shop).select(eb.fn.countAll().as('count')).where('status', '=', 'new').executeTakeFirstOrThrow(),
   ]);
   return { ...page, newCount: Number(count) };

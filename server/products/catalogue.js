@@ -84,11 +84,12 @@ export async function readProducts(shop, ids) {
 
 /** @param {ShopReader} shop @param {import('../http/paging.js').PageQuery & ProductFilters} filters */
 export function listProducts(shop, { q, category, lowStock, active, cursor, limit }) {
-  let query = byName(productRows(shop), { q: q ?? '', after: readNameCursor(cursor) });
+  let query = productRows(shop);
   if (category) query = query.where('category_id', '=', categoryIdOf(shop, category));
   if (lowStock === 'true') query = query.where('low_stock', '=', eb.lit(true));
   if (active === 'true') query = query.where('active', '=', eb.lit(true));
 
   const now = Date.now();
-  return readPage(query, { limit, toItem: (row) => toProduct(row, now), toCursor: nameCursor });
+  const read = byName(query, { q: q ?? '', after: readNameCursor(cursor) });
+  return readPage(read, { limit, toItem: (row) => toProduct(row, now), toCursor: nameCursor });
 }

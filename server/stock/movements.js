@@ -95,5 +95,9 @@ export async function listMovements(shop, productId, { cursor, limit }) {
     .where('product_id', '=', productId)
     .orderBy('seq', 'desc');
   if (cursor) query = query.where('seq', '<', readNumberCursor(cursor));
-  return readPage(query, { limit, toItem: ({ seq, ...movement }) => movement, toCursor: (row) => row.seq });
+  return readPage((count) => query.limit(count).execute(), {
+    limit,
+    toItem: ({ seq, ...movement }) => movement,
+    toCursor: (row) => row.seq,
+  });
 }
