@@ -61,10 +61,16 @@ export function byName(rows, { q, after, alsoFound = [] }) {
   }
   query = query.orderBy(sql.ref('name_key')).orderBy(sql.ref('id'));
 
+  /** @param {typeof query} some @param {number} count */
+  const read = (some, count) => /** @type {Promise<(Row & Place)[]>} */ (some.limit(count).execute());
+  if (!isSearch) return (count) => read(query, count);
+
+  // Names that start with the query come first, and an index finds them. The rest are read only if there is room.
+  const isStart = eb.or(starts.map(startsWith));
   return async (count) => {
-    const page = query.limit(count);
-    // Names that start with the query often fill the page, and then no other name has to be read.
-    const first = isSearch ? await page.where(eb.or(starts.map(startsWith))).execute() : [];
-    return /** @type {never} */ (first.length === count ? first : await page.execute());
+    const first = await read(query.where(isStart), count);
+    return first.length === count
+      ? first
+      : [...first, ...(await read(query.where(eb.not(isStart)), count - first.length))];
   };
 }

@@ -1,19 +1,19 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import once from 'lodash/once.js';
+import pLimit from 'p-limit';
 import { createLanes } from '../lanes.js';
-import { PATIENCE_MS, patiently } from './busy.js';
+import { patiently } from './busy.js';
 import { migrate } from './migrate.js';
 import { clientConfig, createPool } from './postgresPool.js';
-import { listen, notify } from './postgresSignals.js';
+import { listen, notifications } from './postgresSignals.js';
 import { gatherSignals } from './signals.js';
 
 /** @import { Database, Transaction } from './database.js' */
 /** @import { Db } from './tables.js' */
 
-// Reads have connections of their own, since a write can wait for a lock and a read does not.
-const READ_CONNECTIONS = 5;
-const WRITE_CONNECTIONS = 8;
-const WRITES_IN_A_LANE = 4;
+const CONNECTIONS = 13;
+/** Writes can wait for locks, so they never get every connection, and one lane never gets every write. */
+const [WRITES_AT_ONCE, WRITES_IN_A_LANE] = [9, 6];
 /** After this a write gives its connection to the next in line, and then tries again. */
 const LOCK_WAIT_MS = 250;
 
@@ -38,16 +38,30 @@ const ENGINE = {
 /** @param {import('pg').PoolConfig} config @returns {Db} */
 const connect = (config) => new Kysely({ dialect: new PostgresDialect({ pool: createPool(config) }) });
 
-/** @template Result @param {Db} pool @param {(tx: Transaction) => Promise<Result>} work */
+/**
+ * Commits by hand, so that the signals go in the commit's own trip. A trip of theirs slows a small write by an eighth.
+ * @template Result
+ * @param {Db} pool
+ * @param {(tx: Transaction) => Promise<Result>} work
+ */
 const transact = (pool, work) =>
-  pool.transaction().execute(async (db) => {
-    const { announce, announced } = gatherSignals();
+  pool.connection().execute(async (db) => {
+    /** @param {string[]} statements */
+    const run = (...statements) => db.executeQuery(CompiledQuery.raw(statements.join('; ')));
     /** @param {string} name */
     const lock = async (name) =>
       void (await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(db));
-    const result = await work({ db, announce, lock });
-    await notify(db, announced());
-    return result;
+    const { announce, announced } = gatherSignals();
+
+    await run('begin', `set local lock_timeout = ${LOCK_WAIT_MS}`);
+    try {
+      const result = await work({ db, announce, lock });
+      await run(...notifications(announced()), 'commit');
+      return result;
+    } catch (error) {
+      await run('rollback');
+      throw error;
+    }
   });
 
 /** @param {string} url @param {import('./database.js').Tell} tell @returns {Promise<Database>} */
@@ -60,17 +74,14 @@ export async function openPostgres(url, tell) {
   await patiently(() => migrate(migrating, ENGINE, tellOnce), Infinity).finally(() => migrating.destroy());
 
   const listener = await listen(config);
-  const reads = connect({ ...config, max: READ_CONNECTIONS });
-  const writes = connect({ ...config, max: WRITE_CONNECTIONS, lock_timeout: LOCK_WAIT_MS });
+  const db = connect({ ...config, max: CONNECTIONS });
+  const withRoom = pLimit(WRITES_AT_ONCE);
   const inLane = createLanes(WRITES_IN_A_LANE);
   return {
-    db: reads,
-    write(work, lane = '') {
-      const deadline = performance.now() + PATIENCE_MS;
-      return patiently(() => inLane(lane, () => transact(writes, work)), deadline);
-    },
+    db,
+    write: (work, lane = '') => patiently(() => inLane(lane, () => withRoom(() => transact(db, work)))),
     signals: listener.signals,
     isNearlyFull: async () => false,
-    close: async () => void (await Promise.all([listener.close(), reads.destroy(), writes.destroy()])),
+    close: async () => void (await Promise.all([listener.close(), db.destroy()])),
   };
 }

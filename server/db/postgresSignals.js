@@ -1,5 +1,4 @@
 // Signals between servers, by LISTEN and NOTIFY.
-import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -13,20 +12,16 @@ const CHECK_MS = 1_000;
 const IDS_A_PAYLOAD = 100;
 
 /**
- * Sends a transaction's signals in one trip. PostgreSQL delivers them only if it commits, and in commit order.
- * @param {import('./tables.js').Db} trx
+ * The statements that send a transaction's signals. PostgreSQL delivers them only if it commits, and in commit order.
  * @param {(Signal & { ids: string[] })[]} signals
  */
-export async function notify(trx, signals) {
-  const payloads = signals
+export const notifications = (signals) =>
+  signals
     .flatMap((signal) => {
       const parts = chunk(signal.ids, IDS_A_PAYLOAD);
       return parts.length > 1 ? parts.map((ids) => ({ ...signal, ids })) : [signal];
     })
-    .map((signal) => JSON.stringify(signal));
-  if (payloads.length === 0) return;
-  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(trx);
-}
+    .map((signal) => `notify ${CHANNEL}, ${pg.escapeLiteral(JSON.stringify(signal))}`);
 
 /** Any user of the database can notify the channel, with any text or none. @param {string} payload */
 function readSignal(payload) {

@@ -31,6 +31,15 @@ class Compiler extends SqliteQueryCompiler {
     super.visitAggregateFunction(renamed(node));
   }
 
+  /**
+   * SQLite plans a statement afresh on each run if its limit is a bare parameter.
+   * @param {import('kysely').LimitNode} node
+   */
+  visitLimit({ limit }) {
+    this.append('limit +');
+    this.visitNode(limit);
+  }
+
   /** @param {unknown} value */
   addParameter(value) {
     super.addParameter(typeof value === 'boolean' ? Number(value) : value);
