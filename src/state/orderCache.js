@@ -35,9 +35,8 @@ export function orderEffects(on) {
     effect({ payload: changed }, { dispatch }) {
       dispatch(orderCache.write(changed));
       if (changed.some(({ source }) => source === 'online')) recount(dispatch);
-      // A new order may have brought a new customer.
-      if (changed.some(({ version, customer }) => version === 1 && customer))
-        dispatch(api.util.invalidateTags(['Customers']));
+      // An order may have brought a new customer.
+      if (changed.some(({ customer }) => customer)) dispatch(api.util.invalidateTags(['Customers']));
     },
   });
 
