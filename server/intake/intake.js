@@ -1,5 +1,7 @@
 // Watches for what the customer channel writes straight into the database. Each store is served by itself.
 import chunk from 'lodash/chunk.js';
+import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { repeatForEach } from '../repeat.js';
 import { customersJob } from './customers.js';
 import { ordersJob } from './orders.js';
@@ -29,9 +31,13 @@ const POLL_MS = 100;
 const ROWS_A_LOOK = 2_000;
 /** Few, since on SQLite every request waits while a transaction runs. */
 const ROWS_A_TRANSACTION = 25;
+/** Backlogs rest between transactions. Otherwise the channel would never find SQLite's lock free. */
+const REST_MS = 12;
 
 /** @param {Database} database @param {import('../repeat.js').Log} log */
 export function startIntake(database, log) {
+  const oneBacklogAtATime = pLimit(1);
+
   async function findStores() {
     const found = await Promise.all(JOBS.map((job) => job.findStores(database.db)));
     return found.flat().map(({ storeId }) => storeId);
@@ -47,10 +53,9 @@ export function startIntake(database, log) {
     }
 
     for (const { job, rows } of waiting) {
-      for (const ids of chunk(
-        rows.map(({ id }) => id),
-        ROWS_A_TRANSACTION,
-      )) {
+      const allIds = rows.map(({ id }) => id);
+      for (const [index, ids] of chunk(allIds, ROWS_A_TRANSACTION).entries()) {
+        if (index > 0) await oneBacklogAtATime(() => sleep(REST_MS));
         if (!(await mayGoOn())) return;
         const { claimed, setAside } = await database.write((tx) => job.takeIn(tx, storeId, ids), storeId);
         for (const bad of setAside) log.warn({ storeId, ...bad }, `${job.row} was set aside`);

@@ -36,22 +36,50 @@ async function storeWithPhone(t, fields) {
 }
 
 describe('the outbox', { concurrency: 3 }, () => {
-  for (const signal of ['SIGTERM', 'SIGKILL']) {
-    test(`no push is lost to a ${signal} just after ten orders`, async (t) => {
-      const { fcm, storage, server, outside, owner, writeOrders, pushing } = await storeWithPhone(t);
-      await server.stop();
-      const doomed = await storage.spawn(fcm.env);
-      fcm.answer('phone', fcmError('UNAVAILABLE'));
-      await owner.at(doomed).takenIn((await writeOrders(10)).at(-1));
-      await until(() => fcm.attempts.length > 0);
-      await doomed.stop(signal);
-
-      await pushing();
-      await outside.query('UPDATE pushes SET held_until = NULL');
-      await until(() => countOf(fcm.messages) >= 10);
-      assert.equal(countOf(fcm.messages), 10);
-    });
+  /** Ten orders on a server of its own, whose first push FCM has not answered yet. */
+  async function tenOrdersInFlight(t) {
+    const store = await storeWithPhone(t);
+    const { fcm, storage, server, owner, writeOrders } = store;
+    await server.stop();
+    const doomed = await storage.spawn(fcm.env);
+    let answer;
+    fcm.answer('phone', new Promise((resolve) => (answer = resolve)));
+    await owner.at(doomed).takenIn((await writeOrders(10)).at(-1));
+    await until(() => fcm.attempts.length > 0);
+    return { ...store, doomed, answer };
   }
+
+  test('a stop just after ten orders loses no push, and repeats none', async (t) => {
+    const { fcm, owner, doomed, answer, emptied, pushing } = await tenOrdersInFlight(t);
+    const stopped = doomed.stop();
+    await until(() =>
+      owner
+        .at(doomed)
+        .get('/store')
+        .then(
+          () => false,
+          () => true,
+        ),
+    );
+    answer();
+    await stopped;
+
+    await pushing();
+    await until(() => countOf(fcm.messages) >= 10);
+    await emptied();
+    assert.equal(countOf(fcm.messages), 10);
+  });
+
+  test('a push whose server was killed while sending it is sent by the next, once its claim has run out', async (t) => {
+    const { fcm, outside, doomed, answer, pushing } = await tenOrdersInFlight(t);
+    await doomed.stop('SIGKILL');
+    answer('hang up');
+
+    await pushing();
+    await outside.query('UPDATE pushes SET held_until = ?', [inDays(0)]);
+    await until(() => countOf(fcm.messages) === 10);
+    assert.equal(fcm.attempts.length, 2);
+  });
 
   test('a backlog is pushed as a count, with its newest order', async (t) => {
     const { fcm, server, writeOrders, pushing } = await storeWithPhone(t);
