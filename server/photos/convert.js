@@ -10,6 +10,8 @@ import { Refusal, invalid, messageOf } from '../errors.js';
 const CONVERTER = join(import.meta.dirname, 'converter.js');
 /** Starting the process takes longer than an ordinary photo does, so it waits this long for the next. */
 const IDLE_MS = 10_000;
+/** The largest photos take a few seconds. A file that is made to take longer must not keep the others waiting. */
+const TIME_LIMIT_MS = 30_000;
 /** It is not kept if a photo has left it larger than this. */
 const MOST_KEPT_BYTES = 100 * 1024 * 1024;
 
@@ -36,6 +38,7 @@ export class Converter {
   async convert(upload, cancelled) {
     cancelled.throwIfAborted();
     clearTimeout(this.#idle);
+    const overdue = setTimeout(() => this.stop(), TIME_LIMIT_MS);
     let keep = false;
     try {
       const { result, rss } = await this.#ask(upload, cancelled);
@@ -44,6 +47,7 @@ export class Converter {
       if (result === 'bad_image') throw invalid([{ field: 'file', code: 'bad_image' }]);
       return result;
     } finally {
+      clearTimeout(overdue);
       if (keep) this.#idle = setTimeout(() => this.stop(), IDLE_MS);
       else await this.stop();
     }

@@ -22,8 +22,10 @@ import { KINDS } from './kinds.js';
 /** Older news is not worth a push. */
 export const FRESH_MS = HOUR_MS;
 
-/** A phone's pushes wait for this much quiet, so that a burst is sent together, but no longer than the second. */
-const [QUIET_MS, LONGEST_BURST_MS] = [500, 30_000];
+/** A phone's pushes wait for this much quiet, so that a burst is sent together. */
+const QUIET_MS = 500;
+/** A burst that goes on for longer is not waited out. */
+const LONGEST_BURST_MS = 30_000;
 /** More than this many of one kind become one push with a count. */
 const MOST_SENT_APART = 3;
 /** A push that is later than this is dropped if its user has dealt with the matter meanwhile. */
@@ -37,13 +39,14 @@ const CLAIM_MS = 30_000;
  * @param {{ to: string, kind: PushKind, about: string[] }} push A profile's id, and the ids of what it is told of.
  */
 export async function notify({ db }, { to, kind, about }) {
+  if (about.length === 0) return;
   const phones = await liveSessions(db)
     .innerJoin('devices', 'devices.session_id', 'sessions.id')
     .select('session_id')
     .where('profile_id', '=', to)
     .execute();
   const created_at = timeNow();
-  for (const { session_id } of about.length > 0 ? phones : []) {
+  for (const { session_id } of phones) {
     const rows = about.map((subject_id) => ({ session_id, kind, subject_id, created_at }));
     await db.insertInto('pushes').values(rows).execute();
   }

@@ -23,12 +23,11 @@ export async function backfill(db, { table, keys }, rows) {
   const columns = Object.keys(rows[0] ?? {});
   const changes = columns.filter((column) => !keys[column]).map((column) => `${column} = given.${column}`);
   const found = Object.entries(keys).map(([key, type]) => `${table}.${key} = cast(given.${key} as ${type})`);
+  const update = `update ${table} set ${changes.join(', ')} from given where ${found.join(' and ')}`;
 
   for (const some of chunk(rows, ROWS_A_STATEMENT)) {
     const values = some.map((row) => sql`(${sql.join(columns.map((column) => row[column]))})`);
-    await sql`with given (${sql.raw(columns.join(', '))}) as (values ${sql.join(values)})
-      ${sql.raw(`update ${table} set ${changes.join(', ')} from given where ${found.join(' and ')}`)}`.execute(
-      db,
-    );
+    const given = sql`with given (${sql.raw(columns.join(', '))}) as (values ${sql.join(values)})`;
+    await sql`${given} ${sql.raw(update)}`.execute(db);
   }
 }
