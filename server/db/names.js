@@ -43,9 +43,10 @@ const startsWith = (start) => eb.between(sql.ref('name_joined'), start, `${start
  * @param {string} search.q
  * @param {Place} [search.after] Where the page before ended.
  * @param {Expression<SqlBool>[]} [search.alsoFound] Rows that are found whatever their name.
+ * @param {boolean} [search.startsAreIndexed] The table has an index on `name_joined`.
  * @returns {(count: number) => Promise<(Row & Place)[]>} Reads the first rows.
  */
-export function byName(rows, { q, after, alsoFound = [] }) {
+export function byName(rows, { q, after, alsoFound = [], startsAreIndexed = false }) {
   const { match, ranks, starts } = searchPlan(q);
   const isSearch = match.length > 0;
   const rank = isSearch ? rankOf(ranks) : sql.lit(0);
@@ -63,9 +64,9 @@ export function byName(rows, { q, after, alsoFound = [] }) {
 
   /** @param {typeof query} some @param {number} count */
   const read = (some, count) => /** @type {Promise<(Row & Place)[]>} */ (some.limit(count).execute());
-  if (!isSearch) return (count) => read(query, count);
+  if (!isSearch || !startsAreIndexed) return (count) => read(query, count);
 
-  // Names that start with the query come first, and an index finds them. The rest are read only if there is room.
+  // Names that start with the query come first, and the index finds them. The rest are read only if there is room.
   const isStart = eb.or(starts.map(startsWith));
   return async (count) => {
     const first = await read(query.where(isStart), count);

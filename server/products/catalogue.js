@@ -90,6 +90,6 @@ export function listProducts(shop, { q, category, lowStock, active, cursor, limi
   if (active === 'true') query = query.where('active', '=', eb.lit(true));
 
   const now = Date.now();
-  const read = byName(query, { q: q ?? '', after: readNameCursor(cursor) });
+  const read = byName(query, { q: q ?? '', after: readNameCursor(cursor), startsAreIndexed: true });
   return readPage(read, { limit, toItem: (row) => toProduct(row, now), toCursor: nameCursor });
 }

@@ -75,6 +75,5 @@ export async function searchKeys(db, engine) {
     `create index customers_by_name on customers (store_id, name_key, id, name_joined, name_words)
       where name_key is not null`,
     `create index products_by_start on products (store_id, name_joined) where deleted_at is null`,
-    `create index customers_by_start on customers (store_id, name_joined) where name_key is not null`,
   ]);
 }
