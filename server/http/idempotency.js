@@ -15,6 +15,9 @@ import { SIGNED_IN, shopIn } from './access.js';
 const FIELD = 'Idempotency-Key';
 const KEPT_MS = 7 * DAY_MS;
 
+/** The keyed writes that this server is busy with, which a question about their key waits for. @type {Set<{ profileId: string, key: string, ended: Promise<unknown> }>} */
+const underWay = new Set();
+
 /** The order of a request's fields is no part of what it asks. @param {string} _key @param {object} value */
 const withSortedKeys = (_key, value) =>
   isPlainObject(value) ? Object.fromEntries(sortBy(Object.entries(value), 0)) : value;
@@ -57,7 +60,7 @@ export async function writeOnce(request, input, command) {
 
   const { profileId } = request.session;
   const asked = describe(request, input);
-  return request.write(async (tx) => {
+  const ended = request.write(async (tx) => {
     // On a conflict this changes nothing, and gives the first request's row.
     const first = await tx.db
       .insertInto('requests')
@@ -81,6 +84,9 @@ export async function writeOnce(request, input, command) {
       .execute();
     return reply;
   });
+  const write = { profileId, key, ended };
+  underWay.add(write);
+  return ended.finally(() => underWay.delete(write));
 }
 
 /**
@@ -102,6 +108,10 @@ export async function requestRoutes(api, { database }) {
   api.get('/requests/:key', SIGNED_IN, async ({ session, params }) => {
     const { key } = /** @type {{ key: string }} */ (params);
     if (!isStorable(key)) throw new Refusal('not_found');
+    const awaited = [...underWay].filter(
+      (write) => write.key === key && write.profileId === session.profileId,
+    );
+    await Promise.allSettled(awaited.map(({ ended }) => ended));
     const stored = await database.db
       .selectFrom('requests')
       .select('reply')

@@ -128,3 +128,18 @@ test('a key outlives a restart and six days, and is removed after a week', async
   await until(async () => (await outside.query(`SELECT 1 FROM requests WHERE key = 'old'`)).length === 0);
   assert.deepEqual(await restarted.post('/products', NEW_PRODUCT, keyed('kept')), kept);
 });
+
+test('a question about a request that is waiting for a lock gets its outcome', async () => {
+  const owner = await newOwner();
+  const sale = pickup([line(await owner.addProduct())]);
+  const [selling, asking] = await outside.whileLocked('products', async () => {
+    const sent = owner.send('POST', '/orders', sale, keyed('held'));
+    await outside.untilWaiting(1);
+    // Each of these reads is a whole round trip, by which time the request before it has reached its route.
+    await owner.get('/store');
+    const asked = askAbout(owner, 'held');
+    await owner.get('/store');
+    return [sent, asked];
+  });
+  assert.deepEqual((await asking).body, { reply: (await selling).body });
+});
