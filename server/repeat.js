@@ -5,6 +5,9 @@ import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promi
 /** @typedef {import('fastify').FastifyBaseLogger} Log */
 /** @typedef {{ name: string, pauseMs: number, log: Log }} Schedule */
 
+/** On a busy server a turn of the event loop is long, so a worker with little to do finishes without giving way. */
+const HEAD_START_MS = 10;
+
 /**
  * Gives a function that runs a job and never throws. A run of failures under one key is logged once.
  * @param {Schedule} schedule
@@ -65,8 +68,14 @@ export function repeatForEach(schedule, findKeys, work) {
   const oneAtATime = pLimit(1);
 
   const stopLooking = repeat(schedule, async (stopping) => {
-    const mayGoOn = () => oneAtATime(() => nextTurn()).then(() => !stopping.aborted);
-    for (const key of await findKeys()) {
+    const keys = await findKeys();
+    const giveWayAt = performance.now() + HEAD_START_MS;
+    async function mayGoOn() {
+      if (performance.now() > giveWayAt) await oneAtATime(() => nextTurn());
+      return !stopping.aborted;
+    }
+
+    for (const key of keys) {
       if (workers.has(key)) continue;
       const worker = attempt(() => work(key, mayGoOn), key);
       workers.set(
