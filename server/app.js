@@ -14,6 +14,7 @@ import { createRateLimits } from './http/rateLimits.js';
 import { logOptions } from './log.js';
 import { orderRoutes } from './orders/routes.js';
 import { photoRoutes } from './photos/routes.js';
+import { placeRoutes } from './places/routes.js';
 import { productRoutes } from './products/routes.js';
 import { stockRoutes } from './stock/routes.js';
 import { storeRoutes } from './stores/routes.js';
@@ -30,6 +31,7 @@ const SUBJECTS = [
   accountRoutes,
   requestRoutes,
   storeRoutes,
+  placeRoutes,
   photoRoutes,
   productRoutes,
   stockRoutes,

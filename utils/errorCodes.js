@@ -20,6 +20,14 @@ export const FIELD_CODES = /** @type {const} */ ([
   'ends_before_start',
   'not_below_price',
   'inactive_product',
+  'bad_shape',
+  'bad_time',
+  'bad_postal_code',
+  'bad_place',
+  'short_link',
+  'swapped_place',
+  'too_soon',
+  'outside_hours',
 ]);
 
 /** Every error that the API gives, with its HTTP status. */
@@ -33,6 +41,7 @@ export const ERROR_STATUS = /** @type {const} */ ({
   invalid_transition: 409,
   stock_changed: 409,
   price_changed: 409,
+  outside_area: 409,
   changed_meanwhile: 409,
   photo_quota: 409,
   too_many_photos: 409,

@@ -27,7 +27,52 @@
  * @property {BusinessType} businessType
  * @property {string} phone
  * @property {string} address
+ * @property {string | null} postalCode
+ * @property {number | null} lat
+ * @property {number | null} lng
+ * @property {Hours | null} hours Null where none are set, which counts as always open.
+ * @property {SpecialHours[]} specialHours
  * @property {'MAD'} currency
+ */
+
+/** @typedef {{ lat: number, lng: number }} Pin */
+/** @typedef {Pin & { placeName: string, adminName1: string, postalCode: string | null }} Town */
+/** @typedef {'mon' | 'tue' | 'wed' | 'thu' | 'fri' | 'sat' | 'sun'} Weekday */
+/** @typedef {Partial<Record<Weekday, [open: string, close: string][]>>} Hours A missing day is closed. */
+/** @typedef {{ name: string, from: string, to: string, hours: Hours }} SpecialHours Both dates count. */
+/** @typedef {{ slotStart: string, slotEnd: string }} Slot */
+
+/**
+ * @typedef {object} Area
+ * @property {string} id
+ * @property {number} version Rises with every change.
+ * @property {string} name
+ * @property {'circle' | 'polygon'} shape
+ * @property {number | null} centerLat
+ * @property {number | null} centerLng
+ * @property {number | null} radiusKm
+ * @property {[lat: number, lng: number][] | null} points
+ * @property {number} deliveryFee
+ * @property {number} minOrder
+ * @property {boolean} active
+ */
+
+/**
+ * @typedef {object} Promotion
+ * @property {string} id
+ * @property {number} version Rises with every change.
+ * @property {string} title
+ * @property {DiscountKind} kind
+ * @property {number} value
+ * @property {number} minBasket
+ * @property {string} startsAt
+ * @property {string} endsAt
+ * @property {string[]} areaIds
+ * @property {string[] | null} productIds Null is all of them.
+ * @property {boolean} active
+ * @property {string} createdAt
+ * @property {number} orderCount Its delivered orders.
+ * @property {number} saved What it took off those.
  */
 
 /** @typedef {{ id: string, url: string, thumbnailUrl: string }} Photo */
@@ -63,6 +108,12 @@
  */
 
 /** @typedef {{ id: string, name: string, phone: string }} Customer */
+/**
+ * @typedef {Customer & {
+ *   lastAddress: string | null, lastLat: number | null, lastLng: number | null, lastAreaId: string | null
+ * }} CustomerRecord With where their last delivery went.
+ */
+/** @typedef {'outside_area' | 'below_minimum' | 'no_location'} OrderWarning */
 /** @typedef {{ unitPrice: number, qty: number, lineDiscount: number, lineTotal: number }} PricedLine */
 /** @typedef {Pick<Order, 'subtotal' | 'discountTotal' | 'deliveryFee' | 'total'>} Totals */
 /** @typedef {PricedLine & { productId: string, nameSnapshot: string }} OrderItem */
@@ -78,6 +129,16 @@
  * @property {Fulfilment} fulfilment
  * @property {Customer | null} customer
  * @property {string | null} address
+ * @property {number | null} lat
+ * @property {number | null} lng
+ * @property {string | null} areaId
+ * @property {string | null} areaName
+ * @property {number | null} areaMinOrder
+ * @property {string | null} promotionId
+ * @property {string | null} promotionTitle
+ * @property {OrderWarning[]} warnings
+ * @property {string | null} slotStart
+ * @property {string | null} slotEnd
  * @property {string | null} notes
  * @property {PaymentMethod} paymentMethod
  * @property {string | null} rejectReason
@@ -94,7 +155,8 @@
 /** @typedef {{ type: 'order.created' | 'order.updated', order: Order }} OrderEvent */
 /** @typedef {{ type: 'products.changed', products: Product[], deletedIds: string[] }} ProductsEvent */
 /** @typedef {{ type: 'store.updated', store: Store }} StoreEvent */
-/** @typedef {OrderEvent | ProductsEvent | StoreEvent} ChangeEvent */
+/** @typedef {{ type: 'areas.changed' | 'promotions.changed' }} TermsEvent */
+/** @typedef {OrderEvent | ProductsEvent | StoreEvent | TermsEvent} ChangeEvent */
 /** @typedef {ChangeEvent | { type: 'ready' } | { type: 'ping' }} LiveEvent */
 
 /**

@@ -41,6 +41,11 @@ export const TABS = {
 export const SCREENS = {
   OrderDetail: /** @type {Route<{ id: string }>} */ ({ path: 'orders/:id', component: OrderDetailScreen }),
 
+  Schedule: /** @type {Route<{ id: string }>} */ ({
+    path: 'orders/:id/slot',
+    load: async () => (await import('./orders/ScheduleScreen')).ScheduleScreen,
+  }),
+
   ManualOrder: /** @type {Route<undefined>} */ ({
     path: 'new-order',
     load: async () => (await import('./orders/ManualOrderScreen')).ManualOrderScreen,
@@ -60,6 +65,31 @@ export const SCREENS = {
   StoreEdit: /** @type {Route<undefined>} */ ({
     path: 'more/store',
     load: async () => (await import('./more/StoreEditScreen')).StoreEditScreen,
+  }),
+
+  Hours: /** @type {Route<undefined>} */ ({
+    path: 'more/hours',
+    load: async () => (await import('./more/HoursScreen')).HoursScreen,
+  }),
+
+  Areas: /** @type {Route<undefined>} */ ({
+    path: 'more/areas',
+    load: async () => (await import('./more/AreasScreen')).AreasScreen,
+  }),
+
+  AreaEdit: /** @type {Route<{ id?: string } | undefined>} */ ({
+    path: 'more/area/:id?',
+    load: async () => (await import('./more/AreaEditScreen')).AreaEditScreen,
+  }),
+
+  Promotions: /** @type {Route<undefined>} */ ({
+    path: 'more/promotions',
+    load: async () => (await import('./more/PromotionsScreen')).PromotionsScreen,
+  }),
+
+  PromotionEdit: /** @type {Route<{ id?: string } | undefined>} */ ({
+    path: 'more/promotion/:id?',
+    load: async () => (await import('./more/PromotionEditScreen')).PromotionEditScreen,
   }),
 };
 

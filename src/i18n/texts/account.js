@@ -12,27 +12,6 @@ export const en = {
     hidePassword: 'Hide the password',
     signInAs: 'Sign in with this email',
   },
-  store: {
-    setup: 'Set up your store',
-    open: 'Open my store',
-    name: 'Store name',
-    businessType: 'Type of business',
-    phone: 'Phone',
-    address: 'Address',
-    types: { grocery: 'Grocery', restaurant: 'Restaurant', handcraft: 'Handcraft', other: 'Other' },
-    existsMessage:
-      'It was set up on another device. What you typed here was not saved: you can change its details in More.',
-  },
-  more: {
-    title: 'More',
-    store: 'My store',
-    edit: 'Edit details',
-    saved: 'Store details saved',
-    account: 'Account',
-    signOut: 'Sign out',
-    signOutTitle: 'Sign out?',
-    signOutMessage: 'This device will forget the store and stop showing its orders.',
-  },
 };
 
 /** @type {import('./index.js').Translation<typeof en>} */
@@ -50,27 +29,6 @@ export const fr = {
     hidePassword: 'Masquer le mot de passe',
     signInAs: 'Se connecter avec cet e-mail',
   },
-  store: {
-    setup: 'Votre boutique',
-    open: 'Ouvrir ma boutique',
-    name: 'Nom de la boutique',
-    businessType: 'Type de commerce',
-    phone: 'Téléphone',
-    address: 'Adresse',
-    types: { grocery: 'Épicerie', restaurant: 'Restaurant', handcraft: 'Artisanat', other: 'Autre' },
-    existsMessage:
-      'Elle a été créée sur un autre appareil. Votre saisie n’a pas été enregistrée\u00a0: vous pourrez modifier ses informations dans Plus.',
-  },
-  more: {
-    title: 'Plus',
-    store: 'Ma boutique',
-    edit: 'Modifier les informations',
-    saved: 'Informations enregistrées',
-    account: 'Compte',
-    signOut: 'Se déconnecter',
-    signOutTitle: 'Se déconnecter\u00a0?',
-    signOutMessage: 'Cet appareil oubliera la boutique et n’affichera plus ses commandes.',
-  },
 };
 
 /** @type {import('./index.js').Translation<typeof en>} */
@@ -87,25 +45,5 @@ export const ar = {
     showPassword: 'إظهار كلمة السر',
     hidePassword: 'إخفاء كلمة السر',
     signInAs: 'الدخول بهذا البريد',
-  },
-  store: {
-    setup: 'إعداد متجرك',
-    open: 'افتح متجري',
-    name: 'اسم المتجر',
-    businessType: 'نوع النشاط',
-    phone: 'الهاتف',
-    address: 'العنوان',
-    types: { grocery: 'بقالة', restaurant: 'مطعم', handcraft: 'صناعة تقليدية', other: 'نشاط آخر' },
-    existsMessage: 'أُنشئ على جهاز آخر. لم يُحفظ ما كتبته هنا، ويمكنك تعديل معلوماته من «المزيد».',
-  },
-  more: {
-    title: 'المزيد',
-    store: 'متجري',
-    edit: 'تعديل المعلومات',
-    saved: 'تم حفظ معلومات المتجر',
-    account: 'الحساب',
-    signOut: 'تسجيل الخروج',
-    signOutTitle: 'تسجيل الخروج؟',
-    signOutMessage: 'ستُمسح بيانات المتجر من هذا الجهاز ولن تظهر عليه طلباته.',
   },
 };

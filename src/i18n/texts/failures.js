@@ -27,6 +27,7 @@ export const en = {
     refused: 'The server refused this. If that goes on, update the app.',
     not_saved: 'Not saved. {{cause}}',
     photo_unsent: 'A photo was not sent. Try it again or remove it.',
+    outside_area: 'This place is outside the service area.',
   },
   field: {
     required: 'This is required.',
@@ -51,6 +52,14 @@ export const en = {
     ends_before_start: 'The last day is before the first.',
     not_below_price: 'A discount must be less than the price.',
     inactive_product: 'This product is inactive. Remove it from the basket.',
+    bad_shape: 'The outline crosses itself or encloses nothing. Move or remove a point.',
+    bad_time: 'Enter a time, such as 9:30.',
+    bad_postal_code: 'A postal code has five digits.',
+    bad_place: 'No position was found in this. Paste a map link, or type latitude and longitude.',
+    short_link: 'This link is shortened and holds no position. Open it, then copy the coordinates.',
+    swapped_place: 'Latitude and longitude seem to be swapped.',
+    too_soon: 'A slot starts at least 30 minutes from now.',
+    outside_hours: 'This is outside the opening hours.',
   },
 };
 
@@ -89,6 +98,7 @@ export const fr = {
     refused: 'Le serveur a refusé cette demande. Si cela persiste, mettez l’application à jour.',
     not_saved: 'Non enregistré. {{cause}}',
     photo_unsent: 'Une photo n’a pas été envoyée. Réessayez ou retirez-la.',
+    outside_area: 'Ce lieu est hors zone de livraison.',
   },
   field: {
     required: 'Ce champ est obligatoire.',
@@ -116,6 +126,14 @@ export const fr = {
     ends_before_start: 'Le dernier jour précède le premier.',
     not_below_price: 'Une remise doit être inférieure au prix.',
     inactive_product: 'Ce produit est inactif. Retirez-le du panier.',
+    bad_shape: 'Le contour se croise ou n’entoure rien. Déplacez ou retirez un point.',
+    bad_time: 'Saisissez une heure, comme 9h30.',
+    bad_postal_code: 'Un code postal compte cinq chiffres.',
+    bad_place: 'Aucune position trouvée. Collez un lien de carte, ou saisissez latitude et longitude.',
+    short_link: 'Ce lien raccourci ne contient pas la position. Ouvrez-le, puis copiez les coordonnées.',
+    swapped_place: 'La latitude et la longitude semblent inversées.',
+    too_soon: 'Un créneau commence au plus tôt dans 30 minutes.',
+    outside_hours: 'C’est en dehors des horaires d’ouverture.',
   },
 };
 
@@ -152,6 +170,7 @@ export const ar = {
     refused: 'رفض الخادم هذه العملية. إن تكرر ذلك فحدّث التطبيق.',
     not_saved: 'لم يتم الحفظ. {{cause}}',
     photo_unsent: 'لم تُرسل إحدى الصور. أعد المحاولة أو أزلها.',
+    outside_area: 'هذا المكان خارج منطقة التوصيل.',
   },
   field: {
     required: 'هذا الحقل إلزامي.',
@@ -184,5 +203,13 @@ export const ar = {
     ends_before_start: 'اليوم الأخير يسبق اليوم الأول.',
     not_below_price: 'يجب أن يكون التخفيض أقل من الثمن.',
     inactive_product: 'هذا المنتج غير مفعّل. أزله من السلة.',
+    bad_shape: 'الحدود تتقاطع أو لا تحيط بأي مساحة. حرّك نقطة أو احذفها.',
+    bad_time: 'أدخل وقتًا، مثل 9:30.',
+    bad_postal_code: 'الرمز البريدي يتكون من خمسة أرقام.',
+    bad_place: 'لم يُعثر على موقع. الصق رابط خريطة أو اكتب خط العرض وخط الطول.',
+    short_link: 'هذا رابط مختصر لا يحتوي على الموقع. افتحه ثم انسخ الإحداثيات.',
+    swapped_place: 'يبدو أن خط العرض وخط الطول معكوسان.',
+    too_soon: 'يبدأ موعد التوصيل بعد 30 دقيقة على الأقل.',
+    outside_hours: 'هذا خارج أوقات العمل.',
   },
 };

@@ -1,13 +1,20 @@
 // A file for each subject, with its three languages side by side. The French and the Arabic are model-written:
 // Standard Arabic with Moroccan shop words, and French with U+00A0 to keep punctuation with its word.
 import * as account from './account.js';
+import * as areas from './areas.js';
 import * as common from './common.js';
 import * as failures from './failures.js';
+import * as hours from './hours.js';
+import * as map from './map.js';
+import * as more from './more.js';
 import * as orders from './orders.js';
 import * as products from './products.js';
+import * as promotions from './promotions.js';
 import * as sale from './sale.js';
 import * as saving from './saving.js';
+import * as slots from './slots.js';
 import * as stock from './stock.js';
+import * as store from './store.js';
 
 /**
  * The English keys, and the plural forms that English lacks.
@@ -27,4 +34,11 @@ export const textsIn = (locale) => ({
   ...sale[locale],
   ...products[locale],
   ...stock[locale],
+  ...store[locale],
+  ...more[locale],
+  ...map[locale],
+  ...areas[locale],
+  ...hours[locale],
+  ...slots[locale],
+  ...promotions[locale],
 });

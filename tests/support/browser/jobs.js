@@ -1,6 +1,10 @@
 // Every form and action of the app. The tests of the three promises run over this list, and one of them fails
 // when a route that writes is missing from it.
-import { PASSWORD, line, newEmail, signUp } from '../client.js';
+import { PASSWORD, line, newEmail } from '../client.js';
+import { AREA_JOBS } from './jobs/areas.js';
+import { HOURS_JOBS } from './jobs/hours.js';
+import { PROMOTION_JOBS } from './jobs/promotions.js';
+import { STORE_JOBS } from './jobs/store.js';
 
 /*
  * route      The request that the job ends in.
@@ -79,35 +83,10 @@ export const JOBS = {
     unsaved: /^The server cannot be reached/,
   },
 
-  'Store setup': {
-    route: 'POST /store',
-    entry: true,
-    async arrange(owner) {
-      const user = await signUp(owner.url);
-      const account = { token: user.token, profile: await user.get('/profile') };
-      return { account, state: async () => (await user.send('GET', '/store')).body.name };
-    },
-    async fillIn(app) {
-      await app.fill({ 'Store name': 'Hanout', Phone: '0600000009', Address: 'Fès' });
-      await app.field('Type of business').selectOption('Grocery');
-    },
-    taps: ['Open my store'],
-    states: [undefined, 'Hanout'],
-    saved: 'No orders yet',
-  },
-
-  "The store's details": {
-    route: 'PATCH /store',
-    arrange: (owner) => ({ path: '/more/store', state: async () => (await owner.get('/store')).address }),
-    fillIn: (app) => app.fill({ Address: 'Rue 9' }),
-    taps: ['Save'],
-    states: ['1 rue Atlas', 'Rue 9'],
-    saved: 'Store details saved',
-    async elsewhere(owner) {
-      await owner.patch('/store', { address: 'Rue 7' });
-      return 'Changed meanwhile to: Rue 7';
-    },
-  },
+  ...STORE_JOBS,
+  ...HOURS_JOBS,
+  ...AREA_JOBS,
+  ...PROMOTION_JOBS,
 
   'A new product': {
     route: 'POST /products',

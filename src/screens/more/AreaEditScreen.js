@@ -1,0 +1,3 @@
+export function AreaEditScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AreasScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PromotionEditScreen() {
+  return null;
+}
