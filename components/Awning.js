@@ -1,18 +1,18 @@
 import { View, useWindowDimensions } from 'react-native';
 import { themed } from './theme';
 
-const STRIPE = 40;
+const STRIPE = 24;
 
 const useStyles = themed((colors) => ({
   awning: { flexDirection: 'row', justifyContent: 'center', overflow: 'hidden' },
   stripe: {
     width: STRIPE,
-    height: 34,
+    height: 16,
     borderBottomLeftRadius: STRIPE / 2,
     borderBottomRightRadius: STRIPE / 2,
     backgroundColor: colors.header,
   },
-  pale: { backgroundColor: colors.attentionGround },
+  pale: { backgroundColor: colors.successGround },
 }));
 
 /** The scalloped edge of a shop's awning. */

@@ -13,15 +13,16 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
   },
   padded: { paddingHorizontal: space.md, gap: space.sm },
+  bare: { borderColor: 'transparent' },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
 }));
 
 /**
  * The outline that every kind of input sits in. It shows the focus of whatever it holds.
- * @param {import('react-native').ViewProps & { invalid?: boolean, padded?: boolean }} props
+ * @param {import('react-native').ViewProps & { invalid?: boolean, padded?: boolean, bare?: boolean }} props
  */
-export function Box({ invalid, padded, style, children }) {
+export function Box({ invalid, padded, bare, style, children }) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
@@ -31,6 +32,7 @@ export function Box({ invalid, padded, style, children }) {
       style={[
         styles.box,
         padded && styles.padded,
+        bare && styles.bare,
         focused && styles.focused,
         invalid && styles.invalid,
         style,

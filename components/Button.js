@@ -6,7 +6,8 @@ import { height, radius, space, themed, useColors } from './theme';
 
 const INK = /** @type {const} */ ({
   primary: 'onPrimary',
-  secondary: 'primary',
+  secondary: 'second',
+  plain: 'second',
   quiet: 'primary',
   danger: 'error',
 });
@@ -18,46 +19,66 @@ const useStyles = themed((colors) => ({
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderRadius: radius.control,
+    borderRadius: radius.card,
   },
-  primary: { backgroundColor: colors.primary, minHeight: height.field, paddingHorizontal: space.lg },
-  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
+  primary: { backgroundColor: colors.primary, minHeight: height.button, paddingHorizontal: space.lg },
+  secondary: { backgroundColor: colors.secondGround },
+  plain: { backgroundColor: colors.card },
   quiet: {},
-  danger: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.error },
+  danger: { backgroundColor: colors.errorGround },
+  off: { backgroundColor: colors.neutralGround },
+  small: { gap: 6, paddingHorizontal: 10 },
+  spread: { justifyContent: 'space-between' },
   grow: { flexGrow: 1, flexShrink: 1 },
-  icon: { alignItems: 'center', borderRadius: radius.round },
+  icon: { alignItems: 'center', borderRadius: radius.card },
 }));
 
 /**
  * @typedef {object} ButtonProps
  * @property {string} label
  * @property {() => void} onPress
- * @property {keyof typeof INK} [kind]
+ * @property {keyof typeof INK} [kind] `plain` is for a coloured ground, and `quiet` has no ground.
  * @property {import('./Icon').IconName} [icon]
+ * @property {string} [figure] An amount at the far end.
+ * @property {boolean} [small] For a button that shares its line.
  * @property {boolean} [disabled]
  * @property {boolean} [busy] Shows a spinner and ignores taps.
  * @property {boolean} [grow]
  */
 
 /** @param {ButtonProps} props */
-export function Button({ label, onPress, kind = 'primary', icon, disabled, busy, grow }) {
+export function Button({ label, onPress, kind = 'primary', icon, figure, small, disabled, busy, grow }) {
   const styles = useStyles();
   const colors = useColors();
+  const ink = disabled ? 'muted' : INK[kind];
+  const hasFigure = figure !== undefined;
   return (
     <Tap
       onPress={() => !busy && onPress()}
       disabled={disabled}
       aria-busy={busy}
-      style={[styles.button, styles[kind], grow && styles.grow]}
+      style={[
+        styles.button,
+        styles[kind],
+        small && styles.small,
+        hasFigure && styles.spread,
+        grow && styles.grow,
+      ]}
+      disabledStyle={kind === 'quiet' ? undefined : styles.off}
     >
       {busy ? (
-        <ActivityIndicator color={colors[INK[kind]]} aria-hidden />
+        <ActivityIndicator color={colors[ink]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={INK[kind]} />
+        icon && <Icon name={icon} size={small ? 16 : 20} color={ink} />
       )}
-      <Text strong center color={INK[kind]}>
+      <Text strong size={small ? 'small' : 'body'} center={!hasFigure} color={ink}>
         {label}
       </Text>
+      {hasFigure && (
+        <Text strong size="title" flex="fixed" color={ink}>
+          {figure}
+        </Text>
+      )}
     </Tap>
   );
 }
@@ -68,13 +89,15 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy,
  * @param {string} props.label Read by screen readers.
  * @param {() => void} props.onPress
  * @param {import('./theme').Color} [props.color]
+ * @param {boolean} [props.filled] On the ground of a secondary button.
  * @param {boolean} [props.disabled]
  * @param {boolean} [props.counts]
  */
-export function IconButton({ icon, label, color = 'muted', ...tap }) {
+export function IconButton({ icon, label, filled, color = filled ? 'second' : 'muted', ...tap }) {
+  const styles = useStyles();
   return (
-    <Tap aria-label={label} {...tap} style={useStyles().icon}>
-      <Icon name={icon} size={22} color={color} />
+    <Tap aria-label={label} {...tap} style={[styles.icon, filled && styles.secondary]}>
+      <Icon name={icon} size={filled ? 20 : 22} color={color} />
     </Tap>
   );
 }

@@ -1,26 +1,22 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { radius, space, themed } from './theme';
+import { radius, space, useColors } from './theme';
 
-const useStyles = themed((colors) => ({
+const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  chips: { gap: 6, paddingHorizontal: space.md },
   chip: {
     maxWidth: 240,
+    minHeight: 32,
+    justifyContent: 'center',
     paddingHorizontal: space.md,
-    paddingVertical: 6,
     borderRadius: radius.round,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
   },
-  on: { backgroundColor: colors.primary, borderColor: colors.primary },
-}));
+});
 
 /** A line of filters that scrolls sideways. @param {{ children: import('react').ReactNode }} props */
 export function Chips({ children }) {
-  const styles = useStyles();
   return (
     <ScrollView
       horizontal
@@ -33,13 +29,16 @@ export function Chips({ children }) {
   );
 }
 
-/** @param {{ label: string, on: boolean, onPress: () => void, role?: 'radio' | 'checkbox' }} props */
-export function Chip({ label, on, onPress, role = 'radio' }) {
-  const styles = useStyles();
+/**
+ * @param {{ label: string, on: boolean, onPress: () => void, role?: 'radio' | 'checkbox', tone?: import('./theme').Tone }} props
+ */
+export function Chip({ label, on, onPress, role = 'radio', tone }) {
+  const colors = useColors();
+  const ground = tone ? colors[`${tone}Ground`] : colors.well;
   return (
     <Tap role={role} aria-checked={on} onPress={onPress}>
-      <View style={[styles.chip, on && styles.on]}>
-        <Text size="small" strong typed center numberOfLines={1} color={on ? 'onPrimary' : 'ink'}>
+      <View style={[styles.chip, { backgroundColor: on ? colors.chosen : ground }]}>
+        <Text size="small" strong={on} typed center numberOfLines={1} color={on ? 'onChosen' : tone}>
           {label}
         </Text>
       </View>

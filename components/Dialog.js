@@ -1,9 +1,8 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DirectionRoot } from './Direction';
-import { DoubleTapShield } from './DoubleTap';
 import { FormStateProvider } from './FormState';
 import { ClearOfKeyboard } from './keyboard';
+import { Overlay } from './Overlay';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { column, radius, space, themed } from './theme';
@@ -17,8 +16,8 @@ const useStyles = themed((colors) => ({
     ...column,
     maxHeight: '90%',
     backgroundColor: colors.card,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
   },
   content: { padding: space.lg, paddingTop: space.xl, gap: space.md },
   actions: { paddingHorizontal: space.lg, paddingBottom: space.lg },
@@ -37,29 +36,20 @@ export function Dialog({ title, onClose, actions, form, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <DirectionRoot style={styles.scrim}>
-        <ClearOfKeyboard behavior="padding" style={styles.holder}>
-          <View style={[styles.sheet, { paddingBottom: bottom }]}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Text role="heading" size="title" strong>
-                {title}
-              </Text>
-              <FormStateProvider form={form}>{children}</FormStateProvider>
-            </ScrollView>
-            <Stack gap="sm" style={styles.actions}>
-              {actions}
-            </Stack>
-          </View>
-        </ClearOfKeyboard>
-      </DirectionRoot>
-      <DoubleTapShield />
-    </Modal>
+    <Overlay label={title} onClose={onClose} style={styles.scrim}>
+      <ClearOfKeyboard behavior="padding" style={styles.holder}>
+        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" size="title" strong>
+              {title}
+            </Text>
+            <FormStateProvider form={form}>{children}</FormStateProvider>
+          </ScrollView>
+          <Stack gap="sm" style={styles.actions}>
+            {actions}
+          </Stack>
+        </View>
+      </ClearOfKeyboard>
+    </Overlay>
   );
 }

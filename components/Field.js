@@ -12,13 +12,13 @@ import { Text } from './Text';
 export function Field({ label, hint, error, children }) {
   return (
     <Stack gap="xs">
-      <Text size="small" strong>
+      <Text size="small" color="muted">
         {label}
       </Text>
       {children}
       <FieldError error={error} />
       {!error && hint !== undefined && (
-        <Text size="small" color="muted">
+        <Text size="caption" color="muted">
           {hint}
         </Text>
       )}

@@ -4,32 +4,38 @@ import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { column, height, space, themed } from './theme';
 
+/** @import { ReactNode } from 'react' */
+
 const useStyles = themed((colors) => ({
   band: { backgroundColor: colors.header },
-  root: { ...column, minHeight: height.row, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  nested: { ...column, minHeight: height.field, paddingStart: space.xs, paddingEnd: space.lg },
+  line: { ...column, minHeight: height.header, padding: space.xs, paddingEnd: space.sm },
+  inset: { paddingStart: space.lg },
 }));
 
 /**
- * A tab's header has a large title under a caption; a screen over the tabs has a way back.
- * @param {{ title: string, caption?: string, back?: { label: string, onPress: () => void } }} props
+ * One line on the shop's green.
+ * @param {object} props
+ * @param {string} [props.title]
+ * @param {{ label: string, onPress: () => void, icon?: import('./Icon').IconName }} [props.back]
+ * @param {ReactNode} [props.mark] Stands before the title.
+ * @param {ReactNode} [props.actions]
+ * @param {ReactNode} [props.children] Takes the title's place.
  */
-export function Header({ title, caption, back }) {
+export function Header({ title, back, mark, actions, children }) {
   const styles = useStyles();
   return (
     <View style={styles.band}>
-      <Row gap="xs" style={back ? styles.nested : styles.root}>
+      <Row gap={back ? 'xs' : 'sm'} style={[styles.line, !back && styles.inset]}>
         {back && <IconButton icon="arrow-left" color="onHeader" {...back} />}
+        {mark}
         <Stack grow>
-          {caption !== undefined && (
-            <Text size="small" color="onHeader" typed numberOfLines={1}>
-              {caption}
+          {children ?? (
+            <Text role="heading" size="title" strong typed numberOfLines={2} color="onHeader">
+              {title}
             </Text>
           )}
-          <Text role="heading" size={back ? 'title' : 'display'} strong color="onHeader">
-            {title}
-          </Text>
         </Stack>
+        {actions}
       </Row>
     </View>
   );

@@ -9,6 +9,7 @@ const MIRRORED = {
   'arrow-left': 'arrow-right',
   'chevron-right': 'chevron-left',
   'chevron-left': 'chevron-right',
+  'corner-up-left': 'corner-up-right',
 };
 
 /**

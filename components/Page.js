@@ -9,7 +9,7 @@ import { column, height, space } from './theme';
 /** An error is shown with its field and that field's label, which are above it. */
 const ABOVE_AN_ERROR = 2 * height.row;
 
-const styles = StyleSheet.create({ page: { ...column, padding: space.lg, gap: space.md } });
+const styles = StyleSheet.create({ page: { ...column, padding: space.md, gap: space.md } });
 
 /** @typedef {import('react').RefObject<View | null>} ViewRef */
 

@@ -11,7 +11,7 @@ const useStyles = themed((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   body: { ...column, flex: 1 },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
-  actions: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
+  actions: { ...column, paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.sm },
 }));
 
 /**

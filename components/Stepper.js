@@ -1,13 +1,12 @@
-import { StyleSheet } from 'react-native';
 import { Box } from './Box';
 import { IconButton } from './Button';
 import { Input } from './Input';
-import { font, height } from './theme';
+import { font, height, themed } from './theme';
 
-const styles = StyleSheet.create({
-  stepper: { minHeight: height.touch, width: 168 },
+const useStyles = themed((colors) => ({
+  stepper: { minHeight: height.touch, width: 3 * height.touch, backgroundColor: colors.well },
   count: { textAlign: 'center', paddingHorizontal: 0, fontFamily: font.strong },
-});
+}));
 
 /**
  * A count that is typed, or stepped up and down.
@@ -20,11 +19,12 @@ const styles = StyleSheet.create({
  * @param {(step: 1 | -1) => void} props.onStep
  */
 export function Stepper({ labels, value, isLast, invalid, onChange, onStep }) {
+  const styles = useStyles();
   return (
-    <Box invalid={invalid} style={styles.stepper}>
+    <Box bare invalid={invalid} style={styles.stepper}>
       <IconButton
-        icon="minus"
-        color="primary"
+        icon={isLast ? 'trash-2' : 'minus'}
+        color="ink"
         label={labels.less}
         counts={!isLast}
         onPress={() => onStep(-1)}
@@ -37,7 +37,7 @@ export function Stepper({ labels, value, isLast, invalid, onChange, onStep }) {
         onChangeText={onChange}
         style={styles.count}
       />
-      <IconButton icon="plus" color="primary" label={labels.more} counts onPress={() => onStep(1)} />
+      <IconButton icon="plus" color="ink" label={labels.more} counts onPress={() => onStep(1)} />
     </Box>
   );
 }

@@ -20,7 +20,7 @@ const sizes = (leading) =>
     })),
   );
 
-export const textSizes = { ltr: sizes(1.4), rtl: sizes(1.6) };
+export const textSizes = { ltr: sizes(1.3), rtl: sizes(1.5) };
 
 const styles = StyleSheet.create({
   regular: { fontFamily: font.regular, flexShrink: 1 },

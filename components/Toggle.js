@@ -26,8 +26,10 @@ export function Toggle({ label, hint, value, onChange }) {
     <Tap role="switch" aria-label={label} aria-checked={value} onPress={() => onChange(!value)}>
       <Row gap="md">
         <Stack grow>
-          <Text strong>{label}</Text>
-          <Text size="small" color="muted">
+          <Text size="row" strong>
+            {label}
+          </Text>
+          <Text size="caption" color="muted">
             {hint}
           </Text>
         </Stack>

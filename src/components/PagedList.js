@@ -24,7 +24,7 @@ import { Pending } from './Pending';
 const useStyles = themed((colors) => ({
   list: { flex: 1 },
   veil: { ...StyleSheet.absoluteFill, backgroundColor: colors.page, opacity: 0.8 },
-  end: { paddingBottom: height.field + space.xl },
+  end: { paddingBottom: space.xl },
   note: { paddingHorizontal: space.xl, paddingVertical: space.md },
 }));
 

@@ -10,7 +10,7 @@ import { useNewOrdersQuery } from '../state/ordersApi';
 const useStyles = themed((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
   tabs: { ...column, flexDirection: 'row' },
-  tab: { flex: 1, minHeight: height.field, alignItems: 'center', paddingVertical: 6 },
+  tab: { flex: 1, minHeight: height.tabs, alignItems: 'center', paddingVertical: space.xs },
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.round },
   current: { backgroundColor: colors.successGround },
   count: {
@@ -21,7 +21,7 @@ const useStyles = themed((colors) => ({
     minWidth: 22,
     paddingHorizontal: 6,
     borderRadius: radius.round,
-    backgroundColor: colors.error,
+    backgroundColor: colors.waitingGround,
   },
 }));
 
@@ -47,14 +47,14 @@ export function TabBar({ state, navigation, insets }) {
               style={styles.tab}
             >
               <View style={[styles.pill, current && styles.current]}>
-                <Icon name={icon} size={22} color={current ? 'success' : 'muted'} />
+                <Icon name={icon} size={20} color={current ? 'success' : 'muted'} />
               </View>
-              <Text size="small" center strong={current} color={current ? 'success' : 'muted'}>
+              <Text size="caption" center strong={current} color={current ? 'success' : 'muted'}>
                 {t(title)}
               </Text>
               {waiting && (
                 <View role="img" aria-label={t('orders.waiting', { count: newCount })} style={styles.count}>
-                  <Text size="small" strong center color="card" flex="fixed">
+                  <Text size="caption" strong center color="waiting" flex="fixed">
                     {newCount}
                   </Text>
                 </View>

@@ -1,17 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { Button } from '@kit/Button';
 import { Header } from '@kit/Header';
+import { Menu } from '@kit/Menu';
 import { useWords } from '../i18n/useWords';
-import { useStoreQuery } from '../state/accountApi';
+import { useOnline } from '../state/hooks';
 
-export const TabHeader = memo(function TabHeader(/** @type {{ title: string }} */ { title }) {
-  const { data: store } = useStoreQuery(undefined, { refetchOnMountOrArgChange: false });
-  return <Header title={title} caption={store?.name ?? ' '} />;
-});
+/** The "+" of a list's header. @param {{ label: string, onPress: () => void }} props */
+export const AddButton = (props) => (
+  <Button kind="plain" small icon="plus" disabled={!useOnline()} {...props} />
+);
 
-/** @param {{ title: string }} props */
-export function BackHeader({ title }) {
+/**
+ * The header of a screen over the tabs.
+ * @param {Omit<Parameters<typeof Header>[0], 'back'> & { menu?: import('@kit/Menu').MenuItem[] }} props
+ */
+export function BackHeader({ menu = [], actions, ...header }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  return <Header title={title} back={{ label: t('common.back'), onPress: () => navigation.goBack() }} />;
+  return (
+    <Header
+      {...header}
+      back={{ label: t('common.back'), onPress: () => navigation.goBack() }}
+      actions={
+        <>
+          {actions}
+          {menu.length > 0 && (
+            <Menu label={t('common.moreActions')} closeLabel={t('common.close')} items={menu} />
+          )}
+        </>
+      }
+    />
+  );
 }

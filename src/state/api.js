@@ -12,6 +12,8 @@ export const TAGS = /** @type {const} */ ([
   'Categories',
   'Movements',
   'Customers',
+  'Areas',
+  'Promotions',
   'Unanswered',
 ]);
 

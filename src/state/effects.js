@@ -8,6 +8,7 @@ import { storeChanged } from './news';
 import { orderEffects } from './orderCache';
 import { productEffects } from './productCache';
 import { signedIn } from './session';
+import { termsEffects } from './termsCache';
 
 /** @typedef {import('@reduxjs/toolkit').TypedStartListening<import('./store').RootState, import('./store').AppDispatch>} On */
 
@@ -38,7 +39,7 @@ function accountEffects(on) {
 export function effects() {
   const { startListening, middleware } = createListenerMiddleware();
   const on = /** @type {On} */ (startListening);
-  for (const subject of [accountEffects, orderEffects, productEffects]) subject(on);
+  for (const subject of [accountEffects, orderEffects, productEffects, termsEffects]) subject(on);
 
   on({
     actionCreator: fellBehind,

@@ -4,7 +4,7 @@ import { serverNow } from '../platform/clock';
 import { watchNetwork } from '../platform/network';
 import { fellBehind, linkDoubted, synced } from './connection';
 import { listen } from './listen';
-import { ordersChanged, productsChanged, storeChanged } from './news';
+import { ordersChanged, productsChanged, storeChanged, termsChanged } from './news';
 import { openSocket } from './socket';
 
 /** In a rush, events are drawn together at this pace. */
@@ -35,6 +35,8 @@ export function hearEvents({ dispatch, getState }, token) {
       if (event.type === 'ready') return dispatch(fellBehind());
       if (event.type === 'ping') return isOnline() && dispatch(synced(serverNow()));
       if (event.type === 'store.updated') return dispatch(storeChanged(event.store));
+      if (event.type === 'areas.changed' || event.type === 'promotions.changed')
+        return dispatch(termsChanged(event.type));
       batch.push(event);
       return flush();
     },

@@ -2,6 +2,7 @@
 import { accountApi } from './accountApi';
 import { OPEN_ORDERS, ordersApi } from './ordersApi';
 import { productsApi } from './productsApi';
+import { termsApi } from './termsApi';
 
 /** @typedef {{ endpoint: { name: string, initiate: Function, select: Function }, arg?: object }} Kept */
 
@@ -14,6 +15,8 @@ export const KEPT = {
     products: { endpoint: productsApi.endpoints.products, arg: {} },
     categories: { endpoint: productsApi.endpoints.categories },
     store: { endpoint: accountApi.endpoints.store },
+    areas: { endpoint: termsApi.endpoints.areas },
+    promotions: { endpoint: termsApi.endpoints.promotions },
   },
 };
 

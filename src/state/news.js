@@ -12,3 +12,6 @@ export const productsChanged = createAction('news/productsChanged');
 
 /** @type {Creator<Store>} */
 export const storeChanged = createAction('news/storeChanged');
+
+/** @type {Creator<import('../../utils/types.js').TermsEvent['type']>} */
+export const termsChanged = createAction('news/termsChanged');

@@ -22,7 +22,7 @@ export const orderRules = ({ status, open }) => ({
   compare: (a, b) => b.number - a.number,
 });
 
-const { orders, newOrders, order, createOrder, actOnOrder } = ordersApi.endpoints;
+const { orders, newOrders, order, createOrder, actOnOrder, changeOrder, setSlot } = ordersApi.endpoints;
 
 export const orderCache = listCache({ list: orders, detail: order, rulesOf: orderRules });
 
@@ -40,7 +40,7 @@ export function orderEffects(on) {
     },
   });
 
-  for (const { matchFulfilled } of [createOrder, actOnOrder]) {
+  for (const { matchFulfilled } of [createOrder, actOnOrder, changeOrder, setSlot]) {
     on({
       matcher: matchFulfilled,
       effect: ({ payload }, { dispatch }) => void dispatch(ordersChanged([payload])),

@@ -1,8 +1,9 @@
 import { LIMITS } from '../../utils/limits.js';
 import { BY_CURSOR, api, tagged } from './api';
 
-/** @import { OrderInput } from '../../utils/schemas.js' */
-/** @import { Customer, Order, OrderAction, OrderStatus, Page } from '../../utils/types.js' */
+/** @import { Failure } from '../../utils/failure.js' */
+/** @import { OrderChange, OrderInput } from '../../utils/schemas.js' */
+/** @import { CustomerRecord, Order, OrderAction, OrderStatus, Page, Slot } from '../../utils/types.js' */
 /** @import { Keyed, List, Mutation, Query } from './api' */
 
 /** @typedef {{ status?: OrderStatus, open?: true, limit?: number }} OrderFilter */
@@ -12,6 +13,22 @@ export const OPEN_ORDERS = { open: true, limit: LIMITS.pageMax };
 
 const DAY_SECONDS = 24 * 60 * 60;
 const CUSTOMERS_SHOWN = 5;
+
+/**
+ * What each refusal shows to be out of date on this device.
+ * @type {Partial<Record<Failure['code'], (typeof import('./api').TAGS)[number][]>>}
+ */
+const OUTDATED = {
+  invalid_transition: ['Orders', 'NewOrders'],
+  changed_meanwhile: ['Orders'],
+  price_changed: ['Areas', 'Promotions'],
+  outside_area: ['Areas', 'Promotions'],
+  not_found: ['Areas'],
+  invalid: ['Areas', 'Store'],
+};
+
+/** @param {unknown} _order @param {Failure | undefined} failure */
+const whenOutdated = (_order, failure) => (failure && OUTDATED[failure.code]) ?? [];
 
 export const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -41,16 +58,35 @@ export const ordersApi = api.injectEndpoints({
     /** @type {Mutation<Order, Keyed<OrderInput>>} */
     createOrder: build.mutation({
       query: (write) => ({ method: 'POST', url: '/orders', ...write }),
+      invalidatesTags: whenOutdated,
     }),
 
     /** @type {Mutation<Order, { id: string, action: OrderAction } & Keyed<{ reason: string } | undefined>>} */
     actOnOrder: build.mutation({
       query: ({ id, action, ...write }) => ({ method: 'POST', url: `/orders/${id}/${action}`, ...write }),
-      invalidatesTags: (_order, failure) =>
-        failure?.code === 'invalid_transition' ? ['Orders', 'NewOrders'] : [],
+      invalidatesTags: whenOutdated,
     }),
 
-    /** @type {Query<Page<Customer>, string>} */
+    /** @type {Mutation<Order, { id: string } & Keyed<OrderChange>>} */
+    changeOrder: build.mutation({
+      query: ({ id, ...write }) => ({ method: 'PATCH', url: `/orders/${id}`, ...write }),
+      invalidatesTags: whenOutdated,
+    }),
+
+    /**
+     * No slot is "as soon as possible".
+     * @type {Mutation<Order, { id: string } & Keyed<Slot | null>>}
+     */
+    setSlot: build.mutation({
+      query: ({ id, data, idempotencyKey }) => ({
+        url: `/orders/${id}/slot`,
+        idempotencyKey,
+        ...(data ? { method: 'PUT', data } : { method: 'DELETE' }),
+      }),
+      invalidatesTags: whenOutdated,
+    }),
+
+    /** @type {Query<Page<CustomerRecord>, string>} */
     customers: build.query({
       query: (q) => ({ url: '/customers', params: { q: q || undefined, limit: CUSTOMERS_SHOWN } }),
       providesTags: tagged('Customers'),
@@ -64,5 +100,7 @@ export const {
   useOrderQuery,
   useCreateOrderMutation,
   useActOnOrderMutation,
+  useChangeOrderMutation,
+  useSetSlotMutation,
   useCustomersQuery,
 } = ordersApi;

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import { BY_CURSOR, api, tagged } from './api';
 
 /** @import { MovementInput, ProductChange, ProductInput } from '../../utils/schemas.js' */
@@ -5,6 +6,8 @@ import { BY_CURSOR, api, tagged } from './api';
 /** @import { Keyed, List, Mutation, Query } from './api' */
 
 /** @typedef {{ q?: string, category?: string, lowStock?: true, active?: true }} ProductFilter */
+
+const IDS_IN_A_REQUEST = 100;
 
 /** @param {string} id */
 const productUrl = (id) => `/products/${encodeURIComponent(id)}`;
@@ -21,6 +24,23 @@ export const productsApi = api.injectEndpoints({
     /** @type {Query<Product, string>} */
     product: build.query({
       query: (id) => ({ url: productUrl(id) }),
+      providesTags: tagged('Products'),
+    }),
+
+    /**
+     * Those of the products that still exist.
+     * @type {Query<Product[], string[]>}
+     */
+    productsById: build.query({
+      async queryFn(ids, _api, _options, ask) {
+        const replies = await Promise.all(
+          chunk(ids, IDS_IN_A_REQUEST).map((some) =>
+            ask({ url: '/products', params: { ids: some.join(), limit: IDS_IN_A_REQUEST } }),
+          ),
+        );
+        const error = replies.find((reply) => reply.error)?.error;
+        return error ? { error } : { data: replies.flatMap(({ data }) => data.items) };
+      },
       providesTags: tagged('Products'),
     }),
 
@@ -63,6 +83,7 @@ export const productsApi = api.injectEndpoints({
 export const {
   useProductsInfiniteQuery,
   useProductQuery,
+  useProductsByIdQuery,
   useCategoriesQuery,
   useCreateProductMutation,
   useChangeProductMutation,

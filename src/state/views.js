@@ -18,6 +18,7 @@ import {
   useCategoriesQuery,
   useMovementsInfiniteQuery,
   useProductQuery,
+  useProductsByIdQuery,
   useProductsInfiniteQuery,
 } from './productsApi';
 
@@ -113,6 +114,25 @@ export const useProduct = (id) => ({
   product: useAppSelector((state) => productCache.newest(state).get(id)),
   deleted: useAppSelector((state) => id in state.deletedProducts),
 });
+
+/**
+ * The products with these ids, as far as they are known. Once `complete`, one that is missing has been deleted.
+ * @param {string[]} ids
+ */
+export function useProductsById(ids) {
+  const cached = useAppSelector(productCache.newest);
+  const missing = ids.filter((id) => !cached.has(id));
+  const query = useProductsByIdQuery(missing, { skip: missing.length === 0 });
+  const byId = useMemo(
+    () =>
+      new Map([
+        ...(query.data ?? []).map((product) => /** @type {const} */ ([product.id, product])),
+        ...cached,
+      ]),
+    [query.data, cached],
+  );
+  return { ...waitingFor(query), byId, complete: missing.length === 0 || query.currentData !== undefined };
+}
 
 export function useStore() {
   const query = useStoreQuery();

@@ -13,10 +13,9 @@ const MEANWHILE = /^This was changed meanwhile/;
 const HEARING = { 'as it happens': {}, 'only when it saves': { deaf: true } };
 
 test('every job on something that exists says how another device changes it', () => {
-  const creating = ['Sign up', 'Store setup', 'A new product'];
   assert.deepEqual(
-    Object.keys(JOBS).filter((name) => !JOBS[name].elsewhere),
-    creating,
+    Object.keys(JOBS).filter((name) => !JOBS[name].elsewhere && !JOBS[name].creates),
+    [],
   );
 });
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { RowCard } from '@kit/Card';
+import { ListRow } from '@kit/ListRow';
 import { Icon } from '@kit/Icon';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
@@ -16,7 +16,7 @@ const styles = StyleSheet.create({ who: { flexGrow: 1, flexBasis: '55%' } });
 function Order({ order, onOpen }) {
   const { t, format } = useWords();
   return (
-    <RowCard marked={order.status === 'new'} onPress={() => onOpen(order.id)}>
+    <ListRow onPress={() => onOpen(order.id)}>
       <Stack gap="xs">
         <Row spread wrap>
           <Row style={styles.who}>
@@ -41,7 +41,7 @@ function Order({ order, onOpen }) {
           <StatusBadge status={order.status} />
         </Row>
       </Stack>
-    </RowCard>
+    </ListRow>
   );
 }
 

@@ -1,4 +1,4 @@
-import { RowCard } from '@kit/Card';
+import { ListRow } from '@kit/ListRow';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';
@@ -7,7 +7,7 @@ import { useWords } from '../../i18n/useWords';
 export function MovementRow({ movement: { delta, reason, orderNumber, at } }) {
   const { t, format } = useWords();
   return (
-    <RowCard>
+    <ListRow>
       <Row gap="md">
         <Stack grow>
           <Text strong>
@@ -22,6 +22,6 @@ export function MovementRow({ movement: { delta, reason, orderNumber, at } }) {
           {format.signed(delta)}
         </Text>
       </Row>
-    </RowCard>
+    </ListRow>
   );
 }

@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { RowCard } from '@kit/Card';
+import { ListRow } from '@kit/ListRow';
 import { ProductSummary } from './ProductSummary';
 
 /** @param {{ product: import('../../../utils/types.js').Product, onOpen: (id: string) => void }} props */
 function Product({ product, onOpen }) {
   return (
-    <RowCard onPress={() => onOpen(product.id)}>
+    <ListRow onPress={() => onOpen(product.id)}>
       <ProductSummary product={product} />
-    </RowCard>
+    </ListRow>
   );
 }
 

@@ -4,7 +4,7 @@ import { space } from '@kit/theme';
 import { LIMITS } from '../../../utils/limits.js';
 import { useWords } from '../../i18n/useWords';
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg, paddingTop: space.md } });
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.md, paddingTop: space.sm } });
 
 /** @param {{ value: string, onChange: (text: string) => void }} props */
 export function ProductSearch(props) {

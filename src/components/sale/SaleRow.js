@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { RowCard } from '@kit/Card';
+import { ListRow } from '@kit/ListRow';
 import { FieldError } from '@kit/Field';
 import { Row, Stack } from '@kit/Stack';
 import { Stepper } from '@kit/Stepper';
@@ -31,7 +31,7 @@ function Sale({ product, qty, error, onStep, onType }) {
   const now = usePriceClock(product.discounts);
   const { name } = product;
   return (
-    <RowCard marked={qty !== undefined}>
+    <ListRow>
       <Stack gap="sm">
         <Tap counts disabled={!product.active} onPress={() => onStep(product, 1)}>
           <ProductSummary product={product} />
@@ -55,7 +55,7 @@ function Sale({ product, qty, error, onStep, onType }) {
         )}
         <FieldError error={error} />
       </Stack>
-    </RowCard>
+    </ListRow>
   );
 }
 

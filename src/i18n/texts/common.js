@@ -15,6 +15,8 @@ export const en = {
     money: '{{amount}}\u00a0DH',
     language: 'Language',
     dismiss: 'Dismiss',
+    moreActions: 'More actions',
+    close: 'Close',
   },
   list: {
     restNotKept: 'The rest will load when the connection is back.',
@@ -46,6 +48,8 @@ export const fr = {
     money: '{{amount}}\u00a0DH',
     language: 'Langue',
     dismiss: 'Fermer',
+    moreActions: 'Autres actions',
+    close: 'Fermer',
   },
   list: {
     restNotKept: 'La suite s’affichera au retour de la connexion.',
@@ -77,6 +81,8 @@ export const ar = {
     money: '{{amount}}\u00a0درهم',
     language: 'اللغة',
     dismiss: 'إغلاق',
+    moreActions: 'إجراءات أخرى',
+    close: 'إغلاق',
   },
   list: {
     restNotKept: 'سيظهر الباقي عند عودة الاتصال.',

@@ -1,6 +1,7 @@
 import { Button } from '@kit/Button';
 import { Card } from '@kit/Card';
 import { useConfirm } from '@kit/Confirm';
+import { Header } from '@kit/Header';
 import { Page } from '@kit/Page';
 import { Screen } from '@kit/Screen';
 import { Detail } from '@shop/Detail';
@@ -11,7 +12,6 @@ import { useAppDispatch, useOnline, useProfile } from '../../state/hooks';
 import { chooseLanguage } from '../../state/language';
 import { signedOut } from '../../state/session';
 import { useStore } from '../../state/views';
-import { TabHeader } from '../headers';
 
 /** @param {import('../routes').TabProps} props */
 export function MoreScreen({ navigation }) {
@@ -34,7 +34,7 @@ export function MoreScreen({ navigation }) {
   }
 
   return (
-    <Screen inTabs header={<TabHeader title={t('more.title')} />}>
+    <Screen inTabs header={<Header title={t('more.title')} />}>
       <Page>
         <Card title={t('more.store')}>
           {store ? (

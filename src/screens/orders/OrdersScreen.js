@@ -1,14 +1,13 @@
 import { useCallback, useState } from 'react';
 import { Chip, Chips } from '@kit/Chips';
-import { FloatingButton } from '@kit/FloatingButton';
+import { Header } from '@kit/Header';
 import { Body, Screen } from '@kit/Screen';
 import { ORDER_STATUSES } from '../../../utils/orderStatus.js';
 import { OrderRow } from '@shop/orders/OrderRow';
 import { PagedList } from '@shop/PagedList';
 import { useWords } from '../../i18n/useWords';
-import { useOnline } from '../../state/hooks';
 import { useOrders } from '../../state/views';
-import { TabHeader } from '../headers';
+import { AddButton } from '../headers';
 
 /** @import { Order, OrderStatus } from '../../../utils/types.js' */
 
@@ -18,7 +17,6 @@ const FILTERS = ORDER_STATUSES.filter((status) => status !== 'out_for_delivery')
 /** @param {import('../routes').TabProps} props */
 export function OrdersScreen({ navigation }) {
   const { t } = useWords();
-  const online = useOnline();
   const [status, setStatus] = useState(/** @type {OrderStatus | undefined} */ (undefined));
   const orders = useOrders(status);
 
@@ -43,7 +41,15 @@ export function OrdersScreen({ navigation }) {
     : { icon: 'shopping-bag', title: t('orders.empty'), hint: t('orders.emptyHint') };
 
   return (
-    <Screen inTabs header={<TabHeader title={t('orders.title')} />}>
+    <Screen
+      inTabs
+      header={
+        <Header
+          title={t('orders.title')}
+          actions={<AddButton label={t('orders.add')} onPress={() => navigation.navigate('ManualOrder')} />}
+        />
+      }
+    >
       <Body>
         <Chips>
           <Chip label={t('common.all')} on={!status} onPress={() => setStatus(undefined)} />
@@ -57,11 +63,6 @@ export function OrdersScreen({ navigation }) {
           ))}
         </Chips>
         <PagedList list={orders} filter={status} renderItem={renderItem} empty={empty} />
-        <FloatingButton
-          label={t('orders.add')}
-          disabled={!online}
-          onPress={() => navigation.navigate('ManualOrder')}
-        />
       </Body>
     </Screen>
   );

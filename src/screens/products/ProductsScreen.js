@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { FloatingButton } from '@kit/FloatingButton';
+import { Header } from '@kit/Header';
 import { Body, Screen } from '@kit/Screen';
 import { PagedList } from '@shop/PagedList';
 import { ProductFilters } from '@shop/products/ProductFilters';
@@ -8,7 +8,7 @@ import { ProductSearch, noProducts } from '@shop/products/ProductSearch';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
 import { useCategories, useProducts } from '../../state/views';
-import { TabHeader } from '../headers';
+import { AddButton } from '../headers';
 import { useSearch } from '../useSearch';
 
 /** What is no longer sold needs no restocking. */
@@ -53,7 +53,15 @@ export function ProductsScreen({ navigation }) {
   }
 
   return (
-    <Screen inTabs header={<TabHeader title={t('products.title')} />}>
+    <Screen
+      inTabs
+      header={
+        <Header
+          title={t('products.title')}
+          actions={!noneYet && <AddButton label={t('products.add')} onPress={add} />}
+        />
+      }
+    >
       <Body>
         <ProductSearch value={search.text} onChange={search.onChange} />
         <ProductFilters
@@ -69,7 +77,6 @@ export function ProductsScreen({ navigation }) {
           renderItem={renderItem}
           empty={noProducts(words, { filtered, online, onClear: clear, onAdd: add })}
         />
-        {!noneYet && <FloatingButton label={t('products.add')} disabled={!online} onPress={add} />}
       </Body>
     </Screen>
   );

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { Screen } from '@kit/Screen';
-import { Pending } from '@shop/Pending';
 import { useProduct } from '../../state/views';
-import { BackHeader } from '../headers';
+import { Waiting } from '../Waiting';
 
 /** @import { Product } from '../../../utils/types.js' */
 
@@ -16,9 +14,5 @@ export function WithProduct({ id, title, children }) {
   if (product && product !== last) setLast(product);
 
   if (last) return children(product ?? last, deleted);
-  return (
-    <Screen header={<BackHeader title={title} />}>
-      <Pending failure={failure} onRetry={refetch} />
-    </Screen>
-  );
+  return <Waiting title={title} failure={failure} onRetry={refetch} />;
 }

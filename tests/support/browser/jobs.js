@@ -14,6 +14,7 @@ import { STORE_JOBS } from './jobs/store.js';
  * states     The state before the job, and after it has been done once.
  * saved      What the screen says once it is done.
  * elsewhere  A change by another device, and what this screen then shows.
+ * creates    The job makes something new, which no other device can have changed.
  * entry      The job comes before the day's work: its screen has no Back.
  */
 
@@ -70,6 +71,7 @@ export const JOBS = {
   'Sign up': {
     route: 'POST /auth/sign-up',
     entry: true,
+    creates: true,
     async arrange(owner) {
       const email = newEmail();
       const state = async () =>
@@ -90,6 +92,7 @@ export const JOBS = {
 
   'A new product': {
     route: 'POST /products',
+    creates: true,
     arrange: (owner) => ({ path: '/product', state: () => owner.names('/products') }),
     fillIn: (app) => app.fill({ Name: 'Amlou', Price: '45', Stock: '2' }),
     taps: ['Save'],
