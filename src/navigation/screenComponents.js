@@ -1,8 +1,9 @@
 import mapValues from 'lodash/mapValues';
 import { useCallback, useEffect, useState } from 'react';
+import { Header } from '@kit/Header';
 import { Screen } from '@kit/Screen';
 import { Pending } from '@shop/Pending';
-import { BackHeader, TabHeader } from '../screens/headers';
+import { BackHeader } from '../screens/headers';
 import { SCREENS, TABS } from '../screens/routes';
 import { useWords } from '../i18n/useWords';
 import { useOnline } from '../state/hooks';
@@ -41,9 +42,7 @@ function componentOf(route) {
     if (Loaded) return <Loaded {...props} />;
     return (
       <Screen
-        header={
-          'title' in route ? <TabHeader title={t(route.title)} /> : <BackHeader title={t('app.name')} />
-        }
+        header={'title' in route ? <Header title={t(route.title)} /> : <BackHeader title={t('app.name')} />}
       >
         <Pending failure={outcome === 'failed' ? { code: 'offline' } : undefined} onRetry={attempt} />
       </Screen>

@@ -27,7 +27,7 @@ const OUTDATED = {
   invalid: ['Areas', 'Store'],
 };
 
-/** @param {unknown} _order @param {Failure | undefined} failure */
+/** @param {Order | undefined} _order @param {Failure | undefined} failure */
 const whenOutdated = (_order, failure) => (failure && OUTDATED[failure.code]) ?? [];
 
 export const ordersApi = api.injectEndpoints({

@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 import { BY_CURSOR, api, tagged } from './api';
 
 /** @import { MovementInput, ProductChange, ProductInput } from '../../utils/schemas.js' */
-/** @import { Movement, Product } from '../../utils/types.js' */
+/** @import { Movement, Page, Product } from '../../utils/types.js' */
 /** @import { Keyed, List, Mutation, Query } from './api' */
 
 /** @typedef {{ q?: string, category?: string, lowStock?: true, active?: true }} ProductFilter */
@@ -32,14 +32,16 @@ export const productsApi = api.injectEndpoints({
      * @type {Query<Product[], string[]>}
      */
     productsById: build.query({
-      async queryFn(ids, _api, _options, ask) {
+      /** @returns {Promise<{ data: Product[] } | { error: import('../../utils/failure.js').Failure }>} */
+      async queryFn(/** @type {string[]} */ ids, _api, _options, ask) {
         const replies = await Promise.all(
           chunk(ids, IDS_IN_A_REQUEST).map((some) =>
             ask({ url: '/products', params: { ids: some.join(), limit: IDS_IN_A_REQUEST } }),
           ),
         );
         const error = replies.find((reply) => reply.error)?.error;
-        return error ? { error } : { data: replies.flatMap(({ data }) => data.items) };
+        if (error) return { error };
+        return { data: replies.flatMap(({ data }) => /** @type {Page<Product>} */ (data).items) };
       },
       providesTags: tagged('Products'),
     }),
