@@ -2,14 +2,9 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { failureOf } from '../../utils/failure.js';
+import { newDiscount } from '../../utils/forms/discountForm.js';
 import { mergeLists, mergeValues } from '../../utils/forms/meanwhile.js';
-import {
-  newDiscount,
-  previewPrices,
-  productChange,
-  productValues,
-  readProduct,
-} from '../../utils/forms/productForm.js';
+import { previewPrices, productChange, productValues, readProduct } from '../../utils/forms/productForm.js';
 import {
   WALK_IN,
   basketTotal,

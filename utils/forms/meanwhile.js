@@ -31,13 +31,23 @@ export const mergeLists = (base, mine, theirs) =>
     : withChanges(mine, base, theirs);
 
 /**
+ * Fields that mean nothing apart, such as a latitude and its longitude. A change to one is a change to all.
+ * @typedef {string[][]} Linked
+ */
+
+/**
  * The fields in which two states of a form differ.
  * @template {Record<string, unknown>} Values
  * @param {Values} values
  * @param {Values} other
+ * @param {Linked} [linked]
  */
-export const differences = (values, other) =>
-  Object.keys(values).filter((name) => !isEqual(values[name], other[name]));
+export const differences = (values, other, linked = []) =>
+  Object.keys(values).filter((name) =>
+    (linked.find((names) => names.includes(name)) ?? [name]).some(
+      (part) => !isEqual(values[part], other[part]),
+    ),
+  );
 
 /**
  * A field that I left alone follows theirs, and a list is merged. Any other field that both changed keeps what I
@@ -46,16 +56,21 @@ export const differences = (values, other) =>
  * @param {Values} base
  * @param {Values} mine
  * @param {Values} theirs
+ * @param {Linked} [linked]
  */
-export function mergeValues(base, mine, theirs) {
+export function mergeValues(base, mine, theirs, linked) {
+  const byMe = differences(mine, base, linked);
+  const byThem = differences(theirs, base, linked);
+  const unlike = differences(mine, theirs, linked);
   /** @type {string[]} */
   const clashes = [];
   const values = mapValues(mine, (own, name) => {
     const [before, other] = [base[name], theirs[name]];
-    if (isEqual(other, before) || isEqual(other, own)) return own;
-    if (isEqual(own, before)) return other;
-    if (Array.isArray(own))
-      return mergeLists(/** @type {unknown[]} */ (before), own, /** @type {unknown[]} */ (other));
+    if (!byThem.includes(name) || !unlike.includes(name)) return own;
+    if (!byMe.includes(name)) return other;
+    const isLinked = linked?.some((names) => names.includes(name));
+    if (!isLinked && Array.isArray(before) && Array.isArray(own) && Array.isArray(other))
+      return mergeLists(before, own, other);
     clashes.push(name);
     return own;
   });

@@ -1,24 +1,21 @@
 import pick from 'lodash/pick.js';
 import { formatAmount, parseAmount } from '../money.js';
-import { parsePercent, parseWhole } from '../numbers.js';
+import { parseWhole } from '../numbers.js';
 import { discountErrors, discountedPrice } from '../pricing.js';
 import { productSchema } from '../schemas.js';
 import { isBlank } from '../text.js';
-import { addDays, dayOf, endOfDay, startOfDay } from '../time.js';
 import { LIMITS } from '../limits.js';
+import { discountValues, parseSaving } from './discountForm.js';
 import { readForm, withErrors } from './readForm.js';
 
 /** @import { ProductChange, ProductInput } from '../schemas.js' */
-/** @import { DiscountKind, Locale, Product } from '../types.js' */
+/** @import { Locale, Product } from '../types.js' */
 
-/** @typedef {{ kind: DiscountKind, value: string, startsAt: string, endsAt: string }} DiscountValues */
 /**
  * A stored photo's key is its id; a photo just picked gets its id once it is sent.
  * @typedef {{ key: string, uri: string, thumbnailUri: string }} PhotoValue
  */
 /** @typedef {ReturnType<typeof productValues>} ProductValues */
-
-const DEFAULT_DISCOUNT_DAYS = 7;
 
 /**
  * What the form shows for a product, or for a new one.
@@ -40,25 +37,8 @@ export const productValues = (product, locale, newIn = '') => ({
     uri: url,
     thumbnailUri: thumbnailUrl,
   })),
-  /** @type {DiscountValues[]} */
-  discounts: (product?.discounts ?? []).map(({ kind, value, startsAt, endsAt }) => ({
-    kind,
-    value: kind === 'percent' ? String(value) : formatAmount(value, locale),
-    startsAt,
-    endsAt,
-  })),
+  discounts: (product?.discounts ?? []).map((discount) => discountValues(discount, locale)),
 });
-
-/** @param {number} now @returns {DiscountValues} */
-export const newDiscount = (now) => ({
-  kind: 'percent',
-  value: '',
-  startsAt: startOfDay(dayOf(now)),
-  endsAt: endOfDay(addDays(dayOf(now), DEFAULT_DISCOUNT_DAYS - 1)),
-});
-
-/** @param {DiscountValues} discount */
-const parseSaving = ({ kind, value }) => (kind === 'percent' ? parsePercent(value) : parseAmount(value));
 
 /**
  * The price as far as the form can be read, for its live preview. Each discount that cannot apply is null.

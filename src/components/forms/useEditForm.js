@@ -18,8 +18,9 @@ import { useForm } from './useForm';
  * @param {(stored: Stored | undefined) => Values} rules.toValues Its fields have the record's names.
  * @param {Parameters<typeof useForm<Values, Request>>[1]} rules.read
  * @param {(name: string, values: Values) => string} [rules.show] A field's value in words, where it is not text.
+ * @param {import('../../../utils/forms/meanwhile.js').Linked} [rules.linked] Fields that are sent and followed as one.
  */
-export function useEditForm(stored, { toValues, read, show = (name, values) => values[name] }) {
+export function useEditForm(stored, { toValues, read, linked, show = (name, values) => values[name] }) {
   const { t } = useWords();
   const [base, setBase] = useState(stored);
   const [clashes, setClashes] = useState({
@@ -28,11 +29,11 @@ export function useEditForm(stored, { toValues, read, show = (name, values) => v
   });
   const baseValues = toValues(base);
   const form = useForm(baseValues, read);
-  const changed = differences(form.values, baseValues);
+  const changed = differences(form.values, baseValues, linked);
 
   /** @param {Stored} fresh */
   function takeIn(fresh) {
-    const merge = (/** @type {Values} */ values) => mergeValues(baseValues, values, toValues(fresh));
+    const merge = (/** @type {Values} */ values) => mergeValues(baseValues, values, toValues(fresh), linked);
     const names = merge(form.values).clashes;
     form.absorb((values) => merge(values).values);
     setClashes(({ all, untold }) => ({ all: union(all, names), untold: union(untold, names) }));
