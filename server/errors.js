@@ -13,6 +13,7 @@ const MESSAGES = {
   invalid_transition: "The order's status does not allow this",
   stock_changed: 'The stock has changed since it was read',
   price_changed: 'The total is not the expected one',
+  outside_area: 'The pin is outside every active area',
   changed_meanwhile: 'A field has changed since it was read',
   photo_quota: "The store's photos take all the room that it has",
   too_many_photos: 'The store has too many photos that no product uses',

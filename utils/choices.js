@@ -2,6 +2,7 @@ export const LOCALES = /** @type {const} */ (['fr', 'ar', 'en']);
 export const DEFAULT_LOCALE = 'fr';
 export const BUSINESS_TYPES = /** @type {const} */ (['grocery', 'restaurant', 'handcraft', 'other']);
 export const DISCOUNT_KINDS = /** @type {const} */ (['percent', 'fixed']);
+export const AREA_SHAPES = /** @type {const} */ (['circle', 'polygon']);
 export const FULFILMENTS = /** @type {const} */ (['pickup', 'delivery']);
 export const PAYMENT_METHODS = /** @type {const} */ (['cash', 'card_on_delivery']);
 export const ADJUSTMENT_REASONS = /** @type {const} */ (['restock', 'damage', 'correction']);

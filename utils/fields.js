@@ -2,7 +2,7 @@
 import { ValidationError, array, boolean, mixed, number, object, string } from 'yup';
 import { LIMITS } from './limits.js';
 import { parsePhone } from './phone.js';
-import { characterCount, isBlank, isStorable, withoutInvisibles } from './text.js';
+import { characterCount, isBlank, isStorable, plainText, withoutInvisibles } from './text.js';
 import { parseInstant } from './time.js';
 
 /** @import { FieldCode, FieldError } from './errorCodes.js' */
@@ -67,6 +67,15 @@ const parsed = (parse, code) =>
 export const phone = () => parsed(parsePhone, 'bad_phone');
 export const instant = () => parsed(parseInstant, 'bad_date');
 
+/** An empty text is no time, and is refused. */
+export const optionalInstant = () => instant().notRequired().min(1, 'bad_date');
+
+/** Five digits, however they were typed. Blank is null. */
+export const postalCode = () =>
+  tidied((text) => plainText(text).replaceAll(' ', '') || null)
+    .matches(/^\d{5}$/, { message: 'bad_postal_code' })
+    .nullable();
+
 /** @param {string} text */
 export const isId = (text) => UUID.test(text);
 
@@ -83,6 +92,28 @@ export const whole = (least, most) =>
     .integer('not_whole')
     .min(least, 'too_small')
     .max(most, 'too_large');
+
+/** @param {number} least @param {number} most */
+export const decimal = (least, most) =>
+  uncast(number())
+    .typeError('wrong_type')
+    .nonNullable('required')
+    .min(least, 'too_small')
+    .max(most, 'too_large');
+
+export const latitude = () => decimal(-90, 90);
+export const longitude = () => decimal(-180, 180);
+
+/**
+ * The test of a field that goes with another: both are given, both null, or both left out.
+ * @param {string} other
+ * @returns {import('yup').TestConfig<unknown>}
+ */
+export const goesWith = (other) => ({
+  message: 'required',
+  test: (value, { parent: { [other]: partner } }) =>
+    value === undefined ? partner === undefined : value !== null || (partner ?? null) === null,
+});
 
 export const flag = () => uncast(boolean()).typeError('wrong_type').nonNullable('required');
 

@@ -2,6 +2,13 @@
 /** @typedef {{ price: number, discounts: DiscountTerms[] }} Priced */
 
 /**
+ * `amount` x `part` / `whole`, half up. The product of two large amounts is past what a number holds exactly.
+ * @param {number} amount @param {number} part @param {number} whole
+ */
+export const proportion = (amount, part, whole) =>
+  Number((BigInt(2 * amount) * BigInt(part) + BigInt(whole)) / BigInt(2 * whole));
+
+/**
  * A discount holds from its start up to, not including, its end.
  * @param {Pick<DiscountTerms, 'startsAt' | 'endsAt'>} discount
  * @param {number} now

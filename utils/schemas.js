@@ -12,16 +12,22 @@ import {
   choice,
   email,
   flag,
+  goesWith,
   id,
   instant,
+  latitude,
   list,
+  longitude,
+  optionalInstant,
   optionalText,
   password,
   phone,
+  postalCode,
   record,
   requiredText,
   whole,
 } from './fields.js';
+import { hoursSchema, specialHoursSchema } from './hours/schema.js';
 import { LIMITS } from './limits.js';
 import { singleSpaced } from './text.js';
 
@@ -44,17 +50,27 @@ export const deviceSchema = record({
   platform: choice(['android']).defined('required'),
 });
 
+/** A pin is both of these, or neither. */
+const pin = {
+  lat: latitude().nullable().test(goesWith('lng')),
+  lng: longitude().nullable().test(goesWith('lat')),
+};
+
 export const storeSchema = record({
   name: requiredText(LIMITS.name),
   businessType: choice(BUSINESS_TYPES).defined('required'),
   phone: phone(),
   address: requiredText(LIMITS.note),
+  postalCode: postalCode(),
+  ...pin,
+  hours: hoursSchema,
+  specialHours: specialHoursSchema,
 });
 
 /** `seen` holds fields of the reply as the caller last read them. */
 export const storeChangeSchema = storeSchema.partial().shape({ seen: anyRecord() });
 
-const discountSchema = record({
+export const discountSchema = record({
   kind: choice(DISCOUNT_KINDS).defined('required'),
   value: whole(1, LIMITS.price)
     .defined('required')
@@ -100,6 +116,19 @@ const orderLineSchema = record({
   qty: whole(1, LIMITS.quantity).defined('required'),
 });
 
+/** Where a delivery goes: a pin, or an area that the owner chose. */
+const place = {
+  ...pin,
+  areaId: id()
+    .nullable()
+    .test({ message: 'not_allowed', test: (areaId, { parent }) => !areaId || (parent.lat ?? null) === null }),
+};
+
+const expectedTotal = whole(0, Number.MAX_SAFE_INTEGER).nullable();
+
+/** `slotError` in `hours/slots.js` completes this: it needs the clock and the store's hours. */
+export const slotSchema = record({ slotStart: instant(), slotEnd: instant() });
+
 export const orderSchema = record({
   items: list(orderLineSchema, LIMITS.orderLines).defined('required').min(1, 'required'),
   fulfilment: choice(FULFILMENTS).defined('required'),
@@ -119,8 +148,19 @@ export const orderSchema = record({
     then: (address) => address.required('required'),
   }),
   notes: optionalText(LIMITS.note),
-  expectedTotal: whole(0, Number.MAX_SAFE_INTEGER).nullable(),
+  ...place,
+  allowOutside: flag().nullable(),
+  slotStart: optionalInstant().test(goesWith('slotEnd')),
+  slotEnd: optionalInstant().test(goesWith('slotStart')),
+  expectedTotal,
   handOver: flag().nullable(),
+});
+
+export const orderChangeSchema = record({
+  paymentMethod: choice(PAYMENT_METHODS),
+  ...place,
+  expectedTotal,
+  seen: anyRecord(),
 });
 
 export const rejectionSchema = record({ reason: requiredText(LIMITS.note) });
@@ -133,3 +173,4 @@ export const rejectionSchema = record({ reason: requiredText(LIMITS.note) });
 /** @typedef {import('yup').InferType<typeof productChangeSchema>} ProductChange */
 /** @typedef {import('yup').InferType<typeof movementSchema>} MovementInput */
 /** @typedef {import('yup').InferType<typeof orderSchema>} OrderInput */
+/** @typedef {import('yup').InferType<typeof orderChangeSchema>} OrderChange */

@@ -116,7 +116,7 @@
 /** @typedef {'outside_area' | 'below_minimum' | 'no_location'} OrderWarning */
 /** @typedef {{ unitPrice: number, qty: number, lineDiscount: number, lineTotal: number }} PricedLine */
 /** @typedef {Pick<Order, 'subtotal' | 'discountTotal' | 'deliveryFee' | 'total'>} Totals */
-/** @typedef {PricedLine & { productId: string, nameSnapshot: string }} OrderItem */
+/** @typedef {PricedLine & { productId: string, nameSnapshot: string, promotionShare: number }} OrderItem */
 /** @typedef {{ productId: string, name: string, requested: number, available: number, deleted?: true }} Shortage */
 
 /**

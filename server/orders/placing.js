@@ -9,7 +9,8 @@ import { quoteOrder } from '../../utils/quote.js';
  * @returns {{ items: OrderItem[], totals: Totals }}
  */
 export function priceOrder(lines, at) {
-  const { lines: priced, ...totals } = quoteOrder({ lines, at });
+  const { lines: priced, subtotal, discountTotal, deliveryFee, total } = quoteOrder({ lines, at });
+  const totals = { subtotal, discountTotal, deliveryFee, total };
   const items = lines.map(({ product }, index) => ({
     productId: product.id,
     nameSnapshot: product.name,

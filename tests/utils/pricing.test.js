@@ -25,7 +25,11 @@ const anyDiscount = fc
     anyTime,
   )
   .map(([[kind, value], start, length]) => discount(kind, value, start, start + length + 1));
-const anyProduct = fc.record({ price: anyPrice, discounts: fc.array(anyDiscount, { maxLength: 5 }) });
+const anyProduct = fc.record({
+  id: fc.uuid(),
+  price: anyPrice,
+  discounts: fc.array(anyDiscount, { maxLength: 5 }),
+});
 
 test('a saving is rounded half up, once for each unit', () => {
   const tea = { price: 1999, discounts: [discount('percent', 25)] };
@@ -76,7 +80,15 @@ test('a quote is the sum of quantities at their effective prices, and an empty l
   forAll(fc.array(anyLine), anyTime, (lines, now) => {
     const priced = lines.map(({ product, qty }) => {
       const lineTotal = effectivePrice(product, now) * qty;
-      return { unitPrice: product.price, qty, lineDiscount: product.price * qty - lineTotal, lineTotal };
+      const lineDiscount = product.price * qty - lineTotal;
+      return {
+        productId: product.id,
+        unitPrice: product.price,
+        qty,
+        lineDiscount,
+        lineTotal,
+        promotionShare: 0,
+      };
     });
     const total = priced.reduce((sum, { lineTotal }) => sum + lineTotal, 0);
     assert.deepEqual(quoteOrder({ lines, at: now }), {
@@ -85,6 +97,9 @@ test('a quote is the sum of quantities at their effective prices, and an empty l
       discountTotal: 0,
       deliveryFee: 0,
       total,
+      area: null,
+      promotion: null,
+      warnings: [],
     });
   });
 });
