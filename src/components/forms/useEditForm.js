@@ -19,8 +19,12 @@ import { useForm } from './useForm';
  * @param {Parameters<typeof useForm<Values, Request>>[1]} rules.read
  * @param {(name: string, values: Values) => string} [rules.show] A field's value in words, where it is not text.
  * @param {import('../../../utils/forms/meanwhile.js').Linked} [rules.linked] Fields that are sent and followed as one.
+ * @param {typeof mergeValues<Values>} [rules.merge] For values that `mergeValues` would merge too coarsely.
  */
-export function useEditForm(stored, { toValues, read, linked, show = (name, values) => values[name] }) {
+export function useEditForm(
+  stored,
+  { toValues, read, linked, merge = mergeValues, show = (name, values) => values[name] },
+) {
   const { t } = useWords();
   const [base, setBase] = useState(stored);
   const [clashes, setClashes] = useState({
@@ -33,9 +37,9 @@ export function useEditForm(stored, { toValues, read, linked, show = (name, valu
 
   /** @param {Stored} fresh */
   function takeIn(fresh) {
-    const merge = (/** @type {Values} */ values) => mergeValues(baseValues, values, toValues(fresh), linked);
-    const names = merge(form.values).clashes;
-    form.absorb((values) => merge(values).values);
+    const merged = (/** @type {Values} */ values) => merge(baseValues, values, toValues(fresh), linked);
+    const names = merged(form.values).clashes;
+    form.absorb((values) => merged(values).values);
     setClashes(({ all, untold }) => ({ all: union(all, names), untold: union(untold, names) }));
     setBase(fresh);
   }
