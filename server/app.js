@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
 import { LIMITS } from '../utils/limits.js';
 import { accountRoutes } from './accounts/routes.js';
+import { areaRoutes } from './areas/routes.js';
 import { customerRoutes } from './customers/routes.js';
 import { Refusal } from './errors.js';
 import { eventRoutes } from './events/routes.js';
@@ -16,6 +17,7 @@ import { orderRoutes } from './orders/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { placeRoutes } from './places/routes.js';
 import { productRoutes } from './products/routes.js';
+import { promotionRoutes } from './promotions/routes.js';
 import { stockRoutes } from './stock/routes.js';
 import { storeRoutes } from './stores/routes.js';
 import { webRoutes } from './web/routes.js';
@@ -32,6 +34,8 @@ const SUBJECTS = [
   requestRoutes,
   storeRoutes,
   placeRoutes,
+  areaRoutes,
+  promotionRoutes,
   photoRoutes,
   productRoutes,
   stockRoutes,

@@ -34,6 +34,7 @@ export const LIMITS = /** @type {const} */ ({
   unusedPhotos: 200,
   requestKey: 255,
   jsonBytes: 256 * 1024,
+  idsInQuery: 100,
   pageDefault: 50,
   pageMax: 200,
 });

@@ -36,6 +36,13 @@ export const ORDER_ACTIONS = /** @type {const} */ ({
   cancel: { from: IN_THE_SHOP, to: 'cancelled', who: 'owner' },
 });
 
+/** @param {Pick<Order, 'status'>} order */
+export const isOpen = ({ status }) => OPEN_STATUSES.some((open) => open === status);
+
+/** A delivery with no area that has not left the shop. @param {Pick<Order, 'status' | 'fulfilment' | 'areaId'>} order */
+export const canBeGivenPlace = ({ status, fulfilment, areaId }) =>
+  fulfilment === 'delivery' && areaId === null && ['new', ...IN_THE_SHOP].includes(status);
+
 /** @param {OrderState} order @param {string} actorId */
 function hasNoOtherCourier({ courierId }, actorId) {
   return courierId === null || courierId === actorId;

@@ -1,6 +1,6 @@
 import { anyRecord, flag, id, list, record, requiredText, whole } from './fields.js';
 import { LIMITS } from './limits.js';
-import { discountSchema } from './schemas.js';
+import { discountFields } from './schemas.js';
 
 const areaIds = list(id().defined('required'), LIMITS.areas);
 /** Null is all products. */
@@ -8,7 +8,7 @@ const productIds = list(id().defined('required'), LIMITS.promotedProducts).nulla
 
 export const promotionSchema = record({
   title: requiredText(LIMITS.name),
-  ...discountSchema.fields,
+  ...discountFields,
   minBasket: whole(0, LIMITS.price).defined('required'),
   areaIds: areaIds.defined('required').min(1, 'required'),
   productIds: productIds.min(1, 'required'),

@@ -70,7 +70,8 @@ export const storeSchema = record({
 /** `seen` holds fields of the reply as the caller last read them. */
 export const storeChangeSchema = storeSchema.partial().shape({ seen: anyRecord() });
 
-export const discountSchema = record({
+/** What a product's discount and a promotion have in common. */
+export const discountFields = {
   kind: choice(DISCOUNT_KINDS).defined('required'),
   value: whole(1, LIMITS.price)
     .defined('required')
@@ -81,7 +82,9 @@ export const discountSchema = record({
     test: (end, { parent }) =>
       typeof parent.startsAt !== 'string' || !(Date.parse(end) <= Date.parse(parent.startsAt)),
   }),
-});
+};
+
+export const discountSchema = record(discountFields);
 
 /**
  * `discountErrors` in `pricing.js` completes this: it needs the clock and, for a change, the stored product.

@@ -28,14 +28,25 @@ export async function findOrAddCustomer(shop, { name, phone }) {
 
 /** @param {ShopReader} shop @param {import('../http/paging.js').PageQuery & { q?: string | null }} filters */
 export function listCustomers(shop, { q, cursor, limit }) {
-  const read = byName(customers(shop).where('name_key', 'is not', null), {
+  const records = customers(shop)
+    .select(['last_address as lastAddress', 'last_lat as lastLat', 'last_lng as lastLng'])
+    // An area that can no longer be chosen is left out.
+    .select((eb) =>
+      eb
+        .selectFrom('areas')
+        .select('areas.id')
+        .whereRef('areas.id', '=', 'last_area_id')
+        .where('active', '=', eb.lit(true))
+        .as('lastAreaId'),
+    );
+  const read = byName(records.where('name_key', 'is not', null), {
     q: q ?? '',
     after: readNameCursor(cursor),
     alsoFound: phoneSearchDigits(q ?? '').map((digits) => holds('phone', digits)),
   });
   return readPage(read, {
     limit,
-    toItem: ({ id, name, phone }) => ({ id, name, phone }),
+    toItem: ({ rank: _rank, nameKey: _nameKey, ...customer }) => customer,
     toCursor: nameCursor,
   });
 }

@@ -7,7 +7,7 @@ import { MIGRATIONS } from './migrations/index.js';
 /**
  * The few ways in which the engines' tables differ.
  * @typedef {object} Engine
- * @property {Record<'id' | 'time' | 'whole' | 'flag' | 'sortKey' | 'bytes', string>} types
+ * @property {Record<'id' | 'time' | 'whole' | 'real' | 'flag' | 'sortKey' | 'bytes', string>} types
  * @property {string} serialKey A primary key that counts up.
  * @property {string} now
  * @property {string} checkedId The type of a column `id` that another program fills.

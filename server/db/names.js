@@ -22,6 +22,9 @@ export const holds = (column, text) => eb(eb.fn('strpos', [sql.ref(column), eb.v
 const passes = (test) =>
   eb.and(test.map((needles) => eb.or(needles.map(({ key, text }) => holds(`name_${key}`, text)))));
 
+/** What a search finds, in no order. @param {string} q */
+export const isFoundBy = (q) => passes(searchPlan(q).match);
+
 /** @param {import('../../utils/searchPlan.js').NameTest[]} ranks */
 function rankOf(ranks) {
   const cases = ranks.map((test, rank) => sql`when ${passes(test)} then ${sql.lit(rank)}`);

@@ -23,6 +23,7 @@ const ENGINE = {
     id: 'uuid',
     time: 'timestamptz',
     whole: 'bigint',
+    real: 'double precision',
     flag: 'boolean',
     sortKey: 'text collate "C"',
     bytes: 'bytea',

@@ -26,7 +26,15 @@ const CANNOT_WRITE = /^SQLITE_(FULL|IOERR|READONLY|CANTOPEN)/;
 
 /** @type {import('./migrate.js').Engine} */
 const ENGINE = {
-  types: { id: 'text', time: 'text', whole: 'integer', flag: 'integer', sortKey: 'text', bytes: 'blob' },
+  types: {
+    id: 'text',
+    time: 'text',
+    whole: 'integer',
+    real: 'real',
+    flag: 'integer',
+    sortKey: 'text',
+    bytes: 'blob',
+  },
   serialKey: 'integer primary key',
   now: `(strftime('%Y-%m-%dT%H:%M:%fZ', 'now'))`,
   checkedId: `text check (id glob '????????-????-????-????-????????????'

@@ -29,8 +29,49 @@
  * @property {Api.BusinessType} business_type
  * @property {string} phone
  * @property {string} address
+ * @property {string | null} postal_code
+ * @property {number | null} lat
+ * @property {number | null} lng
+ * @property {string | null} hours JSON.
+ * @property {Generated<string>} special_hours JSON.
+ * @property {string | null} terms_stamp Made anew at each change to an area or a promotion.
  * @property {Generated<number>} last_order_number
  * @property {Generated<string>} created_at
+ */
+
+/**
+ * @typedef {object} Areas
+ * @property {string} id
+ * @property {Generated<number>} version
+ * @property {string} store_id
+ * @property {number} position In matching order, from 1.
+ * @property {string} name
+ * @property {Api.Area['shape']} shape
+ * @property {number | null} center_lat
+ * @property {number | null} center_lng
+ * @property {number | null} radius_km
+ * @property {string | null} points JSON.
+ * @property {number} delivery_fee
+ * @property {number} min_order
+ * @property {Flag} active
+ * @property {string | null} deleted_at
+ */
+
+/**
+ * @typedef {object} Promotions
+ * @property {string} id
+ * @property {Generated<number>} version
+ * @property {string} store_id
+ * @property {string} title
+ * @property {Api.DiscountKind} kind
+ * @property {number} value
+ * @property {number} min_basket
+ * @property {string} starts_at
+ * @property {string} ends_at
+ * @property {string} area_ids JSON.
+ * @property {string | null} product_ids JSON. Null is all products.
+ * @property {Flag} active
+ * @property {string} created_at No two of a store's are the same.
  */
 
 /** @typedef {{ id: string, store_id: string, key: string, name: string }} Categories */
@@ -82,6 +123,12 @@
  * @property {string | null} name_words
  * @property {string | null} name_joined
  * @property {string} phone
+ * @property {string | null} last_address
+ * @property {number | null} last_lat
+ * @property {number | null} last_lng
+ * @property {string | null} last_area_id
+ * @property {string | null} last_delivery_id The order that those come from.
+ * @property {string | null} last_delivery_at
  * @property {Generated<string>} created_at
  */
 
@@ -96,6 +143,16 @@
  * @property {Api.Order['source']} source
  * @property {Api.Fulfilment} fulfilment
  * @property {string | null} address
+ * @property {number | null} lat
+ * @property {number | null} lng
+ * @property {string | null} area_id
+ * @property {string | null} area_name
+ * @property {number | null} area_min_order
+ * @property {string | null} promotion_id
+ * @property {string | null} promotion_title
+ * @property {string} warnings JSON.
+ * @property {string | null} slot_start
+ * @property {string | null} slot_end
  * @property {string | null} notes
  * @property {Api.PaymentMethod} payment_method
  * @property {string | null} reject_reason
@@ -121,6 +178,7 @@
  * @property {string | null} name_snapshot
  * @property {number | null} unit_price
  * @property {number | null} line_discount
+ * @property {number} promotion_share The line's part of the order's `discount_total`.
  */
 
 /**
@@ -150,6 +208,8 @@
  * The tables whose rows belong to one store.
  * @typedef {object} StoreTables
  * @property {Stores} stores
+ * @property {Areas} areas
+ * @property {Promotions} promotions
  * @property {Categories} categories
  * @property {Products} products
  * @property {Images} images

@@ -19,6 +19,8 @@ const orderEvents = (type) => async (shop, ids) => {
  */
 export const LOADERS = {
   'store.updated': async (shop) => [{ type: 'store.updated', store: await readStore(shop) }],
+  'areas.changed': async () => [{ type: 'areas.changed' }],
+  'promotions.changed': async () => [{ type: 'promotions.changed' }],
   'order.created': orderEvents('order.created'),
   'order.updated': orderEvents('order.updated'),
   async 'products.changed'(shop, ids) {

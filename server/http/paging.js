@@ -1,5 +1,5 @@
 // A cursor is the sort key of the last row given, so rows added meanwhile shift nothing.
-import { choice, isId, optionalText, record, whole } from '../../utils/fields.js';
+import { choice, id, isId, list, optionalText, record, whole } from '../../utils/fields.js';
 import { LIMITS } from '../../utils/limits.js';
 import { isStorable } from '../../utils/text.js';
 import { invalid } from '../errors.js';
@@ -29,6 +29,12 @@ export const listQuery = (filters) =>
 /** A filter that `true` turns on, and `false` leaves off. */
 export const switchFilter = () => choice(['true', 'false']);
 
+/** Ids with commas between them. */
+export const idsFilter = () =>
+  list(id().defined('required'), LIMITS.idsInQuery).transform((given) =>
+    typeof given === 'string' ? given.split(',').filter(Boolean) : given,
+  );
+
 const badCursor = () => invalid([{ field: 'cursor', code: 'not_allowed' }]);
 
 /** For lists that count down. @param {string} cursor */
@@ -44,7 +50,7 @@ export const nameCursor = ({ rank, nameKey, id }) =>
 /** @param {string | null} [cursor] @returns {Place | undefined} */
 export function readNameCursor(cursor) {
   if (!cursor) return undefined;
-  const [, rank, id = '', encoded = ''] = /^(\d)\.([^.]+)\.([\w-]*)$/.exec(cursor) ?? [];
+  const [, rank, id = '', encoded = ''] = /^(\d{1,9})\.([^.]+)\.([\w-]*)$/.exec(cursor) ?? [];
   const nameKey = Buffer.from(encoded, 'base64url').toString();
   if (!isId(id) || !isStorable(nameKey)) throw badCursor();
   return { rank: Number(rank), nameKey, id };

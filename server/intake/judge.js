@@ -1,14 +1,14 @@
-// Decides what an order from the customer channel is worth, or why it cannot be taken in.
+// Decides whether an order from the customer channel can be taken in, and if not, why.
 import { check, instant, list, record, whole } from '../../utils/fields.js';
 import { LIMITS } from '../../utils/limits.js';
+import { quoteOrder } from '../../utils/quote.js';
 import { orderSchema } from '../../utils/schemas.js';
-import { priceOrder } from '../orders/placing.js';
 
 /** @import { FieldError } from '../../utils/errorCodes.js' */
-/** @import { OrderItem, Totals } from '../../utils/types.js' */
+/** @import { Order } from '../../utils/types.js' */
 
 /**
- * @typedef {{ productId: string, qty: number, unitPrice: number | null, lineDiscount: number | null }} WrittenLine
+ * @typedef {{ seq: number, productId: string, qty: number, unitPrice: number | null, lineDiscount: number | null }} WrittenLine
  */
 
 /**
@@ -18,12 +18,19 @@ import { priceOrder } from '../orders/placing.js';
  * @property {string} fulfilment
  * @property {string} paymentMethod
  * @property {string | null} address
+ * @property {number | null} lat
+ * @property {number | null} lng
+ * @property {string | null} slotStart
+ * @property {string | null} slotEnd
  * @property {string | null} notes
  * @property {string} createdAt
  */
 
 /**
- * @typedef {{ address: string | null, notes: string | null, createdAt: string, items: OrderItem[], totals: Totals }} SoundOrder
+ * @typedef {Pick<Order, 'fulfilment' | 'address' | 'lat' | 'lng' | 'slotStart' | 'slotEnd' | 'notes' | 'createdAt'> & {
+ *   customerId: string | null,
+ *   lines: (WrittenLine & { product: import('../stock/shelf.js').ShelfProduct })[],
+ * }} SoundOrder
  */
 
 /** What only the channel can give. The rest follows the rules of a manual order. */
@@ -51,11 +58,20 @@ const refused = (errors) => ({ reason: errors.map(({ field, code }) => `${field}
  * @returns {{ order: SoundOrder, reason?: never } | { order?: never, reason: string }} A reason names fields, never values.
  */
 export function judgeOrder(written, lines, shelf) {
-  const common = check(orderSchema, { ...written, items: lines });
+  const slot = {
+    slotStart: written.slotStart && asIso(written.slotStart),
+    slotEnd: written.slotEnd && asIso(written.slotEnd),
+  };
+  const common = check(orderSchema, { ...written, ...slot, items: lines });
   if (common.errors) return refused(common.errors);
   const extra = check(channelSchema, { createdAt: asIso(written.createdAt), items: lines });
   if (extra.errors) return refused(extra.errors);
   if (written.customerId !== written.ownCustomerId) return { reason: 'customerId: not_found' };
+
+  const { fulfilment, address = null, notes = null, slotStart = null, slotEnd = null } = common.value;
+  // The customer was promised this slot, so the store's hours and the clock are not held against it.
+  if (slotStart && slotEnd && slotEnd <= slotStart)
+    return refused([{ field: 'slotEnd', code: 'ends_before_start' }]);
 
   const { createdAt } = extra.value;
   const wanted = [];
@@ -64,10 +80,13 @@ export function judgeOrder(written, lines, shelf) {
     if (!product) return { reason: `items[${index}].productId: not_found` };
     wanted.push({ ...line, product });
   }
-  const { items, totals } = priceOrder(wanted, Date.parse(createdAt));
-  const belowZero = items.findIndex(({ lineTotal }) => lineTotal < 0);
+  const belowZero = quoteOrder({ lines: wanted, at: Date.parse(createdAt) }).lines.findIndex(
+    ({ lineTotal }) => lineTotal < 0,
+  );
   if (belowZero !== -1) return refused([{ field: `items[${belowZero}].lineDiscount`, code: 'too_large' }]);
 
-  const { address = null, notes = null } = common.value;
-  return { order: { address, notes, createdAt, items, totals } };
+  const { customerId, lat, lng } = written;
+  return {
+    order: { customerId, fulfilment, address, lat, lng, slotStart, slotEnd, notes, createdAt, lines: wanted },
+  };
 }

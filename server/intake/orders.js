@@ -1,17 +1,30 @@
 // Takes in the channel's orders. Until then they are not known to be sound, so they are read without a shop's view.
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
 import { LIMITS } from '../../utils/limits.js';
+import { quoteOrder } from '../../utils/quote.js';
+import { rememberLastPlace } from '../customers/lastPlace.js';
 import { ShopWriter } from '../db/shop.js';
-import { itemColumns, totalColumns } from '../orders/placing.js';
+import {
+  frozenItems,
+  frozenTerms,
+  itemColumns,
+  pinAndSlotColumns,
+  pinOf,
+  termColumns,
+} from '../orders/placing.js';
 import { notify } from '../push/outbox.js';
 import { readShelf } from '../stock/shelf.js';
 import { takeOrderNumbers } from '../stores/stores.js';
+import { readTerms } from '../stores/terms.js';
 import { timeNow } from '../time.js';
 import { judgeOrder } from './judge.js';
 
 /** @import { Transaction } from '../db/database.js' */
 /** @import { Db } from '../db/tables.js' */
+
+/** @typedef {import('./judge.js').SoundOrder & { id: string }} SoundOrder */
 
 /** @param {Db} db */
 const waitingOrders = (db) =>
@@ -33,7 +46,8 @@ const readyOrders = (db) => waitingOrders(db).where((eb) => eb.exists(firstLine(
 async function claim(db, ids) {
   const rows = await waitingOrders(db)
     .select(['id', 'customer_id as customerId', 'fulfilment', 'payment_method as paymentMethod'])
-    .select(['address', 'notes', 'created_at as createdAt'])
+    .select(['address', 'lat', 'lng', 'notes', 'created_at as createdAt'])
+    .select(['slot_start as slotStart', 'slot_end as slotEnd'])
     .select((eb) =>
       eb
         .selectFrom('customers')
@@ -70,18 +84,45 @@ async function readLines(db, orderIds) {
 }
 
 /**
- * Numbers the orders in the order given, which makes them visible, and tells the owner.
+ * Customers are locked in id order, so that two servers never deadlock. An order dated in the future counts as placed
+ * now, or it would hide every later one.
+ * @param {ShopWriter} shop
+ * @param {SoundOrder[]} deliveries
+ * @param {string} now
+ */
+async function rememberPlaces(shop, deliveries, now) {
+  for (const order of sortBy(deliveries, 'customerId')) {
+    const { id: orderId, customerId, address, createdAt } = order;
+    const place = { orderId, address, pin: pinOf(order), at: createdAt < now ? createdAt : now };
+    if (customerId) await rememberLastPlace(shop, customerId, place, { unlessOlder: true });
+  }
+}
+
+/**
+ * Prices the orders and numbers them in the order given, which makes them visible, and tells the owner.
  * @param {Transaction} tx
  * @param {ShopWriter} shop
- * @param {(import('./judge.js').SoundOrder & { id: string })[]} orders
+ * @param {SoundOrder[]} orders
  */
 async function admit(tx, shop, orders) {
-  const first = await takeOrderNumbers(shop, orders.length);
+  const deliveries = orders.filter(({ fulfilment }) => fulfilment === 'delivery');
+  await rememberPlaces(shop, deliveries, timeNow());
+  const { first, termsStamp } = await takeOrderNumbers(shop, orders.length);
+  const terms = deliveries.length > 0 && (await readTerms(shop, termsStamp));
   const now = timeNow();
-  for (const [index, { id, address, notes, createdAt, totals }] of orders.entries()) {
+
+  for (const [index, order] of orders.entries()) {
+    const { id, address, notes, createdAt, lines } = order;
+    const delivery = deliveries.includes(order) ? { pin: pinOf(order) } : null;
+    const quote = quoteOrder({ lines, at: Date.parse(createdAt), delivery, ...terms });
+    for (const [position, item] of frozenItems(quote, lines).entries()) {
+      const frozen = { store_id: shop.id, ...itemColumns(item) };
+      await tx.db.updateTable('order_items').set(frozen).where('seq', '=', lines[position].seq).execute();
+    }
     await shop
       .updateTable('orders')
-      .set({ number: first + index, version: 1, address, notes, ...totalColumns(totals) })
+      .set({ number: first + index, version: 1, address, notes })
+      .set({ ...pinAndSlotColumns(order), ...termColumns(frozenTerms(quote)) })
       .set({
         courier_id: null,
         reject_reason: null,
@@ -100,7 +141,7 @@ async function admit(tx, shop, orders) {
 }
 
 /**
- * Prices the sound orders and admits them. Gives the others, each with its fault.
+ * Admits the sound orders. Gives the others, each with its fault.
  * @param {Transaction} tx
  * @param {string} storeId
  * @param {Awaited<ReturnType<typeof claim>>} claimed
@@ -120,17 +161,9 @@ async function admitSound(tx, storeId, claimed) {
   const sound = [];
   const bad = [];
   for (const [index, written] of claimed.entries()) {
-    const lines = linesByOrder[index];
-    const { order, reason } = judgeOrder(written, lines, shelf);
-    if (!order) {
-      bad.push({ id: written.id, reason });
-      continue;
-    }
-    for (const [position, item] of order.items.entries()) {
-      const frozen = { store_id: storeId, ...itemColumns(item) };
-      await db.updateTable('order_items').set(frozen).where('seq', '=', lines[position].seq).execute();
-    }
-    sound.push({ id: written.id, ...order });
+    const { order, reason } = judgeOrder(written, linesByOrder[index], shelf);
+    if (order) sound.push({ id: written.id, ...order });
+    else bad.push({ id: written.id, reason });
   }
   if (sound.length > 0) await admit(tx, shop, sound);
   return bad;

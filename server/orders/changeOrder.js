@@ -1,12 +1,24 @@
 import { timeNow } from '../time.js';
+import { pinAndSlotColumns, termColumns } from './placing.js';
 
 /** @import { Order } from '../../utils/types.js' */
 
 /**
- * The only code that changes a placed order. It raises the version and tells the owner's devices.
+ * Tells the owner's devices of a new or changed order, and of a promotion whose figures it has just raised.
+ * @param {import('../db/shop.js').ShopWriter} shop
+ * @param {import('../../utils/types.js').OrderEvent['type']} type
+ * @param {Order} order
+ */
+export function announceOrder(shop, type, { id, status, promotionId }) {
+  shop.announce(type, [id]);
+  if (status === 'delivered' && promotionId) shop.announce('promotions.changed', [promotionId]);
+}
+
+/**
+ * The only code that changes a placed order's row. It raises the version and tells the owner's devices.
  * @param {import('../db/shop.js').ShopWriter} shop
  * @param {Order} order Locked.
- * @param {Partial<Pick<Order, 'status' | 'courierId' | 'rejectReason'>>} change
+ * @param {Partial<Omit<Order, 'id' | 'number' | 'source' | 'fulfilment' | 'customer' | 'address' | 'notes' | 'createdAt'>>} change
  * @returns {Promise<Order>}
  */
 export async function changeOrder(shop, order, change) {
@@ -17,11 +29,14 @@ export async function changeOrder(shop, order, change) {
       status: changed.status,
       courier_id: changed.courierId,
       reject_reason: changed.rejectReason,
+      payment_method: changed.paymentMethod,
+      ...pinAndSlotColumns(changed),
+      ...termColumns(changed),
       version: changed.version,
       updated_at: changed.updatedAt,
     })
     .where('id', '=', order.id)
     .execute();
-  shop.announce('order.updated', [order.id]);
+  announceOrder(shop, 'order.updated', changed);
   return changed;
 }

@@ -1,9 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { quoteOrder } from '../../utils/quote.js';
 import { findOrAddCustomer, readCustomer } from '../customers/customers.js';
+import { rememberLastPlace } from '../customers/lastPlace.js';
 import { Refusal, found, invalid } from '../errors.js';
 import { readShelf, takeStock } from '../stock/shelf.js';
 import { takeOrderNumbers } from '../stores/stores.js';
-import { itemColumns, priceOrder, totalColumns } from './placing.js';
+import { readTerms } from '../stores/terms.js';
+import { timeNow } from '../time.js';
+import { announceOrder } from './changeOrder.js';
+import {
+  frozenItems,
+  frozenTerms,
+  itemColumns,
+  pinAndSlotColumns,
+  pinOf,
+  requireAsAsked,
+  termColumns,
+} from './placing.js';
+import { requireBookable } from './slots.js';
 
 /** @import { OrderInput } from '../../utils/schemas.js' */
 /** @import { Order } from '../../utils/types.js' */
@@ -46,7 +60,8 @@ async function insertOrder(shop, order) {
     notes: order.notes,
     payment_method: order.paymentMethod,
     courier_id: order.courierId,
-    ...totalColumns(order),
+    ...pinAndSlotColumns(order),
+    ...termColumns(order),
     created_at: order.createdAt,
     updated_at: order.updatedAt,
     taken_in_at: order.createdAt,
@@ -62,34 +77,50 @@ async function insertOrder(shop, order) {
  * @param {OrderInput} input
  */
 export async function createManualOrder(shop, input) {
+  const { address = null, lat = null, lng = null, slotStart = null, slotEnd = null } = input;
+  if (slotStart && slotEnd) await requireBookable(shop, { slotStart, slotEnd });
+
+  const id = randomUUID();
+  const delivery = input.fulfilment === 'delivery' ? { pin: pinOf(input), areaId: input.areaId } : null;
   const customer = await customerOf(shop, input);
+  if (delivery && customer) {
+    const place = { ...delivery, orderId: id, address, at: timeNow() };
+    await rememberLastPlace(shop, customer.id, place, { unlessOlder: false });
+  }
+
   const shelf = await readShelf(shop, input.items, { lock: true });
+  const lines = linesOnSale(input.items, shelf);
+  const { first: number, termsStamp } = await takeOrderNumbers(shop, 1);
+  const terms = delivery && (await readTerms(shop, termsStamp));
   const now = new Date();
-  const { items, totals } = priceOrder(linesOnSale(input.items, shelf), now.getTime());
-  if ((input.expectedTotal ?? totals.total) !== totals.total)
-    throw new Refusal('price_changed', { total: totals.total });
+  const quote = quoteOrder({ lines, at: now.getTime(), delivery, ...terms });
+  await requireAsAsked(shop, quote, { ...input, areaId: delivery?.areaId });
 
   /** @type {Order} */
   const order = {
-    id: randomUUID(),
+    id,
     version: 1,
-    number: await takeOrderNumbers(shop, 1),
+    number,
     status: input.handOver ? 'delivered' : 'accepted',
     source: 'manual',
     fulfilment: input.fulfilment,
     customer,
-    address: input.address ?? null,
+    address,
+    lat,
+    lng,
+    slotStart,
+    slotEnd,
     notes: input.notes ?? null,
     paymentMethod: input.paymentMethod,
     rejectReason: null,
     courierId: input.handOver ? shop.ownerId : null,
-    ...totals,
+    ...frozenTerms(quote),
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
-    items,
+    items: frozenItems(quote, lines),
   };
   await insertOrder(shop, order);
   await takeStock(shop, order, shelf);
-  shop.announce('order.created', [order.id]);
+  announceOrder(shop, 'order.created', order);
   return order;
 }

@@ -38,6 +38,7 @@ const ITEM = jsonObject({
   unitPrice: 'unit_price',
   qty: 'qty',
   lineDiscount: 'line_discount',
+  promotionShare: 'promotion_share',
 });
 
 const COLUMNS = /** @type {const} */ ([
@@ -54,6 +55,16 @@ const COLUMNS = /** @type {const} */ ([
     .whereRef('customers.store_id', '=', 'orders.store_id')
     .as('customer'),
   'address',
+  'lat',
+  'lng',
+  'area_id as areaId',
+  'area_name as areaName',
+  'area_min_order as areaMinOrder',
+  'promotion_id as promotionId',
+  'promotion_title as promotionTitle',
+  'warnings',
+  'slot_start as slotStart',
+  'slot_end as slotEnd',
   'notes',
   'payment_method as paymentMethod',
   'reject_reason as rejectReason',
@@ -78,6 +89,7 @@ const toOrder = (row) => ({
   ...row,
   number: Number(row.number),
   customer: JSON.parse(String(row.customer)),
+  warnings: JSON.parse(row.warnings),
   items: JSON.parse(String(row.items ?? '[]')).map(withLineTotal),
 });
 

@@ -1,22 +1,54 @@
 // What is frozen when an order is placed, by hand or through the channel.
-import { quoteOrder } from '../../utils/quote.js';
+import { withoutDeleted } from '../db/withoutDeleted.js';
+import { Refusal, invalid } from '../errors.js';
 
-/** @import { OrderItem, Totals } from '../../utils/types.js' */
+/** @import { Quote } from '../../utils/quote.js' */
+/** @import { Order, OrderItem, PricedLine } from '../../utils/types.js' */
+
+/** @typedef {{ lat?: number | null, lng?: number | null }} MaybePin */
+
+/** @param {MaybePin} place */
+export const pinOf = ({ lat = null, lng = null }) => (lat === null || lng === null ? null : { lat, lng });
+
+/** An order keeps these, whatever becomes of its area or its promotion. @param {Quote<unknown>} quote */
+export const frozenTerms = ({ area, promotion, warnings, subtotal, discountTotal, deliveryFee, total }) => ({
+  areaId: area?.id ?? null,
+  areaName: area?.name ?? null,
+  areaMinOrder: area?.minOrder ?? null,
+  promotionId: promotion?.id ?? null,
+  promotionTitle: promotion?.title ?? null,
+  warnings,
+  subtotal,
+  discountTotal,
+  deliveryFee,
+  total,
+});
 
 /**
- * @param {(import('../../utils/quote.js').WantedLine & { product: { id: string, name: string } })[]} lines
- * @param {number} at
- * @returns {{ items: OrderItem[], totals: Totals }}
+ * @param {Quote<PricedLine & { productId: string }>} quote
+ * @param {{ product: { name: string } }[]} lines What was quoted.
+ * @returns {OrderItem[]}
  */
-export function priceOrder(lines, at) {
-  const { lines: priced, subtotal, discountTotal, deliveryFee, total } = quoteOrder({ lines, at });
-  const totals = { subtotal, discountTotal, deliveryFee, total };
-  const items = lines.map(({ product }, index) => ({
-    productId: product.id,
-    nameSnapshot: product.name,
-    ...priced[index],
-  }));
-  return { items, totals };
+export const frozenItems = (quote, lines) =>
+  quote.lines.map((line, index) => ({ nameSnapshot: lines[index].product.name, ...line }));
+
+/**
+ * Refuses a quote that is not what the owner asked for.
+ * @param {import('../db/shop.js').ShopReader} shop
+ * @param {Quote<unknown>} quote
+ * @param {{ areaId?: string | null, expectedTotal?: number | null, allowOutside?: boolean | null }} asked
+ */
+export async function requireAsAsked(
+  shop,
+  { area, warnings, total },
+  { areaId, expectedTotal, allowOutside },
+) {
+  if (areaId && areaId !== area?.id) {
+    await withoutDeleted(shop, 'areas', [areaId]);
+    throw invalid([{ field: 'areaId', code: 'not_allowed' }]);
+  }
+  if (warnings.includes('outside_area') && !allowOutside) throw new Refusal('outside_area');
+  if ((expectedTotal ?? total) !== total) throw new Refusal('price_changed', { total });
 }
 
 /** @param {OrderItem} item */
@@ -26,12 +58,27 @@ export const itemColumns = (item) => ({
   name_snapshot: item.nameSnapshot,
   unit_price: item.unitPrice,
   line_discount: item.lineDiscount,
+  promotion_share: item.promotionShare,
 });
 
-/** @param {Totals} totals */
-export const totalColumns = (totals) => ({
-  subtotal: totals.subtotal,
-  discount_total: totals.discountTotal,
-  delivery_fee: totals.deliveryFee,
-  total: totals.total,
+/** @param {ReturnType<typeof frozenTerms>} terms */
+export const termColumns = (terms) => ({
+  area_id: terms.areaId,
+  area_name: terms.areaName,
+  area_min_order: terms.areaMinOrder,
+  promotion_id: terms.promotionId,
+  promotion_title: terms.promotionTitle,
+  warnings: JSON.stringify(terms.warnings),
+  subtotal: terms.subtotal,
+  discount_total: terms.discountTotal,
+  delivery_fee: terms.deliveryFee,
+  total: terms.total,
+});
+
+/** @param {Pick<Order, 'lat' | 'lng' | 'slotStart' | 'slotEnd'>} order */
+export const pinAndSlotColumns = ({ lat, lng, slotStart, slotEnd }) => ({
+  lat,
+  lng,
+  slot_start: slotStart,
+  slot_end: slotEnd,
 });

@@ -1,12 +1,14 @@
 import { choice } from '../../utils/fields.js';
 import { ORDER_ACTIONS, ORDER_STATUSES } from '../../utils/orderStatus.js';
-import { orderSchema, rejectionSchema } from '../../utils/schemas.js';
+import { orderChangeSchema, orderSchema, rejectionSchema, slotSchema } from '../../utils/schemas.js';
 import { writeShopOnce } from '../http/idempotency.js';
 import { pathId, valid, validBody } from '../http/input.js';
 import { listQuery, switchFilter } from '../http/paging.js';
 import { takeAction } from './actions.js';
+import { amendOrder } from './amend.js';
 import { createManualOrder } from './manualOrder.js';
 import { listOrders, readOrder } from './orders.js';
+import { setSlot } from './slots.js';
 
 const ACTIONS = /** @type {import('../../utils/types.js').OrderAction[]} */ (Object.keys(ORDER_ACTIONS));
 const ordersQuery = listQuery({ status: choice(ORDER_STATUSES), open: switchFilter() });
@@ -22,6 +24,23 @@ export async function orderRoutes(api) {
   });
 
   api.get('/orders/:id', async (request) => readOrder(request.shop, pathId(request)));
+
+  api.patch('/orders/:id', async (request) => {
+    const id = pathId(request);
+    const change = validBody(orderChangeSchema, request);
+    return writeShopOnce(request, change, (shop) => amendOrder(shop, id, change));
+  });
+
+  api.put('/orders/:id/slot', async (request) => {
+    const id = pathId(request);
+    const slot = validBody(slotSchema, request);
+    return writeShopOnce(request, slot, (shop) => setSlot(shop, id, slot));
+  });
+
+  api.delete('/orders/:id/slot', async (request) => {
+    const id = pathId(request);
+    return writeShopOnce(request, {}, (shop) => setSlot(shop, id, null));
+  });
 
   for (const action of ACTIONS) {
     api.post(`/orders/:id/${action}`, async (request) => {

@@ -1,11 +1,13 @@
 // Reading products.
 import { expressionBuilder } from 'kysely';
+import keyBy from 'lodash/keyBy.js';
 import { effectivePrice } from '../../utils/pricing.js';
-import { byName } from '../db/names.js';
+import { byName, isFoundBy } from '../db/names.js';
 import { found } from '../errors.js';
 import { nameCursor, readNameCursor, readPage } from '../http/paging.js';
 import { toPhoto } from '../photos/photos.js';
 import { categoryIdOf } from './categories.js';
+import { popularPlaces } from './popular.js';
 
 /** @import { Discount, Product } from '../../utils/types.js' */
 /** @import { ShopReader } from '../db/shop.js' */
@@ -80,16 +82,38 @@ export async function readProducts(shop, ids) {
   return rows.map((row) => toProduct(row, now));
 }
 
-/** @typedef {{ q?: string | null, category?: string | null, lowStock?: string, active?: string }} ProductFilters */
+/**
+ * @typedef {object} ProductFilters
+ * @property {string | null} [q]
+ * @property {string | null} [category]
+ * @property {string} [lowStock]
+ * @property {string} [active]
+ * @property {string[]} [ids]
+ * @property {'name' | 'popular'} [sort]
+ */
 
 /** @param {ShopReader} shop @param {import('../http/paging.js').PageQuery & ProductFilters} filters */
-export function listProducts(shop, { q, category, lowStock, active, cursor, limit }) {
-  let query = productRows(shop);
+export async function listProducts(shop, { q, category, lowStock, active, ids, sort, cursor, limit }) {
+  let query = catalogue(shop);
   if (category) query = query.where('category_id', '=', categoryIdOf(shop, category));
   if (lowStock === 'true') query = query.where('low_stock', '=', eb.lit(true));
   if (active === 'true') query = query.where('active', '=', eb.lit(true));
+  if (ids) query = query.where(ids.length > 0 ? eb('id', 'in', ids) : eb.lit(false));
+  const after = readNameCursor(cursor);
+
+  if (sort === 'popular') {
+    const listed = q ? query.where(isFoundBy(q)) : query;
+    const read = (/** @type {number} */ count) => popularPlaces(shop, listed, { after, count });
+    const { items, nextCursor } = await readPage(read, {
+      limit,
+      toItem: ({ id }) => id,
+      toCursor: nameCursor,
+    });
+    const products = keyBy(items.length > 0 ? await readProducts(shop, items) : [], 'id');
+    return { items: items.flatMap((id) => products[id] ?? []), nextCursor };
+  }
 
   const now = Date.now();
-  const read = byName(query, { q: q ?? '', after: readNameCursor(cursor), startsAreIndexed: true });
+  const read = byName(query.select(COLUMNS), { q: q ?? '', after, startsAreIndexed: true });
   return readPage(read, { limit, toItem: (row) => toProduct(row, now), toCursor: nameCursor });
 }

@@ -3,6 +3,7 @@ import { nameColumns } from '../db/names.js';
 import { Refusal, found } from '../errors.js';
 import { hasOpenOrders } from '../orders/orders.js';
 import { setProductPhotos } from '../photos/photos.js';
+import { dropFromPromotions } from '../promotions/commands.js';
 import { requireSeen } from '../seen.js';
 import { moveStock } from '../stock/movements.js';
 import { timeNow } from '../time.js';
@@ -85,6 +86,8 @@ export async function deleteProduct(shop, id) {
   await updateProduct(shop, id)
     .set({ active: false, deleted_at: needed ? null : timeNow() })
     .execute();
-  if (!needed) await setProductPhotos(shop, id, []);
-  return { outcome: needed ? 'deactivated' : 'deleted' };
+  if (needed) return { outcome: 'deactivated' };
+  await setProductPhotos(shop, id, []);
+  await dropFromPromotions(shop, 'product_ids', id);
+  return { outcome: 'deleted' };
 }

@@ -1,9 +1,9 @@
-import { optionalText } from '../../utils/fields.js';
+import { choice, optionalText } from '../../utils/fields.js';
 import { LIMITS } from '../../utils/limits.js';
 import { productChangeSchema, productSchema } from '../../utils/schemas.js';
 import { writeShopOnce } from '../http/idempotency.js';
 import { pathId, valid, validBody } from '../http/input.js';
-import { listQuery, switchFilter } from '../http/paging.js';
+import { idsFilter, listQuery, switchFilter } from '../http/paging.js';
 import { listProducts, readProduct } from './catalogue.js';
 import { listCategories } from './categories.js';
 import { changeProduct, createProduct, deleteProduct } from './commands.js';
@@ -13,6 +13,8 @@ const productsQuery = listQuery({
   category: optionalText(LIMITS.category),
   lowStock: switchFilter(),
   active: switchFilter(),
+  ids: idsFilter(),
+  sort: choice(/** @type {const} */ (['name', 'popular'])),
 });
 
 /** @param {import('fastify').FastifyInstance} api */

@@ -13,9 +13,20 @@ export async function readStore(shop) {
   const row = await shop
     .selectFrom('stores')
     .select(['id', 'version', 'name', 'business_type as businessType', 'phone', 'address'])
+    .select(['postal_code as postalCode', 'lat', 'lng', 'hours', 'special_hours as specialHours'])
     .executeTakeFirstOrThrow();
-  return { ...row, currency: 'MAD' };
+  const [hours, specialHours] = [JSON.parse(row.hours ?? 'null'), JSON.parse(row.specialHours)];
+  return { ...row, hours, specialHours, currency: 'MAD' };
 }
+
+/** What is left out is undefined, which a query skips. @param {StoreChange} store */
+const placeAndHoursColumns = ({ postalCode, lat, lng, hours, specialHours }) => ({
+  postal_code: postalCode,
+  lat,
+  lng,
+  hours: hours && JSON.stringify(hours),
+  special_hours: specialHours && JSON.stringify(specialHours),
+});
 
 /** The lock keeps two new stores from each being counted without the other. @param {Transaction} tx */
 async function countStores({ db, lock }) {
@@ -32,10 +43,22 @@ async function countStores({ db, lock }) {
  * @param {{ ownerId: string, maxStores: number }} opening
  * @param {StoreInput} input
  */
-export async function createStore(tx, { ownerId, maxStores }, { businessType, ...details }) {
+export async function createStore(
+  tx,
+  { ownerId, maxStores },
+  { name, businessType, phone, address, ...more },
+) {
   const created = await tx.db
     .insertInto('stores')
-    .values({ id: randomUUID(), owner_id: ownerId, business_type: businessType, ...details })
+    .values({
+      id: randomUUID(),
+      owner_id: ownerId,
+      name,
+      business_type: businessType,
+      phone,
+      address,
+      ...placeAndHoursColumns(more),
+    })
     .onConflict((conflict) => conflict.column('owner_id').doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -48,15 +71,17 @@ export async function createStore(tx, { ownerId, maxStores }, { businessType, ..
 }
 
 /** @param {ShopWriter} shop */
-export const lockStore = (shop) => shop.selectFrom('stores').select('id').forNoKeyUpdate().execute();
+export const lockStore = (shop) =>
+  shop.selectFrom('stores').select('terms_stamp as termsStamp').forNoKeyUpdate().executeTakeFirstOrThrow();
 
 /** @param {ShopWriter} shop @param {StoreChange} change */
-export async function changeStore(shop, { name, businessType, phone, address, seen }) {
+export async function changeStore(shop, { name, businessType, phone, address, seen, ...more }) {
   await lockStore(shop);
   await requireSeen(seen, () => readStore(shop));
   await shop
     .updateTable('stores')
-    .set((eb) => ({ name, business_type: businessType, phone, address, version: eb('version', '+', 1) }))
+    .set({ name, business_type: businessType, phone, address, ...placeAndHoursColumns(more) })
+    .set((eb) => ({ version: eb('version', '+', 1) }))
     .execute();
   shop.announce('store.updated', [shop.id]);
   return readStore(shop);
@@ -64,15 +89,15 @@ export async function changeStore(shop, { name, businessType, phone, address, se
 
 /**
  * Takes the next `count` order numbers, and gives the first. The store's row stays locked until the commit,
- * so numbers appear in order and with no gap.
+ * so numbers appear in order and with no gap, and `termsStamp` stays true.
  * @param {ShopWriter} shop
  * @param {number} count
  */
 export async function takeOrderNumbers(shop, count) {
-  const { last } = await shop
+  const { last, termsStamp } = await shop
     .updateTable('stores')
     .set((eb) => ({ last_order_number: eb('last_order_number', '+', count) }))
-    .returning('last_order_number as last')
+    .returning(['last_order_number as last', 'terms_stamp as termsStamp'])
     .executeTakeFirstOrThrow();
-  return last - count + 1;
+  return { first: last - count + 1, termsStamp };
 }

@@ -3,8 +3,14 @@ import assert from 'node:assert/strict';
 const BROKEN_RULES = {
   'stock that is not the sum of its movements': `SELECT id FROM products p
     WHERE stock < 0 OR stock <> (SELECT coalesce(sum(delta), 0) FROM stock_movements WHERE product_id = p.id)`,
-  'a total that is not the sum of its lines': `SELECT id FROM orders o WHERE number IS NOT NULL AND (total <> subtotal
-    OR total <> (SELECT coalesce(sum(unit_price * qty - line_discount), -1) FROM order_items WHERE order_id = o.id))`,
+  'a total that does not add up, or is below its fee': `SELECT id FROM orders WHERE number IS NOT NULL
+    AND (total <> subtotal - discount_total + delivery_fee OR total < delivery_fee)`,
+  'a saving that is not the sum of its shares': `SELECT id FROM orders o WHERE number IS NOT NULL
+    AND discount_total <> (SELECT sum(promotion_share) FROM order_items WHERE order_id = o.id)`,
+  'a saving with no promotion, or a fee with no area': `SELECT id FROM orders WHERE number IS NOT NULL
+    AND ((discount_total > 0) <> (promotion_id IS NOT NULL) OR (area_id IS NULL AND delivery_fee + discount_total > 0))`,
+  'a subtotal that is not the sum of its lines': `SELECT id FROM orders o WHERE number IS NOT NULL
+    AND subtotal <> (SELECT coalesce(sum(unit_price * qty - line_discount), -1) FROM order_items WHERE order_id = o.id)`,
   'an order whose movements do not match its status': `SELECT id FROM orders o WHERE number IS NOT NULL
     AND (SELECT coalesce(-sum(delta), 0) FROM stock_movements WHERE order_id = o.id) <> CASE
       WHEN status IN ('new', 'rejected', 'cancelled') THEN 0 ELSE (SELECT sum(qty) FROM order_items WHERE order_id = o.id) END`,

@@ -16,9 +16,24 @@ export const STORE = {
 
 export const CUSTOMER = { name: 'Client Essai', phone: '+212600000001' };
 
+/** The middle of the area that `addArea` draws. */
+export const CENTRE = { lat: 33.5731, lng: -7.5898 };
+
 export const newEmail = () => `${randomUUID()}@example.com`;
 export const line = (product, qty = 1) => ({ productId: product.id, qty });
 export const pickup = (items, more) => ({ items, fulfilment: 'pickup', paymentMethod: 'cash', ...more });
+export const delivery = (items, more) =>
+  pickup(items, { fulfilment: 'delivery', customer: CUSTOMER, address: 'Rue 2, Casablanca', ...more });
+
+export const AREA = {
+  name: 'Centre',
+  shape: 'circle',
+  centerLat: CENTRE.lat,
+  centerLng: CENTRE.lng,
+  radiusKm: 5,
+  deliveryFee: 1500,
+  minOrder: 5000,
+};
 
 const DAY_MS = 86_400_000;
 export const inDays = (days) => new Date(Date.now() + days * DAY_MS).toISOString();
@@ -135,6 +150,26 @@ export class Client {
 
   sell(items, more) {
     return this.post('/orders', pickup(items, more));
+  }
+
+  deliver(items, more) {
+    return this.post('/orders', delivery(items, more));
+  }
+
+  addArea(fields) {
+    return this.post('/areas', { ...AREA, ...fields });
+  }
+
+  /** 10% off every basket in every area, from yesterday until tomorrow. */
+  async addPromotion(fields) {
+    const areaIds = fields?.areaIds ?? (await this.all('/areas')).map(({ id }) => id);
+    return this.post('/promotions', {
+      title: 'Voisins',
+      ...discount('percent', 10),
+      minBasket: 0,
+      areaIds,
+      ...fields,
+    });
   }
 
   async stockOf(product) {

@@ -4,6 +4,7 @@ import { keysOfAccounts } from './003-keys-of-accounts.js';
 import { searchKeys } from './004-search-keys.js';
 import { roomToWrite } from './005-room-to-write.js';
 import { outbox } from './006-outbox.js';
+import { placesAndTimes } from './007-places-and-times.js';
 import { runAll } from './steps.js';
 
 /**
@@ -17,4 +18,5 @@ export const MIGRATIONS = {
   '004-search-keys': searchKeys,
   '005-room-to-write': roomToWrite,
   '006-outbox': outbox,
+  '007-places-and-times': placesAndTimes,
 };

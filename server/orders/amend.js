@@ -1,0 +1,73 @@
+// Changes to an open order, other than its status and its slot.
+import { canBeGivenPlace, isOpen } from '../../utils/orderStatus.js';
+import { quoteDelivery } from '../../utils/quote.js';
+import { correctLastPlace } from '../customers/lastPlace.js';
+import { Refusal } from '../errors.js';
+import { requireSeen } from '../seen.js';
+import { lockStore } from '../stores/stores.js';
+import { readTerms } from '../stores/terms.js';
+import { changeOrder } from './changeOrder.js';
+import { lockOrder } from './orders.js';
+import { frozenTerms, pinOf, requireAsAsked } from './placing.js';
+
+/** @import { OrderChange } from '../../utils/schemas.js' */
+/** @import { Order, OrderItem } from '../../utils/types.js' */
+/** @import { ShopWriter } from '../db/shop.js' */
+
+/** @param {ShopWriter} shop @param {string} orderId @param {OrderItem[]} items */
+async function storeShares(shop, orderId, items) {
+  const rows = await shop
+    .selectFrom('order_items')
+    .select('seq')
+    .where('order_id', '=', orderId)
+    .orderBy('seq')
+    .execute();
+  for (const [index, { promotionShare }] of items.entries()) {
+    if (promotionShare === 0) continue;
+    await shop
+      .updateTable('order_items')
+      .set({ promotion_share: promotionShare })
+      .where('seq', '=', rows[index].seq)
+      .execute();
+  }
+}
+
+/**
+ * Gives a delivery its area and fee, and the promotion of the time when it was placed. Its lines keep their prices.
+ * An area that is chosen for a pin outside every area leaves that pin, which still shows the way.
+ * @param {ShopWriter} shop
+ * @param {Order} order Locked.
+ * @param {OrderChange} change
+ */
+async function givePlace(shop, order, change) {
+  const { areaId, expectedTotal } = change;
+  const pin = pinOf(change) ?? pinOf(order);
+  await correctLastPlace(shop, order, { pin, areaId });
+
+  const { termsStamp } = await lockStore(shop);
+  const quote = quoteDelivery({
+    lines: order.items,
+    at: Date.parse(order.createdAt),
+    delivery: { pin, areaId },
+    ...(await readTerms(shop, termsStamp)),
+  });
+  await requireAsAsked(shop, quote, { areaId, expectedTotal, allowOutside: true });
+  if (quote.promotion) await storeShares(shop, order.id, quote.lines);
+  return { ...pin, ...frozenTerms(quote), items: quote.lines };
+}
+
+/** @param {ShopWriter} shop @param {string} id @param {OrderChange} change */
+export async function amendOrder(shop, id, change) {
+  const order = await lockOrder(shop, id);
+  const givesPlace = Boolean(change.areaId ?? pinOf(change));
+  if (!(givesPlace ? canBeGivenPlace(order) : isOpen(order)))
+    throw new Refusal('invalid_transition', { status: order.status });
+  await requireSeen(change.seen, async () => order);
+
+  const { paymentMethod = order.paymentMethod, expectedTotal } = change;
+  if (givesPlace)
+    return changeOrder(shop, order, { paymentMethod, ...(await givePlace(shop, order, change)) });
+  if ((expectedTotal ?? order.total) !== order.total)
+    throw new Refusal('price_changed', { total: order.total });
+  return changeOrder(shop, order, { paymentMethod });
+}
