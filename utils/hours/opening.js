@@ -1,5 +1,5 @@
 // When a store is open, as instants in milliseconds.
-import { addDays, daysBetween, instantAt } from '../time.js';
+import { addDays, dayOf, daysBetween, endOfDay, instantAt } from '../time.js';
 import { minutesOfRange, weekdayOf } from './week.js';
 
 /** @import { SpecialHours, Store } from '../types.js' */
@@ -7,7 +7,10 @@ import { minutesOfRange, weekdayOf } from './week.js';
 /** @typedef {Pick<Store, 'hours' | 'specialHours'>} Timetable */
 /** @typedef {{ start: number, end: number }} Span Its end is not part of it. */
 
-/** @type {[string, string][]} */
+const WEEK_DAYS = 7;
+const YEAR_DAYS = 366;
+
+/** @type {import('./week.js').Range[]} */
 const ALL_DAY = [['00:00', '00:00']];
 
 /**
@@ -57,4 +60,22 @@ export function openSpans(store, firstDay, lastDay) {
         .map(([open, close]) => ({ start: instantAt(day, open), end: instantAt(day, close) })),
     ),
   );
+}
+
+/**
+ * Whether a store is open, and when that changes. `until` is missing where no change is in sight.
+ * @param {Timetable} store
+ * @param {number} now
+ * @returns {{ open: boolean, until?: number }}
+ */
+export function openingAt(store, now) {
+  const today = dayOf(now);
+  const nextWithin = (/** @type {number} */ days) =>
+    openSpans(store, today, addDays(today, days)).find(({ end }) => end > now);
+  const span = nextWithin(WEEK_DAYS) ?? nextWithin(YEAR_DAYS);
+  if (!span || span.start > now) return { open: false, until: span?.start };
+  return {
+    open: true,
+    until: span.end < Date.parse(endOfDay(addDays(today, WEEK_DAYS))) ? span.end : undefined,
+  };
 }

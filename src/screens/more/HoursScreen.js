@@ -1,3 +1,119 @@
+import pick from 'lodash/pick';
+import { useState } from 'react';
+import { Button } from '@kit/Button';
+import { Card } from '@kit/Card';
+import { FieldError } from '@kit/Field';
+import { Notice } from '@kit/Notice';
+import { Page } from '@kit/Page';
+import { Screen } from '@kit/Screen';
+import { Text } from '@kit/Text';
+import { useToast } from '@kit/Toast';
+import { useEditForm } from '@shop/forms/useEditForm';
+import { SpecialRuns } from '@shop/hours/SpecialRuns';
+import { WeekEditor } from '@shop/hours/WeekEditor';
+import { useServerClock } from '@shop/slots/useServerClock';
+import { fieldErrorsOf } from '../../../utils/failure.js';
+import {
+  hoursValues,
+  isClosedAllWeek,
+  mergeHours,
+  readHours,
+  weekValues,
+} from '../../../utils/forms/hoursForm.js';
+import { usualHours } from '../../../utils/hours/usual.js';
+import { dayOf } from '../../../utils/time.js';
+import { weekText } from '../../i18n/hours';
+import { useWords } from '../../i18n/useWords';
+import { useChangeStoreMutation } from '../../state/accountApi';
+import { useWrite } from '../../state/useWrite';
+import { useStore } from '../../state/views';
+import { BackHeader } from '../headers';
+import { SaveFooter } from '../SaveFooter';
+import { useLeaveGuard } from '../useLeaveGuard';
+import { Waiting } from '../Waiting';
+
+/** @import { WeekValues } from '../../../utils/forms/hoursForm.js' */
+
+/** @param {{ store: import('../../../utils/types.js').Store }} props */
+function HoursEditor({ store }) {
+  const words = useWords();
+  const { t } = words;
+  const toast = useToast();
+  const write = useWrite();
+  const now = useServerClock();
+  const [changeStore] = useChangeStoreMutation();
+  const form = useEditForm(store, {
+    toValues: hoursValues,
+    read: readHours,
+    merge: mergeHours,
+    show: (_name, { hours }) => (hours ? weekText(words, hours) : ''),
+  });
+  const { close } = useLeaveGuard(form);
+  const { hours } = form.values;
+  const [removed, setRemoved] = useState(/** @type {WeekValues | null} */ (null));
+
+  function unset() {
+    setRemoved(hours);
+    form.set('hours', null);
+  }
+
+  const save = () =>
+    form.submit((timetable, { changed, seen }) =>
+      write({
+        about: t('hours.title'),
+        subjectId: store.id,
+        request: (idempotencyKey) =>
+          changeStore({ data: { ...pick(timetable, changed), seen }, idempotencyKey }),
+        onSaved() {
+          toast(t('hours.saved'));
+          close();
+        },
+      }),
+    );
+
+  return (
+    <Screen
+      form={form}
+      header={<BackHeader title={t('hours.title')} />}
+      footer={<SaveFooter failure={form.failure} saving={form.saving} onSave={save} />}
+    >
+      <Page>
+        <FieldError error={form.errorAt('hours')} />
+        {hours ? (
+          <>
+            <WeekEditor
+              value={hours}
+              errors={fieldErrorsOf(form.failure)}
+              onChange={(week) => form.set('hours', week)}
+            />
+            {isClosedAllWeek(hours) && <Notice tone="note" text={t('hours.neverOpen')} />}
+            <Button kind="quiet" small label={t('hours.unset')} onPress={unset} />
+          </>
+        ) : (
+          <Card title={t('hours.none')}>
+            <Text size="small" color="muted">
+              {t('hours.noneHint')}
+            </Text>
+            <Button
+              kind="secondary"
+              icon="clock"
+              label={t('hours.set')}
+              onPress={() => form.set('hours', removed ?? weekValues(usualHours(store.businessType)))}
+            />
+          </Card>
+        )}
+        <SpecialRuns form={form} businessType={store.businessType} today={dayOf(now)} />
+      </Page>
+    </Screen>
+  );
+}
+
 export function HoursScreen() {
-  return null;
+  const { t } = useWords();
+  const { store, failure, refetch } = useStore();
+  return store ? (
+    <HoursEditor store={store} />
+  ) : (
+    <Waiting title={t('hours.title')} failure={failure} onRetry={refetch} />
+  );
 }

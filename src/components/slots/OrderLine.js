@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { Row } from '@kit/Stack';
+import { Text } from '@kit/Text';
+import { column, height, space, themed } from '@kit/theme';
+import { useWords } from '../../i18n/useWords';
+import { StatusBadge } from '../orders/StatusBadge';
+
+const useStyles = themed((colors) => ({
+  band: { backgroundColor: colors.group },
+  line: { ...column, minHeight: height.touch, paddingHorizontal: space.md, paddingVertical: space.xs },
+}));
+
+/** Which order is being scheduled. @param {{ order: import('../../../utils/types.js').Order }} props */
+export function OrderLine({ order: { number, customer, areaName, status } }) {
+  const { t } = useWords();
+  const styles = useStyles();
+  return (
+    <View style={styles.band}>
+      <Row style={styles.line}>
+        <Row grow wrap>
+          <Text size="small" color="muted" flex="fixed">
+            {number}
+          </Text>
+          {customer && (
+            <Text size="small" strong typed numberOfLines={1}>
+              {customer.name}
+            </Text>
+          )}
+          {areaName !== null && (
+            <Text size="small" color="muted" numberOfLines={1}>
+              {t('slots.area', { name: areaName })}
+            </Text>
+          )}
+        </Row>
+        <StatusBadge status={status} />
+      </Row>
+    </View>
+  );
+}
