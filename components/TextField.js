@@ -10,17 +10,27 @@ const styles = StyleSheet.create({ unit: { paddingEnd: space.md } });
 /**
  * @typedef {import('./Field').FieldProps & Omit<import('./Input').InputProps, 'onChange'> & {
  *   onChange: (text: string) => void,
+ *   invalid?: boolean,
  *   unit?: string,
  *   accessory?: import('react').ReactNode,
  * }} TextFieldProps
  */
 
-/** @param {TextFieldProps} props */
-export function TextField({ label, hint, error, unit, accessory, onChange, ...props }) {
+/** `invalid` marks a field whose reason stands elsewhere. @param {TextFieldProps} props */
+export function TextField({
+  label,
+  hint,
+  error,
+  invalid = Boolean(error),
+  unit,
+  accessory,
+  onChange,
+  ...props
+}) {
   return (
     <Field label={label} hint={hint} error={error}>
-      <Box invalid={Boolean(error)}>
-        <Input aria-label={label} aria-invalid={Boolean(error)} {...props} onChangeText={onChange} />
+      <Box invalid={invalid}>
+        <Input aria-label={label} aria-invalid={invalid} {...props} onChangeText={onChange} />
         {unit !== undefined && (
           <View style={styles.unit}>
             <Text color="muted">{unit}</Text>
