@@ -95,5 +95,5 @@ export function createApp(settings, logStream) {
 /** @param {import('fastify').FastifyInstance} app @param {Database} database @param {Settings} settings */
 export function addRoutes(app, database, settings) {
   app.register(apiRoutes, { prefix: '/api', database, settings });
-  app.register(webRoutes, { webDir: settings.webDir });
+  app.register(webRoutes, { settings });
 }

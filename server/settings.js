@@ -17,6 +17,13 @@ function isAddressRange(text) {
   return family !== 0 && Number(bits) >= 1 && Number(bits) <= (family === 4 ? 32 : 128);
 }
 
+/** The origin has no placeholder, since the content security policy names it. @param {string} text */
+function isTileTemplate(text) {
+  const path = /^https?:\/\/[\w.-]+(?::\d+)?(\/\S*)$/.exec(text)?.[1] ?? '';
+  const isComplete = ['{z}', '{x}', '{y}'].every((part) => path.includes(part));
+  return isComplete && URL.canParse(text) && !/[{}]/.test(path.replace(/{[zxyr]}/g, ''));
+}
+
 /** An empty variable counts as unset. @param {Record<string, string | undefined>} env */
 export function readSettings(env) {
   /** @param {string} name @param {string} expected @param {(text: string) => boolean} isGood */
@@ -34,7 +41,9 @@ export function readSettings(env) {
   );
   const rateLimit = read('RATE_LIMIT', 'a whole number of requests a minute', isCount);
   const maxStores = read('MAX_STORES', 'a whole number of stores', isCount);
-  const fcmUrl = read('FCM_URL', 'an http:// or https:// address', (text) => isUrl(text, /^https?:$/));
+  const [fcmUrl, geonamesUrl] = ['FCM_URL', 'GEONAMES_URL'].map((name) =>
+    read(name, 'an http:// or https:// address', (text) => isUrl(text, /^https?:$/)),
+  );
 
   return {
     port: Number(port ?? 4000),
@@ -50,6 +59,11 @@ export function readSettings(env) {
     ),
     fcmCredentials: env.FCM_CREDENTIALS || undefined,
     fcmUrl: fcmUrl ?? 'https://fcm.googleapis.com',
+    stadiaKey: env.STADIA_API_KEY?.trim() || undefined,
+    tileUrl: read('TILE_URL', 'of the form https://HOST/PATH/{z}/{x}/{y}.png', isTileTemplate),
+    tileCredit: env.TILE_CREDIT?.trim() || undefined,
+    geonamesUsername: env.GEONAMES_USERNAME?.trim() || undefined,
+    geonamesUrl: geonamesUrl ?? 'https://secure.geonames.org',
     webDir: resolve(import.meta.dirname, '../dist/web'),
   };
 }

@@ -5,6 +5,7 @@ import { existsSync } from 'node:fs';
 import { extname, join, relative } from 'node:path';
 import { Refusal } from '../errors.js';
 import { CACHE_FOR_GOOD } from '../http/caching.js';
+import { tilesOf } from '../places/tiles.js';
 
 const HASHED = /^(_expo[\\/]static|assets)[\\/]/;
 const PLAIN_HOST = /^[\w.-]+(:\d+)?$/;
@@ -31,10 +32,14 @@ const POLICY = {
   frameAncestors: ["'none'"],
 };
 
-/** @param {import('fastify').FastifyInstance} web @param {{ webDir: string }} settings */
-export async function webRoutes(web, { webDir }) {
+/** @param {import('fastify').FastifyInstance} web @param {{ settings: import('../settings.js').Settings }} services */
+export async function webRoutes(web, { settings }) {
+  const { webDir } = settings;
+  const tiles = tilesOf(settings);
+  // The map fetches each tile, to read its status, and shows it as a blob.
+  const connectSrc = tiles ? [...POLICY.connectSrc, new URL(tiles.url).origin] : POLICY.connectSrc;
   await web.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: POLICY },
+    contentSecurityPolicy: { useDefaults: false, directives: { ...POLICY, connectSrc } },
     // These three need HTTPS, and a shop's own network has none.
     strictTransportSecurity: false,
     crossOriginOpenerPolicy: false,
