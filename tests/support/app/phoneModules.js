@@ -85,6 +85,18 @@ jest.mock('expo-notifications', () => ({
   unregisterForNotificationsAsync: jest.fn(),
 }));
 
+// The map's page needs a WebView. In its place is an element that has the page's props, for tests to read and call.
+jest.mock('../../../components/map/MapPage', () => ({
+  __esModule: true,
+  default: (props) => require('react').createElement('MapPage', { ...props, testID: 'map-page' }),
+}));
+
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied', granted: false })),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
 jest.mock('expo-image', () => ({
   Image: Object.assign((props) => require('react').createElement('Image', props), {
     clearMemoryCache: jest.fn(),

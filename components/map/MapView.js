@@ -1,0 +1,217 @@
+// The map with its controls. It is heavy, so load it with `lazyMap`.
+import { useState } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../Button';
+import { useLocked } from '../FormState';
+import { Notice } from '../Notice';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { radius, space, themed, useColors, useDark } from '../theme';
+import { Unavailable } from './lazyMap';
+import MapPage from './MapPage';
+
+/** @import { Drawing, Frame, MapEvents, Place, Point, Shape, Tiles } from './scene' */
+
+const STREET_ZOOM = 16;
+
+/** @type {import('expo/dom').DOMProps} */
+const WEB_VIEW = {
+  useExpoDOMWebView: false,
+  style: { flex: 1 },
+  scrollEnabled: false,
+  contentInsetAdjustmentBehavior: 'never',
+  // On Android, a drag on the map would otherwise scroll the form around it.
+  nestedScrollEnabled: true,
+};
+
+const useStyles = themed((colors) => ({
+  whole: { flex: 1 },
+  untouched: { pointerEvents: 'none' },
+  controls: { ...StyleSheet.absoluteFill, padding: space.sm, gap: space.sm, pointerEvents: 'box-none' },
+  top: { alignItems: 'flex-start', pointerEvents: 'box-none' },
+  atEnd: { marginStart: 'auto' },
+  raised: {
+    backgroundColor: colors.card,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  // The scale bar is on the left in every language.
+  zoom: { position: 'absolute', bottom: space.sm, right: space.sm },
+  credits: { backgroundColor: colors.group, paddingHorizontal: space.xs },
+  links: { justifyContent: 'center', rowGap: 0 },
+  placeCredit: {
+    position: 'absolute',
+    bottom: space.xs,
+    start: 0,
+    end: 0,
+    fontSize: 11,
+    pointerEvents: 'none',
+  },
+  tiny: { fontSize: 8, lineHeight: 9 },
+}));
+
+/** @param {{ credits: Tiles['credits'], still: boolean }} props */
+function Credits({ credits, still }) {
+  const styles = useStyles();
+  const look = /** @type {const} */ ({ size: 'caption', color: 'muted', typed: true });
+  if (still) {
+    return (
+      <Text {...look} center style={[styles.credits, styles.tiny]}>
+        {credits.map(({ name }) => name.replaceAll(' ', '\u00a0')).join(' ')}
+      </Text>
+    );
+  }
+  return (
+    <Row wrap style={[styles.credits, styles.links]}>
+      {credits.map(({ name, url }) => (
+        <Text key={name} {...look} {...(url && { role: 'link', onPress: () => Linking.openURL(url) })}>
+          {name}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+/**
+ * @typedef {object} MapOptions
+ * @property {string} label
+ * @property {Record<'unavailable' | 'zoomIn' | 'zoomOut' | 'myPosition', string>} words
+ * @property {Tiles | null | undefined} tiles Null where there are none, and undefined until that is known.
+ * @property {Place[]} places Named when there are no tiles.
+ * @property {string} placeCredit
+ * @property {Frame} frame
+ * @property {Point | null} [home] Marked with a star.
+ * @property {Shape[]} [shapes]
+ * @property {Drawing} [drawing]
+ * @property {boolean} [still]
+ * @property {() => Promise<{ position?: Point, refusal?: string }>} [locate] Asked only by a tap on "my position".
+ */
+
+/** It fills its box. @param {MapOptions & Partial<Omit<MapEvents, 'onTiles'>>} props */
+export function MapView({
+  label,
+  words,
+  tiles,
+  places,
+  placeCredit,
+  frame,
+  home = null,
+  shapes = [],
+  drawing,
+  still = false,
+  locate,
+  ...events
+}) {
+  const styles = useStyles();
+  const dark = useDark();
+  const [tilesFail, setTilesFail] = useState(false);
+  const [zoomSteps, setZoomSteps] = useState(0);
+  const [located, setLocated] = useState(
+    /** @type {{ asking?: boolean, position?: Point, refusal?: string, detour?: Frame }} */ ({}),
+  );
+  const blank = tiles === null || (tiles !== undefined && tilesFail);
+
+  async function centreOnDevice() {
+    setLocated({ asking: true });
+    const { position, refusal } = (await locate?.()) ?? {};
+    const fallback = home ? { ...frame, figures: [{ points: [home] }] } : frame;
+    const wanted = position
+      ? { figures: [{ points: [position] }], maxZoom: blank ? frame.maxZoom : STREET_ZOOM }
+      : fallback;
+    setLocated({ position, refusal, detour: wanted });
+  }
+
+  /** @template {unknown[]} Given @param {((...given: Given) => void) | undefined} handler */
+  const endingRefusal =
+    (handler) =>
+    (/** @type {Given} */ ...given) => {
+      if (located.refusal) setLocated({});
+      handler?.(...given);
+    };
+
+  /** @type {import('./scene').Scene} */
+  const scene = {
+    label,
+    colors: useColors(),
+    tiles: tiles ? { url: (dark && tiles.darkUrl) || tiles.url, inverted: dark && !tiles.darkUrl } : null,
+    blank,
+    places: blank ? places : [],
+    home,
+    position: located.position ?? null,
+    shapes,
+    drawing: drawing ?? null,
+    frame,
+    detour: located.detour ?? null,
+    zoomSteps,
+    still,
+    locked: useLocked(),
+  };
+
+  /** @param {'plus' | 'minus'} icon @param {string} name @param {number} step */
+  const zoomButton = (icon, name, step) => (
+    <View style={styles.raised}>
+      <IconButton
+        icon={icon}
+        label={name}
+        color="ink"
+        counts
+        onPress={() => setZoomSteps((sum) => sum + step)}
+      />
+    </View>
+  );
+
+  return (
+    <View style={[styles.whole, still && styles.untouched]}>
+      <View style={styles.whole}>
+        <MapPage
+          dom={WEB_VIEW}
+          scene={scene}
+          onTap={endingRefusal(events.onTap)}
+          onDrag={endingRefusal(events.onDrag)}
+          onSelect={endingRefusal(events.onSelect)}
+          onTiles={setTilesFail}
+        />
+        {!still && (
+          <View style={styles.controls}>
+            <Row wrap style={styles.top}>
+              {blank && <Unavailable text={words.unavailable} />}
+              {locate && (
+                <View style={[styles.raised, styles.atEnd]}>
+                  <Button
+                    kind="quiet"
+                    small
+                    icon="crosshair"
+                    label={words.myPosition}
+                    busy={located.asking}
+                    onPress={centreOnDevice}
+                  />
+                </View>
+              )}
+            </Row>
+            {located.refusal !== undefined && (
+              <View style={styles.untouched}>
+                <Notice tone="note" text={located.refusal} />
+              </View>
+            )}
+            {blank && (
+              <Text size="caption" color="neutral" typed center style={styles.placeCredit}>
+                {placeCredit}
+              </Text>
+            )}
+            <Stack gap="xs" style={styles.zoom}>
+              {zoomButton('plus', words.zoomIn, 1)}
+              {zoomButton('minus', words.zoomOut, -1)}
+            </Stack>
+          </View>
+        )}
+      </View>
+      {tiles && !blank && <Credits credits={tiles.credits} still={still} />}
+      {blank && still && (
+        <Text size="caption" color="muted" center style={styles.credits}>
+          {words.unavailable}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,142 @@
+// One field for a town, a postal code, coordinates or a pasted link.
+import { useEffect, useState } from 'react';
+import { IconButton } from '@kit/Button';
+import { MenuRow } from '@kit/ListRow';
+import { Notice } from '@kit/Notice';
+import { Stack } from '@kit/Stack';
+import { TextField } from '@kit/TextField';
+import { LIMITS } from '../../../utils/limits.js';
+import { formatPin, mayBeTown, readPlace } from '../../../utils/places/typedPlace.js';
+import { isBlank } from '../../../utils/text.js';
+import { failureText } from '../../i18n/failures';
+import { useWords } from '../../i18n/useWords';
+import { townName } from './townName';
+
+/** @import { Pin } from '../../../utils/types.js' */
+/** @import { MapSetting } from '../../state/useMapSetting' */
+
+/** Each look-up can cost one of GeoNames' calls, so it waits for a pause in the typing. */
+const PAUSE_MS = 350;
+const MOST_SHOWN = 4;
+
+/** @param {MapSetting['findTowns']} findTowns @param {string} query Empty for none. */
+function useTowns(findTowns, query) {
+  const [answer, setAnswer] = useState(
+    /** @type {Partial<Awaited<ReturnType<typeof findTowns>>> & { query?: string }} */ ({}),
+  );
+  useEffect(() => {
+    if (query === '') return undefined;
+    let wanted = true;
+    const pause = setTimeout(async () => {
+      const found = await findTowns(query);
+      if (wanted) setAnswer({ ...found, query });
+    }, PAUSE_MS);
+    return () => {
+      wanted = false;
+      clearTimeout(pause);
+    };
+  }, [findTowns, query]);
+  return query === '' ? {} : { ...answer, settled: answer.query === query };
+}
+
+/**
+ * The state of a `PlaceSearch`.
+ * @param {MapSetting} setting
+ * @param {string} [initialText]
+ */
+export function usePlaceSearch({ findTowns }, initialText = '') {
+  const [text, setText] = useState(initialText);
+  const [checked, setChecked] = useState(false);
+  const reading = readPlace(text);
+  const isTown = reading.code === 'bad_place' && mayBeTown(text) && text.length <= LIMITS.name;
+  const lookUp = useTowns(findTowns, isTown ? text.trim() : '');
+
+  return {
+    text,
+    reading,
+    ...lookUp,
+    isTown,
+    /** Half-typed coordinates are not yet a mistake. */
+    fault: reading.code === 'bad_place' && !checked ? undefined : reading.code,
+    check: () => setChecked(true),
+    /** @param {string} typed */
+    setText(typed) {
+      // What is pasted is whole, and so can be judged at once.
+      setChecked(typed.length > text.length + 1 && !mayBeTown(typed) && !isBlank(typed));
+      setText(typed);
+    },
+  };
+}
+
+/**
+ * @param {object} props
+ * @param {ReturnType<typeof usePlaceSearch>} props.search
+ * @param {(town: Pin) => void} props.onTown
+ * @param {(pin: Pin) => void} [props.onPin] The text has come to hold a position.
+ * @param {() => void} props.onSubmit
+ * @param {boolean} [props.autoFocus]
+ */
+export function PlaceSearch({ search, onTown, onPin, onSubmit, autoFocus }) {
+  const words = useWords();
+  const { t, format } = words;
+  const { text, reading, fault, towns = [], failure, settled } = search;
+  const { swapped } = reading;
+
+  /** @param {string} typed */
+  function type(typed) {
+    search.setText(typed);
+    const { value } = readPlace(typed);
+    if (value) onPin?.(value);
+  }
+
+  /** @param {Pin} town */
+  function choose({ lat, lng }) {
+    search.setText('');
+    onTown({ lat, lng });
+  }
+
+  function hint() {
+    if (!settled || towns.length > 0) return undefined;
+    return failure ? failureText(words, failure) : t('map.noTown');
+  }
+
+  return (
+    <Stack gap="sm">
+      <TextField
+        label={t('map.search')}
+        value={text}
+        error={fault && !swapped ? t(`field.${fault}`) : undefined}
+        hint={hint()}
+        autoFocus={autoFocus}
+        selectTextOnFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChange={type}
+        onSubmitEditing={() => (search.isTown ? settled && towns[0] && choose(towns[0]) : onSubmit())}
+        accessory={
+          text !== '' && <IconButton icon="x" label={t('common.clearSearch')} onPress={() => type('')} />
+        }
+      />
+      {swapped && (
+        <Notice
+          text={t('field.swapped_place')}
+          action={{ label: t('map.swap'), onPress: () => type(formatPin(swapped)) }}
+        />
+      )}
+      {towns.length > 0 && (
+        <Stack>
+          {towns.slice(0, MOST_SHOWN).map((town, index) => (
+            <MenuRow
+              key={index}
+              icon="map-pin"
+              label={townName(town, format.locale)}
+              value={town.postalCode ?? town.adminName1}
+              onPress={() => choose(town)}
+            />
+          ))}
+        </Stack>
+      )}
+    </Stack>
+  );
+}
