@@ -20,12 +20,17 @@ export function drawingLayer(map, events) {
     else outline?.setLatLngs(handles.map((handle) => handle.getLatLng()));
   }
 
-  /** @param {L.Marker} handle @param {number} index */
-  const listenTo = (handle, index) =>
+  /** @param {L.Marker} handle @param {number} index @param {boolean} movesToTap A lone point needs no choosing. */
+  const listenTo = (handle, index, movesToTap) =>
     handle
       .on('drag', followHandles)
       .on('dragend', () => events().onDrag(index, pointAt(handle.getLatLng())))
-      .on('click', () => events().onSelect(index))
+      .on('click', ({ originalEvent }) =>
+        // A screen reader clicks at no place.
+        movesToTap && originalEvent.detail > 0
+          ? events().onTap(pointAt(map.mouseEventToLatLng(originalEvent)), null)
+          : events().onSelect(index),
+      )
       .on('keydown', (event) => {
         const { key } = /** @type {L.LeafletKeyboardEvent} */ (event).originalEvent;
         if (key === 'Enter' || key === ' ') events().onSelect(index);
@@ -54,7 +59,7 @@ export function drawingLayer(map, events) {
         }).addTo(layer);
         handle.getElement()?.setAttribute('aria-label', names[index]);
         handle.getElement()?.setAttribute('aria-pressed', String(index === selected));
-        return listenTo(handle, index);
+        return listenTo(handle, index, kind !== 'polygon' && !locked);
       });
       handles[focused]?.getElement()?.focus({ preventScroll: true });
     },

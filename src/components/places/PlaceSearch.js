@@ -36,7 +36,8 @@ function useTowns(findTowns, query) {
       clearTimeout(pause);
     };
   }, [findTowns, query]);
-  return query === '' ? {} : { ...answer, settled: answer.query === query };
+  const { towns = [], failure } = query === '' ? {} : answer;
+  return { towns, failure, settled: query !== '' && answer.query === query };
 }
 
 /**
@@ -79,7 +80,7 @@ export function usePlaceSearch({ findTowns }, initialText = '') {
 export function PlaceSearch({ search, onTown, onPin, onSubmit, autoFocus }) {
   const words = useWords();
   const { t, format } = words;
-  const { text, reading, fault, towns = [], failure, settled } = search;
+  const { text, reading, fault, towns, failure, settled } = search;
   const { swapped } = reading;
 
   /** @param {string} typed */

@@ -96,7 +96,7 @@ async function bringIntoView(app, pin) {
   return spot;
 }
 
-/** Taps the map at `{ lat, lng }`, to within a pixel: some 30 m. Within 22 pixels of a point, it taps that point. */
+/** Taps the map at `{ lat, lng }`, to within a pixel: some 30 m. Within 22 pixels of a polygon's corner, it taps that corner. */
 export async function tapMap(app, pin) {
   const { x, y } = await bringIntoView(app, pin);
   await mapOf(app)[(await hasTouch(app)) ? 'tap' : 'click']({ position: { x, y } });
