@@ -5,6 +5,8 @@ import {
   dayOf,
   endOfDay,
   formatDateTime,
+  formatWhen,
+  instantAt,
   lastDayBefore,
   parseInstant,
   startOfDay,
@@ -39,4 +41,18 @@ test('a time needs its zone and a real date', () => {
   assert.equal(parseInstant('2027-01-05T10:00+01:00'), '2027-01-05T09:00:00.000Z');
   for (const text of ['2027-01-05T10:00', '2027-02-30T00:00Z', '05/01/2027'])
     assert.equal(parseInstant(text), null, text);
+});
+
+test('a time that the clocks skip is the moment of the change, and one that they repeat is its first', () => {
+  const utc = (day, minutes) => new Date(instantAt(day, minutes)).toISOString().slice(0, 16);
+  assert.equal(utc('2026-03-22', 150), '2026-03-22T02:00');
+  assert.equal(utc('2026-03-22', 180), '2026-03-22T02:00');
+  assert.equal(utc('2026-09-20', 90), '2026-09-20T00:30');
+  assert.equal(utc('2026-09-19', 1440 + 120), '2026-09-20T02:00');
+});
+
+test("today's times go without their day", () => {
+  const now = Date.parse('2026-07-01T23:10Z');
+  assert.equal(formatWhen('2026-07-02T15:48Z', 'fr', now), '16:48');
+  assert.equal(formatWhen('2026-07-01T22:50Z', 'fr', now), '1 juillet 23:50');
 });
