@@ -54,12 +54,12 @@ const rangesText = (words, ranges) =>
   ranges.map((range) => rangeText(words, range)).join(words.t('hours.and')) || words.t('hours.closed');
 
 /**
- * "Mon–Sat 09:00–19:00 · Sun Closed". Days that are all alike go unnamed.
+ * "Mon–Sat 09:00–19:00", "Sun Closed". Days that are all alike go unnamed.
  * @param {Words} words
  * @param {Hours} hours
  * @param {readonly Weekday[]} weekdays
  */
-export function weekText(words, hours, weekdays = WEEKDAYS) {
+export function weekLines(words, hours, weekdays = WEEKDAYS) {
   /** @type {{ first: Weekday, last: Weekday, ranges: Range[] }[]} */
   const alike = [];
   for (const weekday of weekdays) {
@@ -68,11 +68,9 @@ export function weekText(words, hours, weekdays = WEEKDAYS) {
     if (previous && isEqual(previous.ranges, ranges)) previous.last = weekday;
     else alike.push({ first: weekday, last: weekday, ranges });
   }
-  if (alike.length === 1) return rangesText(words, alike[0].ranges);
-  return alike
-    .map(({ first, last, ranges }) => {
-      const names = [...new Set([first, last])].map((weekday) => words.t(`hours.shortDays.${weekday}`));
-      return `${names.join('–')} ${rangesText(words, ranges)}`;
-    })
-    .join(' · ');
+  if (alike.length === 1) return [rangesText(words, alike[0].ranges)];
+  return alike.map(({ first, last, ranges }) => {
+    const names = [...new Set([first, last])].map((weekday) => words.t(`hours.shortDays.${weekday}`));
+    return `${names.join('–')} ${rangesText(words, ranges)}`;
+  });
 }

@@ -1,4 +1,4 @@
-import upperFirst from 'lodash/upperFirst';
+import { weekdayOf } from '../../utils/hours/week.js';
 import { dayOf, daysBetween, formatDay, formatTime } from '../../utils/time.js';
 import { isolate } from './index';
 
@@ -15,7 +15,8 @@ export function dayText({ t, format }, day, now) {
   const near = NEAR_DAYS[daysBetween(today, day) + 1];
   if (near) return t(`slots.days.${near}`);
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-  return upperFirst(formatDay(day, format.locale, isThisYear ? 'ddd D MMM' : 'ddd D MMM YYYY'));
+  const date = formatDay(day, format.locale, isThisYear ? 'D MMM' : 'D MMM YYYY');
+  return `${t(`hours.shortDays.${weekdayOf(day)}`)} ${date}`;
 }
 
 /**

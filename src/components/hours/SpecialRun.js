@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@kit/Badge';
 import { Button } from '@kit/Button';
 import { Choice } from '@kit/Choice';
@@ -6,6 +7,7 @@ import { DayField } from '@kit/DayField';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { TextField } from '@kit/TextField';
+import { space } from '@kit/theme';
 import { fieldErrorsOf } from '../../../utils/failure.js';
 import {
   isClosedAllWeek,
@@ -15,11 +17,13 @@ import {
   withFirstDay,
 } from '../../../utils/forms/hoursForm.js';
 import { weekdaysIn } from '../../../utils/hours/week.js';
-import { weekText } from '../../i18n/hours';
+import { weekLines } from '../../i18n/hours';
 import { useWords } from '../../i18n/useWords';
 import { WeekEditor } from './WeekEditor';
 
 /** @import { HoursValues, RunValues, WeekValues } from '../../../utils/forms/hoursForm.js' */
+
+const styles = StyleSheet.create({ summary: { paddingVertical: space.xs } });
 
 /** @param {{ run: RunValues, today: string }} props */
 export function RunSummary({ run, today }) {
@@ -27,7 +31,7 @@ export function RunSummary({ run, today }) {
   const { t, format } = words;
   const { name, from, to } = run;
   return (
-    <Stack>
+    <Stack style={styles.summary}>
       <Row wrap>
         <Text size="row" strong typed>
           {name.trim() || t('hours.special.unnamed')}
@@ -41,7 +45,7 @@ export function RunSummary({ run, today }) {
           : t('hours.special.dates', { from: format.day(from), to: format.day(to) })}
       </Text>
       <Text size="small" color="muted">
-        {weekText(words, readableWeek(run.hours), weekdaysIn(run))}
+        {weekLines(words, readableWeek(run.hours), weekdaysIn(run)).join('\n')}
       </Text>
     </Stack>
   );

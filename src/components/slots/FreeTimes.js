@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
@@ -11,13 +12,25 @@ const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' } });
 /** A start and an end to type. @param {{ form: import('./useSlotForm').SlotForm }} props */
 export function FreeTimes({ form }) {
   const { t } = useWords();
-  const { slotStart, slotEnd } = form.values;
+  const {
+    typing,
+    values: { slotStart, slotEnd },
+  } = form;
+
+  // The verdict on what was typed makes the footer taller. A phone moves the field clear by itself; a browser does not.
+  const fields = useRef(
+    /** @type {(import('react-native').View & Partial<Pick<Element, 'scrollIntoView'>>) | null} */ (null),
+  );
+  useEffect(() => {
+    const row = fields.current;
+    return typing ? () => row?.scrollIntoView?.({ block: 'nearest' }) : undefined;
+  }, [typing]);
 
   /** @param {'slotStart' | 'slotEnd'} name */
   const field = (name) => ({
     ...form.field(name),
     // The notice gives the reason, with its mend.
-    ...(form.trouble && { error: undefined, invalid: form.trouble.field === name }),
+    ...(form.trouble && { error: undefined, invalid: !form.typing && form.trouble.field === name }),
   });
 
   return (
@@ -25,13 +38,13 @@ export function FreeTimes({ form }) {
       <Text role="heading" size="row" strong>
         {t('slots.free')}
       </Text>
-      <Row style={styles.fields}>
+      <Row ref={fields} style={styles.fields}>
         <Stack grow>
           <TimeField
             label={t('slots.start')}
             {...field('slotStart')}
             value={slotStart}
-            onChange={(typed) => form.change((values) => withStart(values, typed))}
+            onChange={(typed) => form.type((values) => withStart(values, typed))}
           />
         </Stack>
         <Stack grow>
@@ -39,7 +52,7 @@ export function FreeTimes({ form }) {
             label={t('slots.end')}
             {...field('slotEnd')}
             value={slotEnd ?? (form.end === undefined ? '' : formatTime(form.end))}
-            onChange={(typed) => form.change((values) => withEnd(values, typed))}
+            onChange={(typed) => form.type((values) => withEnd(values, typed))}
           />
         </Stack>
       </Row>

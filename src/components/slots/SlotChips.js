@@ -1,6 +1,7 @@
+import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@kit/Icon';
 import { Row, Stack } from '@kit/Stack';
@@ -17,12 +18,13 @@ import { Tile } from './Tile';
 /** @import { Span } from '../../../utils/hours/opening.js' */
 
 const GAP = 6;
+const AROUND_A_LABEL = 12;
+const MOST_ACROSS = 4;
 
 const styles = StyleSheet.create({
   chips: { gap: GAP },
   grid: { gap: GAP, rowGap: GAP },
-  // Three across, or fewer where large text needs the room.
-  slot: { minWidth: '32%' },
+
   heading: { marginTop: GAP },
 });
 
@@ -36,6 +38,12 @@ export function SlotChips({ form }) {
   const { store, now, booked, values } = form;
   const { day, asap } = values;
   const [dawn, midnight] = [instantAt(day, DAWN_MINUTES), instantAt(day, DAY_MINUTES)];
+
+  // As many across as the size of the text allows.
+  const [room, setRoom] = useState(0);
+  const [label, setLabel] = useState(0);
+  const across = clamp(Math.floor((room + GAP) / (label + AROUND_A_LABEL + GAP)), 1, MOST_ACROSS);
+  const minWidth = Math.floor((room + GAP) / across) - GAP;
 
   const offered = slotsOn(store, day, values.minutes, now);
   const isBookedHere =
@@ -64,9 +72,14 @@ export function SlotChips({ form }) {
         marked={isCurrent}
         aria-label={isCurrent ? `${name} (${t('slots.current')})` : name}
         onPress={() => form.change((current) => withSlot(current, span, store))}
-        style={styles.slot}
+        style={{ minWidth }}
       >
-        <Text size="small" strong color={color}>
+        <Text
+          size="small"
+          strong
+          color={color}
+          onLayout={({ nativeEvent: { layout } }) => setLabel((widest) => Math.max(widest, layout.width))}
+        >
           {timesText(span.start, span.end)}
         </Text>
         {isCurrent && (
@@ -79,7 +92,12 @@ export function SlotChips({ form }) {
   }
 
   return (
-    <Stack role="radiogroup" aria-label={t('slots.heading')} style={styles.chips}>
+    <Stack
+      role="radiogroup"
+      aria-label={t('slots.heading')}
+      style={styles.chips}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+    >
       <Tile on={asap} onPress={() => form.change(withAsap)}>
         <Row gap="xs">
           <Icon name="zap" size={16} color={asap ? 'onChosen' : 'ink'} />

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Choice } from '@kit/Choice';
 import { Icon } from '@kit/Icon';
 import { Row, Stack } from '@kit/Stack';
@@ -10,6 +11,8 @@ import { useWords } from '../../i18n/useWords';
 import { DayChips } from './DayChips';
 import { FreeTimes } from './FreeTimes';
 import { SlotChips } from './SlotChips';
+
+const styles = StyleSheet.create({ lengths: { minWidth: '56%', maxWidth: '100%' } });
 
 const LENGTH_NAMES = /** @type {const} */ ({ 30: 'halfHour', 60: 'hour', 120: 'twoHours' });
 
@@ -45,15 +48,17 @@ export function SlotPicker({ form }) {
             </Text>
           )}
         </Stack>
-        <Choice
-          label={t('slots.length')}
-          value={String(minutes)}
-          options={SLOT_LENGTHS.map((length) => ({
-            value: String(length),
-            label: t(`slots.lengths.${LENGTH_NAMES[length]}`),
-          }))}
-          onChange={(length) => change((values) => withLength(values, Number(length)))}
-        />
+        <Stack style={styles.lengths}>
+          <Choice
+            label={t('slots.length')}
+            value={String(minutes)}
+            options={SLOT_LENGTHS.map((length) => ({
+              value: String(length),
+              label: t(`slots.lengths.${LENGTH_NAMES[length]}`),
+            }))}
+            onChange={(length) => change((values) => withLength(values, Number(length)))}
+          />
+        </Stack>
       </Row>
       <SlotChips form={form} />
       <FreeTimes form={form} />

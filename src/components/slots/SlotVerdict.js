@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Notice } from '@kit/Notice';
 import { Text } from '@kit/Text';
 import { withSlot } from '../../../utils/forms/slotForm.js';
@@ -21,7 +22,7 @@ function mendText(words, span, mend, now) {
  * button, where neither a long day of slots nor the keyboard hides it.
  * @param {{ form: import('./useSlotForm').SlotForm }} props
  */
-export function SlotVerdict({ form: { store, now, span, trouble, change } }) {
+function Verdict({ form: { store, now, span, trouble, change } }) {
   const words = useWords();
   const { t } = words;
   if (!span) return null;
@@ -48,3 +49,6 @@ export function SlotVerdict({ form: { store, now, span, trouble, change } }) {
     </Text>
   );
 }
+
+/** It holds still while a time is being typed. */
+export const SlotVerdict = memo(Verdict, (_before, { form }) => form.typing);

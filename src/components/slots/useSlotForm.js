@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import { useEffect, useState } from 'react';
 import { readSlot, slotValues, troubleWith, typedSpan } from '../../../utils/forms/slotForm.js';
 import { spanOf } from '../../../utils/hours/slots.js';
 import { dayOf } from '../../../utils/time.js';
@@ -7,6 +8,8 @@ import { useServerClock } from './useServerClock';
 
 /** @import { SlotValues } from '../../../utils/forms/slotForm.js' */
 /** @import { Slot } from '../../../utils/types.js' */
+
+const TYPING_PAUSE_MS = 600;
 
 /**
  * The choice of a slot. Until the owner makes one, it follows `slot`.
@@ -34,6 +37,15 @@ export function useSlotForm(store, slot, { booked }) {
   // Midnight may have passed since the day was chosen, or the slot be yesterday's.
   const day = values.day < dayOf(now) ? dayOf(now) : values.day;
 
+  const [keystrokes, setKeystrokes] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setKeystrokes(0), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [keystrokes]);
+
+  const change = (/** @type {(values: SlotValues) => SlotValues} */ next) =>
+    form.update((current) => ({ ...next({ ...shown(current), day }), chosen: true }));
+
   return {
     ...form,
     store,
@@ -48,8 +60,14 @@ export function useSlotForm(store, slot, { booked }) {
     canSave: !isEmpty && !trouble,
     /** A slot that cannot be booked has its own notice, which says more. */
     failure: trouble && form.failure?.code === 'invalid' ? undefined : form.failure,
-    change: (/** @type {(values: SlotValues) => SlotValues} */ change) =>
-      form.update((current) => ({ ...change({ ...shown(current), day }), chosen: true })),
+    change,
+    /** "19:00" passes through "1", which is not yet a mistake. */
+    typing: keystrokes > 0,
+    /** @type {typeof change} */
+    type(next) {
+      setKeystrokes(keystrokes + 1);
+      change(next);
+    },
   };
 }
 

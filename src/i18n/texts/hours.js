@@ -135,7 +135,7 @@ export const ar = {
     notSet: 'غير محددة',
     closed: 'مغلق',
     allDay: 'مفتوح 24 ساعة',
-    and: ' و ',
+    and: ' و',
     today: { opens: 'يفتح على الساعة {{time}}', closes: 'يغلق على الساعة {{time}}' },
     tomorrow: { opens: 'يفتح غدًا على الساعة {{time}}', closes: 'يغلق غدًا على الساعة {{time}}' },
     later: { opens: 'يفتح يوم {{day}} على الساعة {{time}}', closes: 'يغلق يوم {{day}} على الساعة {{time}}' },

@@ -22,7 +22,7 @@ import {
 } from '../../../utils/forms/hoursForm.js';
 import { usualHours } from '../../../utils/hours/usual.js';
 import { dayOf } from '../../../utils/time.js';
-import { weekText } from '../../i18n/hours';
+import { weekLines } from '../../i18n/hours';
 import { useWords } from '../../i18n/useWords';
 import { useChangeStoreMutation } from '../../state/accountApi';
 import { useWrite } from '../../state/useWrite';
@@ -46,7 +46,7 @@ function HoursEditor({ store }) {
     toValues: hoursValues,
     read: readHours,
     merge: mergeHours,
-    show: (_name, { hours }) => (hours ? weekText(words, hours) : ''),
+    show: (_name, { hours }) => (hours ? weekLines(words, hours).join(' · ') : ''),
   });
   const { close } = useLeaveGuard(form);
   const { hours } = form.values;
@@ -74,7 +74,24 @@ function HoursEditor({ store }) {
   return (
     <Screen
       form={form}
-      header={<BackHeader title={t('hours.title')} />}
+      header={
+        <BackHeader
+          title={t('hours.title')}
+          menu={
+            hours
+              ? [
+                  {
+                    icon: 'trash-2',
+                    label: t('hours.unset'),
+                    danger: true,
+                    disabled: form.saving,
+                    onPress: unset,
+                  },
+                ]
+              : []
+          }
+        />
+      }
       footer={<SaveFooter failure={form.failure} saving={form.saving} onSave={save} />}
     >
       <Page>
@@ -87,7 +104,6 @@ function HoursEditor({ store }) {
               onChange={(week) => form.set('hours', week)}
             />
             {isClosedAllWeek(hours) && <Notice tone="note" text={t('hours.neverOpen')} />}
-            <Button kind="quiet" small label={t('hours.unset')} onPress={unset} />
           </>
         ) : (
           <Card title={t('hours.none')}>
