@@ -11,14 +11,19 @@ const HELP = `Usage:
   store-owner --help
 
 Settings, as environment variables:
-  PORT, HOST       Where to listen (4000, 127.0.0.1)
-  DATA_DIR         The folder of the SQLite file, store.db (./data)
-  DATABASE_URL     A PostgreSQL database to use instead
-  RATE_LIMIT       Requests a minute for one user (6000); 0 turns every rate limit off
-  MAX_STORES       How many stores may be opened here (no limit)
-  TRUST_PROXY      The address of the reverse proxy
-  FCM_CREDENTIALS  The path of a Firebase service-account file, for push
-  FCM_URL          Where pushes are sent (https://fcm.googleapis.com)`;
+  PORT, HOST         Where to listen (4000, 127.0.0.1)
+  DATA_DIR           The folder of the SQLite file, store.db (./data)
+  DATABASE_URL       A PostgreSQL database to use instead
+  RATE_LIMIT         Requests a minute for one user (6000); 0 turns every rate limit off
+  MAX_STORES         How many stores may be opened here (no limit)
+  TRUST_PROXY        The address of the reverse proxy
+  FCM_CREDENTIALS    The path of a Firebase service-account file, for push
+  FCM_URL            Where pushes are sent (https://fcm.googleapis.com)
+  STADIA_API_KEY     Stadia Maps' key, for the map's tiles
+  TILE_URL           A template for tiles from elsewhere
+  TILE_CREDIT        Whom the map credits for those tiles
+  GEONAMES_USERNAME  Turns on the live look-up of postal codes and towns
+  GEONAMES_URL       Where they are looked up (https://secure.geonames.org)`;
 
 /** @param {string} problem */
 const misuse = (problem) => new OperatorError(`${problem}\n\n${HELP}`);

@@ -6,6 +6,10 @@ import { randomUUID } from 'node:crypto';
  * @property {string} storeId
  * @property {{ name: string, phone: string }} customer The phone is in E.164.
  * @property {string} address
+ * @property {number | null} [lat]
+ * @property {number | null} [lng]
+ * @property {string | null} [slotStart] ISO 8601, like `slotEnd`.
+ * @property {string | null} [slotEnd]
  * @property {string | null} [notes]
  * @property {{ productId: string, qty: number }[]} items
  */
@@ -15,7 +19,9 @@ import { randomUUID } from 'node:crypto';
  * @param {string} sqliteFile
  * @param {OnlineOrder} order
  */
-export function placeOnlineOrder(sqliteFile, { storeId, customer, address, notes = null, items }) {
+export function placeOnlineOrder(sqliteFile, order) {
+  const { storeId, customer, address, items } = order;
+  const { notes = null, lat = null, lng = null, slotStart = null, slotEnd = null } = order;
   const db = new Sqlite(sqliteFile, { fileMustExist: true, timeout: 5_000 });
   const orderId = randomUUID();
   const write = db.transaction(() => {
@@ -27,9 +33,10 @@ export function placeOnlineOrder(sqliteFile, { storeId, customer, address, notes
       .pluck()
       .get(storeId, customer.phone);
     db.prepare(
-      `INSERT INTO orders (id, store_id, customer_id, status, source, fulfilment, address, payment_method, notes)
-       VALUES (?, ?, ?, 'new', 'online', 'delivery', ?, 'cash', ?)`,
-    ).run(orderId, storeId, customerId, address, notes);
+      `INSERT INTO orders (id, store_id, customer_id, status, source, fulfilment, address, payment_method, notes,
+         lat, lng, slot_start, slot_end)
+       VALUES (?, ?, ?, 'new', 'online', 'delivery', ?, 'cash', ?, ?, ?, ?, ?)`,
+    ).run(orderId, storeId, customerId, address, notes, lat, lng, slotStart, slotEnd);
     const addLine = db.prepare(`INSERT INTO order_items (id, order_id, product_id, qty) VALUES (?, ?, ?, ?)`);
     for (const { productId, qty } of items) addLine.run(randomUUID(), orderId, productId, qty);
   });

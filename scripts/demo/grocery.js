@@ -2,12 +2,63 @@
 
 export const OWNER = { email: 'demo@example.com', password: 'demo-password', displayName: 'Démo' };
 
+/** @type {[string, string][]} */
+const ALL_DAY = [['08:00', '22:00']];
+
+/** Closed for the Friday prayer, and on Sunday afternoon. @type {import('../../utils/types.js').Hours} */
+export const HOURS = {
+  mon: ALL_DAY,
+  tue: ALL_DAY,
+  wed: ALL_DAY,
+  thu: ALL_DAY,
+  fri: [
+    ['08:00', '12:30'],
+    ['14:30', '22:00'],
+  ],
+  sat: ALL_DAY,
+  sun: [['09:00', '14:00']],
+};
+
 export const STORE = {
   name: 'Épicerie Atlas (démo)',
   businessType: 'grocery',
   phone: '+212600000000',
   address: '1 rue de la Démo, Casablanca',
+  postalCode: '20330',
+  lat: 33.5842,
+  lng: -7.6335,
+  hours: HOURS,
 };
+
+/** In matching order: the neighbourhood lies inside the town, and so comes first. */
+export const AREAS = [
+  {
+    name: 'Maârif et Gauthier',
+    shape: 'polygon',
+    points: [
+      [33.5955, -7.6355],
+      [33.5935, -7.6235],
+      [33.5825, -7.6225],
+      [33.5735, -7.6315],
+      [33.5765, -7.6455],
+      [33.5885, -7.6445],
+    ],
+    deliveryFee: 500,
+    minOrder: 3000,
+  },
+  {
+    name: 'Centre de Casablanca',
+    shape: 'circle',
+    centerLat: STORE.lat,
+    centerLng: STORE.lng,
+    radiusKm: 4,
+    deliveryFee: 1500,
+    minOrder: 8000,
+  },
+];
+
+/** It runs in the first area. */
+export const PROMOTION = { title: 'Offre des voisins', kind: 'percent', value: 10, minBasket: 4000 };
 
 /**
  * @typedef {object} SampleProduct
@@ -160,11 +211,44 @@ export const PRODUCTS = [
 ];
 
 export const CUSTOMERS = [
-  { name: 'Client démo 1', phone: '+212600000001', address: "12 rue de l'Exemple, Maârif, Casablanca" },
-  { name: 'Cliente démo 2', phone: '+212600000002', address: '8 avenue de la Démo, Gauthier, Casablanca' },
-  { name: 'زبون تجريبي 3', phone: '+212600000003', address: '5 زنقة المثال، الحبوس، الدار البيضاء' },
-  { name: 'Café démo 4', phone: '+212600000004', address: "30 boulevard de l'Essai, Bourgogne, Casablanca" },
+  {
+    name: 'Client démo 1',
+    phone: '+212600000001',
+    address: "12 rue de l'Exemple, Maârif, Casablanca",
+    lat: 33.5808,
+    lng: -7.6372,
+  },
+  {
+    name: 'Cliente démo 2',
+    phone: '+212600000002',
+    address: '8 avenue de la Démo, Gauthier, Casablanca',
+    lat: 33.5901,
+    lng: -7.6288,
+  },
+  {
+    name: 'زبون تجريبي 3',
+    phone: '+212600000003',
+    address: '5 زنقة المثال، الحبوس، الدار البيضاء',
+    lat: 33.5776,
+    lng: -7.6061,
+  },
+  {
+    name: 'Café démo 4',
+    phone: '+212600000004',
+    address: "30 boulevard de l'Essai, Bourgogne, Casablanca",
+    lat: 33.5992,
+    lng: -7.6428,
+  },
 ];
+
+/** Outside every area. */
+export const FAR_CUSTOMER = {
+  name: 'Client démo 5',
+  phone: '+212600000005',
+  address: '3 rue du Test, Aïn Sebaâ, Casablanca',
+  lat: 33.6052,
+  lng: -7.5338,
+};
 
 export const NOTES = [
   "Appeler en arrivant, s'il vous plaît.",

@@ -1,7 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { addDays, dayOf, endOfDay, startOfDay } from '../../utils/time.js';
+import { slotError, slotOf } from '../../utils/hours/slots.js';
+import { MINUTE_MS, addDays, dayOf, endOfDay, startOfDay } from '../../utils/time.js';
 import { placeOnlineOrder } from './channel.js';
-import { CUSTOMERS, NOTES, OWNER, PRODUCTS, STORE } from './grocery.js';
+import {
+  AREAS,
+  CUSTOMERS,
+  FAR_CUSTOMER,
+  HOURS,
+  NOTES,
+  OWNER,
+  PRODUCTS,
+  PROMOTION,
+  STORE,
+} from './grocery.js';
 import { drawPicture } from './pictures.js';
 
 /** @import { OrderAction, Product } from '../../utils/types.js' */
@@ -18,6 +29,21 @@ const HISTORY = [
   [],
   [],
 ];
+
+/** @param {number} days */
+function fromToday(days) {
+  const today = dayOf(Date.now());
+  return { startsAt: startOfDay(today), endsAt: endOfDay(addDays(today, days - 1)) };
+}
+
+/** The first whole hour that can be booked, at least an hour from now. */
+function nextSlot() {
+  const [now, hour] = [Date.now(), 60 * MINUTE_MS];
+  for (let start = (Math.ceil(now / hour) + 1) * hour; ; start += hour) {
+    const slot = slotOf({ start, end: start + hour });
+    if (!slotError(slot, { hours: HOURS, specialHours: [] }, now)) return slot;
+  }
+}
 
 /** @param {string} url */
 function connect(url) {
@@ -61,10 +87,7 @@ async function addProduct(api, { picture, discount, ...fields }) {
   const form = new FormData();
   form.set('file', new Blob([new Uint8Array(await drawPicture(picture))]), 'picture.png');
   const photo = await api.post('/images', form);
-  const today = dayOf(Date.now());
-  const discounts = discount
-    ? [{ ...discount, startsAt: startOfDay(today), endsAt: endOfDay(addDays(today, 6)) }]
-    : [];
+  const discounts = discount ? [{ ...discount, ...fromToday(7) }] : [];
   return api.post('/products', { ...fields, imageIds: [photo.id], discounts });
 }
 
@@ -80,19 +103,24 @@ export async function seedDemo(url, sqliteFile) {
   const storeId = (await api.post('/store', STORE)).id;
   const products = await Promise.all(PRODUCTS.map((sample) => addProduct(api, sample)));
   const plentiful = products.filter(({ stock }) => stock >= 20);
+  const areaIds = [];
+  for (const area of AREAS) areaIds.push((await api.post('/areas', area)).id);
+  await api.post('/promotions', { ...PROMOTION, ...fromToday(14), areaIds: [areaIds[0]] });
 
   let placed = 0;
   function placeOrder() {
     const turn = placed++;
-    const { address, ...customer } = CUSTOMERS[turn % CUSTOMERS.length];
+    // In the history, the far customer's order is the one that was rejected.
+    const { name, phone, ...place } = turn % 10 === 1 ? FAR_CUSTOMER : CUSTOMERS[turn % CUSTOMERS.length];
     const items = Array.from({ length: 2 + (turn % 3) }, (_, line) => ({
       productId: plentiful[(turn * 5 + line * 3) % plentiful.length].id,
       qty: 1 + ((turn + line) % 3),
     }));
     return placeOnlineOrder(sqliteFile, {
       storeId,
-      customer,
-      address,
+      customer: { name, phone },
+      ...place,
+      ...(turn >= 4 && turn % 2 === 0 && nextSlot()),
       notes: NOTES[turn % NOTES.length],
       items,
     });

@@ -5,7 +5,17 @@ import { addRoutes, createApp } from '../../server/app.js';
 import { openDatabase } from '../../server/db/database.js';
 import { readSettings } from '../../server/settings.js';
 import { startBackend } from '../support/backend.js';
-import { Client, STORE, assertRefused, inDays, line, openSocket, pickup, signUp } from '../support/client.js';
+import {
+  Client,
+  STORE,
+  assertRefused,
+  delivery,
+  inDays,
+  line,
+  openSocket,
+  pickup,
+  signUp,
+} from '../support/client.js';
 import { uploadPhoto } from '../support/photos.js';
 import { furnishStore, routesOf } from '../support/routes.js';
 import { until } from '../support/until.js';
@@ -82,12 +92,25 @@ test("another store's ids in a body are not found", async () => {
   const other = await newOwner();
   const [product, photo] = [await other.addProduct(), await uploadPhoto(other)];
   const imageIds = [photo.id, victim.photo.id];
+  const area = await other.addArea();
+  const [promotion, order] = [await other.addPromotion(), await other.deliver([line(product)])];
+  const [areaIds, productIds] = [
+    [area.id, victim.area.id],
+    [product.id, victim.product.id],
+  ];
   await changingNothing(async () => {
     for (const request of [
       ['POST', '/orders', pickup([line(product), line(victim.product)])],
       ['POST', '/orders', pickup([line(product)], { customerId: victim.order.customer.id })],
       ['POST', '/products', { name: 'Mine', price: 1, stock: 1, imageIds }],
       ['PATCH', `/products/${product.id}`, { imageIds }],
+      ['POST', '/orders', delivery([line(product)], { areaId: victim.area.id })],
+      ['PATCH', `/orders/${order.id}`, { areaId: victim.area.id }],
+      ['PUT', '/areas/order', { ids: areaIds }],
+      ...[{ areaIds }, { productIds }].flatMap((ids) => [
+        ['POST', '/promotions', { ...promotion, ...ids }],
+        ['PATCH', `/promotions/${promotion.id}`, ids],
+      ]),
     ]) {
       assertRefused(await other.send(...request), 404, 'not_found');
     }
@@ -96,8 +119,17 @@ test("another store's ids in a body are not found", async () => {
 
 test("whatever another owner calls, they see none of this store's rows and change none", async () => {
   const other = await newOwner();
-  const { owner, product, order, photo } = victim;
-  const ids = [owner.id, owner.storeId, product.id, order.id, order.customer.id, photo.id];
+  const { owner, product, order, photo, area, promotion } = victim;
+  const ids = [
+    owner.id,
+    owner.storeId,
+    product.id,
+    order.id,
+    order.customer.id,
+    photo.id,
+    area.id,
+    promotion.id,
+  ];
   const ownRows = async () =>
     Object.values(await outside.snapshot())
       .flat()
@@ -137,6 +169,8 @@ test('filters, cursors and counts stay inside the store', async () => {
     { category: victim.product.category },
     { q: victim.product.name },
     { lowStock: true },
+    { sort: 'popular' },
+    { ids: victim.product.id },
   ]) {
     assert.deepEqual((await other.get('/products', query)).items, []);
   }

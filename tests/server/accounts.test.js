@@ -120,7 +120,23 @@ test('a store makes its creator an owner, once', async () => {
   assertRefused(await user.send('GET', '/store'), 404, 'not_found');
 
   const { status, body: store } = await user.send('POST', '/store', { ...STORE, phone: '٠٦ ٠٠ ٠٠ ٠٠ ٠٠' });
-  assert.deepEqual([status, store], [201, { id: store.id, version: 1, ...STORE, currency: 'MAD' }]);
+  assert.deepEqual(
+    [status, store],
+    [
+      201,
+      {
+        id: store.id,
+        version: 1,
+        ...STORE,
+        postalCode: null,
+        lat: null,
+        lng: null,
+        hours: null,
+        specialHours: [],
+        currency: 'MAD',
+      },
+    ],
+  );
   const { role, storeId } = await user.get('/profile');
   assert.deepEqual([role, storeId], ['owner', store.id]);
 

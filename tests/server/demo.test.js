@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { fitsHours } from '../../utils/hours/slots.js';
 import { createStorage } from '../support/backend.js';
 import { Client } from '../support/client.js';
 import { CLEAN_ENV, ROOT } from '../support/serverProcess.js';
@@ -29,7 +30,18 @@ test('the demo opens a stocked shop under the sign-in that it prints, touches no
   assert.ok(products.every(({ images, category }) => images.length === 1 && category));
   assert.equal(products.filter(({ price, effectivePrice }) => effectivePrice < price).length, 3);
   assert.equal((await owner.all('/products', { lowStock: true })).length, 2);
-  const statuses = new Set((await owner.all('/orders')).map(({ status }) => status));
+  const [store, areas, [promotion], orders] = [
+    await owner.get('/store'),
+    await owner.all('/areas'),
+    await owner.all('/promotions'),
+    await owner.all('/orders'),
+  ];
+  assert.ok(store.lat && store.hours && promotion.saved > 0);
+  assert.ok(areas.length > 1 && areas.every(({ id }) => orders.some(({ areaId }) => areaId === id)));
+  assert.ok(orders.some(({ warnings }) => warnings.includes('outside_area')));
+  const booked = orders.filter(({ slotStart }) => slotStart);
+  assert.ok(booked.length > 0 && booked.every((order) => fitsHours(order, store)));
+  const statuses = new Set(orders.map(({ status }) => status));
   assert.deepEqual([...statuses].sort(), [
     'accepted',
     'cancelled',

@@ -115,7 +115,15 @@ test('a customer is found by any spelling or part of their phone', async () => {
   for (const q of ['+33 06 21', '21 20 55'])
     assert.deepEqual(await owner.names('/customers', { q }), ['Paris'], q);
   assert.deepEqual(await owner.names('/customers', { q: '77' }), ['Café 77']);
-  assert.deepEqual(Object.keys((await owner.all('/customers'))[0]), ['id', 'name', 'phone']);
+  assert.deepEqual(Object.keys((await owner.all('/customers'))[0]), [
+    'id',
+    'name',
+    'phone',
+    'lastAddress',
+    'lastLat',
+    'lastLng',
+    'lastAreaId',
+  ]);
 });
 
 test('names sort without regard to case or accents, and numbers by value, alike on both engines', async () => {

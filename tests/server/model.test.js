@@ -1,12 +1,13 @@
 // Random commands, against a model of the shop that shares no code with the server.
 import fc from 'fast-check';
 import keyBy from 'lodash/keyBy.js';
+import sumBy from 'lodash/sumBy.js';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { startBackend } from '../support/backend.js';
 import { assertBooksBalance } from '../support/books.js';
-import { discount, line, pickup } from '../support/client.js';
+import { CENTRE, delivery, discount, line, pickup } from '../support/client.js';
 import { heardBy } from '../support/sockets.js';
 import { untilEqual } from '../support/until.js';
 
@@ -34,6 +35,35 @@ const isShort = (lines) =>
       product.deleted ||
       product.stock < lines.reduce((sum, other) => sum + (other.product === product ? other.qty : 0), 0),
   );
+
+const isOpen = ({ status }) => ['new', 'accepted', 'preparing', 'ready'].includes(status);
+
+// Every area is a circle around one centre, and every pin lies north of it, between two radii.
+const kmOf = ({ index }) => (index % 8) + 0.5;
+const pinAt = (km) => ({ lat: CENTRE.lat + km / 111.195, lng: CENTRE.lng });
+
+/** What a delivery of these line totals comes to. `km` is undefined where it has no pin. */
+function priceDelivery({ areas, promotions }, values, km) {
+  const active = areas.filter((one) => one.active);
+  const area = active.find(({ radiusKm }) => km < radiusKm);
+  const subtotal = sumBy(values, 'value');
+  const savings = promotions
+    .filter((one) => one.area === area && subtotal >= one.minBasket)
+    .map(({ product, value: percent }) => {
+      const covered = values.filter((one) => !product || (one.product === product && !product.deleted));
+      return Math.round((sumBy(covered, 'value') * percent) / 100);
+    });
+  const saving = Math.max(0, ...savings);
+  return {
+    values,
+    area,
+    saving,
+    total: subtotal - saving + (area?.deliveryFee ?? 0),
+    isOutside: !area && active.length > 0,
+  };
+}
+
+const valuesOf = (lines) => lines.map((one) => ({ product: one.product, value: totalOf([one]) }));
 
 /** Each gives its request, the refusal that the model expects, if any, and what success does to the model. */
 const COMMANDS = {
@@ -74,9 +104,7 @@ const COMMANDS = {
   remove(model, { index }) {
     const product = pick(model.products, index);
     const needed = model.orders.some(
-      ({ status, lines }) =>
-        ['new', 'accepted', 'preparing', 'ready'].includes(status) &&
-        lines.some((one) => one.product === product),
+      (order) => isOpen(order) && order.lines.some((one) => one.product === product),
     );
     return {
       request: ['DELETE', `/products/${product.id}`],
@@ -84,24 +112,63 @@ const COMMANDS = {
       apply: () => Object.assign(product, { active: false, deleted: !needed }),
     };
   },
-  sell(model, { basket, stale, flag }) {
+  sell(model, step) {
+    const { basket, stale, flag, delivered, amount } = step;
     const lines = resolve(model, basket);
-    const total = totalOf(lines);
+    const priced = delivered ? priceDelivery(model, valuesOf(lines), kmOf(step)) : { total: totalOf(lines) };
+    const allowOutside = amount % 2 === 0;
+    const more = {
+      handOver: flag,
+      expectedTotal: priced.total + Number(stale),
+      allowOutside,
+      ...pinAt(kmOf(step)),
+    };
     return {
-      request: [
-        'POST',
-        '/orders',
-        pickup(asItems(lines), { handOver: flag, expectedTotal: total + Number(stale) }),
-      ],
+      request: ['POST', '/orders', (delivered ? delivery : pickup)(asItems(lines), more)],
       refusal:
         (lines.some(({ product }) => product.deleted) && 'not_found') ||
         (lines.some(({ product }) => !product.active) && 'invalid') ||
+        (priced.isOutside && !allowOutside && 'outside_area') ||
         (stale && 'price_changed') ||
         (isShort(lines) && 'insufficient_stock'),
       apply({ id }) {
-        model.orders.push({ id, version: 1, lines, total, status: flag ? 'delivered' : 'accepted' });
+        model.orders.push({ id, version: 1, lines, ...priced, status: flag ? 'delivered' : 'accepted' });
         move(lines, -1);
       },
+    };
+  },
+  place(model, step) {
+    const order = pick(model.orders.slice(-3), step.amount);
+    return {
+      request: ['PATCH', `/orders/${order.id}`, pinAt(kmOf(step))],
+      refusal: (!order.values || order.area || !isOpen(order)) && 'invalid_transition',
+      apply: () =>
+        Object.assign(order, priceDelivery(model, order.values, kmOf(step)), { version: order.version + 1 }),
+    };
+  },
+  redraw(model, { index, amount, price, flag }) {
+    const area = pick(model.areas, index);
+    const change = { radiusKm: (amount % 7) + 1, deliveryFee: price, active: !flag };
+    return {
+      request: ['PATCH', `/areas/${area.id}`, change],
+      apply: () => Object.assign(area, change),
+    };
+  },
+  reorder: (model) => ({
+    request: ['PUT', '/areas/order', { ids: model.areas.map(({ id }) => id).reverse() }],
+    apply: () => model.areas.reverse(),
+  }),
+  promote(model, { index, amount, price, percent, delivered }) {
+    const [area, product] = [pick(model.areas, index), delivered && pick(model.products, amount)];
+    const terms = { title: 'Promo', ...discount('percent', percent || 1), minBasket: price % 3000 };
+    return {
+      request: [
+        'POST',
+        '/promotions',
+        { ...terms, areaIds: [area.id], productIds: product ? [product.id] : null },
+      ],
+      refusal: product?.deleted && 'invalid',
+      apply: () => model.promotions.push({ ...terms, area, product }),
     };
   },
   act(model, { index, action }) {
@@ -126,6 +193,12 @@ const steps = fc.array(
   fc.record({
     kind: fc.constantFrom(
       'remove',
+      'place',
+      'place',
+      'redraw',
+      'reorder',
+      'promote',
+      'promote',
       'rename',
       'adjust',
       'adjust',
@@ -136,7 +209,7 @@ const steps = fc.array(
       'sell',
       'sell',
       'sell',
-      ...Array(8).fill('act'),
+      ...Array(13).fill('act'),
     ),
     index: fc.nat(99),
     amount: fc.nat(14),
@@ -145,16 +218,21 @@ const steps = fc.array(
     stale: rarely,
     flag: rarely,
     repeated: rarely,
+    delivered: fc.boolean(),
     action: fc.constantFrom('accept', 'accept', ...Object.keys(NEXT)),
     basket: fc.array(fc.tuple(fc.nat(99), fc.integer({ min: 1, max: 5 })), { minLength: 1, maxLength: 3 }),
   }),
-  { minLength: 60, maxLength: 60 },
+  { minLength: 80, maxLength: 80 },
 );
 
 async function play(script, seen) {
   const owner = await newOwner();
   const socket = await owner.listen();
-  const model = { products: [], orders: [] };
+  const areas = [
+    await owner.addArea({ radiusKm: 3 }),
+    await owner.addArea({ radiusKm: 6, deliveryFee: 2500 }),
+  ];
+  const model = { products: [], orders: [], areas, promotions: [] };
   for (const price of [1999, 435, 1, 2000, 705]) {
     model.products.push({
       id: (await owner.addProduct({ price })).id,
@@ -168,10 +246,11 @@ async function play(script, seen) {
   for (const step of [{ kind: 'online', basket: [[0, 1]] }, ...script]) {
     if (step.kind === 'online') {
       const lines = resolve(model, step.basket);
+      const km = step.delivered ? kmOf(step) : undefined;
       model.orders.push({
-        id: (await orderOnline(owner, asItems(lines))).id,
+        id: (await orderOnline(owner, asItems(lines), km && pinAt(km))).id,
         lines,
-        total: totalOf(lines),
+        ...priceDelivery(model, valuesOf(lines), km),
         status: 'new',
         version: 1,
       });
@@ -199,6 +278,7 @@ async function play(script, seen) {
   const summary = ({ id, version, status, total }) => [id, version, status, total];
   assert.deepEqual((await owner.all('/orders')).map(summary), model.orders.map(summary).reverse());
   await assertBooksBalance(outside);
+  if (model.orders.some(({ saving }) => saving > 0)) seen.add('saving');
 
   // A device that had nothing but the events ends up with the same shop.
   const stored = {
@@ -217,6 +297,7 @@ test('stock, totals and statuses follow the model, and a refused or repeated com
 
   const outcomes =
     `accepted preparing ready delivered rejected cancelled adjust edit rename deleted deactivated
+    new redraw reorder promote saving outside_area
     not_found invalid insufficient_stock invalid_transition price_changed stock_changed changed_meanwhile`.split(
       /\s+/,
     );

@@ -1,12 +1,12 @@
 // Each race is forced: the requests are held at a lock until all are under way, then let go together.
 import { hash } from '@node-rs/argon2';
-import countBy from 'lodash/countBy.js';
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { ON_POSTGRES, startBackend } from '../support/backend.js';
 import { assertBooksBalance } from '../support/books.js';
 import { PASSWORD, STORE, line, newEmail, pickup, signUp } from '../support/client.js';
 import { uploadPhoto } from '../support/photos.js';
+import { outcomes, racesOn, times } from '../support/races.js';
 
 const { storage, server, outside, anyone, newOwner, orderOnline } = await startBackend();
 const servers = ON_POSTGRES ? [server, await storage.serve()] : [server];
@@ -16,14 +16,7 @@ afterEach(async () => {
   await assertBooksBalance(outside);
 });
 
-/** Sends the requests to the servers in turn. */
-const race = (client, table, requests) =>
-  outside.stampede(
-    table,
-    requests.map((request, index) => () => client.at(servers[index % servers.length]).send(...request)),
-  );
-const outcomes = (replies) => countBy(replies, ({ status, body }) => body.code ?? status);
-const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+const race = racesOn(servers, outside);
 
 async function inTurn(count, make) {
   const made = [];

@@ -11,7 +11,8 @@ import { readSettings } from '../../server/settings.js';
 import { ON_POSTGRES, createStorage, startBackend } from '../support/backend.js';
 import { assertBooksBalance } from '../support/books.js';
 import { Client, PASSWORD, assertRefused, inDays, line } from '../support/client.js';
-import { until } from '../support/until.js';
+import { NO_PLACE_OR_SLOT, assertHas } from '../support/deliveries.js';
+import { until, untilEqual } from '../support/until.js';
 
 /** The store that release 0.1 left, with no server on it yet. */
 async function storeOf01(t) {
@@ -104,6 +105,57 @@ test('a store from release 0.1 opens with everything in it, and goes on working'
   await owner.post(`/orders/${orders[3].id}/cancel`);
   assert.deepEqual(await Promise.all(products.map((product) => owner.stockOf(product))), [16, 3]);
   await assertBooksBalance(outside);
+});
+
+test('a store from release 0.1 has no pin, hours or areas, and delivers as before', async (t) => {
+  const { storage } = await storeOf01(t);
+  const owner = await signIn(await storage.serve());
+  assertHas(await owner.get('/store'), {
+    postalCode: null,
+    lat: null,
+    lng: null,
+    hours: null,
+    specialHours: [],
+  });
+  assert.deepEqual([await owner.all('/areas'), await owner.all('/promotions')], [[], []]);
+
+  const [tea] = await owner.all('/products');
+  assertHas(await owner.deliver([line(tea)], { expectedTotal: tea.effectivePrice }), NO_PLACE_OR_SLOT);
+  for (const order of await owner.all('/orders')) assertHas(order, NO_PLACE_OR_SLOT);
+});
+
+test("each customer of release 0.1 gets their last delivery's address", async (t) => {
+  const { storage, outside } = await storeOf01(t);
+  const [{ id: storeId }] = await outside.query('SELECT id FROM stores');
+  const [{ id }] = await outside.query('SELECT id FROM products');
+  const [regular, walkIn] = [
+    { name: 'Habitué', phone: '+212600000050' },
+    { name: 'Passant', phone: '+212600000051' },
+  ];
+  const history = [
+    [regular, 'Ancienne', -9],
+    [regular, 'Actuelle', -5],
+    [regular, 'Arrivée en retard', -7],
+    [regular, 'Au comptoir', -2, { fulfilment: 'pickup' }],
+    [regular, 'Mise de côté', -1, { number: null, taken_in_at: null, set_aside_reason: 'items: required' }],
+    [walkIn, 'Au comptoir', -2, { fulfilment: 'pickup' }],
+  ];
+  for (const [index, [customer, address, day, more]] of history.entries()) {
+    const columns = {
+      customer,
+      address,
+      number: 100 + index,
+      created_at: inDays(day),
+      taken_in_at: inDays(-1),
+      ...more,
+    };
+    await outside.placeOrder(storeId, [line({ id })], columns);
+  }
+
+  const owner = await signIn(await storage.serve());
+  const addresses = async () =>
+    (await owner.all('/customers', { q: '060000005' })).map(({ lastAddress }) => lastAddress);
+  await untilEqual(addresses, ['Actuelle', null]);
 });
 
 test('a key that release 0.1 stored still gives its first reply', async (t) => {

@@ -18,6 +18,11 @@ export const CLEAN_ENV = {
   TRUST_PROXY: '',
   FCM_CREDENTIALS: '',
   FCM_URL: '',
+  STADIA_API_KEY: '',
+  TILE_URL: '',
+  TILE_CREDIT: '',
+  GEONAMES_USERNAME: '',
+  GEONAMES_URL: '',
 };
 
 /**
