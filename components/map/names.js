@@ -13,7 +13,7 @@ const ROOM_FOR_A_PLACE = 100;
 
 /** Leaflet takes a string as HTML, so a name is given as an element. @param {string} name @param {number} below */
 function textOf(name, below) {
-  const text = Object.assign(document.createElement('span'), { textContent: name, dir: 'auto' });
+  const text = Object.assign(document.createElement('span'), { textContent: name });
   text.style.top = `${below}px`;
   return text;
 }

@@ -41,6 +41,7 @@ export const pageStyle = (colors) => `
 .map .corner[aria-pressed='true']::before { width: 26px; height: 26px; background: ${colors.primary}; border-color: ${colors.card}; }
 .map .town::before { content: ''; position: absolute; left: -3px; top: -3px; width: 6px; height: 6px; border-radius: 50%; background: currentColor; }
 .map .name > span { position: absolute; transform: translate(-50%, -50%); max-width: 10em; padding: 0 2px; overflow: hidden;
-  white-space: nowrap; text-overflow: ellipsis; text-shadow: 0 0 2px ${colors.land}, 0 0 2px ${colors.land}, 0 0 2px ${colors.land}; }
+  white-space: nowrap; text-overflow: ellipsis; unicode-bidi: plaintext;
+  text-shadow: 0 0 2px ${colors.land}, 0 0 2px ${colors.land}, 0 0 2px ${colors.land}; }
 .map .name.major { color: ${colors.ink}; font-weight: 600; }
 `;

@@ -4,17 +4,24 @@ import sharp from 'sharp';
 import { openStoreBeside } from '../client.js';
 import { startFcm } from '../fcm.js';
 import { startServerProcess } from '../serverProcess.js';
+import { startTiles } from '../tiles.js';
 import { launchChromium, openDevice } from './device.js';
 
-/** One server and one browser for a file of tests. Each test gets a store and a device of its own. */
-export function setUpShops() {
+/**
+ * One server and one browser for a file of tests. Each test gets a store and a device of its own. The map has no
+ * tiles, unless `withTiles` gives it the stand-in's.
+ */
+export function setUpShops({ withTiles = false } = {}) {
   const shared = {};
   before(async () => {
     shared.fcm = await startFcm();
-    shared.server = await startServerProcess({ env: shared.fcm.env });
+    if (withTiles) shared.tiles = await startTiles();
+    shared.server = await startServerProcess({ env: { ...shared.fcm.env, ...shared.tiles?.env } });
     shared.browser = await launchChromium();
   });
-  after(() => Promise.all([shared.browser?.close(), shared.server?.stop(), shared.fcm?.stop()]));
+  after(() =>
+    Promise.all([shared.browser?.close(), shared.server?.stop(), shared.fcm?.stop(), shared.tiles?.stop()]),
+  );
 
   async function open(t, { url = shared.server.url, ...options } = {}) {
     const device = await openDevice(shared.browser, url, options);
