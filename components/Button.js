@@ -8,6 +8,7 @@ const INK = /** @type {const} */ ({
   primary: 'onPrimary',
   secondary: 'second',
   plain: 'second',
+  header: 'second',
   quiet: 'primary',
   danger: 'error',
 });
@@ -24,6 +25,13 @@ const useStyles = themed((colors) => ({
   primary: { backgroundColor: colors.primary, minHeight: height.button, paddingHorizontal: space.lg },
   secondary: { backgroundColor: colors.secondGround },
   plain: { backgroundColor: colors.card },
+  // Its border is the header's own colour: it looks lower than the target that it is.
+  header: {
+    backgroundColor: colors.card,
+    borderWidth: space.xs,
+    borderColor: colors.header,
+    paddingVertical: 0,
+  },
   quiet: {},
   danger: { backgroundColor: colors.errorGround },
   off: { backgroundColor: colors.neutralGround },
@@ -37,7 +45,7 @@ const useStyles = themed((colors) => ({
  * @typedef {object} ButtonProps
  * @property {string} label
  * @property {() => void} onPress
- * @property {keyof typeof INK} [kind] `plain` is for a coloured ground, and `quiet` has no ground.
+ * @property {keyof typeof INK} [kind] `plain` is for a tinted ground, `header` for the header, and `quiet` has no ground.
  * @property {import('./Icon').IconName} [icon]
  * @property {string} [figure] An amount at the far end.
  * @property {boolean} [small] For a button that shares its line.

@@ -33,7 +33,7 @@ export function Notice({ text, detail, tone = 'error', icon, typed, action, chil
               {text}
             </Text>
             {detail !== undefined && (
-              <Text size="small" color={tone}>
+              <Text size="small" typed={typed} color={tone}>
                 {detail}
               </Text>
             )}

@@ -40,8 +40,9 @@ const keyOf = (item) => item.id;
  * @param {import('@shopify/flash-list').ListRenderItem<Item>} props.renderItem
  * @param {import('@kit/EmptyState').EmptyStateProps} props.empty
  * @param {import('react').ReactElement} [props.header]
+ * @param {number} [props.columns]
  */
-export function PagedList({ list, filter, renderItem, empty, header }) {
+export function PagedList({ list, filter, renderItem, empty, header, columns }) {
   const { t } = useWords();
   const styles = useStyles();
   const { items, outdated, complete, hasMore, fetching, failure, fetchMore, refetch } = list;
@@ -83,6 +84,7 @@ export function PagedList({ list, filter, renderItem, empty, header }) {
       <FlashList
         ref={view}
         data={items}
+        numColumns={columns}
         drawDistance={2 * height.row}
         keyExtractor={keyOf}
         renderItem={renderItem}

@@ -3,13 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { formatAmount } from '../../utils/money.js';
 import { formatWhole } from '../../utils/numbers.js';
 import { formatPhone } from '../../utils/phone.js';
-import { formatDateTime, formatDay } from '../../utils/time.js';
+import { formatDateTime, formatDay, formatWhen } from '../../utils/time.js';
+import { serverNow } from '../platform/clock';
 import { currentLocale, i18n, isolate } from './index';
 
 const formatsFor = memoize((/** @type {import('../../utils/types.js').Locale} */ locale) => ({
   locale,
   /** @param {number} centimes */
   money: (centimes) => i18n.t('common.money', { amount: formatAmount(centimes, locale) }),
+  /** For a column whose currency goes without saying. @param {number} centimes */
+  amount: (centimes) => isolate(formatAmount(centimes, locale)),
+  /** To a tenth. @param {number} distance */
+  km: (distance) => isolate(distance.toFixed(1).replace('.', locale === 'fr' ? ',' : '.')),
   /** @param {number} count */
   whole: (count) => isolate(formatWhole(count)),
   /** @param {number} count */
@@ -18,6 +23,8 @@ const formatsFor = memoize((/** @type {import('../../utils/types.js').Locale} */
   phone: (e164) => isolate(formatPhone(e164).replaceAll(' ', '\u00a0')),
   /** @param {string | number} instant */
   dateTime: (instant) => formatDateTime(instant, locale, Date.now()),
+  /** The time alone for today. @param {string | number} instant */
+  when: (instant) => formatWhen(instant, locale, serverNow()),
   /** @param {string} day */
   day: (day) => formatDay(day, locale),
 }));

@@ -7,7 +7,7 @@ import { useOnline } from '../state/hooks';
 
 /** The "+" of a list's header. @param {{ label: string, onPress: () => void }} props */
 export const AddButton = (props) => (
-  <Button kind="plain" small icon="plus" disabled={!useOnline()} {...props} />
+  <Button kind="header" small icon="plus" disabled={!useOnline()} {...props} />
 );
 
 /**

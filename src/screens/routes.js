@@ -46,6 +46,11 @@ export const SCREENS = {
     load: async () => (await import('./orders/ScheduleScreen')).ScheduleScreen,
   }),
 
+  OrderPlace: /** @type {Route<{ id: string }>} */ ({
+    path: 'orders/:id/place',
+    load: async () => (await import('./orders/OrderPlaceScreen')).OrderPlaceScreen,
+  }),
+
   ManualOrder: /** @type {Route<undefined>} */ ({
     path: 'new-order',
     load: async () => (await import('./orders/ManualOrderScreen')).ManualOrderScreen,

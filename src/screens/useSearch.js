@@ -5,9 +5,9 @@ import { useMemo, useState } from 'react';
 const PACE_MS = 150;
 
 /** The text of a search field, and the query that follows it. */
-export function useSearch() {
-  const [text, setText] = useState('');
-  const [query, setQuery] = useState('');
+export function useSearch(first = '') {
+  const [text, setText] = useState(first);
+  const [query, setQuery] = useState(first.trim());
   const follow = useMemo(() => throttle(setQuery, PACE_MS), []);
 
   /** @param {string} typed */

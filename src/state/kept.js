@@ -1,7 +1,7 @@
 // The queries that each role keeps fresh, whichever screens are visited. They alone reach the disk.
 import { accountApi } from './accountApi';
 import { OPEN_ORDERS, ordersApi } from './ordersApi';
-import { productsApi } from './productsApi';
+import { BEST_SELLERS, productsApi } from './productsApi';
 import { termsApi } from './termsApi';
 
 /** @typedef {{ endpoint: { name: string, initiate: Function, select: Function }, arg?: object }} Kept */
@@ -13,6 +13,7 @@ export const KEPT = {
     openOrders: { endpoint: ordersApi.endpoints.orders, arg: OPEN_ORDERS },
     newOrders: { endpoint: ordersApi.endpoints.newOrders },
     products: { endpoint: productsApi.endpoints.products, arg: {} },
+    bestSellers: { endpoint: productsApi.endpoints.products, arg: BEST_SELLERS },
     categories: { endpoint: productsApi.endpoints.categories },
     store: { endpoint: accountApi.endpoints.store },
     areas: { endpoint: termsApi.endpoints.areas },

@@ -7,9 +7,9 @@ import { itemsOf } from './pages';
 /** @typedef {{ id: string, version: number }} Row */
 
 /**
- * Which rows a list holds, and in what order.
+ * Which rows a list holds, and in what order. Without `compare`, only the server knows the order.
  * @template Item
- * @typedef {{ passes: (item: Item) => boolean, compare: (a: Item, b: Item) => number }} ListRules
+ * @typedef {{ passes: (item: Item) => boolean, compare?: (a: Item, b: Item) => number }} ListRules
  */
 
 /**
@@ -29,6 +29,17 @@ function newestById(rows) {
 }
 
 /**
+ * The comparator that leaves a list's rows where they are, and puts newcomers last.
+ * @param {Pages<Row>} list
+ * @returns {(a: Row, b: Row) => number}
+ */
+function asListed(list) {
+  const places = new Map(itemsOf(list).map(({ id }, index) => [id, index]));
+  return (a, b) =>
+    (places.get(a.id) ?? Number.MAX_SAFE_INTEGER) - (places.get(b.id) ?? Number.MAX_SAFE_INTEGER);
+}
+
+/**
  * Puts each changed row where a fresh list would have it, once. One that lies beyond the
  * pages loaded so far is left for its page to bring.
  * @template {Row} Item
@@ -37,7 +48,7 @@ function newestById(rows) {
  * @param {Map<string, Item | null>} changed Null for a deleted row.
  * @returns {Pages<Item>}
  */
-export function placeRows(list, { passes, compare }, changed) {
+export function placeRows(list, { passes, compare = asListed(list) }, changed) {
   let unplaced = [...changed.values()].filter((row) => row !== null).filter(passes);
   const pages = list.pages.map((page) => {
     const last = page.items.at(-1);

@@ -1,5 +1,5 @@
 import throttle from 'lodash/throttle';
-import { OPEN_STATUSES } from '../../utils/orderStatus.js';
+import { isOpen } from '../../utils/orderStatus.js';
 import { api } from './api';
 import { startedOffline } from './arrivals';
 import { listCache } from './listCache';
@@ -13,12 +13,9 @@ const RECOUNT_MS = 500;
 /** A larger backlog would not fit the offline copy. */
 const MOST_OPEN_PAGES = 5;
 
-/** @param {Order['status'] | undefined} status */
-export const isOpen = (status) => OPEN_STATUSES.some((open) => open === status);
-
 /** @param {import('./ordersApi').OrderFilter} filter @returns {import('./listCache').ListRules<Order>} */
 export const orderRules = ({ status, open }) => ({
-  passes: (order) => (!status || order.status === status) && (!open || isOpen(order.status)),
+  passes: (order) => (!status || order.status === status) && (!open || isOpen(order)),
   compare: (a, b) => b.number - a.number,
 });
 

@@ -13,7 +13,7 @@ import { signedOut } from './session';
 const REFETCH_MS = 500;
 
 /** @param {import('./productsApi').ProductFilter} filter @returns {import('./listCache').ListRules<Product>} */
-export function productRules({ q = '', category, lowStock, active }) {
+export function productRules({ q = '', category, lowStock, active, sort }) {
   const isFound = nameMatcher(q);
   return {
     passes: (product) =>
@@ -21,7 +21,7 @@ export function productRules({ q = '', category, lowStock, active }) {
       (!active || product.active) &&
       (category === undefined || categoryKey(product.category ?? '') === categoryKey(category)) &&
       isFound(product.name),
-    compare: listOrder(q),
+    compare: sort ? undefined : listOrder(q),
   };
 }
 

@@ -5,7 +5,10 @@ import { BY_CURSOR, api, tagged } from './api';
 /** @import { Movement, Page, Product } from '../../utils/types.js' */
 /** @import { Keyed, List, Mutation, Query } from './api' */
 
-/** @typedef {{ q?: string, category?: string, lowStock?: true, active?: true }} ProductFilter */
+/** @typedef {{ q?: string, category?: string, lowStock?: true, active?: true, sort?: 'popular' }} ProductFilter */
+
+/** The tiles of a sale. @type {ProductFilter} */
+export const BEST_SELLERS = { active: true, sort: 'popular' };
 
 const IDS_IN_A_REQUEST = 100;
 

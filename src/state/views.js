@@ -1,9 +1,10 @@
 // What screens read: the server's answer, or the nearest thing in the cache until there is one.
 import { useMemo } from 'react';
+import { isOpen } from '../../utils/orderStatus.js';
 import { useStoreQuery } from './accountApi';
 import { failureIn } from './api';
 import { useAppSelector } from './hooks';
-import { isOpen, orderCache, orderRules } from './orderCache';
+import { orderCache, orderRules } from './orderCache';
 import {
   OPEN_ORDERS,
   ordersApi,
@@ -14,6 +15,7 @@ import {
 import { itemsOf } from './pages';
 import { productCache, productRules } from './productCache';
 import {
+  BEST_SELLERS,
   productsApi,
   useCategoriesQuery,
   useMovementsInfiniteQuery,
@@ -21,8 +23,9 @@ import {
   useProductsByIdQuery,
   useProductsInfiniteQuery,
 } from './productsApi';
+import { useAreas, usePromotions } from './termsApi';
 
-/** @import { OrderStatus } from '../../utils/types.js' */
+/** @import { Area, OrderStatus, Promotion, Store } from '../../utils/types.js' */
 /** @import { Pages } from './api' */
 /** @import { ProductFilter } from './productsApi' */
 /** @import { RootState } from './store' */
@@ -59,7 +62,8 @@ function useList(query, selectWhole, rules) {
     if (currentData || !rules) return lastAnswer;
     // Narrowing the last answer keeps the rows that will stay, as a search grows letter by letter.
     const narrowed = wholeIsHere ? [] : lastAnswer.filter(rules.passes);
-    return (narrowed.length > 0 ? narrowed : itemsOf(whole).filter(rules.passes)).sort(rules.compare);
+    const rows = narrowed.length > 0 ? narrowed : itemsOf(whole).filter(rules.passes);
+    return rules.compare ? rows.sort(rules.compare) : rows;
   }, [currentData, lastAnswer, whole, wholeIsHere, rules]);
 
   // With nothing to show yet, the last rows stay for the next to reuse: that costs far less than drawing new ones.
@@ -80,18 +84,23 @@ function useList(query, selectWhole, rules) {
 const selectAllOrders = ordersApi.endpoints.orders.select({});
 const selectOpenOrders = ordersApi.endpoints.orders.select(OPEN_ORDERS);
 const selectAllProducts = productsApi.endpoints.products.select({});
+const selectBestSellers = productsApi.endpoints.products.select(BEST_SELLERS);
 
 /** @param {OrderStatus | undefined} status */
 export function useOrders(status) {
   const rules = useMemo(() => orderRules({ status }), [status]);
-  const selectWhole = isOpen(status) ? selectOpenOrders : selectAllOrders;
+  const selectWhole = status && isOpen({ status }) ? selectOpenOrders : selectAllOrders;
   return useList(useOrdersInfiniteQuery({ status }), selectWhole, rules);
 }
 
 /** @param {ProductFilter} filter Keep it the same object while it means the same. */
 export function useProducts(filter) {
   const rules = useMemo(() => productRules(filter), [filter]);
-  return useList(useProductsInfiniteQuery(filter), selectAllProducts, rules);
+  return useList(
+    useProductsInfiniteQuery(filter),
+    filter.sort ? selectBestSellers : selectAllProducts,
+    rules,
+  );
 }
 
 /** @type {string[]} */
@@ -134,13 +143,27 @@ export function useProductsById(ids) {
   return { ...waitingFor(query), byId, complete: missing.length === 0 || query.currentData !== undefined };
 }
 
+/** Events keep it current, so a screen that opens does not ask again. */
 export function useStore() {
-  const query = useStoreQuery();
+  const query = useStoreQuery(undefined, { refetchOnMountOrArgChange: false });
   return { ...waitingFor(query), store: query.data };
 }
 
-/** @param {string} search @param {{ skip: boolean }} options */
-export function useCustomers(search, options) {
-  const query = useCustomersQuery(search, options);
-  return { ...waitingFor(query), found: query.data?.items };
+/** @typedef {{ store: Store, areas: Area[], promotions: Promotion[] }} Terms */
+
+/** All that a delivery is priced and scheduled by, once all of it is at hand. */
+export function useTerms() {
+  const parts = /** @type {const} */ ([useStore(), useAreas(), usePromotions()]);
+  const [{ store }, { areas }, { promotions }] = parts;
+  return {
+    terms: store && areas && promotions && { store, areas, promotions },
+    failure: parts.find(({ failure }) => failure)?.failure,
+    refetch: () => Promise.all(parts.map(({ refetch }) => refetch())),
+  };
+}
+
+/** The customers whose name or phone holds `search`; none while it is empty. @param {string} search */
+export function useCustomers(search) {
+  const query = useCustomersQuery(search, { skip: search === '' });
+  return { failure: failureIn(query), found: (search && query.data?.items) || [] };
 }

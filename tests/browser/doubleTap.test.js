@@ -71,8 +71,8 @@ test('a product and its + count every tap, but the − that removes a line spare
   const app = await start({ path: '/new-order' });
   await app.tap(/^Amlou/);
   await app.doubleTap(app.button(/^Beurre/));
+  await app.tap(/^Basket/);
   await app.doubleTap(app.button('One more of Beurre'));
-  await app.tab(/Basket/);
   await app.doubleTap(app.button('One less of Amlou'));
   assert.equal(await app.field('Quantity of Amlou').count(), 0);
   assert.equal(await app.field('Quantity of Beurre').inputValue(), '6');
@@ -82,6 +82,8 @@ test('Enter pressed twice does not answer the question that it opened', async (t
   const { owner, start } = await newShop(t);
   const { id } = await owner.sell([line(await owner.addProduct())]);
   const app = await start({ path: `/orders/${id}` });
+  await app.tap('More actions');
+  await app.button('Cancel order').click({ trial: true });
   // A key gives a click with no place, on whatever has the focus.
   await app.button('Cancel order').evaluate(async (button) => {
     const later = new Promise((resolve) => setTimeout(resolve, 300));

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { discount, line } from '../support/client.js';
 import { setUpShops } from '../support/browser/shop.js';
+import { untilEqual } from '../support/until.js';
 
 const { newShop } = setUpShops();
 
@@ -16,9 +17,10 @@ test('an order shows its lines, discount, address and notes as plain text', asyn
   const app = await start({ path: `/orders/${id}` });
   for (const text of [
     '<b>Thé</b> {{number}}',
-    '3 × 19.99 DH',
-    '59.97 DH',
-    '-15.00 DH',
+    '3 ×',
+    '19.99 DH',
+    'Discount -15.00',
+    '44.97',
     '44.97 DH',
     'Rue 2, Casablanca',
     'Sonner <i>deux</i> fois',
@@ -39,7 +41,7 @@ test('a rejection needs a reason, and leaves no action', async (t) => {
   await app.tap('Reject the order');
   await app.see('Rejected');
   assert.equal((await owner.get(`/orders/${id}`)).rejectReason, 'Store closed');
-  assert.equal(await app.button(/Accept|Hand over|Cancel/).count(), 0);
+  assert.equal(await app.button(/Accept|Hand over|More actions/).count(), 0);
 });
 
 test('each short item leads to its stock with what is missing, and stays listed until it has enough', async (t) => {
@@ -65,7 +67,7 @@ test('each short item leads to its stock with what is missing, and stays listed 
   await restock(2);
   await app.lose(/^Not enough stock/);
   await app.tap('Accept');
-  await app.button('Hand over').waitFor();
+  await app.button('Start preparing').waitFor();
   assert.equal(await owner.stockOf(tea), 3);
 });
 
@@ -94,6 +96,49 @@ test('the banner of a new order leaves Back free', async (t) => {
     await app.button('Back').boundingBox(),
   ];
   assert.ok(banner.x >= back.x + back.width);
+});
+
+test('on the list it leaves New order free', async (t) => {
+  const { owner, start } = await newShop(t);
+  const app = await start();
+  await app.see('No orders yet');
+  owner.writeOrder([line(await owner.addProduct())]);
+  const [banner, add] = [
+    await app.button(/^New order #1/).boundingBox(),
+    await app.button('New order').boundingBox(),
+  ];
+  assert.ok(banner.y >= add.y + add.height);
+});
+
+test('the main button runs through the steps, and the rare actions are under the menu', async (t) => {
+  const { owner, start } = await newShop(t);
+  const { id } = await owner.orderOnline([line(await owner.addProduct())]);
+  const app = await start({ path: `/orders/${id}` });
+  await app.tap('Accept');
+  await app.button('Start preparing').waitFor();
+  assert.equal(await app.button(/Hand over|Cancel/).count(), 0);
+  for (const step of [
+    'More actions',
+    'Hand over',
+    'Back',
+    'Start preparing',
+    'Mark ready',
+    'Hand over',
+    'Confirm',
+  ]) {
+    await app.tap(step);
+  }
+  await app.see('Delivered');
+  assert.equal((await owner.get(`/orders/${id}`)).status, 'delivered');
+});
+
+test('WhatsApp opens on the customer', async (t) => {
+  const { owner, start } = await newShop(t);
+  const { id } = await owner.orderOnline([line(await owner.addProduct())]);
+  const app = await start({ path: `/orders/${id}` });
+  await app.page.evaluate(() => void (window.open = (url) => (window.opened = url)));
+  await app.tap('WhatsApp');
+  await untilEqual(() => app.page.evaluate(() => window.opened), 'https://wa.me/212600000001');
 });
 
 test('an event that comes after a newer one changes nothing', async (t) => {

@@ -118,7 +118,7 @@ test('"Not saved" follows the owner off the order, until it is dealt with', asyn
   await app.see('Order #1 · Accept');
   await app.tap(/Client Essai/);
   await app.tap('Accept');
-  await app.button('Hand over').waitFor();
+  await app.button('Start preparing').waitFor();
   await app.lose(/^Not saved/);
 });
 

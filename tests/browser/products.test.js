@@ -151,13 +151,13 @@ test('Delete deactivates a product in an open order and says so, and deletes it 
   const order = await owner.sell([line(await owner.addProduct())]);
   const app = await start({ path: '/products' });
   await app.tap(/Thé vert/);
-  for (const step of ['Delete product', 'Delete']) await app.tap(step);
+  for (const step of ['More actions', 'Delete product', 'Delete']) await app.tap(step);
   await app.see('Deactivated, not deleted');
   await app.tap('Done');
   await untilEqual(() => app.page.getByRole('switch', { name: 'Active' }).isChecked(), false);
 
   await owner.post(`/orders/${order.id}/hand-over`);
-  for (const step of ['Delete product', 'Delete']) await app.tap(step);
+  for (const step of ['More actions', 'Delete product', 'Delete']) await app.tap(step);
   await app.see('No products yet');
 });
 

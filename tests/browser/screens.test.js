@@ -116,7 +116,7 @@ for (const [name, locale, look] of [
     await inspect(app, 'product-photos');
     await app.button(words.discounts.add).scrollIntoViewIfNeeded();
     await inspect(app, 'product-discounts');
-    await app.button(words.product.delete).scrollIntoViewIfNeeded();
+    await app.field(words.product.threshold).scrollIntoViewIfNeeded();
     await inspect(app, 'product-details');
     await app.tap(words.stock.title);
     await app.fill({ [words.stock.amount]: '-12' });

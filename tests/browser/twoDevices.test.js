@@ -32,7 +32,9 @@ describe('an open screen shows a change made elsewhere', { concurrency: 2 }, () 
 
 for (const [hearing, options] of Object.entries(HEARING)) {
   describe(`a device that hears of a change ${hearing}`, { concurrency: 2 }, () => {
-    for (const [name, job] of Object.entries(JOBS).filter(([, { route }]) => route.startsWith('PATCH'))) {
+    for (const [name, job] of Object.entries(JOBS).filter(
+      ([, { route, once }]) => route.startsWith('PATCH') && !once,
+    )) {
       test(`${name}: the same field is replaced only by a second Save`, async (t) => {
         const { app, owner, scene, state, tapAll } = await startJob(await newShop(t), job, options);
         await app.page.waitForLoadState('networkidle');

@@ -10,15 +10,16 @@ import { useWords } from '../../i18n/useWords';
 const useStyles = themed((colors) => ({
   // It floats, so that nothing moves under a thumb that is on its way.
   layer: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'box-none' },
-  margin: { ...column, padding: space.xs },
-  besideBack: { paddingStart: height.touch + space.sm },
+  margin: { ...column, paddingHorizontal: space.xs, pointerEvents: 'box-none' },
+  // Over a tab it lies under the header, to leave its "+" free. Elsewhere it lies on the title.
+  underHeader: { marginTop: height.header },
+  besideBack: { paddingTop: space.xs, paddingStart: height.touch + space.sm },
   banner: {
-    minHeight: height.row,
-    backgroundColor: colors.attentionGround,
+    backgroundColor: colors.waitingGround,
     borderRadius: radius.card,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)',
   },
-  open: { flex: 1, paddingStart: space.md, paddingVertical: space.xs },
+  open: { flex: 1, paddingStart: space.md },
 }));
 
 /**
@@ -29,27 +30,27 @@ export function NewOrderBanner({ order, besideBack, onOpen, onDismiss }) {
   const styles = useStyles();
   return (
     <View style={styles.layer}>
-      <View style={[styles.margin, besideBack && styles.besideBack]}>
+      <View style={[styles.margin, besideBack ? styles.besideBack : styles.underHeader]}>
         <Row role="alert" aria-live="assertive" style={styles.banner}>
           <Tap onPress={onOpen} style={styles.open}>
             <Row gap="md">
-              <Icon name="bell" size={24} color="attention" />
+              <Icon name="bell" size={20} color="waiting" />
               <Stack grow>
-                <Text strong color="attention">
+                <Text size="small" strong color="waiting">
                   {t('orders.arrived', { number: order.number })}
                 </Text>
                 <Row>
-                  <Text size="small" strong color="attention" flex="fixed">
+                  <Text size="caption" strong color="waiting" flex="fixed">
                     {format.money(order.total)}
                   </Text>
-                  <Text size="small" color="attention" typed numberOfLines={1}>
+                  <Text size="caption" color="waiting" typed numberOfLines={1}>
                     {order.customer?.name}
                   </Text>
                 </Row>
               </Stack>
             </Row>
           </Tap>
-          <IconButton icon="x" color="attention" label={t('common.dismiss')} onPress={onDismiss} />
+          <IconButton icon="x" color="waiting" label={t('common.dismiss')} onPress={onDismiss} />
         </Row>
       </View>
     </View>

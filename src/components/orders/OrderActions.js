@@ -5,52 +5,45 @@ import { useWords } from '../../i18n/useWords';
 
 /** @import { Order, OrderAction } from '../../../utils/types.js' */
 
-/**
- * In the order shown: the main action comes last, under the thumb.
- * @type {{ action: OrderAction, kind: 'primary' | 'secondary' | 'danger' }[]}
- */
-const BUTTONS = [
-  { action: 'reject', kind: 'danger' },
-  { action: 'cancel', kind: 'danger' },
-  { action: 'prepare', kind: 'secondary' },
-  { action: 'ready', kind: 'secondary' },
-  { action: 'accept', kind: 'primary' },
-  { action: 'hand-over', kind: 'primary' },
-];
-
-/** @param {Order} order @param {string} ownerId */
-export const buttonsFor = (order, ownerId) =>
-  BUTTONS.filter(({ action }) => canTakeAction(order, action, ownerId));
+/** The first of these that an order allows is its next step. */
+const STEPS = /** @type {const} */ (['accept', 'prepare', 'ready', 'hand-over']);
 
 /**
- * @param {{ buttons: typeof BUTTONS, running: OrderAction | undefined, disabled: boolean, onAction: (action: OrderAction) => void }} props
+ * What can be done to an order: `pinned` is under the thumb, with the next step last, and `rare` under ⋯.
+ * @param {Order} order
+ * @param {string} ownerId
+ * @returns {{ pinned: OrderAction[], rare: OrderAction[] }}
  */
-export function OrderActions({ buttons, running, disabled, onAction }) {
+export function actionsFor(order, ownerId) {
+  /** @param {readonly OrderAction[]} actions */
+  const allowed = (actions) => actions.filter((action) => canTakeAction(order, action, ownerId));
+  const steps = allowed(STEPS);
+  return {
+    pinned: [...allowed(['reject']), ...steps.slice(0, 1)],
+    rare: [...steps.slice(1), ...allowed(['cancel'])],
+  };
+}
+
+/**
+ * @param {{ actions: OrderAction[], running: OrderAction | undefined, disabled: boolean, onAction: (action: OrderAction) => void }} props
+ */
+export function OrderActions({ actions, running, disabled, onAction }) {
   const { t } = useWords();
-  /** @param {(typeof BUTTONS)[number]} button */
-  const show = ({ action, kind }) => (
-    <Button
-      key={action}
-      grow
-      kind={kind}
-      label={t(`order.actions.${action}`)}
-      busy={running === action}
-      disabled={disabled || (running !== undefined && running !== action)}
-      onPress={() => onAction(action)}
-    />
-  );
-  if (buttons.length <= 2)
-    return (
-      <Row wrap even>
-        {buttons.map(show)}
-      </Row>
-    );
+  // One that was taken from under ⋯ shows here until it has ended.
+  const shown = running && !actions.includes(running) ? [running] : actions;
   return (
-    <>
-      <Row wrap even>
-        {buttons.slice(0, -1).map(show)}
-      </Row>
-      {buttons.slice(-1).map(show)}
-    </>
+    <Row wrap even>
+      {shown.map((action) => (
+        <Button
+          key={action}
+          grow={action !== 'reject'}
+          kind={action === 'reject' ? 'danger' : 'primary'}
+          label={t(`order.actions.${action}`)}
+          busy={running === action}
+          disabled={disabled || (running !== undefined && running !== action)}
+          onPress={() => onAction(action)}
+        />
+      ))}
+    </Row>
   );
 }

@@ -1,52 +1,64 @@
-import { Card, Divider } from '@kit/Card';
+import { StyleSheet } from 'react-native';
+import { Divider } from '@kit/Card';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';
+import { ProductPicture } from '../products/ProductPicture';
+import { OrderTotals } from './OrderTotals';
 
-/** @param {{ item: import('../../../utils/types.js').OrderItem }} props */
-function Line({ item }) {
+/** @import { Order, OrderItem, Product } from '../../../utils/types.js' */
+
+const styles = StyleSheet.create({
+  qty: { minWidth: 36 },
+  // In large text the amount drops to a line of its own, rather than squeeze the name.
+  what: { flexGrow: 1, flexBasis: '70%' },
+});
+
+/** @param {{ item: OrderItem, product: Product | undefined }} props */
+function Line({ item, product }) {
   const { t, format } = useWords();
   return (
-    <Stack>
-      <Text typed strong>
-        {item.nameSnapshot}
-      </Text>
+    <>
       <Row spread wrap>
-        <Text color="muted">
-          {t('order.times', { qty: format.whole(item.qty), price: format.money(item.unitPrice) })}
-        </Text>
-        <Text>{format.money(item.lineTotal + item.lineDiscount)}</Text>
-      </Row>
-      {item.lineDiscount > 0 && (
-        <Row spread wrap>
-          <Text color="primary">{t('order.discount')}</Text>
-          <Text color="primary">{format.money(-item.lineDiscount)}</Text>
+        <Row style={styles.what}>
+          <Text strong flex="fixed" style={styles.qty}>
+            {t('order.times', { qty: format.whole(item.qty) })}
+          </Text>
+          <ProductPicture product={{ ...product, name: item.nameSnapshot }} size={38} />
+          <Stack grow>
+            <Text size="row" typed>
+              {item.nameSnapshot}
+            </Text>
+            <Row wrap>
+              <Text size="caption" color="muted">
+                {format.money(item.unitPrice)}
+              </Text>
+              {item.lineDiscount > 0 && (
+                <Text size="caption" color="primary">
+                  {t('order.discount', { amount: format.amount(-item.lineDiscount) })}
+                </Text>
+              )}
+            </Row>
+          </Stack>
         </Row>
-      )}
-    </Stack>
+        <Text size="row">{format.amount(item.lineTotal)}</Text>
+      </Row>
+      <Divider />
+    </>
   );
 }
 
 /**
  * The order as a till receipt: its column of amounts adds up to the total.
- * @param {{ order: import('../../../utils/types.js').Order }} props
+ * @param {{ order: Order, products: Map<string, Product> }} props The products give the thumbnails.
  */
-export function OrderTicket({ order }) {
-  const { t, format } = useWords();
+export function OrderTicket({ order, products }) {
   return (
-    <Card title={t('order.items')}>
+    <Stack gap="sm">
       {order.items.map((item, index) => (
-        <Line key={index} item={item} />
+        <Line key={index} item={item} product={products.get(item.productId)} />
       ))}
-      <Divider />
-      <Row spread wrap>
-        <Text strong>
-          {t('common.total')} · {t(`order.payment.${order.paymentMethod}`)}
-        </Text>
-        <Text strong size="title">
-          {format.money(order.total)}
-        </Text>
-      </Row>
-    </Card>
+      <OrderTotals figures={order} paymentMethod={order.paymentMethod} />
+    </Stack>
   );
 }

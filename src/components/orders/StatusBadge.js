@@ -4,12 +4,12 @@ import { useWords } from '../../i18n/useWords';
 /** @import { OrderStatus } from '../../../utils/types.js' */
 
 /** @type {Record<OrderStatus, import('@kit/theme').Tone>} */
-const TONES = {
+export const STATUS_TONES = {
   new: 'attention',
   accepted: 'progress',
-  preparing: 'progress',
-  ready: 'progress',
-  out_for_delivery: 'progress',
+  preparing: 'working',
+  ready: 'ready',
+  out_for_delivery: 'moving',
   delivered: 'success',
   rejected: 'neutral',
   cancelled: 'neutral',
@@ -17,5 +17,5 @@ const TONES = {
 
 /** @param {{ status: OrderStatus }} props */
 export function StatusBadge({ status }) {
-  return <Badge tone={TONES[status]} label={useWords().t(`status.${status}`)} />;
+  return <Badge tone={STATUS_TONES[status]} label={useWords().t(`status.${status}`)} />;
 }

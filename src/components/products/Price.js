@@ -14,7 +14,7 @@ export function Price({ product }) {
   const reduced = price < product.price;
   return (
     <Row wrap>
-      <Text strong color={reduced ? 'primary' : 'ink'}>
+      <Text size="row" strong color={reduced ? 'primary' : 'ink'}>
         {format.money(price)}
       </Text>
       {reduced && (

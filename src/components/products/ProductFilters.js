@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Chip, Chips } from '@kit/Chips';
 import { useWords } from '../../i18n/useWords';
+import { hueOf } from './ProductPicture';
 
 /**
  * @param {object} props
@@ -25,6 +26,7 @@ function Filters({ categories, category, lowStock, onCategory, onLowStock }) {
           key={name}
           role="checkbox"
           label={name}
+          tone={hueOf(name)}
           on={name === category}
           onPress={() => onCategory(name === category ? '' : name)}
         />

@@ -1,26 +1,13 @@
-import { View } from 'react-native';
 import { Badge } from '@kit/Badge';
-import { Icon } from '@kit/Icon';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
-import { height, radius, themed } from '@kit/theme';
+import { height } from '@kit/theme';
 import { isLowStock } from '../../../utils/stock.js';
 import { useWords } from '../../i18n/useWords';
-import { Photo } from './Photo';
 import { Price } from './Price';
+import { ProductPicture } from './ProductPicture';
 
 /** @typedef {{ product: import('../../../utils/types.js').Product }} Props */
-
-const useStyles = themed((colors) => ({
-  thumbnail: {
-    width: height.field,
-    height: height.field,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    backgroundColor: colors.neutralGround,
-  },
-}));
 
 /** @param {Props} props */
 function Stock({ product }) {
@@ -38,19 +25,11 @@ function Stock({ product }) {
 /** A product's thumbnail, name, price and stock. @param {Props} props */
 export function ProductSummary({ product }) {
   const { t } = useWords();
-  const styles = useStyles();
-  const [photo] = product.images;
   return (
     <Row gap="md">
-      {photo ? (
-        <Photo uri={photo.thumbnailUrl} style={styles.thumbnail} />
-      ) : (
-        <View style={styles.thumbnail}>
-          <Icon name="package" size={24} color="muted" />
-        </View>
-      )}
-      <Stack grow gap="xs">
-        <Text typed color={product.active ? 'ink' : 'muted'}>
+      <ProductPicture product={product} size={height.field} />
+      <Stack grow>
+        <Text size="row" typed color={product.active ? 'ink' : 'muted'}>
           {product.name}
         </Text>
         <Row spread wrap>

@@ -1,20 +1,21 @@
 import { memo } from 'react';
-import { ListRow } from '@kit/ListRow';
+import { StyleSheet } from 'react-native';
+import { Divider } from '@kit/Card';
 import { FieldError } from '@kit/Field';
 import { Row, Stack } from '@kit/Stack';
 import { Stepper } from '@kit/Stepper';
-import { Tap } from '@kit/Tap';
 import { Text } from '@kit/Text';
-import { basketTotal } from '../../../utils/forms/saleForm.js';
+import { lineTotal } from '../../../utils/forms/basket.js';
 import { parseWhole } from '../../../utils/numbers.js';
+import { effectivePrice } from '../../../utils/pricing.js';
 import { useWords } from '../../i18n/useWords';
-import { ProductSummary } from '../products/ProductSummary';
+import { ProductPicture } from '../products/ProductPicture';
 import { usePriceClock } from '../products/usePriceClock';
 
 /** @import { Product } from '../../../utils/types.js' */
 
 /**
- * @typedef {object} Props
+ * @typedef {object} LineProps
  * @property {Product} product
  * @property {string | undefined} qty As typed; undefined while the product is not in the basket.
  * @property {string | undefined} error
@@ -22,41 +23,59 @@ import { usePriceClock } from '../products/usePriceClock';
  * @property {(product: Product, qty: string) => void} onType
  */
 
-/**
- * A tap adds one. Once in the basket, the row shows its quantity and what that comes to.
- * @param {Props} props
- */
-function Sale({ product, qty, error, onStep, onType }) {
+const styles = StyleSheet.create({
+  // In large text the stepper drops to a line of its own, rather than squeeze the name.
+  what: { flexGrow: 1, flexBasis: 120 },
+  total: { minWidth: 52, alignItems: 'flex-end' },
+});
+
+/** A line of the basket. @param {LineProps} props */
+function Line({ product, qty = '', error, onStep, onType }) {
   const { t, format } = useWords();
   const now = usePriceClock(product.discounts);
-  const { name } = product;
+  const { name, stock } = product;
+  const count = parseWhole(qty).value ?? 0;
   return (
-    <ListRow>
-      <Stack gap="sm">
-        <Tap counts disabled={!product.active} onPress={() => onStep(product, 1)}>
-          <ProductSummary product={product} />
-        </Tap>
-        {qty !== undefined && (
-          <Row spread wrap>
-            <Stepper
-              labels={{
-                count: t('sale.quantity', { name }),
-                less: t('sale.less', { name }),
-                more: t('sale.more', { name }),
-              }}
-              value={qty}
-              isLast={(parseWhole(qty).value ?? 0) <= 1}
-              invalid={error !== undefined}
-              onChange={(text) => onType(product, text)}
-              onStep={(step) => onStep(product, step)}
-            />
-            <Text strong>{format.money(basketTotal([{ product, qty }], now))}</Text>
-          </Row>
-        )}
-        <FieldError error={error} />
-      </Stack>
-    </ListRow>
+    <Stack gap="xs">
+      <Row spread wrap>
+        <Row style={styles.what}>
+          <ProductPicture product={product} size={36} />
+          <Stack grow>
+            <Text size="row" typed numberOfLines={3}>
+              {name}
+            </Text>
+            <Text size="caption" color="muted">
+              {format.money(effectivePrice(product, now))}
+            </Text>
+            {count > stock && (
+              <Text size="caption" strong color="working">
+                {t('sale.left', { stock: format.whole(stock) })}
+              </Text>
+            )}
+          </Stack>
+        </Row>
+        <Row wrap>
+          <Stepper
+            labels={{
+              count: t('sale.quantity', { name }),
+              less: t('sale.less', { name }),
+              more: t('sale.more', { name }),
+            }}
+            value={qty}
+            isLast={count <= 1}
+            invalid={error !== undefined}
+            onChange={(text) => onType(product, text)}
+            onStep={(step) => onStep(product, step)}
+          />
+          <Stack style={styles.total}>
+            <Text size="row">{format.amount(lineTotal({ product, qty }, now))}</Text>
+          </Stack>
+        </Row>
+      </Row>
+      <FieldError error={error} />
+      <Divider />
+    </Stack>
   );
 }
 
-export const SaleRow = memo(Sale);
+export const SaleRow = memo(Line);

@@ -1,14 +1,11 @@
 import { useState } from 'react';
 import { useConfirm } from '@kit/Confirm';
-import { Page } from '@kit/Page';
 import { Screen } from '@kit/Screen';
 import { handOverQuestion } from '@shop/orders/handOverQuestion';
-import { OrderActions, buttonsFor } from '@shop/orders/OrderActions';
-import { OrderCustomer, OrderSummary } from '@shop/orders/OrderFacts';
+import { OrderActions, actionsFor } from '@shop/orders/OrderActions';
 import { OrderFailure } from '@shop/orders/OrderFailure';
-import { OrderTicket } from '@shop/orders/OrderTicket';
 import { RejectDialog } from '@shop/orders/RejectDialog';
-import { Pending } from '@shop/Pending';
+import { StatusBand } from '@shop/orders/StatusBand';
 import { useWords } from '../../i18n/useWords';
 import { useOnline, useProfile } from '../../state/hooks';
 import { useActOnOrderMutation } from '../../state/ordersApi';
@@ -16,6 +13,8 @@ import { useWrite } from '../../state/useWrite';
 import { useOrder } from '../../state/views';
 import { BackHeader } from '../headers';
 import { useAttempt } from '../useAttempt';
+import { Waiting } from '../Waiting';
+import { OrderPage } from './OrderPage';
 import { useShortages } from './useShortages';
 
 /** @import { Order, OrderAction } from '../../../utils/types.js' */
@@ -51,14 +50,14 @@ function OrderDetail({ order }) {
   const [actOnOrder] = useActOnOrderMutation();
   const attempt = /** @type {typeof useAttempt<OrderAction>} */ (useAttempt)();
   const [askedToReject, setRejecting] = useState(false);
-  const buttons = buttonsFor(order, ownerId);
+  const { pinned, rare } = actionsFor(order, ownerId);
   // The dialog closes once the order can no longer be rejected, by this device's doing or another's.
-  const rejecting = askedToReject && buttons.some(({ action }) => action === 'reject');
+  const rejecting = askedToReject && pinned.includes('reject');
 
   // A failure is told while its action can still be taken, or while it explains why that no longer can.
   const { failure } = attempt;
   const holds =
-    buttons.some(({ action }) => action === attempt.action) ||
+    [...pinned, ...rare].some((action) => action === attempt.action) ||
     (failure?.code === 'invalid_transition' && failure.details.status === status);
   const refusal = useShortages(holds ? failure : undefined);
 
@@ -80,15 +79,24 @@ function OrderDetail({ order }) {
   /** @param {{ reason: string }} data */
   const reject = (data) => attempt.run('reject', () => send('reject', data));
 
+  /** @type {import('@kit/Menu').MenuItem[]} */
+  const menu = rare.map((action) => ({
+    icon: action === 'cancel' ? 'x-circle' : 'check-circle',
+    label: t(`order.actions.${action}`),
+    danger: action === 'cancel',
+    disabled: !online || attempt.running,
+    onPress: () => take(action),
+  }));
+
   return (
     <Screen
-      header={<BackHeader title={t('order.title', { number })} />}
+      header={<BackHeader title={t('order.title', { number })} menu={menu} />}
       footer={
-        (buttons.length > 0 || refusal.failure) && (
+        (pinned.length > 0 || refusal.failure) && (
           <>
             {!rejecting && <OrderFailure {...refusal} />}
             <OrderActions
-              buttons={buttons}
+              actions={pinned}
               running={attempt.running ? attempt.action : undefined}
               disabled={!online}
               onAction={take}
@@ -97,11 +105,8 @@ function OrderDetail({ order }) {
         )
       }
     >
-      <Page>
-        <OrderSummary order={order} />
-        <OrderTicket order={order} />
-        <OrderCustomer order={order} />
-      </Page>
+      <StatusBand order={order} />
+      <OrderPage order={order} />
       {rejecting && <RejectDialog disabled={!online} onReject={reject} onClose={() => setRejecting(false)} />}
     </Screen>
   );
@@ -112,9 +117,5 @@ export function OrderDetailScreen({ route }) {
   const { t } = useWords();
   const { order, failure, refetch } = useOrder(route.params.id);
   if (order) return <OrderDetail order={order} />;
-  return (
-    <Screen header={<BackHeader title={t('order.untitled')} />}>
-      <Pending failure={failure} onRetry={refetch} />
-    </Screen>
-  );
+  return <Waiting title={t('order.untitled')} failure={failure} onRetry={refetch} />;
 }

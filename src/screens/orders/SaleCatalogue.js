@@ -1,43 +1,85 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { Chip, Chips } from '@kit/Chips';
 import { Body } from '@kit/Screen';
-import { Stack } from '@kit/Stack';
+import { column, space, themed } from '@kit/theme';
+import { TILE_MARGIN } from '@kit/Tile';
 import { PagedList } from '@shop/PagedList';
+import { hueOf } from '@shop/products/ProductPicture';
 import { ProductSearch, noProducts } from '@shop/products/ProductSearch';
-import { SaleRow } from '@shop/sale/SaleRow';
+import { ProductTile } from '@shop/sale/ProductTile';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
-import { useProducts } from '../../state/views';
+import { useCategories } from '../../state/views';
 import { useSearch } from '../useSearch';
+import { useTiles } from './useTiles';
+
+const NARROWEST_TILE = 105;
+
+const useStyles = themed((colors) => ({
+  grid: {
+    flex: 1,
+    paddingHorizontal: space.xs + TILE_MARGIN,
+    paddingTop: TILE_MARGIN,
+    backgroundColor: colors.well,
+  },
+}));
 
 /**
- * The part of a manual order where products are found and added.
+ * The tiles from which a sale's products are picked.
  * @param {{ basket: import('./useBasket').Basket, onAddProduct: () => void }} props
  */
 export function SaleCatalogue({ basket: { rowOf, freshen }, onAddProduct }) {
   const words = useWords();
+  const styles = useStyles();
   const online = useOnline();
+  const { width, fontScale } = useWindowDimensions();
   const search = useSearch();
-  const filter = useMemo(() => ({ q: search.query || undefined }), [search.query]);
-  const products = useProducts(filter);
+  const categories = useCategories();
+  const [chosen, setChosen] = useState('');
+  const category = categories.find((name) => name === chosen);
+  const { list, filter } = useTiles(search.query, category);
 
-  useEffect(() => freshen({ products: products.items }), [freshen, products.items]);
+  useEffect(() => freshen({ products: list.items }), [freshen, list.items]);
+
+  /** A search looks in every category, so choosing one ends it. @param {string} name */
+  function show(name) {
+    search.onChange('');
+    setChosen(name);
+  }
 
   return (
     <Body>
-      <Stack grow gap="md">
-        <ProductSearch value={search.text} onChange={search.onChange} />
+      <ProductSearch value={search.text} onChange={search.onChange} />
+      <Chips>
+        <Chip label={words.t('sale.bestSellers')} on={!search.query && !category} onPress={() => show('')} />
+        {categories.map((name) => (
+          <Chip
+            key={name}
+            label={name}
+            tone={hueOf(name)}
+            on={!search.query && name === category}
+            onPress={() => show(name)}
+          />
+        ))}
+      </Chips>
+      <View style={styles.grid}>
         <PagedList
-          list={products}
+          list={list}
           filter={filter}
-          renderItem={({ item }) => <SaleRow {...rowOf(item)} />}
+          columns={Math.max(2, Math.floor(Math.min(width, column.maxWidth) / (NARROWEST_TILE * fontScale)))}
+          renderItem={({ item }) => {
+            const { product, qty, onStep } = rowOf(item);
+            return <ProductTile product={product} qty={qty} onStep={onStep} />;
+          }}
           empty={noProducts(words, {
-            filtered: search.query !== '',
+            filtered: search.query !== '' || category !== undefined,
             online,
-            onClear: () => search.onChange(''),
+            onClear: () => show(''),
             onAdd: onAddProduct,
           })}
         />
-      </Stack>
+      </View>
     </Body>
   );
 }

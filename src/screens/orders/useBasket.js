@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
-import { withNews, withQuantity, withStep } from '../../../utils/forms/saleForm.js';
+import { withNews, withQuantity, withStep } from '../../../utils/forms/basket.js';
 import { useProductNews } from '../../state/useProductNews';
 
 /** @import { Product } from '../../../utils/types.js' */
 
 /**
  * The changes that a sale's basket takes. They stay the same functions, so that one tap redraws one row.
- * @param {import('@shop/sale/CustomerCard').SaleForm} form
+ * @param {import('@shop/sale/CustomerField').SaleForm} form
  */
 export function useBasket({ values: { items }, absorb, update, errorAt }) {
   const onStep = useCallback(

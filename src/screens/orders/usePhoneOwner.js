@@ -8,14 +8,14 @@ import { ordersApi, useCustomersQuery } from '../../state/ordersApi';
  * One number is one customer, so a "new" one with a known number is saved under the known name.
  * @param {import('../../../utils/forms/saleForm.js').SaleValues} sale
  */
-export function usePhoneOwner({ customerMode, customer }) {
+export function usePhoneOwner({ customer }) {
   const dispatch = useAppDispatch();
-  const phone = customerMode === 'new' ? parsePhone(customer.phone) : null;
+  const phone = customer && parsePhone(customer.phone);
   const { currentData } = useCustomersQuery(phone ?? '', { skip: phone === null });
 
   /** @param {typeof currentData} page */
   const otherIn = (page) =>
-    page?.items.find((known) => known.phone === phone && fold(known.name) !== fold(customer.name));
+    page?.items.find((known) => known.phone === phone && fold(known.name) !== fold(customer?.name ?? ''));
 
   return {
     /** Who has that number under another name, as far as is known yet. */

@@ -1,4 +1,3 @@
-import { Button } from '@kit/Button';
 import { useConfirm } from '@kit/Confirm';
 import { Page } from '@kit/Page';
 import { Screen } from '@kit/Screen';
@@ -106,11 +105,27 @@ function ProductEditor({ navigation, route, product, deleted }) {
   return (
     <Screen
       form={{ saving: busy, attempts: form.attempts }}
-      header={<BackHeader title={t(product ? 'product.editTitle' : 'product.newTitle')} />}
+      header={
+        <BackHeader
+          title={t(product ? 'product.editTitle' : 'product.newTitle')}
+          menu={
+            product && [
+              {
+                icon: 'trash-2',
+                label: t('product.delete'),
+                danger: true,
+                disabled: !online || deleted || busy,
+                onPress: () => remove(product),
+              },
+            ]
+          }
+        />
+      }
       footer={
         <SaveFooter
           failure={failure()}
-          saving={form.saving}
+          label={deletion.running ? t('product.delete') : undefined}
+          saving={busy}
           disabled={deleted || photos.picking}
           onSave={save}
         />
@@ -124,16 +139,6 @@ function ProductEditor({ navigation, route, product, deleted }) {
         <PhotosCard {...photos.card} disabled={!online || photos.picking} />
         <DiscountsCard form={form} />
         <DetailsCard form={form} categories={categories} />
-        {product && (
-          <Button
-            kind="danger"
-            icon="trash-2"
-            label={t('product.delete')}
-            busy={deletion.running}
-            disabled={!online || deleted}
-            onPress={() => remove(product)}
-          />
-        )}
       </Page>
     </Screen>
   );

@@ -1,6 +1,7 @@
 // Every form and action of the app. The tests of the three promises run over this list, and one of them fails
 // when a route that writes is missing from it.
 import { PASSWORD, line, newEmail } from '../client.js';
+import { addCustomer, startDelivery } from './delivery.js';
 import { AREA_JOBS } from './jobs/areas.js';
 import { HOURS_JOBS } from './jobs/hours.js';
 import { PROMOTION_JOBS } from './jobs/promotions.js';
@@ -15,6 +16,7 @@ import { STORE_JOBS } from './jobs/store.js';
  * saved      What the screen says once it is done.
  * elsewhere  A change by another device, and what this screen then shows.
  * creates    The job makes something new, which no other device can have changed.
+ * once       It can be done only once, so it never replaces another device's change.
  * entry      The job comes before the day's work: its screen has no Back.
  */
 
@@ -56,15 +58,12 @@ const sale = (taps, status, saved) => ({
   ),
   async fillIn(app) {
     await app.tap(/^Thé vert/);
-    await app.tab(/Basket/);
+    await app.tap(/^Basket/);
   },
   taps,
   states: [[], [status]],
   saved,
-  async elsewhere(owner, { id }) {
-    await owner.post(`/products/${id}/stock-movements`, { delta: 5, reason: 'restock' });
-    return 'Stock: 15';
-  },
+  elsewhere: repriced('27.50 DH'),
 });
 
 export const JOBS = {
@@ -119,7 +118,7 @@ export const JOBS = {
       (id) => `/product/${id}`,
       (owner) => owner.names('/products'),
     ),
-    taps: ['Delete product', 'Delete'],
+    taps: ['More actions', 'Delete product', 'Delete'],
     states: [['Thé vert'], []],
     saved: 'Product deleted',
     async elsewhere(owner, { id }) {
@@ -151,6 +150,42 @@ export const JOBS = {
     'Order #1 handed over: 20.00 DH',
   ),
 
+  'A delivery': {
+    ...sale([/^Save and accept/], 'accepted', 'Order #1 saved: 35.00 DH'),
+    async arrange(owner) {
+      await owner.addArea();
+      return sale().arrange(owner);
+    },
+    async fillIn(app) {
+      await startDelivery(app, [/^Thé vert/]);
+      await addCustomer(app);
+      await app.choose('Centre');
+    },
+  },
+
+  "A delivery's place": {
+    route: 'PATCH /orders/:id',
+    once: true,
+    async arrange(owner) {
+      const area = await owner.addArea();
+      const { id } = await owner.orderOnline([line(await owner.addProduct())]);
+      return {
+        id,
+        area,
+        path: `/orders/${id}/place`,
+        state: async () => (await owner.get(`/orders/${id}`)).total,
+      };
+    },
+    fillIn: (app) => app.choose('Centre'),
+    taps: ['Save'],
+    states: [2000, 3500],
+    saved: 'Place saved',
+    async elsewhere(owner, { id, area }) {
+      await owner.patch(`/orders/${id}`, { areaId: area.id });
+      return 'This order’s place can no longer be changed.';
+    },
+  },
+
   Accept: onOrder('accept', [], ['Accept'], ['new', 'accepted'], 'Accepted'),
   Reject: {
     ...onOrder('reject', [], ['Reject the order'], ['new', 'rejected'], 'Rejected'),
@@ -170,15 +205,15 @@ export const JOBS = {
   'Mark ready': onOrder('ready', ['accept', 'prepare'], ['Mark ready'], ['preparing', 'ready'], 'Ready'),
   'Hand over': onOrder(
     'hand-over',
-    ['accept'],
+    ['accept', 'prepare', 'ready'],
     ['Hand over', 'Confirm'],
-    ['accepted', 'delivered'],
+    ['ready', 'delivered'],
     'Delivered',
   ),
   Cancel: onOrder(
     'cancel',
     ['accept'],
-    ['Cancel order', 'Yes, cancel it'],
+    ['More actions', 'Cancel order', 'Yes, cancel it'],
     ['accepted', 'cancelled'],
     'Cancelled',
   ),

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { Notice } from '@kit/Notice';
+import { Page } from '@kit/Page';
+import { fitsHours } from '../../../utils/hours/slots.js';
+import { canBeGivenPlace, isOpen } from '../../../utils/orderStatus.js';
+import { slotIn } from '../../../utils/pairs.js';
+import { DeliveryCard } from '@shop/orders/DeliveryCard';
+import { OrderCustomer } from '@shop/orders/OrderCustomer';
+import { OrderTicket } from '@shop/orders/OrderTicket';
+import { OrderWarnings } from '@shop/orders/OrderWarnings';
+import { useWords } from '../../i18n/useWords';
+import { useMapSetting } from '../../state/useMapSetting';
+import { useProductsById, useStore } from '../../state/views';
+
+/**
+ * What an order's detail says: who, what to watch for, where and when, and what it holds.
+ * @param {{ order: import('../../../utils/types.js').Order }} props
+ */
+export function OrderPage({ order }) {
+  const { t } = useWords();
+  const navigation = /** @type {import('../routes').TabProps['navigation']} */ (useNavigation());
+  const { store } = useStore();
+  const setting = useMapSetting();
+  const products = useProductsById(order.items.map(({ productId }) => productId));
+  const { id, notes, rejectReason } = order;
+  const open = isOpen(order);
+  const slot = slotIn(order);
+
+  return (
+    <Page>
+      <OrderCustomer customer={order.customer} />
+      {rejectReason !== null && (
+        <Notice tone="neutral" icon="slash" text={t('order.rejectReason')} detail={rejectReason} typed />
+      )}
+      {notes !== null && <Notice tone="note" icon="file-text" text={notes} typed />}
+      {open && (
+        <OrderWarnings
+          figures={order}
+          onPlace={canBeGivenPlace(order) ? () => navigation.navigate('OrderPlace', { id }) : undefined}
+        />
+      )}
+      {open && slot && store && !fitsHours(slot, store) && (
+        <Notice tone="note" icon="alert-triangle" text={t('order.slotOutsideHours')} />
+      )}
+      <DeliveryCard
+        order={order}
+        store={store}
+        setting={setting}
+        onSchedule={open ? () => navigation.navigate('Schedule', { id }) : undefined}
+      />
+      <OrderTicket order={order} products={products.byId} />
+    </Page>
+  );
+}
