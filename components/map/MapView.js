@@ -6,11 +6,12 @@ import { useLocked } from '../FormState';
 import { Notice } from '../Notice';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
+import { textUnit } from '../textUnit';
 import { radius, space, themed, useColors, useDark } from '../theme';
 import { Unavailable } from './lazyMap';
 import MapPage from './MapPage';
 
-/** @import { Drawing, Frame, MapEvents, Place, Point, Shape, Tiles } from './scene' */
+/** @import { Credit, Drawing, Frame, MapEvents, Place, Point, Shape, Tiles } from './scene' */
 
 const STREET_ZOOM = 16;
 
@@ -38,38 +39,33 @@ const useStyles = themed((colors) => ({
   },
   // The scale bar is on the left in every language.
   zoom: { position: 'absolute', bottom: space.sm, right: space.sm },
-  credits: { backgroundColor: colors.group, paddingHorizontal: space.xs },
-  links: { justifyContent: 'center', rowGap: 0 },
-  placeCredit: {
-    position: 'absolute',
-    bottom: space.xs,
-    start: 0,
-    end: 0,
-    fontSize: 11,
-    pointerEvents: 'none',
-  },
+  caption: { backgroundColor: colors.group, paddingHorizontal: space.xs },
+  links: { justifyContent: 'center', rowGap: 0, minHeight: 18 },
+  link: { fontSize: textUnit(11) },
   tiny: { fontSize: 8, lineHeight: 9 },
 }));
 
-/** @param {{ credits: Tiles['credits'], still: boolean }} props */
-function Credits({ credits, still }) {
+/** @param {{ credits: Credit[] }} props */
+function Credits({ credits }) {
   const styles = useStyles();
-  const look = /** @type {const} */ ({ size: 'caption', color: 'muted', typed: true });
-  if (still) {
-    return (
-      <Text {...look} center style={[styles.credits, styles.tiny]}>
-        {credits.map(({ name }) => name.replaceAll(' ', '\u00a0')).join(' ')}
-      </Text>
-    );
-  }
   return (
-    <Row wrap style={[styles.credits, styles.links]}>
+    <Row wrap style={[styles.caption, styles.links]}>
       {credits.map(({ name, url }) => (
-        <Text key={name} {...look} {...(url && { role: 'link', onPress: () => Linking.openURL(url) })}>
+        <Text key={name} size="caption" color="muted" typed style={styles.link} {...(url && { role: 'link', onPress: () => Linking.openURL(url) })}>
           {name}
         </Text>
       ))}
     </Row>
+  );
+}
+
+/** A still map is small, and has room for one thing: that it has no tiles, or whose they are. @param {{ text: string, tiny: boolean }} props */
+function Caption({ text, tiny }) {
+  const styles = useStyles();
+  return (
+    <Text size="caption" color="muted" typed center style={[styles.caption, tiny ? styles.tiny : styles.link]}>
+      {text}
+    </Text>
   );
 }
 
@@ -79,7 +75,7 @@ function Credits({ credits, still }) {
  * @property {Record<'unavailable' | 'zoomIn' | 'zoomOut' | 'myPosition', string>} words
  * @property {Tiles | null | undefined} tiles Null where there are none, and undefined until that is known.
  * @property {Place[]} places Named when there are no tiles.
- * @property {string} placeCredit
+ * @property {Credit} placeCredit
  * @property {Frame} frame
  * @property {Point | null} [home] Marked with a star.
  * @property {Shape[]} [shapes]
@@ -111,6 +107,7 @@ export function MapView({
     /** @type {{ asking?: boolean, position?: Point, refusal?: string, detour?: Frame }} */ ({}),
   );
   const blank = tiles === null || (tiles !== undefined && tilesFail);
+  const credits = [...(tiles?.credits ?? []), ...(blank ? [placeCredit] : [])];
 
   async function centreOnDevice() {
     setLocated({ asking: true });
@@ -194,11 +191,6 @@ export function MapView({
                 <Notice tone="note" text={located.refusal} />
               </View>
             )}
-            {blank && (
-              <Text size="caption" color="neutral" typed center style={styles.placeCredit}>
-                {placeCredit}
-              </Text>
-            )}
             <Stack gap="xs" style={styles.zoom}>
               {zoomButton('plus', words.zoomIn, 1)}
               {zoomButton('minus', words.zoomOut, -1)}
@@ -206,11 +198,10 @@ export function MapView({
           </View>
         )}
       </View>
-      {tiles && !blank && <Credits credits={tiles.credits} still={still} />}
-      {blank && still && (
-        <Text size="caption" color="muted" center style={styles.credits}>
-          {words.unavailable}
-        </Text>
+      {still ? (
+        <Caption text={blank ? words.unavailable : credits.map(({ name }) => name.replaceAll(' ', '\u00a0')).join(' ')} tiny={!blank} />
+      ) : (
+        <Credits credits={credits} />
       )}
     </View>
   );

@@ -7,7 +7,7 @@ import { gridLayer, tileLayer } from './tileLayer';
 
 /** @import { Frame, MapEvents, Scene } from './scene' */
 
-const MARGIN = 28;
+const MARGIN = 20;
 
 /** @param {Scene} scene */
 function sceneryOf({ shapes, home, position, colors }) {
@@ -65,9 +65,9 @@ export function createMap(element, first, events) {
 
   /** @param {Frame} frame */
   function show({ figures, maxZoom }) {
-    // A pin stands above its point.
-    const paddingTopLeft = L.point(MARGIN, moves ? 2 * MARGIN : 1.5 * MARGIN);
-    const paddingBottomRight = L.point(MARGIN, moves ? 2 * MARGIN : 0.75 * MARGIN);
+    // Above, a pin stands over its point and the controls lie.
+    const paddingTopLeft = L.point(MARGIN, 2 * MARGIN + (scene.drawing && moves ? MARGIN : 0));
+    const paddingBottomRight = L.point(MARGIN, scene.drawing && moves ? 2 * MARGIN : 0.75 * MARGIN);
     map.fitBounds(boundsOf(figures), { maxZoom, paddingTopLeft, paddingBottomRight, animate: false });
   }
 

@@ -29,8 +29,15 @@ function spotsIn(shape) {
   return shape.radiusKm ? inward : [middle, ...inward];
 }
 
+/** What the controls cover: the top, the scale bar's corner and the zoom buttons'. @param {L.Point} size */
+const controlsIn = ({ x, y }) => [
+  L.bounds([0, 0], [x, 52]),
+  L.bounds([0, y - 30], [124, y]),
+  L.bounds([x - 56, y - 106], [x, y]),
+];
+
 /** @param {L.Map} map @param {Scene} scene */
-export function namesLayer(map, { shapes, places, home, drawing }) {
+export function namesLayer(map, { shapes, places, home, drawing, still }) {
   const layer = L.layerGroup();
   const em = parseFloat(getComputedStyle(map.getContainer()).fontSize);
   const size = map.getSize();
@@ -39,7 +46,7 @@ export function namesLayer(map, { shapes, places, home, drawing }) {
     const { x, y } = map.latLngToContainerPoint(point);
     return L.bounds([x - MARK, y - MARK], [x + MARK, y + MARK]);
   });
-  const taken = [...marks];
+  const taken = [...marks, ...(still ? [] : controlsIn(size))];
 
   /** @param {string} name @param {L.LatLngExpression} spot @param {string} className @param {number} below */
   function write(name, spot, className, below) {
@@ -47,7 +54,7 @@ export function namesLayer(map, { shapes, places, home, drawing }) {
     const half = (Math.min(name.length * LETTER, WIDEST) * em) / 2 + 2;
     const box = L.bounds([x - half, y + below - 0.6 * em], [x + half, y + below + 0.6 * em]);
     if (!view.contains(box) || taken.some((other) => other.overlaps(box))) return false;
-    taken.push(box.extend([x, y - 4]));
+    taken.push(box.extend([x, y - 4]).extend([x, y + 4]));
     const icon = L.divIcon({ className: `name ${className}`, html: textOf(name, below), iconSize: [0, 0] });
     L.marker(spot, { ...DECORATION, icon, zIndexOffset: -1000 }).addTo(layer);
     return true;
@@ -60,8 +67,9 @@ export function namesLayer(map, { shapes, places, home, drawing }) {
   for (const place of places) {
     if (room < 1) break;
     const className = place.major ? 'town major' : 'town';
-    // The second try clears a mark that stands on the town.
-    if ([em, em + MARK, -em - MARK].some((below) => write(place.name, place, className, below))) room -= 1;
+    // Only a major town is worth setting off from its dot, to clear a mark that stands on it.
+    const offsets = place.major ? [em, -em, em + MARK, -em - MARK] : [em, -em];
+    if (offsets.some((below) => write(place.name, place, className, below))) room -= 1;
   }
   return layer;
 }

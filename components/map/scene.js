@@ -23,7 +23,8 @@
  * @typedef {{ figures: Figure[], maxZoom: number, turn?: number }} Frame
  */
 
-/** @typedef {{ url: string, darkUrl: string | null, credits: { name: string, url: string | null }[] }} Tiles */
+/** @typedef {{ name: string, url: string | null }} Credit */
+/** @typedef {{ url: string, darkUrl: string | null, credits: Credit[] }} Tiles */
 
 /**
  * @typedef {object} Scene

@@ -16,7 +16,7 @@ import { RadiusField, useDrawnRadius } from './RadiusField';
 import { useDrawing } from './useDrawing';
 
 /** What the rest of the editor takes of the window. The map has what is left. */
-const AROUND_THE_MAP = 392;
+const AROUND_THE_MAP = 380;
 
 const styles = StyleSheet.create({
   // It runs to the page's edges.

@@ -14,6 +14,7 @@ const TOWN_ZOOM = 12;
 const PIN_ZOOM = 13;
 const PREVIEW_ZOOM = 15;
 const MAJOR_TOWNS = 27;
+const GEONAMES = { name: '© GeoNames', url: 'https://www.geonames.org/' };
 
 const placesIn = memoize((/** @type {Locale} */ locale) =>
   TOWNS.map((town, rank) => ({
@@ -74,7 +75,7 @@ export default function LoadedShopMap({ setting, areas = [], show = [], turn, wi
       }}
       tiles={tiles}
       places={placesIn(format.locale)}
-      placeCredit="© GeoNames"
+      placeCredit={GEONAMES}
       home={withoutStore ? null : storePin}
       shapes={areas.map((area) => ({
         ...figureOf(area),

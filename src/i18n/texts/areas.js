@@ -81,7 +81,7 @@ export const fr = {
     minimumOf: 'dès {{amount}}',
     noMinimum: 'sans minimum',
     inactive: 'Inactive',
-    overlapped: 'La zone {{name}} passe avant celle-ci',
+    overlapped: '{{name}} passe avant celle-ci',
     hidden: 'Masquée par {{name}}\u00a0: aucun repère ne tombe dans cette zone.',
     putBefore: 'La placer avant',
     moveUp: 'Monter {{name}}',

@@ -24,7 +24,7 @@ import { Waiting } from '../Waiting';
 /** @import { Area } from '../../../utils/types.js' */
 /** @typedef {import('../routes').ScreenProps<'Areas'>} Props */
 
-const styles = StyleSheet.create({ map: { height: 260 }, note: { padding: space.md } });
+const styles = StyleSheet.create({ map: { height: 300 }, note: { padding: space.md } });
 
 /** @param {Props & { areas: Area[] }} props */
 function AreaList({ navigation, areas }) {
