@@ -51,7 +51,14 @@ function Credits({ credits }) {
   return (
     <Row wrap style={[styles.caption, styles.links]}>
       {credits.map(({ name, url }) => (
-        <Text key={name} size="caption" color="muted" typed style={styles.link} {...(url && { role: 'link', onPress: () => Linking.openURL(url) })}>
+        <Text
+          key={name}
+          size="caption"
+          color="muted"
+          typed
+          style={styles.link}
+          {...(url && { role: 'link', onPress: () => Linking.openURL(url) })}
+        >
           {name}
         </Text>
       ))}
@@ -63,7 +70,13 @@ function Credits({ credits }) {
 function Caption({ text, tiny }) {
   const styles = useStyles();
   return (
-    <Text size="caption" color="muted" typed center style={[styles.caption, tiny ? styles.tiny : styles.link]}>
+    <Text
+      size="caption"
+      color="muted"
+      typed
+      center
+      style={[styles.caption, tiny ? styles.tiny : styles.link]}
+    >
       {text}
     </Text>
   );
@@ -199,7 +212,12 @@ export function MapView({
         )}
       </View>
       {still ? (
-        <Caption text={blank ? words.unavailable : credits.map(({ name }) => name.replaceAll(' ', '\u00a0')).join(' ')} tiny={!blank} />
+        <Caption
+          text={
+            blank ? words.unavailable : credits.map(({ name }) => name.replaceAll(' ', '\u00a0')).join(' ')
+          }
+          tiny={!blank}
+        />
       ) : (
         <Credits credits={credits} />
       )}

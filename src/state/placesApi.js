@@ -15,4 +15,4 @@ export const placesApi = api.injectEndpoints({
   }),
 });
 
-export const { useConfigQuery, usePlacesQuery } = placesApi;
+export const { useConfigQuery } = placesApi;

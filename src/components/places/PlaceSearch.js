@@ -1,5 +1,5 @@
 // One field for a town, a postal code, coordinates or a pasted link.
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { IconButton } from '@kit/Button';
 import { MenuRow } from '@kit/ListRow';
 import { Notice } from '@kit/Notice';
@@ -10,35 +10,13 @@ import { formatPin, mayBeTown, readPlace } from '../../../utils/places/typedPlac
 import { isBlank } from '../../../utils/text.js';
 import { failureText } from '../../i18n/failures';
 import { useWords } from '../../i18n/useWords';
-import { townName } from './townName';
+import { regionName, townName } from './townName';
+import { useTowns } from './useTowns';
 
 /** @import { Pin } from '../../../utils/types.js' */
 /** @import { MapSetting } from '../../state/useMapSetting' */
 
-/** Each look-up can cost one of GeoNames' calls, so it waits for a pause in the typing. */
-const PAUSE_MS = 350;
 const MOST_SHOWN = 4;
-
-/** @param {MapSetting['findTowns']} findTowns @param {string} query Empty for none. */
-function useTowns(findTowns, query) {
-  const [answer, setAnswer] = useState(
-    /** @type {Partial<Awaited<ReturnType<typeof findTowns>>> & { query?: string }} */ ({}),
-  );
-  useEffect(() => {
-    if (query === '') return undefined;
-    let wanted = true;
-    const pause = setTimeout(async () => {
-      const found = await findTowns(query);
-      if (wanted) setAnswer({ ...found, query });
-    }, PAUSE_MS);
-    return () => {
-      wanted = false;
-      clearTimeout(pause);
-    };
-  }, [findTowns, query]);
-  const { towns = [], failure } = query === '' ? {} : answer;
-  return { towns, failure, settled: query !== '' && answer.query === query };
-}
 
 /**
  * The state of a `PlaceSearch`.
@@ -132,7 +110,7 @@ export function PlaceSearch({ search, onTown, onPin, onSubmit, autoFocus }) {
               key={index}
               icon="map-pin"
               label={townName(town, format.locale)}
-              value={town.postalCode ?? town.adminName1}
+              value={town.postalCode ?? regionName(town, format.locale)}
               onPress={() => choose(town)}
             />
           ))}
