@@ -52,10 +52,22 @@ const useStyles = themed((colors) => ({
  * @property {boolean} [disabled]
  * @property {boolean} [busy] Shows a spinner and ignores taps.
  * @property {boolean} [grow]
+ * @property {boolean} [counts]
  */
 
 /** @param {ButtonProps} props */
-export function Button({ label, onPress, kind = 'primary', icon, figure, small, disabled, busy, grow }) {
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  figure,
+  small,
+  disabled,
+  busy,
+  grow,
+  counts,
+}) {
   const styles = useStyles();
   const colors = useColors();
   const ink = disabled ? 'muted' : INK[kind];
@@ -64,6 +76,7 @@ export function Button({ label, onPress, kind = 'primary', icon, figure, small, 
     <Tap
       onPress={() => !busy && onPress()}
       disabled={disabled}
+      counts={counts}
       aria-busy={busy}
       style={[
         styles.button,

@@ -135,7 +135,7 @@ test('a slot chosen with the order is stored, and shows on its row', async (t) =
   await app.tap(/^Slot/);
   await app.page
     .getByRole('dialog')
-    .getByRole('radio', { name: /^\d\d:\d\d/ })
+    .getByRole('radio', { name: /\d\d:\d\d/ })
     .last()
     .click();
   await app.tap('Choose this slot');
