@@ -1,13 +1,13 @@
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import { openingAt, rangesOn, runOn } from '../../utils/hours/opening.js';
-import { WEEKDAYS } from '../../utils/hours/week.js';
+import { WEEKDAYS, weekdaysIn } from '../../utils/hours/week.js';
 import { addDays, dayOf, daysBetween, formatDay, formatTime, instantAt } from '../../utils/time.js';
 import { isolate } from './index';
 
 /** @import { Timetable } from '../../utils/hours/opening.js' */
 /** @import { Range } from '../../utils/hours/week.js' */
-/** @import { Hours, Weekday } from '../../utils/types.js' */
+/** @import { Hours, SpecialHours, Weekday } from '../../utils/types.js' */
 /** @import { Words } from './useWords' */
 
 /** Until this hour, a close still belongs to the evening before. */
@@ -73,4 +73,11 @@ export function weekLines(words, hours, weekdays = WEEKDAYS) {
     const names = [...new Set([first, last])].map((weekday) => words.t(`hours.shortDays.${weekday}`));
     return `${names.join('–')} ${rangesText(words, ranges)}`;
   });
+}
+
+/** A run's dates, then its week. @param {Words} words @param {SpecialHours} run */
+export function runLines(words, run) {
+  const [from, to] = [run.from, run.to].map(words.format.day);
+  const dates = from === to ? from : words.t('hours.special.dates', { from, to });
+  return [dates, ...weekLines(words, run.hours, weekdaysIn(run))];
 }

@@ -178,3 +178,15 @@ for (const deaf of [false, true]) {
     );
   });
 }
+
+test('a run that another device changed too is replaced only by a second Save', async (t) => {
+  const works = { name: 'Works', from: DAY, to: DAY, hours: daily() };
+  const { owner, app, save } = await openHours(t, { specialHours: [works] });
+  await app.tap(/^Works/);
+  await app.fill({ 'Last day': addDays(DAY, 2) });
+  await owner.patch('/store', { specialHours: [{ ...works, hours: daily(['10:00', '12:00']) }] });
+  await app.tap('Save');
+  await app.see(/^This was changed meanwhile/);
+  await app.seeInView(/^Changed meanwhile to: Works · .* · 10:00–12:00$/);
+  assert.deepEqual((await save()).specialHours, [{ ...works, to: addDays(DAY, 2) }]);
+});

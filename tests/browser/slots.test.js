@@ -80,7 +80,7 @@ test("the chips are the day's slots at the chosen length, around its break", asy
 test('a slot that runs past closing is mended in a tap, with its fields still in view', async (t) => {
   const { app, save } = await openSchedule(t, { hours: daily(['08:00', '21:00']) });
   await chooseDay(app);
-  await app.field('Start').pressSequentially('20h15');
+  await app.fill({ Start: '20h15' });
   assert.equal(await app.field('End').inputValue(), '20:45');
   await app.fill({ End: '٢١:٣٠' });
   await app.see('The store closes at 21:00.');
@@ -155,14 +155,14 @@ test("the offer goes by the server's clock, and moves on as time passes", async 
   assert.deepEqual(await save(), slotAt('09:00', '09:30', NEXT_DAY));
 });
 
-test('hours that this device has not heard of are enforced by the server, at the field', async (t) => {
+test('hours that this device has not heard of are enforced by the server, and then explained', async (t) => {
   const { owner, app, order } = await openSchedule(t, { hours: NINE_TO_SIX }, { deaf: true });
   await chooseDay(app);
   await app.choose(/17:00–17:30/);
   await app.page.waitForLoadState('networkidle');
   await owner.patch('/store', { hours: daily(['09:00', '13:00']) });
   await app.tap('Save the slot');
-  await app.seeInView('This is outside the opening hours.');
+  await app.seeInView('The store closes at 13:00.');
   assert.equal(await order.state(), null);
 });
 

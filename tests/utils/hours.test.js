@@ -200,6 +200,20 @@ test("two devices' changes to different days are both kept, and to one day clash
   assert.deepEqual(mergeHours(week(), week({ mon: late }), hoursValues(storeOf(null))).clashes, ['hours']);
 });
 
+test('a run that both devices wrote clashes, and any other is kept', () => {
+  const runs = (...list) => hoursValues(storeOf(null, ...list));
+  const [eid, longer, later] = ['09', '10', '11'].map((last) => run('Eid', '2027-03-09', `2027-03-${last}`));
+  const works = run('Works', '2027-03-09', '2027-03-09');
+  assert.deepEqual(mergeHours(runs(eid), runs(longer), runs(later, works)), {
+    values: runs(longer, works),
+    clashes: ['specialHours'],
+  });
+  assert.deepEqual(mergeHours(runs(eid), runs(eid, works), runs(later)), {
+    values: runs(later, works),
+    clashes: [],
+  });
+});
+
 test('a short run has only its own weekdays, and one of a single day moves whole', () => {
   assert.deepEqual(weekdaysIn({ from: '2027-01-09', to: '2027-01-11' }), ['sat', 'sun', 'mon']);
   assert.equal(weekdaysIn({ from: '2027-01-09', to: '2027-02-09' })[0], 'mon');

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact.js';
+import differenceWith from 'lodash/differenceWith.js';
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
 import { record } from '../fields.js';
@@ -90,15 +91,40 @@ export function withBreak(ranges) {
   return [...ranges.slice(0, -1), [last[0], timeOf(pause.from)], [timeOf(pause.to), last[1]]];
 }
 
-/** Changes to different days of the week are both kept. @param {HoursValues} base @param {HoursValues} mine @param {HoursValues} theirs */
-export function mergeHours(base, mine, theirs) {
-  const whole = mergeValues(base, mine, theirs);
-  const [before, own, other] = [base.hours, mine.hours, theirs.hours];
-  if (!before || !own || !other) return whole;
+/** Changes to different days are both kept. @param {WeekValues} base @param {WeekValues} mine @param {WeekValues} theirs */
+function mergeWeeks(base, mine, theirs) {
+  const hours = eachWeekday((day) => (isEqual(mine[day], base[day]) ? theirs[day] : mine[day]));
+  const clash = WEEKDAYS.some((day) => !isEqual(theirs[day], base[day]) && !isEqual(theirs[day], hours[day]));
+  return { hours, clash };
+}
 
-  const hours = eachWeekday((day) => (isEqual(own[day], before[day]) ? other[day] : own[day]));
-  const clash = WEEKDAYS.some((day) => !isEqual(other[day], before[day]) && !isEqual(other[day], hours[day]));
-  return { values: { ...whole.values, hours }, clashes: clash ? ['hours'] : [] };
+/** @param {RunValues[]} runs @param {RunValues[]} others */
+export const runsNotIn = (runs, others) => differenceWith(runs, others, isEqual);
+
+/**
+ * Their versions of a run that I wrote too: it has the same name, on dates that meet. Kept beside mine, it could
+ * hold in its place.
+ * @param {RunValues[]} base
+ * @param {RunValues[]} mine
+ * @param {RunValues[]} theirs
+ */
+const rivalRuns = (base, mine, theirs) =>
+  runsNotIn(theirs, [...base, ...mine]).filter(({ name, from, to }) =>
+    runsNotIn(mine, base).some((own) => own.name === name && own.from <= to && from <= own.to),
+  );
+
+/** As `mergeValues`, but by the day and by the run. @param {HoursValues} base @param {HoursValues} mine @param {HoursValues} theirs */
+export function mergeHours(base, mine, theirs) {
+  const { values, clashes } = mergeValues(base, mine, theirs);
+  const { hours, clash } =
+    base.hours && mine.hours && theirs.hours
+      ? mergeWeeks(base.hours, mine.hours, theirs.hours)
+      : { hours: values.hours, clash: clashes.includes('hours') };
+  const rivals = rivalRuns(base.specialHours, mine.specialHours, theirs.specialHours);
+  return {
+    values: { hours, specialHours: runsNotIn(values.specialHours, rivals) },
+    clashes: compact([clash && 'hours', rivals.length > 0 && 'specialHours']),
+  };
 }
 
 /** The week as it would be stored, without the ranges that cannot be read. @param {WeekValues} week */

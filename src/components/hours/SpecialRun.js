@@ -17,7 +17,7 @@ import {
   withFirstDay,
 } from '../../../utils/forms/hoursForm.js';
 import { weekdaysIn } from '../../../utils/hours/week.js';
-import { weekLines } from '../../i18n/hours';
+import { runLines } from '../../i18n/hours';
 import { useWords } from '../../i18n/useWords';
 import { WeekEditor } from './WeekEditor';
 
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({ summary: { paddingVertical: space.xs } });
 /** @param {{ run: RunValues, today: string }} props */
 export function RunSummary({ run, today }) {
   const words = useWords();
-  const { t, format } = words;
+  const { t } = words;
   const { name, from, to } = run;
   return (
     <Stack style={styles.summary}>
@@ -40,12 +40,7 @@ export function RunSummary({ run, today }) {
         {from <= today && today <= to && <Badge tone="success" label={t('hours.special.underWay')} />}
       </Row>
       <Text size="small" color="muted">
-        {from === to
-          ? format.day(from)
-          : t('hours.special.dates', { from: format.day(from), to: format.day(to) })}
-      </Text>
-      <Text size="small" color="muted">
-        {weekLines(words, readableWeek(run.hours), weekdaysIn(run)).join('\n')}
+        {runLines(words, { ...run, hours: readableWeek(run.hours) }).join('\n')}
       </Text>
     </Stack>
   );

@@ -2,12 +2,13 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
+import { space } from '@kit/theme';
 import { withEnd, withStart } from '../../../utils/forms/slotForm.js';
 import { formatTime } from '../../../utils/time.js';
 import { useWords } from '../../i18n/useWords';
 import { TimeField } from '../hours/TimeField';
 
-const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ fields: { alignItems: 'flex-start', paddingBottom: space.sm } });
 
 /** A start and an end to type. @param {{ form: import('./useSlotForm').SlotForm }} props */
 export function FreeTimes({ form }) {

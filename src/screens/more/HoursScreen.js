@@ -18,11 +18,12 @@ import {
   isClosedAllWeek,
   mergeHours,
   readHours,
+  runsNotIn,
   weekValues,
 } from '../../../utils/forms/hoursForm.js';
 import { usualHours } from '../../../utils/hours/usual.js';
 import { dayOf } from '../../../utils/time.js';
-import { weekLines } from '../../i18n/hours';
+import { runLines, weekLines } from '../../i18n/hours';
 import { useWords } from '../../i18n/useWords';
 import { useChangeStoreMutation } from '../../state/accountApi';
 import { useWrite } from '../../state/useWrite';
@@ -32,7 +33,7 @@ import { SaveFooter } from '../SaveFooter';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { Waiting } from '../Waiting';
 
-/** @import { WeekValues } from '../../../utils/forms/hoursForm.js' */
+/** @import { HoursValues, WeekValues } from '../../../utils/forms/hoursForm.js' */
 
 /** @param {{ store: import('../../../utils/types.js').Store }} props */
 function HoursEditor({ store }) {
@@ -46,11 +47,20 @@ function HoursEditor({ store }) {
     toValues: hoursValues,
     read: readHours,
     merge: mergeHours,
-    show: (_name, { hours }) => (hours ? weekLines(words, hours).join(' · ') : ''),
+    show: (name, theirs) => linesOf(name, theirs).join(' · '),
   });
   const { close } = useLeaveGuard(form);
   const { hours } = form.values;
   const [removed, setRemoved] = useState(/** @type {WeekValues | null} */ (null));
+
+  /** What another device stored in place of what is on screen. @param {string} name @param {HoursValues} theirs @returns {string[]} */
+  function linesOf(name, theirs) {
+    if (name === 'hours') return theirs.hours ? weekLines(words, theirs.hours) : [];
+    return runsNotIn(theirs.specialHours, form.values.specialHours).flatMap((run) => [
+      run.name,
+      ...runLines(words, run),
+    ]);
+  }
 
   function unset() {
     setRemoved(hours);
