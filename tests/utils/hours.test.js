@@ -205,7 +205,7 @@ test('a run that both devices wrote clashes, and any other is kept', () => {
   const [eid, longer, later] = ['09', '10', '11'].map((last) => run('Eid', '2027-03-09', `2027-03-${last}`));
   const works = run('Works', '2027-03-09', '2027-03-09');
   assert.deepEqual(mergeHours(runs(eid), runs(longer), runs(later, works)), {
-    values: runs(longer, works),
+    values: runs(works, longer),
     clashes: ['specialHours'],
   });
   assert.deepEqual(mergeHours(runs(eid), runs(eid, works), runs(later)), {
