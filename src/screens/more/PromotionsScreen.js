@@ -1,3 +1,81 @@
-export function PromotionsScreen() {
-  return null;
+import noop from 'lodash/noop';
+import { useConfirm } from '@kit/Confirm';
+import { Body, Screen } from '@kit/Screen';
+import { PagedList } from '@shop/PagedList';
+import { PromotionRow } from '@shop/promotions/PromotionRow';
+import { useStandings } from '@shop/promotions/useStandings';
+import { LIMITS } from '../../../utils/limits.js';
+import { useWords } from '../../i18n/useWords';
+import { useOnline } from '../../state/hooks';
+import { useAreas, usePromotions } from '../../state/termsApi';
+import { AddButton, BackHeader } from '../headers';
+import { Waiting } from '../Waiting';
+
+/** @param {import('../routes').ScreenProps<'Promotions'>} props */
+export function PromotionsScreen({ navigation }) {
+  const { t, format } = useWords();
+  const confirm = useConfirm();
+  const online = useOnline();
+  const { areas, ...areasQuery } = useAreas();
+  const { promotions, ...promotionsQuery } = usePromotions({ fresh: true });
+  const rows = useStandings(promotions, areas);
+  const failure = promotionsQuery.failure ?? areasQuery.failure;
+  const refetch = () => Promise.all([areasQuery.refetch(), promotionsQuery.refetch()]);
+
+  if (!rows || !areas) return <Waiting title={t('promotions.title')} failure={failure} onRetry={refetch} />;
+
+  const add = () =>
+    rows.length < LIMITS.promotions
+      ? navigation.navigate('PromotionEdit')
+      : confirm({
+          title: t('promotions.add'),
+          message: t('promotions.full', { limit: format.whole(LIMITS.promotions) }),
+          yes: t('common.done'),
+        });
+
+  /** @type {Pick<import('@kit/EmptyState').EmptyStateProps, 'hint' | 'action'>} */
+  const firstStep =
+    areas.length === 0
+      ? {
+          hint: t('promotions.areaFirst'),
+          action: {
+            label: t('promotions.toAreas'),
+            icon: 'map',
+            onPress: () => navigation.navigate('Areas'),
+          },
+        }
+      : {
+          hint: t('promotions.emptyHint'),
+          action: { label: t('promotions.add'), icon: 'plus', disabled: !online, onPress: add },
+        };
+
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title={t('promotions.title')}
+          actions={rows.length > 0 && <AddButton label={t('promotions.addShort')} onPress={add} />}
+        />
+      }
+    >
+      <Body>
+        <PagedList
+          list={{
+            items: rows,
+            complete: true,
+            failure,
+            refetch,
+            outdated: false,
+            hasMore: false,
+            fetching: false,
+            fetchMore: noop,
+          }}
+          renderItem={({ item }) => (
+            <PromotionRow standing={item} onOpen={(id) => navigation.navigate('PromotionEdit', { id })} />
+          )}
+          empty={{ icon: 'percent', title: t('promotions.empty'), ...firstStep }}
+        />
+      </Body>
+    </Screen>
+  );
 }
