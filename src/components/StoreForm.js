@@ -1,36 +1,23 @@
+import { useState } from 'react';
 import { Select } from '@kit/Select';
 import { TextField } from '@kit/TextField';
 import { BUSINESS_TYPES } from '../../utils/choices.js';
-import { check } from '../../utils/fields.js';
-import { formatPhone } from '../../utils/phone.js';
-import { storeSchema } from '../../utils/schemas.js';
+import { readCodeOrTown } from '../../utils/forms/storeForm.js';
 import { useWords } from '../i18n/useWords';
 import { PhoneField } from './forms/fields';
-import { useEditForm } from './forms/useEditForm';
+import { PinField } from './places/PinField';
+import { useTowns } from './places/useTowns';
+import { townName } from './places/townName';
 
-/** @param {import('../../utils/types.js').Store} [store] */
-const storeValues = (store) => ({
-  name: store?.name ?? '',
-  businessType: store?.businessType ?? /** @type {const} */ (''),
-  phone: store ? formatPhone(store.phone) : '',
-  address: store?.address ?? '',
-});
+/**
+ * @typedef {Pick<
+ *   import('./forms/useForm').Form<import('../../utils/forms/storeForm.js').StoreValues>,
+ *   'values' | 'field' | 'errorAt' | 'set'
+ * >} StoreForm
+ */
 
-/** @param {import('../../utils/types.js').Store} [store] */
-export function useStoreForm(store) {
-  const { t } = useWords();
-  return useEditForm(store, {
-    toValues: storeValues,
-    read: (values) => check(storeSchema, { ...values, businessType: values.businessType || undefined }),
-    show: (name, values) =>
-      name === 'businessType' && values.businessType
-        ? t(`store.types.${values.businessType}`)
-        : values[/** @type {keyof typeof values} */ (name)],
-  });
-}
-
-/** @param {{ form: ReturnType<typeof useStoreForm> }} props */
-export function StoreForm({ form }) {
+/** @param {{ form: StoreForm }} props */
+export function IdentityFields({ form }) {
   const { t } = useWords();
   return (
     <>
@@ -45,7 +32,45 @@ export function StoreForm({ form }) {
         onChange={(type) => form.set('businessType', type)}
       />
       <PhoneField label={t('store.phone')} autoComplete="tel" {...form.field('phone')} />
+    </>
+  );
+}
+
+/** @param {{ form: StoreForm, setting: import('../state/useMapSetting').MapSetting }} props */
+export function PlaceFields({ form, setting }) {
+  const { t, format } = useWords();
+  const { postalCode, lat, lng } = form.values;
+  // The map opens on a stored pin, and leaves it only for a code that is typed afterwards.
+  const [pinnedCode] = useState(lat === null ? undefined : postalCode);
+  const query = postalCode === pinnedCode ? '' : readCodeOrTown(postalCode).query;
+  const { towns, settled, failure } = useTowns(setting.findTowns, query);
+  const town = settled ? towns?.[0] : undefined;
+
+  function lookupText() {
+    if (town) return t('store.townFound', { town: townName(town, format.locale) });
+    return t(settled && !failure ? 'store.townUnknown' : 'store.postalCodeHint');
+  }
+
+  return (
+    <>
       <TextField label={t('store.address')} multiline {...form.field('address')} />
+      <TextField
+        label={t('store.postalCode')}
+        hint={lookupText()}
+        autoComplete="postal-code"
+        autoCorrect={false}
+        {...form.field('postalCode')}
+      />
+      <PinField
+        setting={setting}
+        around={town}
+        value={lat === null || lng === null ? null : { lat, lng }}
+        error={form.errorAt('lat') ?? form.errorAt('lng')}
+        onChange={(pin) => {
+          form.set('lat', pin?.lat ?? null);
+          form.set('lng', pin?.lng ?? null);
+        }}
+      />
     </>
   );
 }

@@ -28,6 +28,7 @@ test("a language chosen in More outranks the phone's, and reaches the server", a
   const owner = await signedInOwner();
   const { unmount } = launch();
   await tap('More', 'tab');
+  await tap(/Language/);
   await tap('Français', 'radio');
   await waitFor(async () => expect((await owner.get('/profile')).locale).toBe('fr'));
   unmount();

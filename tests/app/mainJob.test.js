@@ -18,8 +18,11 @@ test('a new owner signs up, adds a product, and takes an order from arrival to h
   await tap('Create an account');
   await fill({ 'Your name': 'Owner', Email: email, Password: PASSWORD });
   await tap('Create my account');
-  await fill({ 'Store name': 'Hanout', Phone: '06 00 00 00 09', Address: 'Fès' });
+  await fill({ 'Store name': 'Hanout', Phone: '06 00 00 00 09' });
   fireEvent(screen.UNSAFE_getByType(PickerSelect), 'valueChange', 'grocery');
+  await tap('Next');
+  await fill({ Address: 'Fès' });
+  await tap('Next');
   await tap('Open my store');
   await tap('Products', 'tab');
   await see('No products yet');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Client, PASSWORD, STORE, signUp, signInBeside, line } from '../support/client.js';
+import { Client, PASSWORD, signInBeside, line } from '../support/client.js';
+import { fillStoreSetup } from '../support/browser/jobs/store.js';
 import { setUpShops } from '../support/browser/shop.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { until, untilEqual } from '../support/until.js';
@@ -15,8 +16,7 @@ test('a new owner signs up, adds a product, and takes an order from arrival to h
   await app.tap('Créer un compte');
   await app.fill({ 'Votre nom': 'Gérant', 'E-mail': ' Shop@Example.com', 'Mot de passe': PASSWORD });
   await app.tap('Créer mon compte');
-  await app.fill({ 'Nom de la boutique': 'Hanout', Téléphone: '٠٦ ٠٠ ٠٠ ٠٠ ٠٩', Adresse: 'Fès' });
-  await app.field('Type de commerce').selectOption('Épicerie');
+  await fillStoreSetup(app, { locale: 'fr', phone: '٠٦ ٠٠ ٠٠ ٠٠ ٠٩' });
   await app.tap('Ouvrir ma boutique');
   await app.tab('Produits');
   await app.see('Aucun produit pour l’instant');
@@ -69,28 +69,15 @@ test('a device in another language gets French', async (t) => {
 test('a language chosen offline lasts, and reaches the server later', async (t) => {
   const { owner, start } = await newShop(t);
   const app = await start({ path: '/more' });
-  await app.see('Edit details');
+  await app.see('Settings');
   await app.context.setOffline(true);
+  await app.tap(/^Language/);
   await app.choose('العربية');
-  await app.see('متجري');
+  await app.see('الإعدادات');
   await app.context.setOffline(false);
   await untilEqual(localeOf(owner), 'ar');
   await app.page.reload();
-  await app.see('متجري');
-});
-
-test("the store's details are changed from More", async (t) => {
-  const { owner, start } = await newShop(t);
-  const app = await start({ path: '/more' });
-  await app.tap('Edit details');
-  await app.fill({ 'Store name': 'Dar Atay', Phone: '0600' });
-  await app.tap('Save');
-  await app.see(/^Enter a full phone number/);
-  await app.fill({ Phone: '00212 600000002' });
-  await app.tap('Save');
-  await app.see('Store details saved');
-  await app.see('Dar Atay');
-  assert.equal((await owner.get('/store')).phone, '+212600000002');
+  await app.see('الإعدادات');
 });
 
 test('a session that the server ends signs the app out', async (t) => {
@@ -161,16 +148,4 @@ test('a locked-out owner is told how long the lock lasts', async (t) => {
   await app.fill({ Email: guess.email, Password: guess.password });
   await app.tap('Sign in');
   await app.see('Too many attempts. Try again in 15 minutes.');
-});
-
-test('a store set up on another device meanwhile is opened, and the owner is told', async (t) => {
-  const user = await signUp(shared.server.url);
-  const app = await open(t, { account: { token: user.token, profile: await user.get('/profile') } });
-  await app.fill({ 'Store name': 'Hanout', Phone: '0600000009', Address: 'Fès' });
-  await app.field('Type of business').selectOption('Grocery');
-  await user.post('/store', STORE);
-  await app.tap('Open my store');
-  await app.see(/What you typed here was not saved/);
-  await app.tap('Open my store');
-  await app.see(STORE.name);
 });

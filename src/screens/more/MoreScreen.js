@@ -1,26 +1,72 @@
+import { useState } from 'react';
+import { Awning } from '@kit/Awning';
 import { Button } from '@kit/Button';
-import { Card } from '@kit/Card';
+import { Divider } from '@kit/Card';
 import { useConfirm } from '@kit/Confirm';
+import { Dialog } from '@kit/Dialog';
 import { Header } from '@kit/Header';
+import { MenuRow } from '@kit/ListRow';
 import { Page } from '@kit/Page';
 import { Screen } from '@kit/Screen';
-import { Detail } from '@shop/Detail';
+import { Row } from '@kit/Stack';
+import { StarShape } from '@kit/Star';
 import { LanguageChoice } from '@shop/LanguageChoice';
-import { Pending } from '@shop/Pending';
+import { MenuGroup } from '@shop/more/MenuGroup';
+import { areasText, runningText } from '@shop/more/menuText';
+import { MenuTile } from '@shop/more/MenuTile';
+import { useStandings } from '@shop/promotions/useStandings';
+import { useServerClock } from '@shop/slots/useServerClock';
+import { LANGUAGE_NAMES } from '../../i18n';
+import { openingText } from '../../i18n/hours';
 import { useWords } from '../../i18n/useWords';
-import { useAppDispatch, useOnline, useProfile } from '../../state/hooks';
+import { useAppDispatch, useProfile } from '../../state/hooks';
 import { chooseLanguage } from '../../state/language';
 import { signedOut } from '../../state/session';
+import { useAreas, usePromotions } from '../../state/termsApi';
 import { useStore } from '../../state/views';
 
-/** @param {import('../routes').TabProps} props */
-export function MoreScreen({ navigation }) {
+const SIGN = (
+  <StarShape size={28} color="onHeader">
+    <StarShape size={16} color="header" />
+  </StarShape>
+);
+
+function Language() {
   const { t, format } = useWords();
+  const dispatch = useAppDispatch();
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <MenuRow
+        icon="globe"
+        label={t('common.language')}
+        value={LANGUAGE_NAMES[format.locale]}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Dialog
+          title={t('common.language')}
+          onClose={close}
+          actions={<Button kind="quiet" label={t('common.close')} onPress={close} />}
+        >
+          <LanguageChoice
+            onChoose={(locale) => {
+              close();
+              dispatch(chooseLanguage(locale));
+            }}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+function Account() {
+  const { t } = useWords();
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
-  const online = useOnline();
   const profile = useProfile();
-  const { store, failure, refetch } = useStore();
 
   async function signOut() {
     const question = {
@@ -34,33 +80,66 @@ export function MoreScreen({ navigation }) {
   }
 
   return (
-    <Screen inTabs header={<Header title={t('more.title')} />}>
-      <Page>
-        <Card title={t('more.store')}>
-          {store ? (
-            <>
-              <Detail icon="home" label={t(`store.types.${store.businessType}`)} value={store.name} />
-              <Detail icon="phone" label={t('store.phone')} value={format.phone(store.phone)} />
-              <Detail icon="map-pin" label={t('store.address')} value={store.address} />
-              <Button
-                kind="secondary"
-                icon="edit-2"
-                label={t('more.edit')}
-                disabled={!online}
-                onPress={() => navigation.navigate('StoreEdit')}
-              />
-            </>
-          ) : (
-            <Pending failure={failure} onRetry={refetch} />
-          )}
-        </Card>
-        <Card title={t('common.language')}>
-          <LanguageChoice onChoose={(locale) => dispatch(chooseLanguage(locale))} />
-        </Card>
-        <Card title={t('more.account')}>
-          {profile && <Detail icon="user" label={profile.displayName} value={profile.email} />}
-          <Button kind="danger" icon="log-out" label={t('more.signOut')} onPress={signOut} />
-        </Card>
+    <MenuGroup rows title={t('more.account')}>
+      {profile && <MenuRow icon="user" label={profile.displayName} value={profile.email} />}
+      <Divider />
+      <MenuRow danger icon="log-out" label={t('more.signOut')} onPress={signOut} />
+    </MenuGroup>
+  );
+}
+
+/** @param {import('../routes').TabProps} props */
+export function MoreScreen({ navigation }) {
+  const words = useWords();
+  const { t } = words;
+  const now = useServerClock();
+  const { store } = useStore();
+  const { areas } = useAreas();
+  const standings = useStandings(usePromotions().promotions, areas);
+
+  return (
+    <Screen inTabs header={<Header mark={SIGN} title={store?.name ?? t('more.title')} />}>
+      <Page banner={<Awning />}>
+        <MenuGroup title={t('more.shop')}>
+          <Row even wrap>
+            <MenuTile
+              half
+              icon="home"
+              tone="mint"
+              label={t('more.details')}
+              state={t(store?.lat === null ? 'more.noPin' : 'more.detailsHint')}
+              onPress={() => navigation.navigate('StoreEdit')}
+            />
+            <MenuTile
+              half
+              icon="clock"
+              tone="saffron"
+              label={t('more.hours')}
+              state={store && openingText(words, store, now)}
+              onPress={() => navigation.navigate('Hours')}
+            />
+          </Row>
+        </MenuGroup>
+        <MenuGroup title={t('more.delivery')}>
+          <MenuTile
+            icon="map"
+            tone="teal"
+            label={t('more.areas')}
+            state={areas && areasText(words, areas)}
+            onPress={() => navigation.navigate('Areas')}
+          />
+          <MenuTile
+            icon="percent"
+            tone="clay"
+            label={t('promotions.title')}
+            state={standings && runningText(words, standings)}
+            onPress={() => navigation.navigate('Promotions')}
+          />
+        </MenuGroup>
+        <MenuGroup rows title={t('more.settings')}>
+          <Language />
+        </MenuGroup>
+        <Account />
       </Page>
     </Screen>
   );

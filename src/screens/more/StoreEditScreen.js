@@ -1,25 +1,47 @@
 import pick from 'lodash/pick';
-import { Card } from '@kit/Card';
 import { Page } from '@kit/Page';
 import { Screen } from '@kit/Screen';
 import { useToast } from '@kit/Toast';
-import { Pending } from '@shop/Pending';
-import { StoreForm, useStoreForm } from '@shop/StoreForm';
+import { useEditForm } from '@shop/forms/useEditForm';
+import { IdentityFields, PlaceFields } from '@shop/StoreForm';
+import { STORE_LINKS, readStore, storeValues } from '../../../utils/forms/storeForm.js';
+import { formatPin } from '../../../utils/places/typedPlace.js';
 import { useWords } from '../../i18n/useWords';
 import { useChangeStoreMutation } from '../../state/accountApi';
+import { useMapSetting } from '../../state/useMapSetting';
 import { useWrite } from '../../state/useWrite';
 import { useStore } from '../../state/views';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';
 import { useLeaveGuard } from '../useLeaveGuard';
+import { Waiting } from '../Waiting';
 
-/** @param {{ store: import('../../../utils/types.js').Store }} props */
+/** @import { Store } from '../../../utils/types.js' */
+
+/** @param {Store} store */
+function useStoreForm(store) {
+  const { t } = useWords();
+  return useEditForm(store, {
+    toValues: storeValues,
+    read: readStore,
+    linked: STORE_LINKS,
+    show(name, { lat, lng, businessType, ...texts }) {
+      if (name === 'businessType') return businessType && t(`store.types.${businessType}`);
+      if (name === 'lat' || name === 'lng')
+        return lat === null || lng === null ? '' : formatPin({ lat, lng });
+      return texts[/** @type {keyof typeof texts} */ (name)];
+    },
+  });
+}
+
+/** @param {{ store: Store }} props */
 function StoreEditor({ store }) {
   const { t } = useWords();
   const toast = useToast();
   const write = useWrite();
   const [changeStore] = useChangeStoreMutation();
   const form = useStoreForm(store);
+  const setting = useMapSetting();
   const { close } = useLeaveGuard(form);
 
   const save = () =>
@@ -43,9 +65,8 @@ function StoreEditor({ store }) {
       footer={<SaveFooter failure={form.failure} saving={form.saving} onSave={save} />}
     >
       <Page>
-        <Card>
-          <StoreForm form={form} />
-        </Card>
+        <IdentityFields form={form} />
+        <PlaceFields form={form} setting={setting} />
       </Page>
     </Screen>
   );
@@ -54,10 +75,9 @@ function StoreEditor({ store }) {
 export function StoreEditScreen() {
   const { t } = useWords();
   const { store, failure, refetch } = useStore();
-  if (store) return <StoreEditor store={store} />;
-  return (
-    <Screen header={<BackHeader title={t('more.store')} />}>
-      <Pending failure={failure} onRetry={refetch} />
-    </Screen>
+  return store ? (
+    <StoreEditor store={store} />
+  ) : (
+    <Waiting title={t('more.store')} failure={failure} onRetry={refetch} />
   );
 }

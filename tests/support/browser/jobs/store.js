@@ -1,18 +1,30 @@
+import { textsIn } from '../../../../src/i18n/texts/index.js';
 import { signUp } from '../../client.js';
+
+/** Goes through Store setup in the app's language, and stops on the last step, before "Open my store". */
+export async function fillStoreSetup(app, fields) {
+  const { name = 'Hanout', businessType = 'grocery', phone = '0600000009', address = 'Fès' } = fields ?? {};
+  const { store } = textsIn(fields?.locale ?? 'en');
+  await app.fill({ [store.name]: name, [store.phone]: phone });
+  await app.field(store.businessType).selectOption(store.types[businessType]);
+  await app.tap(store.next);
+  await app.fill({ [store.address]: address, [store.postalCode]: fields?.postalCode ?? '' });
+  await fields?.onPlace?.();
+  await app.tap(store.next);
+  await app.button(store.open).waitFor();
+}
 
 export const STORE_JOBS = {
   'Store setup': {
     route: 'POST /store',
     entry: true,
+    creates: true,
     async arrange(owner) {
       const user = await signUp(owner.url);
       const account = { token: user.token, profile: await user.get('/profile') };
       return { account, state: async () => (await user.send('GET', '/store')).body.name };
     },
-    async fillIn(app) {
-      await app.fill({ 'Store name': 'Hanout', Phone: '0600000009', Address: 'Fès' });
-      await app.field('Type of business').selectOption('Grocery');
-    },
+    fillIn: (app) => fillStoreSetup(app),
     taps: ['Open my store'],
     states: [undefined, 'Hanout'],
     saved: 'No orders yet',
