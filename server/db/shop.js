@@ -55,8 +55,8 @@ export class ShopReader {
 
 /**
  * The same view inside a transaction, where it can also write. To rule out deadlocks, a command takes its locks
- * in this order: idempotency key, order, customer, products by id, category, images by id, the store's row.
- * That last lock also guards the store's areas and promotions.
+ * in this order: idempotency key, order, customer, products by id, category, images by id, the store's row,
+ * promotion. The lock on the store's row also guards the terms of its areas and promotions.
  */
 export class ShopWriter extends ShopReader {
   #db;

@@ -72,6 +72,8 @@
  * @property {string | null} product_ids JSON. Null is all products.
  * @property {Flag} active
  * @property {string} created_at No two of a store's are the same.
+ * @property {Generated<number>} order_count Its delivered orders.
+ * @property {Generated<number>} saved What it took off those.
  */
 
 /** @typedef {{ id: string, store_id: string, key: string, name: string }} Categories */

@@ -1,18 +1,8 @@
+import { countGivenAway } from '../promotions/givenAway.js';
 import { timeNow } from '../time.js';
 import { pinAndSlotColumns, termColumns } from './placing.js';
 
 /** @import { Order } from '../../utils/types.js' */
-
-/**
- * Tells the owner's devices of a new or changed order, and of a promotion whose figures it has just raised.
- * @param {import('../db/shop.js').ShopWriter} shop
- * @param {import('../../utils/types.js').OrderEvent['type']} type
- * @param {Order} order
- */
-export function announceOrder(shop, type, { id, status, promotionId }) {
-  shop.announce(type, [id]);
-  if (status === 'delivered' && promotionId) shop.announce('promotions.changed', [promotionId]);
-}
 
 /**
  * The only code that changes a placed order's row. It raises the version and tells the owner's devices.
@@ -37,6 +27,7 @@ export async function changeOrder(shop, order, change) {
     })
     .where('id', '=', order.id)
     .execute();
-  announceOrder(shop, 'order.updated', changed);
+  if (change.status === 'delivered') await countGivenAway(shop, changed);
+  shop.announce('order.updated', [order.id]);
   return changed;
 }

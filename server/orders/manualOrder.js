@@ -3,11 +3,11 @@ import { quoteOrder } from '../../utils/quote.js';
 import { findOrAddCustomer, readCustomer } from '../customers/customers.js';
 import { rememberLastPlace } from '../customers/lastPlace.js';
 import { Refusal, found, invalid } from '../errors.js';
+import { countGivenAway } from '../promotions/givenAway.js';
 import { readShelf, takeStock } from '../stock/shelf.js';
 import { takeOrderNumbers } from '../stores/stores.js';
 import { readTerms } from '../stores/terms.js';
 import { timeNow } from '../time.js';
-import { announceOrder } from './changeOrder.js';
 import {
   frozenItems,
   frozenTerms,
@@ -121,6 +121,7 @@ export async function createManualOrder(shop, input) {
   };
   await insertOrder(shop, order);
   await takeStock(shop, order, shelf);
-  announceOrder(shop, 'order.created', order);
+  if (input.handOver) await countGivenAway(shop, order);
+  shop.announce('order.created', [order.id]);
   return order;
 }

@@ -1,6 +1,5 @@
 // The catalogue by what sells: the products in the most delivered orders of the last 30 days first, then the rest.
 import { sql } from 'kysely';
-import chunk from 'lodash/chunk.js';
 import { LRUCache } from 'lru-cache';
 import { setImmediate as giveWay } from 'node:timers/promises';
 import { MINUTE_MS, addDays, dayOf, startOfDay } from '../../utils/time.js';
@@ -10,6 +9,7 @@ import { MINUTE_MS, addDays, dayOf, startOfDay } from '../../utils/time.js';
 
 /** By product. A place's `rank` is its count of orders. @typedef {Map<string, Place>} Tally */
 /** @typedef {{ upTo: number, tally: Tally, ranking: Place[] }} History */
+/** @typedef {import('kysely').SelectQueryBuilder<import('../db/tables.js').Tables, 'products', {}>} Listed */
 
 const DAYS = 30;
 /** The newest orders are counted at each request, and the rest from a history that is kept this long. */
@@ -17,12 +17,12 @@ const [NEWEST_ORDERS, HISTORY_MS] = [200, 10 * MINUTE_MS];
 /** Few, since on SQLite every request waits while a query runs. */
 const [ORDERS_A_QUERY, PRODUCTS_A_QUERY] = [500, 500];
 
+/** @param {string} a @param {string} b */
+const compare = (a, b) => Number(a > b) - Number(a < b);
+
 /** @param {Place} a @param {Place} b */
 const byPopularity = (a, b) =>
   b.rank - a.rank || compare(a.nameKey ?? '', b.nameKey ?? '') || compare(a.id, b.id);
-
-/** @param {string} a @param {string} b */
-const compare = (a, b) => Number(a > b) - Number(a < b);
 
 /**
  * The products of the delivered orders numbered above `after`, up to `upTo`.
@@ -103,30 +103,34 @@ async function readRanking(shop) {
 }
 
 /**
+ * The best sellers usually fill a page. Where they do not, the list is a narrow one, and is read whole.
+ * @param {Listed} listed
+ * @param {Place[]} sold
+ * @param {number} count
+ */
+async function firstListed(listed, sold, count) {
+  /** @param {Listed} rows */
+  async function among(rows) {
+    const ids = new Set((await rows.select('id').execute()).map(({ id }) => id));
+    return sold.filter(({ id }) => ids.has(id)).slice(0, count);
+  }
+  if (sold.length === 0) return [];
+  const bestIds = sold.slice(0, PRODUCTS_A_QUERY).map(({ id }) => id);
+  const best = await among(listed.where('id', 'in', bestIds));
+  return best.length === count || bestIds.length === sold.length ? best : among(listed);
+}
+
+/**
  * The first places of a list by popularity. A product that did not sell has rank 0.
  * @param {ShopReader} shop
- * @param {import('kysely').SelectQueryBuilder<import('../db/tables.js').Tables, 'products', {}>} listed
+ * @param {Listed} listed
  * @param {{ after?: Place, count: number }} page
  */
 export async function popularPlaces(shop, listed, { after, count }) {
   const { ranking, hasSold } = await readRanking(shop);
-  /** @type {Place[]} */
-  const places = [];
-
   const sold = after ? ranking.filter((place) => byPopularity(after, place) < 0) : ranking;
-  for (const some of chunk(sold, PRODUCTS_A_QUERY)) {
-    const rows = await listed
-      .select('id')
-      .where(
-        'id',
-        'in',
-        some.map(({ id }) => id),
-      )
-      .execute();
-    const isListed = new Set(rows.map(({ id }) => id));
-    places.push(...some.filter(({ id }) => isListed.has(id)));
-    if (places.length >= count) return places.slice(0, count);
-  }
+  const places = await firstListed(listed, sold, count);
+  if (places.length === count) return places;
 
   const inOrder = listed.select(['id', 'name_key as nameKey']).orderBy('name_key').orderBy('id');
   let last = after?.rank === 0 ? after : undefined;

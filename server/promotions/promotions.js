@@ -1,40 +1,15 @@
 // Reading promotions.
-import { expressionBuilder, sql } from 'kysely';
 import { found } from '../errors.js';
 import { readNumberCursor, readPage } from '../http/paging.js';
 
 /** @import { Promotion } from '../../utils/types.js' */
 /** @import { ShopReader } from '../db/shop.js' */
 
-/** @type {import('kysely').ExpressionBuilder<import('../db/tables.js').Tables, 'promotions'>} */
-const eb = expressionBuilder();
-
-/** The status is written into the SQL, so that the index of these orders answers alone. */
-const GIVEN_AWAY = eb
-  .selectFrom('orders')
-  .select(({ fn }) =>
-    fn('json_build_object', [
-      sql.lit('orderCount'),
-      fn.countAll(),
-      sql.lit('saved'),
-      fn.coalesce(fn.sum('discount_total'), sql.lit(0)),
-    ]).as('json'),
-  )
-  .whereRef('promotion_id', '=', 'promotions.id')
-  .where('status', '=', sql.lit('delivered'))
-  .as('givenAway');
-
 /** @param {ShopReader} shop */
-const termRows = (shop) => shop.selectFrom('promotions').selectAll('promotions');
+const promotionRows = (shop) => shop.selectFrom('promotions').selectAll();
 
-/** @param {ShopReader} shop */
-const promotionRows = (shop) => termRows(shop).select(GIVEN_AWAY);
-
-/**
- * @param {import('kysely').Selectable<import('../db/tables.js').Promotions>} row
- * @returns {Omit<Promotion, 'orderCount' | 'saved'>}
- */
-const toTerms = (row) => ({
+/** @param {import('kysely').Selectable<import('../db/tables.js').Promotions>} row @returns {Promotion} */
+const toPromotion = (row) => ({
   id: row.id,
   version: row.version,
   title: row.title,
@@ -47,10 +22,9 @@ const toTerms = (row) => ({
   productIds: JSON.parse(row.product_ids ?? 'null'),
   active: Boolean(row.active),
   createdAt: row.created_at,
+  orderCount: row.order_count,
+  saved: row.saved,
 });
-
-/** @param {import('kysely').InferResult<ReturnType<typeof promotionRows>>[number]} row @returns {Promotion} */
-const toPromotion = (row) => ({ ...toTerms(row), ...JSON.parse(String(row.givenAway)) });
 
 /** @param {ShopReader} shop @param {string} id */
 export const readPromotion = async (shop, id) =>
@@ -58,7 +32,7 @@ export const readPromotion = async (shop, id) =>
 
 /** Those that have ended too, since an order is judged at the time when it was placed. @param {ShopReader} shop */
 export const readActivePromotions = async (shop) =>
-  (await termRows(shop).where('active', '=', true).orderBy('created_at').execute()).map(toTerms);
+  (await promotionRows(shop).where('active', '=', true).orderBy('created_at').execute()).map(toPromotion);
 
 /** Newest first. @param {ShopReader} shop @param {import('../http/paging.js').PageQuery} page */
 export function listPromotions(shop, { cursor, limit }) {

@@ -11,6 +11,8 @@ const BROKEN_RULES = {
     AND ((discount_total > 0) <> (promotion_id IS NOT NULL) OR (area_id IS NULL AND delivery_fee + discount_total > 0))`,
   'a subtotal that is not the sum of its lines': `SELECT id FROM orders o WHERE number IS NOT NULL
     AND subtotal <> (SELECT coalesce(sum(unit_price * qty - line_discount), -1) FROM order_items WHERE order_id = o.id)`,
+  "a promotion whose figures are not its delivered orders'": `SELECT id FROM promotions p WHERE (order_count, saved) <>
+    (SELECT count(*), coalesce(sum(discount_total), 0) FROM orders WHERE promotion_id = p.id AND status = 'delivered')`,
   'an order whose movements do not match its status': `SELECT id FROM orders o WHERE number IS NOT NULL
     AND (SELECT coalesce(-sum(delta), 0) FROM stock_movements WHERE order_id = o.id) <> CASE
       WHEN status IN ('new', 'rejected', 'cancelled') THEN 0 ELSE (SELECT sum(qty) FROM order_items WHERE order_id = o.id) END`,

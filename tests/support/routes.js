@@ -83,6 +83,7 @@ export async function routesOf({ owner, photo, product, key, area, promotion, or
   const byAccess = {
     anyone: {
       'GET /health': {},
+      'GET /config': {},
       'POST /auth/sign-up': {
         body: { email: newEmail(), password: PASSWORD, displayName: 'Nom', locale: 'ar' },
       },
@@ -93,6 +94,7 @@ export async function routesOf({ owner, photo, product, key, area, promotion, or
     },
     'signed-in': {
       'POST /auth/sign-out': {},
+      'GET /places': { query: ['q'] },
       'GET /profile': {},
       'PATCH /profile': { body: { displayName: 'Nom', locale: 'en' } },
       'GET /requests/:key': {},

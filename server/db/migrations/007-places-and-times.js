@@ -49,6 +49,8 @@ export const placesAndTimes = (db, { types: { id, time, whole, real, flag }, tab
       ends_at ${time} not null,
       active ${flag} not null,
       created_at ${time} not null,
+      order_count ${whole} not null default 0,
+      saved ${whole} not null default 0,
       area_ids text not null,
       product_ids text,
       unique (store_id, created_at)
@@ -66,8 +68,6 @@ export const placesAndTimes = (db, { types: { id, time, whole, real, flag }, tab
       `slot_start ${time}`,
       `slot_end ${time}`,
     ]),
-    `create index orders_by_promotion on orders (promotion_id, discount_total)
-      where promotion_id is not null and status = 'delivered'`,
     `alter table order_items add column promotion_share ${whole} not null default 0`,
 
     ...addColumns('customers', [

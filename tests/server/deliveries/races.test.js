@@ -1,11 +1,13 @@
 // Each race is forced: the requests are held at a lock until all are under way, then let go together.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { afterEach, test } from 'node:test';
 import { ON_POSTGRES, startBackend } from '../../support/backend.js';
 import { assertBooksBalance } from '../../support/books.js';
 import { AREA, CENTRE, delivery, line } from '../../support/client.js';
 import { shopWithArea, slotBetween } from '../../support/deliveries.js';
 import { outcomes, racesOn, times } from '../../support/races.js';
+import { until } from '../../support/until.js';
 
 const backend = await startBackend();
 const { storage, server, outside } = backend;
@@ -16,6 +18,18 @@ afterEach(async () => {
   assert.deepEqual(servers.map(({ log }) => log()).join(''), '');
   await assertBooksBalance(outside);
 });
+
+/** Makes a change to the store's terms as another server would, and commits it only once `request` is waiting. */
+async function duringChange({ storeId }, change, request) {
+  const [reply] = await outside.transaction(async () => {
+    await outside.query('UPDATE stores SET terms_stamp = ? WHERE id = ?', [randomUUID(), storeId]);
+    await outside.query(...change);
+    const sent = request();
+    await outside.untilWaiting(1);
+    return [sent];
+  });
+  return reply;
+}
 
 test('simultaneous new areas stop at the limit, each in a place of its own', async () => {
   const { owner } = await shopWithArea(backend);
@@ -82,45 +96,45 @@ test('an order that races a new fee is stored at the total shown, or not at all'
   for (const one of servers) await owner.at(one).must(...sale(0, 2000));
 });
 
-test(
-  'an order waits for a change of fee that is under way, and is not priced before it',
-  { skip: !ON_POSTGRES && 'needs row locks' },
-  async () => {
-    const { owner, product, area } = await shopWithArea(backend);
-    await owner.deliver([line(product)], CENTRE);
-    const [changing, selling] = await outside.whileLocked('areas', async () => {
-      const change = owner.at(servers[1]).patch(`/areas/${area.id}`, { deliveryFee: 0 });
-      await outside.untilWaiting(1);
-      const sale = owner.deliver([line(product)], CENTRE);
-      await outside.untilWaiting(2);
-      return [change, sale];
-    });
-    const [, order] = await Promise.all([changing, selling]);
-    assert.equal(order.total, 2000);
-  },
-);
+test('an order waits for a change of fee that is under way, and is priced after it', async () => {
+  const { owner, product, area } = await shopWithArea(backend);
+  await owner.deliver([line(product)], CENTRE);
+  const order = await duringChange(owner, ['UPDATE areas SET delivery_fee = 0 WHERE id = ?', [area.id]], () =>
+    owner.deliver([line(product)], CENTRE),
+  );
+  assert.equal(order.total, 2000);
+});
 
-for (const [field, path, add] of [
-  ['areaIds', '/areas', (owner) => owner.addArea()],
-  ['productIds', '/products', (owner) => owner.addProduct()],
+for (const [field, column, path, add] of [
+  ['areaIds', 'area_ids', '/areas', (owner) => owner.addArea()],
+  ['productIds', 'product_ids', '/products', (owner) => owner.addProduct()],
 ]) {
   test(`a promotion that races the deletion of one of its ${path.slice(1)} does not keep it`, async () => {
     const { owner } = await shopWithArea(backend);
     const [kept, gone] = [await add(owner), await add(owner)];
     const promotion = await owner.addPromotion({ [field]: [kept.id] });
-    const both = { ...promotion, [field]: [kept.id, gone.id] };
-    const replies = await race(owner, 'promotions', [
-      ['POST', '/promotions', both],
-      ['DELETE', `${path}/${gone.id}`],
-      ['PATCH', `/promotions/${promotion.id}`, both],
-    ]);
-    assert.ok(replies.every(({ status }) => status < 300));
-    assert.deepEqual(
-      (await owner.all('/promotions')).map((stored) => stored[field]),
-      [[kept.id], [kept.id]],
-    );
+    const adding = [
+      `UPDATE promotions SET ${column} = ? WHERE id = ?`,
+      [JSON.stringify([kept.id, gone.id]), promotion.id],
+    ];
+    await duringChange(owner, adding, () => owner.must('DELETE', `${path}/${gone.id}`));
+    assert.deepEqual((await owner.all('/promotions'))[0][field], [kept.id]);
   });
 }
+
+test('a promotion counts every order that is handed over while it is being edited, each once', async () => {
+  const { owner, product } = await shopWithArea(backend);
+  const { id } = await owner.addPromotion();
+  const orders = await Promise.all(times(3, () => owner.deliver([line(product)], CENTRE)));
+  const replies = await race(owner, 'promotions', [
+    ...[...orders, orders[0]].map((order) => ['POST', `/orders/${order.id}/hand-over`]),
+    ['POST', '/orders', delivery([line(product)], { ...CENTRE, handOver: true })],
+    ['PATCH', `/promotions/${id}`, { title: 'Autre' }],
+  ]);
+  assert.deepEqual(outcomes(replies), { 200: 4, 201: 1, invalid_transition: 1 });
+  const [{ title, orderCount, saved }] = await owner.all('/promotions');
+  assert.deepEqual([title, orderCount, saved], ['Autre', 4, 800]);
+});
 
 test('an order that is given several places at once gets one fee, and loses no other change', async () => {
   const { owner, product, area } = await shopWithArea(backend);
@@ -155,6 +169,7 @@ test("one customer's deliveries, typed and online at once, leave the address and
   await Promise.all(ids.map((id) => owner.takenIn(id)));
 
   const last = (await owner.all('/orders')).find(({ source }) => source === 'manual');
-  const [{ lastAddress, lastLat }] = await owner.all('/customers');
+  // Intake passes over a customer who is locked, and lists them at its next look.
+  const { lastAddress, lastLat } = await until(async () => (await owner.all('/customers'))[0]);
   assert.deepEqual([lastAddress, lastLat], [last.address, last.lat]);
 });
