@@ -121,3 +121,18 @@ test('the content security policy is strict, and asks for HTTPS only of those wh
     'max-age=31536000',
   );
 });
+
+test("the page may reach the tiles' origin, and only where tiles are set up", async (t) => {
+  for (const [env, origin] of [
+    [{ STADIA_API_KEY: 'key' }, 'https://tiles.stadiamaps.com'],
+    [{ TILE_URL: 'http://tiles.example:8080/{z}/{x}/{y}.png?key=key' }, 'http://tiles.example:8080'],
+  ]) {
+    const server = await (await createStorage({ t })).serve(env, { webDir });
+    const policy = (await fetch(server.url)).headers.get('content-security-policy');
+    const { host } = new URL(server.url);
+    assert.ok(
+      policy.includes(`;connect-src 'self' blob: data: ws://${host} wss://${host} ${origin};`),
+      policy,
+    );
+  }
+});

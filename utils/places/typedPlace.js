@@ -4,8 +4,9 @@ import { plainText } from '../text.js';
 /** @import { Pin } from '../types.js' */
 
 /**
- * @typedef {{ value: Pin, code?: never, swapped?: never }
- *   | { value?: never, code: 'bad_place' | 'short_link' | 'swapped_place', swapped?: Pin }} PlaceReading
+ * `swapped` and `signed` are the pin that was most likely meant: the other way round, or with its longitude's minus.
+ * @typedef {{ value: Pin, code?: never, swapped?: never, signed?: never }
+ *   | { value?: never, code: 'bad_place' | 'short_link' | 'swapped_place', swapped?: Pin, signed?: Pin }} PlaceReading
  */
 
 const LINK = /(?:https?:\/\/|geo:|\b(?:[a-z\d-]+\.)+[a-z]{2,}[/?])\S*/gi;
@@ -78,7 +79,7 @@ function inLink(link) {
 /** @param {string} text */
 function inWords(text) {
   // Two plain whole numbers are a postal code with a space in it, or one number with its decimals.
-  const alone = /^\d+\W+\d+$/.test(text) ? null : ALONE.exec(text);
+  const alone = /^\d+(?:[ ,.;/]+|-)\d+$/.test(text) ? null : ALONE.exec(text);
   return pairIn(alone) ?? byCompass(text) ?? pairIn(AMONG_WORDS.exec(text));
 }
 
@@ -104,7 +105,9 @@ export function readPlace(typed) {
 
   const pin = { lat: rounded(found.lat), lng: rounded(found.lng) };
   const swapped = { lat: pin.lng, lng: pin.lat };
-  return isAroundMorocco(swapped) ? { code: 'swapped_place', swapped } : { value: pin };
+  if (isAroundMorocco(swapped)) return { code: 'swapped_place', swapped };
+  const signed = { lat: pin.lat, lng: -pin.lng };
+  return pin.lng > 0 && isAroundMorocco(signed) ? { code: 'bad_place', signed } : { value: pin };
 }
 
 /** `readPlace` reads the result back. @param {Pin} pin */

@@ -59,7 +59,7 @@ export function PlaceSearch({ search, onTown, onPin, onSubmit, autoFocus }) {
   const words = useWords();
   const { t, format } = words;
   const { text, reading, fault, towns, failure, settled } = search;
-  const { swapped } = reading;
+  const meant = reading.swapped ?? reading.signed;
 
   /** @param {string} typed */
   function type(typed) {
@@ -84,7 +84,7 @@ export function PlaceSearch({ search, onTown, onPin, onSubmit, autoFocus }) {
       <TextField
         label={t('map.search')}
         value={text}
-        error={fault && !swapped ? t(`field.${fault}`) : undefined}
+        error={fault && !meant ? t(`field.${fault}`) : undefined}
         hint={hint()}
         autoFocus={autoFocus}
         selectTextOnFocus
@@ -97,10 +97,13 @@ export function PlaceSearch({ search, onTown, onPin, onSubmit, autoFocus }) {
           text !== '' && <IconButton icon="x" label={t('common.clearSearch')} onPress={() => type('')} />
         }
       />
-      {swapped && (
+      {meant && (
         <Notice
-          text={t('field.swapped_place')}
-          action={{ label: t('map.swap'), onPress: () => type(formatPin(swapped)) }}
+          text={t(reading.swapped ? 'field.swapped_place' : 'map.noMinus')}
+          action={{
+            label: t(reading.swapped ? 'map.swap' : 'map.addMinus'),
+            onPress: () => type(formatPin(meant)),
+          }}
         />
       )}
       {towns.length > 0 && (

@@ -18,6 +18,8 @@ export const en = {
     search: 'Town, postal code, coordinates or link',
     noTown: 'No town was found. Try the nearest large one.',
     swap: 'Swap them',
+    noMinus: 'In Morocco, a longitude has a minus sign.',
+    addMinus: 'Add it',
   },
 };
 
@@ -42,6 +44,8 @@ export const fr = {
     search: 'Ville, code postal, coordonnées ou lien',
     noTown: 'Aucune ville trouvée. Essayez la grande ville la plus proche.',
     swap: 'Les inverser',
+    noMinus: 'Au Maroc, la longitude prend un signe moins.',
+    addMinus: 'L’ajouter',
   },
 };
 
@@ -66,5 +70,7 @@ export const ar = {
     search: 'مدينة أو رمز بريدي أو إحداثيات أو رابط',
     noTown: 'لم يُعثر على مدينة. جرّب أقرب مدينة كبيرة.',
     swap: 'عكسهما',
+    noMinus: 'في المغرب، يُكتب خط الطول بإشارة ناقص.',
+    addMinus: 'إضافتها',
   },
 };
