@@ -1,10 +1,11 @@
 import mapValues from 'lodash/mapValues';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Header } from '@kit/Header';
 import { Screen } from '@kit/Screen';
+import { downloaded } from '@shop/downloaded';
 import { Pending } from '@shop/Pending';
-import { BackHeader } from '../screens/headers';
 import { SCREENS, TABS } from '../screens/routes';
+import { Waiting } from '../screens/Waiting';
 import { useWords } from '../i18n/useWords';
 import { useOnline } from '../state/hooks';
 
@@ -13,40 +14,25 @@ import { useOnline } from '../state/hooks';
 /** @type {(() => Promise<unknown>)[]} */
 const loaders = [];
 
-/**
- * Unlike `React.lazy`, this tries again after a download that failed, and draws loaded code without a wait.
- * @param {Route<unknown> | Tab} route
- * @returns {Component}
- */
+/** @param {Route<unknown> | Tab} route @returns {Component} */
 function componentOf(route) {
   if ('component' in route) return route.component;
-  /** @type {Component | undefined} */
-  let Loaded;
-  const load = async () => (Loaded ??= await route.load());
-  loaders.push(load);
 
-  return function LazyScreen(props) {
+  /** @param {Parameters<typeof Pending>[0]} props */
+  function Meanwhile(props) {
     const { t } = useWords();
-    const online = useOnline();
-    const [outcome, setOutcome] = useState(Loaded ? 'loaded' : 'loading');
-    const attempt = useCallback(
-      () =>
-        void load().then(
-          () => setOutcome('loaded'),
-          () => setOutcome('failed'),
-        ),
-      [],
-    );
-    useEffect(attempt, [attempt, online]);
-
-    if (Loaded) return <Loaded {...props} />;
+    if (!('title' in route)) return <Waiting title={t('app.name')} {...props} />;
     return (
-      <Screen
-        header={'title' in route ? <Header title={t(route.title)} /> : <BackHeader title={t('app.name')} />}
-      >
-        <Pending failure={outcome === 'failed' ? { code: 'offline' } : undefined} onRetry={attempt} />
+      <Screen header={<Header title={t(route.title)} />}>
+        <Pending {...props} />
       </Screen>
     );
+  }
+
+  const { load, Downloaded } = downloaded(route.load, Meanwhile);
+  loaders.push(load);
+  return function LazyScreen(props) {
+    return <Downloaded online={useOnline()} {...props} />;
   };
 }
 

@@ -40,7 +40,7 @@ test("the store's editor covers the tabs, so that its footer rides on the keyboa
   await signedInOwner();
   launch();
   await tap('More', 'tab');
-  await tap('Edit details');
+  await tap(/Details/);
   await screen.findByLabelText('Store name');
   expect(screen.queryAllByRole('tab')).toEqual([]);
   expect(screen.UNSAFE_getAllByType(KeyboardStickyView)).not.toEqual([]);

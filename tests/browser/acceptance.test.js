@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { line } from '../support/client.js';
+import { CENTRE, line } from '../support/client.js';
+import { addCustomer, startDelivery } from '../support/browser/delivery.js';
+import { drawCircle, drawPolygon, tapMap } from '../support/browser/map.js';
 import { photoFile, setUpShops } from '../support/browser/shop.js';
 import { untilEqual } from '../support/until.js';
 
@@ -110,6 +112,105 @@ test('check 6: Accept and Cancel move stock, with two movements', async (t) => {
     [
       ['cancel', 3],
       ['order', -3],
+    ],
+  );
+});
+
+/** A store whose owner is about to draw their first area. */
+async function openAreas(t, price) {
+  const { owner, start } = await newShop(t);
+  await owner.patch('/store', CENTRE);
+  await owner.addProduct({ price });
+  const app = await start({ path: '/more', hasTouch: true });
+  await app.tap(/^Areas/);
+  await app.tap('Draw an area');
+  return { owner, app };
+}
+
+async function saveArea(app, fields) {
+  await app.fill(fields);
+  await app.tap('Save the area');
+  await app.see('Area saved');
+}
+
+async function withFiveKilometres(t) {
+  const { owner, app } = await openAreas(t, 4000);
+  await drawCircle(app, CENTRE, 5);
+  await saveArea(app, { Name: 'Centre', Fee: '15', Minimum: '50' });
+  await app.tap('Back');
+  return { owner, app };
+}
+
+/** Leaves the form filled in, and not saved. */
+async function enterDelivery(app, pin, customer) {
+  await app.tab('Orders');
+  await app.tap('New order');
+  await startDelivery(app, [/^Thé vert/]);
+  await addCustomer(app, customer);
+  await app.tap('Place on the map');
+  await tapMap(app, pin);
+  await app.tap('Done');
+}
+
+test('check 7: 40.00 inside an area is below its minimum, and comes to 55.00', async (t) => {
+  const { owner, app } = await withFiveKilometres(t);
+  await enterDelivery(app, { lat: 33.59, lng: -7.6 });
+  await app.see('Below the area’s minimum: 50.00 DH');
+  await app.tap('Save and accept 55.00 DH');
+
+  await app.tap(/^#1 Nadia 55\.00/);
+  await app.see('Below the area’s minimum: 50.00 DH');
+  const [{ status, total, warnings }] = await owner.all('/orders');
+  assert.deepEqual([status, total, warnings], ['accepted', 5500, ['below_minimum']]);
+});
+
+test('check 8: a pin 10 km away is outside the service area, and has no fee once overridden', async (t) => {
+  const { owner, app } = await withFiveKilometres(t);
+  await enterDelivery(app, { lat: CENTRE.lat - 0.09, lng: CENTRE.lng });
+  await app.seeInView('Outside the service area');
+  await app.tap('Save and accept 40.00 DH');
+  await app.see('Deliver outside the service area?');
+  assert.deepEqual(await owner.all('/orders'), []);
+
+  await app.tap('Deliver with no fee');
+  await app.see('Order #1 saved: 40.00 DH');
+  const [{ deliveryFee, warnings }] = await owner.all('/orders');
+  assert.deepEqual([deliveryFee, warnings], [0, ['outside_area']]);
+});
+
+test('check 9: a promotion takes 12.00 off 120.00 in its area, and nothing in another', async (t) => {
+  const { owner, app } = await openAreas(t, 12_000);
+  await drawCircle(app, CENTRE, 2);
+  await saveArea(app, { Name: 'A', Fee: '0', Minimum: '0' });
+  await app.tap('Area');
+  await drawPolygon(app, [
+    [33.55, -7.62],
+    [33.55, -7.57],
+    [33.52, -7.57],
+    [33.52, -7.62],
+  ]);
+  await saveArea(app, { Name: 'B', Fee: '0', Minimum: '0' });
+  await app.tap('Back');
+
+  await app.tap(/^Promotions/);
+  await app.tap('New promotion');
+  await app.fill({ Title: 'Voisins', 'Percent off': '10', 'Minimum basket': '100' });
+  await app.page.getByRole('checkbox', { name: 'A', exact: true }).click();
+  await app.tap('Save');
+  await app.see('Promotion saved');
+  await app.tap('Back');
+
+  await enterDelivery(app, CENTRE);
+  await app.see('-12.00');
+  await app.tap('Save and accept 108.00 DH');
+  await enterDelivery(app, { lat: 33.535, lng: -7.595 }, { name: 'Omar', phone: '06 00 00 00 08' });
+  await app.tap('Save and accept 120.00 DH');
+  await app.see('Order #2 saved: 120.00 DH');
+  assert.deepEqual(
+    (await owner.all('/orders')).map(({ areaName, discountTotal }) => [areaName, discountTotal]),
+    [
+      ['B', 0],
+      ['A', 1200],
     ],
   );
 });

@@ -59,7 +59,7 @@ for (const [name, job] of Object.entries(JOBS)) {
         await app.tap('Leave');
       }
       await app.tab('More');
-      await app.tap('Edit details');
+      await app.tap(/^Details/);
 
       await app.page.unroute(ASKING);
       await app.see('Saved:');

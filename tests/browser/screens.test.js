@@ -3,7 +3,8 @@ import axe from 'axe-core';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { textsIn } from '../../src/i18n/texts/index.js';
-import { PASSWORD, discount, line } from '../support/client.js';
+import { CENTRE, PASSWORD, discount, line } from '../support/client.js';
+import { fillStoreSetup } from '../support/browser/jobs/store.js';
 import { photoFile, setUpShops } from '../support/browser/shop.js';
 
 const { open, newShop } = setUpShops();
@@ -27,6 +28,8 @@ function textsCutOff() {
     .map((text) => text.textContent);
 }
 
+const starting = (text) => new RegExp(`^${text}`);
+
 async function stockShop(owner) {
   const oil = await owner.addProduct({
     name: LONG_FRENCH,
@@ -42,10 +45,28 @@ async function stockShop(owner) {
     category: 'مشروبات',
   });
   await owner.addProduct({ name: 'Sucre 2 kg', stock: 0, active: false });
+  const day = [
+    ['08:00', '13:00'],
+    ['15:00', '02:00'],
+  ];
+  await owner.patch('/store', {
+    ...CENTRE,
+    hours: { mon: day, tue: day, wed: day, thu: day, fri: day, sat: day, sun: day },
+  });
+  await owner.addArea({ name: 'Maârif, Gauthier, Racine et quartier des Hôpitaux', minOrder: 5_000_000 });
+  const points = [
+    [33.64, -7.6],
+    [33.55, -7.48],
+    [33.49, -7.66],
+  ];
+  await owner.addArea({ name: 'الحي الحسني وسيدي معروف', shape: 'polygon', points });
+  await owner.addPromotion({ title: 'Offre de bienvenue pour les voisins du quartier', minBasket: 100_000 });
   await owner.sell([line(oil, 12)], { handOver: true });
   const customer = { name: 'Association des résidents du quartier administratif', phone: '+212600000001' };
   await owner.orderOnline([line(oil, 2), line(tea, 4)], {
     customer,
+    lat: 33.58,
+    lng: -7.6,
     notes: 'المرجو الاتصال قبل الوصول',
     address: 'Résidence des Orangers, immeuble 12, appartement 34, Casablanca',
   });
@@ -97,6 +118,12 @@ for (const [name, locale, look] of [
     await visitor.tap(words.account.createAccount);
     await visitor.fill({ [words.store.phone]: '06 00 00 00 01' });
     await inspect(visitor, 'store-setup');
+    await fillStoreSetup(visitor, {
+      locale,
+      postalCode: '20250',
+      onPlace: () => inspect(visitor, 'store-setup-place'),
+    });
+    await inspect(visitor, 'store-setup-hours');
 
     const { owner, start } = await newShop(t, { locale });
     await owner.patch('/store', { name: LONG_FRENCH });
@@ -141,7 +168,7 @@ for (const [name, locale, look] of [
     await inspect(app, 'order');
     await app.tap(words.order.actions.accept);
     await app.see(words.order.shortStock);
-    await app.button(/\+212/).scrollIntoViewIfNeeded();
+    await app.text(words.order.subtotal).scrollIntoViewIfNeeded();
     await inspect(app, 'order-short');
     await app.tap(words.order.actions.reject);
     await inspect(app, 'order-reject');
@@ -150,24 +177,55 @@ for (const [name, locale, look] of [
     await app.tap(words.order.actions.accept);
     await app.button(words.order.actions.prepare).waitFor();
     await inspect(app, 'order-accepted');
+    await app.tap(words.common.moreActions);
+    await inspect(app, 'order-menu');
+    await app.tap(words.common.close);
+    await app.tap(starting(words.order.slot));
+    await app.see(words.slots.asap);
+    await inspect(app, 'schedule');
+    await app.tap(words.common.back);
     await app.tap(words.common.back);
 
     await app.tap(words.orders.add);
     await app.tap(/^Huile/);
-    await inspect(app, 'sale');
-    await app.tab(/\(.*1.*\)/);
-    await app.choose(words.order.fulfilment.delivery);
-    await app.choose(words.sale.customerModes.existing);
-    await app.tap(/^Association/);
-    await app.fill({ [words.sale.address]: 'Rue 3' });
-    await inspect(app, 'sale-details');
+    await inspect(app, 'counter');
+    await app.tap(/\(.*1.*\)/);
+    await inspect(app, 'counter-basket');
     await app.tap(words.sale.saveAndHandOver);
     await app.see(words.order.handOverTitle);
-    await inspect(app, 'sale-confirm');
-    await app.tap(words.order.handOverYes);
+    await inspect(app, 'counter-confirm');
+    await app.tap(words.common.back);
+    await app.choose(words.sale.paths.delivery);
+    await app.fill({ [words.sale.findCustomer]: 'ass' });
+    await app.button(/^Association/).waitFor();
+    await inspect(app, 'delivery-customer');
+    await app.tap(/^Association/);
+    await inspect(app, 'delivery');
+    await app.field(words.order.notes).scrollIntoViewIfNeeded();
+    await inspect(app, 'delivery-totals');
+    await app.tap(words.place.move);
+    await inspect(app, 'delivery-pin');
+    await app.tap(words.common.done);
+    await app.tap(starting(words.sale.saveAndAccept));
 
     await app.tab(words.more.title);
-    await app.tap(words.more.edit);
+    await inspect(app, 'more');
+    for (const [screen, entry, row] of [
+      ['hours', words.more.hours],
+      ['areas', words.more.areas, /^الحي/],
+      ['promotions', words.promotions.title, /^Offre/],
+    ]) {
+      await app.tap(starting(entry));
+      await inspect(app, screen);
+      if (row) {
+        await app.tap(row);
+        await inspect(app, `${screen}-editor`);
+        await app.tap(words.common.back);
+      }
+      await app.tap(words.common.back);
+    }
+
+    await app.tap(starting(words.more.details));
     await app.fill({ [words.store.address]: 'Rue 4' });
     await inspect(app, 'store');
     const saving = await app.holdNext('PATCH /store', () => app.tap(words.common.save));

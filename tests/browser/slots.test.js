@@ -47,7 +47,7 @@ function serverClockAt(instant) {
   };
 }
 
-test('acceptance 11: a slot outside the opening hours is refused', async (t) => {
+test('check 11: a slot outside the opening hours is refused', async (t) => {
   const { owner, app, order } = await openSchedule(t, { hours: NINE_TO_SIX });
   await chooseDay(app);
   await app.fill({ Start: '19:00', End: '19:30' });
