@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Box } from '@kit/Box';
 import { Button, IconButton } from '@kit/Button';
 import { Card, Divider } from '@kit/Card';
@@ -8,6 +9,7 @@ import { Notice } from '@kit/Notice';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { TextField } from '@kit/TextField';
+import { space } from '@kit/theme';
 import { withCustomer } from '../../../utils/forms/destination.js';
 import { LIMITS } from '../../../utils/limits.js';
 import { phoneSearchDigits } from '../../../utils/phone.js';
@@ -27,6 +29,8 @@ import { PhoneField } from '../forms/fields';
  * @property {{ found: CustomerRecord[], failure: Failure | undefined, onChange: (text: string) => void }} search
  * @property {CustomerRecord | undefined} phoneOwner Who already has the number typed for a new customer.
  */
+
+const styles = StyleSheet.create({ chosen: { paddingVertical: space.sm } });
 
 /** @param {SaleForm} form @param {CustomerRecord | null} customer */
 const choose = (form, customer) =>
@@ -130,7 +134,7 @@ export function CustomerField(props) {
     <Field label={t('order.customer')}>
       <Box padded>
         <Icon name="user-check" size={18} color="primary" />
-        <Stack grow>
+        <Stack grow style={styles.chosen}>
           <NameAndPhone customer={chosenCustomer} />
         </Stack>
         <IconButton icon="x" label={t('sale.changeCustomer')} onPress={() => choose(props.form, null)} />

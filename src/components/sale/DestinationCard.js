@@ -37,6 +37,7 @@ function AddressField({ form }) {
       <TextField
         label={t('sale.address')}
         placeholder={t('sale.addressHint')}
+        multiline
         {...field}
         onChange={(text) => (isPaste(text) ? takeLocation(text) : field.onChange(text))}
         onBlur={() => (location?.value ? takeLocation(field.value) : field.onBlur())}

@@ -23,9 +23,14 @@ import { usePriceClock } from '../products/usePriceClock';
  * @property {(product: Product, qty: string) => void} onType
  */
 
+/** A longer name gets a line of its own, since what tells two products apart is often at its end. */
+const NAME_BESIDE_STEPPER = 24;
+
 const styles = StyleSheet.create({
   // In large text the stepper drops to a line of its own, rather than squeeze the name.
   what: { flexGrow: 1, flexBasis: 120 },
+  wide: { flexBasis: '100%' },
+  figures: { marginStart: 'auto' },
   total: { minWidth: 52, alignItems: 'flex-end' },
 });
 
@@ -38,10 +43,10 @@ function Line({ product, qty = '', error, onStep, onType }) {
   return (
     <Stack gap="xs">
       <Row spread wrap>
-        <Row style={styles.what}>
+        <Row style={[styles.what, name.length > NAME_BESIDE_STEPPER && styles.wide]}>
           <ProductPicture product={product} size={36} />
           <Stack grow>
-            <Text size="row" typed numberOfLines={3}>
+            <Text size="row" typed>
               {name}
             </Text>
             <Text size="caption" color="muted">
@@ -54,7 +59,7 @@ function Line({ product, qty = '', error, onStep, onType }) {
             )}
           </Stack>
         </Row>
-        <Row wrap>
+        <Row wrap style={styles.figures}>
           <Stepper
             labels={{
               count: t('sale.quantity', { name }),

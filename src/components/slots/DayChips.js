@@ -12,7 +12,7 @@ import { rangesOn } from '../../../utils/hours/opening.js';
 import { weekdayOf } from '../../../utils/hours/week.js';
 import { formatDay } from '../../../utils/time.js';
 import { useWords } from '../../i18n/useWords';
-import { Tile, useTileStyles } from './Tile';
+import { Option, useOptionStyles } from './Option';
 
 const styles = StyleSheet.create({
   // It runs to the page's edges, so that a chip cut short shows that there are more.
@@ -52,7 +52,7 @@ function useCentredOn(share) {
  */
 export function DayChips({ store, now, day: chosen, onChange }) {
   const { t, format } = useWords();
-  const { tile } = useTileStyles();
+  const { option } = useOptionStyles();
   const coming = daysOffered(now);
   const [today] = coming;
   const days = [...new Set([...coming, chosen])];
@@ -76,7 +76,7 @@ export function DayChips({ store, now, day: chosen, onChange }) {
             ? t(`hours.shortDays.${weekdayOf(day)}`)
             : formatDay(day, format.locale, 'MMM');
           return (
-            <Tile
+            <Option
               key={day}
               on={on}
               aria-label={closed ? `${date} (${t('hours.closed')})` : date}
@@ -89,11 +89,11 @@ export function DayChips({ store, now, day: chosen, onChange }) {
               <Text size="title" strong struck={closed} color={on ? 'onChosen' : closed ? 'muted' : 'ink'}>
                 {formatDay(day, format.locale, 'D')}
               </Text>
-            </Tile>
+            </Option>
           );
         })}
       </Row>
-      <View style={[tile, styles.day]}>
+      <View style={[option, styles.day]}>
         <Icon name="calendar" color="muted" />
         <DayPicker
           label={t('slots.otherDay')}

@@ -17,7 +17,7 @@ export function OrderLine({ order: { number, customer, areaName, status } }) {
   return (
     <View style={styles.band}>
       <Row style={styles.line}>
-        <Row grow wrap>
+        <Row grow>
           <Text size="small" color="muted" flex="fixed">
             {number}
           </Text>

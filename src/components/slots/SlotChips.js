@@ -13,7 +13,7 @@ import { DAY_MINUTES, addDays, dayOf, formatDay, instantAt } from '../../../util
 import { DAWN_MINUTES } from '../../i18n/hours';
 import { slotText, timesText } from '../../i18n/slots';
 import { useWords } from '../../i18n/useWords';
-import { Tile } from './Tile';
+import { Option } from './Option';
 
 /** @import { Span } from '../../../utils/hours/opening.js' */
 
@@ -66,7 +66,7 @@ export function SlotChips({ form }) {
     const color = on ? 'onChosen' : isCurrent ? 'primary' : 'ink';
     const name = slotText(words, slotOf(span), now);
     return (
-      <Tile
+      <Option
         key={`${span.start}-${span.end}`}
         on={on}
         marked={isCurrent}
@@ -87,7 +87,7 @@ export function SlotChips({ form }) {
             {t('slots.current')}
           </Text>
         )}
-      </Tile>
+      </Option>
     );
   }
 
@@ -98,14 +98,14 @@ export function SlotChips({ form }) {
       style={styles.chips}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
     >
-      <Tile on={asap} onPress={() => form.change(withAsap)}>
+      <Option on={asap} onPress={() => form.change(withAsap)}>
         <Row gap="xs">
           <Icon name="zap" size={16} color={asap ? 'onChosen' : 'ink'} />
           <Text size="small" strong color={asap ? 'onChosen' : 'ink'}>
             {t('slots.asap')}
           </Text>
         </Row>
-      </Tile>
+      </Option>
       {Object.entries(parts).map(([part, itsSpans]) => (
         <Fragment key={part}>
           {headings[part] !== undefined && (

@@ -44,7 +44,7 @@ export function CounterSale({ sale, header, onAddProduct }) {
             onToggle={() => setBasketOpen(!basketOpen)}
           />
           <Row wrap even>
-            <Button kind="secondary" label={t('common.save')} {...button(false)} />
+            <Button grow kind="secondary" label={t('common.save')} {...button(false)} />
             <Button grow label={t('sale.saveAndHandOver')} {...button(true)} />
           </Row>
         </>

@@ -25,7 +25,8 @@ export function ManualOrderScreen({ navigation }) {
           label={t('sale.title')}
           value={fulfilment}
           options={FULFILMENTS.map((value) => ({ value, label: t(`sale.paths.${value}`) }))}
-          onChange={(chosen) => form.set('fulfilment', chosen)}
+          // An attempt to save one kind of sale marks no field of the other.
+          onChange={(chosen) => form.reset({ ...form.values, fulfilment: chosen })}
         />
       </FormStateProvider>
     </BackHeader>

@@ -1,8 +1,8 @@
 import { Tap } from '@kit/Tap';
 import { height, radius, space, themed } from '@kit/theme';
 
-export const useTileStyles = themed((colors) => ({
-  tile: {
+export const useOptionStyles = themed((colors) => ({
+  option: {
     minHeight: height.field,
     alignItems: 'center',
     justifyContent: 'center',
@@ -20,14 +20,14 @@ export const useTileStyles = themed((colors) => ({
  * One option among days or slots.
  * @param {Parameters<typeof Tap>[0] & { on: boolean, marked?: boolean }} props
  */
-export function Tile({ on, marked, style, ...tap }) {
-  const styles = useTileStyles();
+export function Option({ on, marked, style, ...tap }) {
+  const styles = useOptionStyles();
   return (
     <Tap
       role="radio"
       aria-checked={on}
       {...tap}
-      style={[styles.tile, marked && styles.marked, on && styles.on, style]}
+      style={[styles.option, marked && styles.marked, on && styles.on, style]}
     />
   );
 }
