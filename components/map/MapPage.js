@@ -4,11 +4,13 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { createMap } from './createMap';
 import { pageStyle } from './pageStyle';
 
-/** @param {{ scene: import('./scene').Scene, dom?: import('expo/dom').DOMProps } & import('./scene').MapEvents} props */
-export default function MapPage({ scene, onTap, onDrag, onSelect, onTiles }) {
+/** @import { MapEvents, Scene } from './scene' */
+
+/** @param {{ scene: Scene } & MapEvents} props */
+function LeafletMap({ scene, ...handlers }) {
   const element = useRef(/** @type {HTMLDivElement | null} */ (null));
   const map = useRef(/** @type {ReturnType<typeof createMap> | null} */ (null));
-  const events = useEffectEvent(() => ({ onTap, onDrag, onSelect, onTiles }));
+  const events = useEffectEvent(() => handlers);
   const create = useEffectEvent(() => element.current && createMap(element.current, scene, () => events()));
 
   useEffect(() => {
@@ -29,4 +31,15 @@ export default function MapPage({ scene, onTap, onDrag, onSelect, onTiles }) {
       />
     </>
   );
+}
+
+/**
+ * It starts with no scene, and asks for one. react-native-webview pastes a page's first props into a script
+ * unescaped, where a quotation mark in a name would break the page. Later props travel safely.
+ * @param {{ scene: Scene | null, onReady: () => void, dom?: import('expo/dom').DOMProps } & MapEvents} props
+ */
+export default function MapPage({ scene, onReady, ...handlers }) {
+  const ask = useEffectEvent(() => void onReady());
+  useEffect(() => ask(), []);
+  return scene && <LeafletMap scene={scene} {...handlers} />;
 }

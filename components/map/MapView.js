@@ -114,6 +114,7 @@ export function MapView({
 }) {
   const styles = useStyles();
   const dark = useDark();
+  const [ready, setReady] = useState(false);
   const [tilesFail, setTilesFail] = useState(false);
   const [zoomSteps, setZoomSteps] = useState(0);
   const [located, setLocated] = useState(
@@ -176,7 +177,8 @@ export function MapView({
       <View style={styles.whole}>
         <MapPage
           dom={WEB_VIEW}
-          scene={scene}
+          scene={ready ? scene : null}
+          onReady={() => setReady(true)}
           onTap={endingRefusal(events.onTap)}
           onDrag={endingRefusal(events.onDrag)}
           onSelect={endingRefusal(events.onSelect)}

@@ -15,6 +15,8 @@ import { useFocus } from '../places/useFocus';
 import { RadiusField, useDrawnRadius } from './RadiusField';
 import { useDrawing } from './useDrawing';
 
+/** @import { Area, Pin } from '../../../utils/types.js' */
+
 /** What the rest of the editor takes of the window. The map has what is left. */
 const AROUND_THE_MAP = 380;
 
@@ -30,7 +32,7 @@ const styles = StyleSheet.create({
  * @param {object} props
  * @param {import('./useAreaForm').AreaForm} props.form
  * @param {import('../../state/useMapSetting').MapSetting} props.setting
- * @param {import('../../../utils/types.js').Area[]} props.others
+ * @param {Area[]} props.others
  */
 export function OutlineField({ form, setting, others }) {
   const { t } = useWords();
@@ -50,7 +52,12 @@ export function OutlineField({ form, setting, others }) {
     ? t(`areas.faults.${shownFault}`)
     : (form.errorAt('shape') ?? form.errorAt(isCircle ? 'centerLat' : 'points'));
 
-  /** @typedef {import('../../../utils/types.js').Pin} Pin */
+  function pointName() {
+    if (isCircle) return t('areas.centre');
+    if (!point) return t('areas.point', { number: 1 });
+    return t('areas.pointOf', { number: selected + 1, total: points.length });
+  }
+
   const adding = { label: t(isCircle ? 'areas.placeCentre' : 'areas.addPoint'), onPlace: drawing.add };
   const moving = {
     label: t('areas.movePoint'),
@@ -74,6 +81,7 @@ export function OutlineField({ form, setting, others }) {
         <Button
           kind="quiet"
           small
+          counts
           icon="corner-up-left"
           label={t('areas.undo')}
           disabled={!drawing.canUndo}
@@ -102,13 +110,7 @@ export function OutlineField({ form, setting, others }) {
       />
       <PointRow
         setting={setting}
-        name={
-          isCircle
-            ? t('areas.centre')
-            : point
-              ? t('areas.pointOf', { number: selected + 1, total: points.length })
-              : t('areas.point', { number: 1 })
-        }
+        name={pointName()}
         point={point}
         hint={t(isCircle ? 'areas.tapForCentre' : 'areas.tapForPoints')}
         uses={[...(isFull ? [] : [adding]), ...(point && !isCircle ? [moving] : [])]}

@@ -110,6 +110,12 @@ function AreaEditor({ areas, area, deleted }) {
     );
   }
 
+  /** @returns {import('../../../utils/failure.js').Failure | undefined} */
+  function failure() {
+    if (deleted && !busy) return { code: 'not_found' };
+    return noRoom ? undefined : (deletion.failure ?? form.failure);
+  }
+
   /** @type {import('@kit/Menu').MenuItem[] | undefined} */
   const menu = area && [
     {
@@ -130,13 +136,7 @@ function AreaEditor({ areas, area, deleted }) {
           {noRoom && <Notice text={t('areas.most', { limit: LIMITS.areas })} />}
           <SaveFooter
             label={t('areas.save')}
-            failure={
-              deleted && !busy
-                ? { code: 'not_found' }
-                : noRoom
-                  ? undefined
-                  : (deletion.failure ?? form.failure)
-            }
+            failure={failure()}
             saving={form.saving}
             disabled={deleted || noRoom}
             onSave={save}

@@ -86,10 +86,15 @@ jest.mock('expo-notifications', () => ({
 }));
 
 // The map's page needs a WebView. In its place is an element that has the page's props, for tests to read and call.
-jest.mock('../../../components/map/MapPage', () => ({
-  __esModule: true,
-  default: (props) => require('react').createElement('MapPage', { ...props, testID: 'map-page' }),
-}));
+jest.mock('../../../components/map/MapPage', () => {
+  const { createElement, useEffect, useState } = require('react');
+  function MapPage(props) {
+    const [firstProps] = useState(props);
+    useEffect(() => void firstProps.onReady(), [firstProps]);
+    return createElement('MapPage', { ...props, firstProps, testID: 'map-page' });
+  }
+  return { __esModule: true, default: MapPage };
+});
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
