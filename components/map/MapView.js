@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../Button';
+import { useDirection } from '../Direction';
 import { useLocked } from '../FormState';
 import { Notice } from '../Notice';
 import { Row, Stack } from '../Stack';
@@ -37,8 +38,10 @@ const useStyles = themed((colors) => ({
     borderWidth: 1,
     borderColor: colors.line,
   },
-  // The scale bar is on the left in every language.
-  zoom: { position: 'absolute', bottom: space.sm, right: space.sm },
+  zoom: { position: 'absolute', bottom: space.sm },
+  // The scale bar is on the left in every language, so the zoom buttons are on the right.
+  ltr: { end: space.sm },
+  rtl: { start: space.sm },
   caption: { backgroundColor: colors.group, paddingHorizontal: space.xs },
   links: { justifyContent: 'center', rowGap: 0, minHeight: 18 },
   link: { fontSize: textUnit(11) },
@@ -49,7 +52,7 @@ const useStyles = themed((colors) => ({
 function Credits({ credits }) {
   const styles = useStyles();
   return (
-    <Row wrap style={[styles.caption, styles.links]}>
+    <Row wrap gap="xs" style={[styles.caption, styles.links]}>
       {credits.map(({ name, url }) => (
         <Text
           key={name}
@@ -114,6 +117,7 @@ export function MapView({
 }) {
   const styles = useStyles();
   const dark = useDark();
+  const direction = useDirection();
   const [ready, setReady] = useState(false);
   const [tilesFail, setTilesFail] = useState(false);
   const [zoomSteps, setZoomSteps] = useState(0);
@@ -206,7 +210,7 @@ export function MapView({
                 <Notice tone="note" text={located.refusal} />
               </View>
             )}
-            <Stack gap="xs" style={styles.zoom}>
+            <Stack gap="xs" style={[styles.zoom, styles[direction]]}>
               {zoomButton('plus', words.zoomIn, 1)}
               {zoomButton('minus', words.zoomOut, -1)}
             </Stack>

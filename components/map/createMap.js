@@ -65,9 +65,11 @@ export function createMap(element, first, events) {
 
   /** @param {Frame} frame */
   function show({ figures, maxZoom }) {
-    // Above, a pin stands over its point and the controls lie.
-    const paddingTopLeft = L.point(MARGIN, 2 * MARGIN + (scene.drawing && moves ? MARGIN : 0));
-    const paddingBottomRight = L.point(MARGIN, scene.drawing && moves ? 2 * MARGIN : 0.75 * MARGIN);
+    // Above, a pin stands over its point and the controls lie. A low map keeps a quarter of its height for the figures.
+    const [above, below] = scene.drawing && moves ? [3, 2] : [2, 0.75];
+    const unit = Math.min(MARGIN, (0.75 * map.getSize().y) / (above + below));
+    const paddingTopLeft = L.point(MARGIN, above * unit);
+    const paddingBottomRight = L.point(MARGIN, below * unit);
     map.fitBounds(boundsOf(figures), { maxZoom, paddingTopLeft, paddingBottomRight, animate: false });
   }
 

@@ -3,9 +3,9 @@ import assert from 'node:assert/strict';
 import { afterEach, describe, test } from 'node:test';
 import { distanceKm } from '../../utils/places/geometry.js';
 import { SHOP_NETWORK_NAME } from '../support/browser/device.js';
-import { mapOf, tapMap, typePoint, viewOf } from '../support/browser/map.js';
+import { dragPoint, mapOf, tapMap, typePoint, viewOf } from '../support/browser/map.js';
 import { setUpShops } from '../support/browser/shop.js';
-import { CENTRE } from '../support/client.js';
+import { CENTRE, delivery, line } from '../support/client.js';
 import { until } from '../support/until.js';
 
 const UNAVAILABLE = 'Map unavailable';
@@ -188,6 +188,39 @@ describe('with no tiles set up', () => {
     await app.fill({ [SEARCH]: '34.0331 5.0003' });
     for (const name of ['Add it', 'Place the centre']) await app.tap(name);
     await app.see('34.0331, -5.0003');
+  });
+
+  test("the store's pin is dragged by a finger, without scrolling its form", async (t) => {
+    const { app, owner } = await openMap(shops, t, { path: '/more/store', hasTouch: true, isMobile: true });
+    const moved = { lat: 33.566, lng: -7.6 };
+    await mapOf(app).scrollIntoViewIfNeeded();
+    const { y } = await mapOf(app).boundingBox();
+    await dragPoint(app, 'Pin', moved);
+    await app.see(/^33\.56\d+, /);
+    assert.equal((await mapOf(app).boundingBox()).y, y);
+    await app.tap('Save');
+    await until(async () => distanceKm(await owner.get('/store'), moved) < 0.05);
+  });
+
+  test("a delivery's pin comes from a pasted message, and a link that gave none is not passed over", async (t) => {
+    const { owner, start } = await shops.newShop(t);
+    await owner.addArea();
+    const { id } = await owner.post('/orders', delivery([line(await owner.addProduct())]));
+    // As above a keyboard.
+    const app = await start({ path: `/orders/${id}/place`, viewport: { width: 360, height: 440 } });
+    await app.tap(/Place on the map/);
+    await app.fill({ [SEARCH]: 'sidi' });
+    await app.seeInView('Sidi Kacem');
+    await app.fill({ [SEARCH]: 'https://maps.app.goo.gl/AbC123' });
+    await app.tap('Done');
+    await app.see(/^This link is shortened/);
+
+    await app.fill({ [SEARCH]: 'Ma position : https://maps.google.com/?q=33.58%2C-7.6' });
+    await comesTo(app, { lat: 33.58, lng: -7.6 });
+    await app.tap('Done');
+    await app.page.getByRole('img', { name: 'The place on the map' }).waitFor();
+    await app.tap('Save');
+    await until(async () => (await owner.get(`/orders/${id}`)).lat === 33.58);
   });
 
   test('a store with no pin opens the map on the town of its address', async (t) => {

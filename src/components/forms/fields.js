@@ -8,7 +8,7 @@ import { useWords } from '../../i18n/useWords';
 /** @import { TextFieldProps } from '@kit/TextField' */
 
 /** Groups of digits would swap places in a right-to-left field. A browser keeps them in order by itself. */
-const IN_TYPED_ORDER = Platform.select({
+export const IN_TYPED_ORDER = Platform.select({
   web: undefined,
   default: /** @type {const} */ ({ direction: 'ltr' }),
 });

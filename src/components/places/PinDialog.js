@@ -7,6 +7,7 @@ import { Text } from '@kit/Text';
 import { column, space } from '@kit/theme';
 import { formatPin } from '../../../utils/places/typedPlace.js';
 import { isBlank } from '../../../utils/text.js';
+import { isolate } from '../../i18n';
 import { useWords } from '../../i18n/useWords';
 import { PlaceSearch, usePlaceSearch } from './PlaceSearch';
 import { ShopMap } from './ShopMap';
@@ -17,7 +18,8 @@ import { useFocus } from './useFocus';
 const styles = StyleSheet.create({
   top: { flexGrow: 0 },
   search: { ...column, padding: space.md },
-  map: { flex: 1, minHeight: 160 },
+  // Above a keyboard, the towns that were found take its room.
+  map: { flex: 1 },
 });
 
 /**
@@ -54,8 +56,8 @@ export function PinDialog({ setting, pin: given, areas = [], around, onDone, onC
         <>
           <Row>
             <Stack grow>
-              <Text size="small" color={pin ? 'ink' : 'muted'} typed={Boolean(pin)}>
-                {pin ? formatPin(pin) : t('map.tapForPin')}
+              <Text size="small" color={pin ? 'ink' : 'muted'}>
+                {pin ? isolate(formatPin(pin)) : t('map.tapForPin')}
               </Text>
             </Stack>
             <IconButton

@@ -10,6 +10,7 @@ import { formatPin, mayBeTown, readPlace } from '../../../utils/places/typedPlac
 import { isBlank } from '../../../utils/text.js';
 import { failureText } from '../../i18n/failures';
 import { useWords } from '../../i18n/useWords';
+import { IN_TYPED_ORDER } from '../forms/fields';
 import { regionName, townName } from './townName';
 import { useTowns } from './useTowns';
 
@@ -59,6 +60,7 @@ export function PlaceSearch({ search, onTown, onPin, onSubmit, autoFocus }) {
   const words = useWords();
   const { t, format } = words;
   const { text, reading, fault, towns, failure, settled } = search;
+  const [prefilled] = useState(text !== '');
   const meant = reading.swapped ?? reading.signed;
 
   /** @param {string} typed */
@@ -87,7 +89,8 @@ export function PlaceSearch({ search, onTown, onPin, onSubmit, autoFocus }) {
         error={fault && !meant ? t(`field.${fault}`) : undefined}
         hint={hint()}
         autoFocus={autoFocus}
-        selectTextOnFocus
+        selectTextOnFocus={prefilled}
+        style={search.isTown ? undefined : IN_TYPED_ORDER}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -4,6 +4,7 @@ import { Dialog } from '@kit/Dialog';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { formatPin } from '../../../utils/places/typedPlace.js';
+import { isolate } from '../../i18n';
 import { useWords } from '../../i18n/useWords';
 import { PlaceSearch, usePlaceSearch } from './PlaceSearch';
 
@@ -80,8 +81,8 @@ export function PointRow(props) {
             <Text size="small" strong>
               {name}
             </Text>
-            <Text size="small" color="muted" typed>
-              {formatPin(point)}
+            <Text size="small" color="muted">
+              {isolate(formatPin(point))}
             </Text>
           </Row>
         ) : (
