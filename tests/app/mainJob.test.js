@@ -42,7 +42,9 @@ test('a new owner signs up, adds a product, and takes an order from arrival to h
   jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await tap(/^Call/);
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+212600000001');
-  for (const step of ['Accept', 'Hand over', 'Confirm']) await tap(step);
+  await tap('Accept');
+  await see('Accepted');
+  for (const step of ['More actions', /Hand over/, 'Confirm']) await tap(step);
   await see('Delivered');
   expect(await owner.stockOf(tea)).toBe(8);
 
@@ -71,7 +73,7 @@ test('an order opens after a restart with no connection, and signing out then le
     launch();
     await see(/^Offline/);
     await tap(/Client Essai/);
-    await see('3 × 20.00 DH');
+    await see('Thé vert');
     expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
 
     await tap('Back');
