@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { useFirstHalf } from './DoubleTap';
 import { useLocked } from './FormState';
 import { height } from './theme';
@@ -8,6 +8,18 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });
+
+/**
+ * In a browser, Space presses a button by itself, but not a check box, a switch, a radio or a tab.
+ * @type {object}
+ */
+const PRESSED_BY_SPACE = {
+  onKeyDown(/** @type {import('react').KeyboardEvent<HTMLElement>} */ event) {
+    if (event.key !== ' ' || event.repeat) return;
+    event.preventDefault();
+    event.currentTarget.click();
+  },
+};
 
 /**
  * @typedef {object} TapOptions
@@ -28,6 +40,7 @@ export function Tap({ onPress, counts, disabled, style, disabledStyle = styles.d
   return (
     <Pressable
       role="button"
+      {...(props.role && Platform.OS === 'web' && PRESSED_BY_SPACE)}
       {...props}
       disabled={disabled || locked}
       onPress={(event) => (counts || isFirstHalf(event)) && onPress()}

@@ -3,6 +3,7 @@ import { Select } from '@kit/Select';
 import { TextField } from '@kit/TextField';
 import { BUSINESS_TYPES } from '../../utils/choices.js';
 import { readCodeOrTown } from '../../utils/forms/storeForm.js';
+import { pinIn } from '../../utils/pairs.js';
 import { useWords } from '../i18n/useWords';
 import { PhoneField } from './forms/fields';
 import { PinField } from './places/PinField';
@@ -39,7 +40,7 @@ export function IdentityFields({ form }) {
 /** @param {{ form: StoreForm, setting: import('../state/useMapSetting').MapSetting }} props */
 export function PlaceFields({ form, setting }) {
   const { t, format } = useWords();
-  const { postalCode, lat, lng } = form.values;
+  const { postalCode, lat } = form.values;
   // The map opens on a stored pin, and leaves it only for a code that is typed afterwards.
   const [pinnedCode] = useState(lat === null ? undefined : postalCode);
   const query = postalCode === pinnedCode ? '' : readCodeOrTown(postalCode).query;
@@ -64,7 +65,7 @@ export function PlaceFields({ form, setting }) {
       <PinField
         setting={setting}
         around={town}
-        value={lat === null || lng === null ? null : { lat, lng }}
+        value={pinIn(form.values)}
         error={form.errorAt('lat') ?? form.errorAt('lng')}
         onChange={(pin) => {
           form.set('lat', pin?.lat ?? null);

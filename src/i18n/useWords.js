@@ -4,7 +4,6 @@ import { formatAmount } from '../../utils/money.js';
 import { formatWhole } from '../../utils/numbers.js';
 import { formatPhone } from '../../utils/phone.js';
 import { formatDateTime, formatDay, formatWhen } from '../../utils/time.js';
-import { serverNow } from '../platform/clock';
 import { currentLocale, i18n, isolate } from './index';
 
 const formatsFor = memoize((/** @type {import('../../utils/types.js').Locale} */ locale) => ({
@@ -23,8 +22,8 @@ const formatsFor = memoize((/** @type {import('../../utils/types.js').Locale} */
   phone: (e164) => isolate(formatPhone(e164).replaceAll(' ', '\u00a0')),
   /** @param {string | number} instant */
   dateTime: (instant) => formatDateTime(instant, locale, Date.now()),
-  /** The time alone for today. @param {string | number} instant */
-  when: (instant) => formatWhen(instant, locale, serverNow()),
+  /** The time alone for today. @param {string | number} instant @param {number} now */
+  when: (instant, now) => formatWhen(instant, locale, now),
   /** @param {string} day */
   day: (day) => formatDay(day, locale),
 }));

@@ -5,6 +5,7 @@ import { Text } from '@kit/Text';
 import { column, height, radius, space, themed } from '@kit/theme';
 import { useWords } from '../i18n/useWords';
 import { TABS } from '../screens/routes';
+import { AS_KEPT } from '../state/api';
 import { useNewOrdersQuery } from '../state/ordersApi';
 
 const useStyles = themed((colors) => ({
@@ -29,7 +30,7 @@ const useStyles = themed((colors) => ({
 export function TabBar({ state, navigation, insets }) {
   const { t } = useWords();
   const styles = useStyles();
-  const newCount = useNewOrdersQuery(undefined, { refetchOnMountOrArgChange: false }).data?.newCount ?? 0;
+  const newCount = useNewOrdersQuery(undefined, AS_KEPT).data?.newCount ?? 0;
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -25,6 +25,9 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+/** For a query that is held open and kept current by events: a screen that opens need not ask again. */
+export const AS_KEPT = { refetchOnMountOrArgChange: false };
+
 /**
  * A query's tags. One that got no answer is also tagged so, and is tried again while the link is up.
  * @param {(typeof TAGS)[number]} type

@@ -1,6 +1,6 @@
 // The store's areas and promotions. Each list is one page, and every delivery is priced from both.
 import { LIMITS } from '../../utils/limits.js';
-import { api, failureIn, tagged } from './api';
+import { api, tagged } from './api';
 
 /** @import { AreaChange, AreaInput } from '../../utils/places/areaSchema.js' */
 /** @import { PromotionChange, PromotionInput } from '../../utils/promotionSchema.js' */
@@ -67,17 +67,3 @@ export const {
   useChangePromotionMutation,
   useDeletePromotionMutation,
 } = termsApi;
-
-/** Events keep both lists current, so a screen that opens asks for neither again. */
-const AS_KEPT = { refetchOnMountOrArgChange: false };
-
-export function useAreas() {
-  const query = useAreasQuery(undefined, AS_KEPT);
-  return { areas: query.data?.items, failure: failureIn(query), refetch: query.refetch };
-}
-
-/** @param {{ fresh?: boolean }} [options] `fresh` reads again what each has given away, which no event tells. */
-export function usePromotions({ fresh } = {}) {
-  const query = usePromotionsQuery(undefined, fresh ? undefined : AS_KEPT);
-  return { promotions: query.data?.items, failure: failureIn(query), refetch: query.refetch };
-}

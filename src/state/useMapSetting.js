@@ -1,12 +1,11 @@
 import { useCallback, useMemo } from 'react';
+import { pinIn } from '../../utils/pairs.js';
 import { useStoreQuery } from './accountApi';
-import { failureIn } from './api';
+import { AS_KEPT, failureIn } from './api';
 import { useAppDispatch, useOnline, useProfile } from './hooks';
 import { placesApi, useConfigQuery } from './placesApi';
 
 /** @typedef {ReturnType<typeof useMapSetting>} MapSetting */
-
-const AS_KEPT = { refetchOnMountOrArgChange: false };
 
 /** What every map needs from the server. It also works before there is a store. */
 export function useMapSetting() {
@@ -26,10 +25,10 @@ export function useMapSetting() {
   );
 
   return useMemo(() => {
-    const { lat, lng, postalCode, address } = store ?? {};
+    const { postalCode, address } = store ?? {};
     return {
       tiles,
-      storePin: typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null,
+      storePin: pinIn(store ?? {}),
       /** Where a store with no pin is, as far as its details say. */
       storeDetails: { postalCode: postalCode ?? '', address: address ?? '' },
       findTowns,

@@ -2,7 +2,7 @@
 import { useMemo } from 'react';
 import { isOpen } from '../../utils/orderStatus.js';
 import { useStoreQuery } from './accountApi';
-import { failureIn } from './api';
+import { AS_KEPT, failureIn } from './api';
 import { useAppSelector } from './hooks';
 import { orderCache, orderRules } from './orderCache';
 import {
@@ -23,7 +23,7 @@ import {
   useProductsByIdQuery,
   useProductsInfiniteQuery,
 } from './productsApi';
-import { useAreas, usePromotions } from './termsApi';
+import { useAreasQuery, usePromotionsQuery } from './termsApi';
 
 /** @import { Area, OrderStatus, Promotion, Store } from '../../utils/types.js' */
 /** @import { Pages } from './api' */
@@ -143,10 +143,19 @@ export function useProductsById(ids) {
   return { ...waitingFor(query), byId, complete: missing.length === 0 || query.currentData !== undefined };
 }
 
-/** Events keep it current, so a screen that opens does not ask again. */
 export function useStore() {
-  const query = useStoreQuery(undefined, { refetchOnMountOrArgChange: false });
+  const query = useStoreQuery(undefined, AS_KEPT);
   return { ...waitingFor(query), store: query.data };
+}
+
+export function useAreas() {
+  const query = useAreasQuery(undefined, AS_KEPT);
+  return { ...waitingFor(query), areas: query.data?.items };
+}
+
+export function usePromotions() {
+  const query = usePromotionsQuery(undefined, AS_KEPT);
+  return { ...waitingFor(query), promotions: query.data?.items };
 }
 
 /** @typedef {{ store: Store, areas: Area[], promotions: Promotion[] }} Terms */

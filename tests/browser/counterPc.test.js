@@ -65,3 +65,16 @@ test('a long list draws only the rows in view, and keeps its place behind an ord
   assert.equal((await app.text('#90').boundingBox()).y, y);
   assert.deepEqual(pagesAsked, []);
 });
+
+test('Space turns a switch and chooses an option, as it presses a button', async (t) => {
+  const app = await (await newShop(t)).start({ path: '/product' });
+  const active = app.page.getByRole('switch', { name: 'Active' });
+  await active.press('Space');
+  assert.equal(await active.isChecked(), false);
+
+  await app.tap('Add a discount');
+  const fixed = app.page.getByRole('radio').last();
+  await app.page.waitForTimeout(600);
+  await fixed.press('Space');
+  assert.equal(await fixed.isChecked(), true);
+});

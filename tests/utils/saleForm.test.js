@@ -94,6 +94,8 @@ test('a location pasted into the address becomes the pin', () => {
   for (const [typed, address] of [
     ['https://maps.google.com/?q=33.5731,-7.5898', ''],
     ['Rue 3 https://maps.google.com/maps?q=33.5731%2C-7.5898&z=17&hl=fr', 'Rue 3'],
+    ['maps.google.com/?q=33.5731,-7.5898\nRue 3', 'Rue 3'],
+    ['33.5731° N, 7.5898° W', ''],
     ['geo:33.5731,-7.5898', ''],
     ['33,5731 -7,5898', ''],
     ['٣٣٫٥٧٣١، -٧٫٥٨٩٨', ''],

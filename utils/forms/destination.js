@@ -1,6 +1,6 @@
 // Where a delivery being entered goes: its address, and the pin or the area that prices it.
 import { pinIn } from '../pairs.js';
-import { readPlace } from '../places/typedPlace.js';
+import { LINK, readPlace } from '../places/typedPlace.js';
 
 /** @import { Area, CustomerRecord, Pin } from '../types.js' */
 
@@ -12,8 +12,6 @@ import { readPlace } from '../places/typedPlace.js';
  * @property {string} address
  * @property {Place | null} place Null until the owner sets one: it then follows the customer.
  */
-
-const LINK = /(https?:\/\/|geo:)\S+/i;
 
 /** @param {CustomerRecord | null} customer @returns {Place | undefined} */
 export function lastPlaceOf(customer) {
@@ -76,20 +74,32 @@ export function withCustomer(values, customer) {
  * @param {string} address
  */
 export function locationIn(address) {
-  const text = LINK.exec(address)?.[0] ?? (/\p{L}/u.test(address) ? undefined : address);
+  const text = address.match(LINK)?.[0] ?? (/\p{L}{2}/u.test(address) ? undefined : address);
   return text === undefined ? undefined : { text, ...readPlace(text) };
 }
 
 /**
- * A location pasted into the address becomes the pin, and leaves the address.
+ * The location written as `text` leaves the address, and becomes the pin.
  * @template {Destination} Values
  * @param {Values} values
- * @param {string} address
+ * @param {string} text
+ * @param {Pin} pin
+ * @returns {Values}
+ */
+export const withLocation = (values, text, pin) => ({
+  ...values,
+  address: values.address.replace(text, '').trim(),
+  place: { pin },
+});
+
+/**
+ * @template {Destination} Values
+ * @param {Values} values
+ * @param {string} address As it stands after a paste.
  * @returns {Values}
  */
 export function withPastedLocation(values, address) {
+  const pasted = { ...values, address };
   const location = locationIn(address);
-  if (!location?.value) return { ...values, address };
-  const rest = address.replace(location.text, '').trim();
-  return { ...values, address: rest, place: { pin: location.value } };
+  return location?.value ? withLocation(pasted, location.text, location.value) : pasted;
 }

@@ -9,7 +9,7 @@ import { plainText } from '../text.js';
  *   | { value?: never, code: 'bad_place' | 'short_link' | 'swapped_place', swapped?: Pin, signed?: Pin }} PlaceReading
  */
 
-const LINK = /(?:https?:\/\/|geo:|\b(?:[a-z\d-]+\.)+[a-z]{2,}[/?])\S*/gi;
+export const LINK = /(?:https?:\/\/|geo:|\b(?:[a-z\d-]+\.)+[a-z]{2,}[/?])\S*/gi;
 const SHORTENED =
   /^(?:https?:\/\/)?(?:(?:maps\.app\.)?goo\.gl|g\.co|g\.page|share\.google|maps\.apple|bit\.ly|tinyurl\.com|t\.co)\//i;
 

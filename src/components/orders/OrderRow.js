@@ -39,7 +39,7 @@ function Order({ order, onOpen }) {
           <Row>
             <Icon name={FULFILMENT_ICONS[order.fulfilment]} size={14} color="muted" />
             <Text size="caption" strong={hasSlot} color={hasSlot ? 'ink' : 'muted'}>
-              {hasSlot ? slotText(words, order, serverNow()) : format.when(order.createdAt)}
+              {hasSlot ? slotText(words, order, serverNow()) : format.when(order.createdAt, serverNow())}
             </Text>
           </Row>
           <StatusBadge status={order.status} />

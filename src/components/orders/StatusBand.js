@@ -5,6 +5,7 @@ import { Text } from '@kit/Text';
 import { column, radius, space, useColors } from '@kit/theme';
 import { OPEN_STATUSES } from '../../../utils/orderStatus.js';
 import { useWords } from '../../i18n/useWords';
+import { serverNow } from '../../platform/clock';
 import { STATUS_TONES } from './StatusBadge';
 
 /** @type {readonly import('../../../utils/types.js').OrderStatus[]} */
@@ -35,7 +36,7 @@ export function StatusBand({ order: { status, source, createdAt } }) {
             {t(`status.${status}`)}
           </Text>
           <Text size="caption" color={tone}>
-            {t(`order.source.${source}`)} · {format.when(createdAt)}
+            {t(`order.source.${source}`)} · {format.when(createdAt, serverNow())}
           </Text>
         </Row>
         {reached >= 0 && (

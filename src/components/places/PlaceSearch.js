@@ -2,7 +2,6 @@
 import { useState } from 'react';
 import { IconButton } from '@kit/Button';
 import { MenuRow } from '@kit/ListRow';
-import { Notice } from '@kit/Notice';
 import { Stack } from '@kit/Stack';
 import { TextField } from '@kit/TextField';
 import { LIMITS } from '../../../utils/limits.js';
@@ -11,6 +10,7 @@ import { isBlank } from '../../../utils/text.js';
 import { failureText } from '../../i18n/failures';
 import { useWords } from '../../i18n/useWords';
 import { IN_TYPED_ORDER } from '../forms/fields';
+import { MeantPlace } from './MeantPlace';
 import { regionName, townName } from './townName';
 import { useTowns } from './useTowns';
 
@@ -100,15 +100,7 @@ export function PlaceSearch({ search, onTown, onPin, onSubmit, autoFocus }) {
           text !== '' && <IconButton icon="x" label={t('common.clearSearch')} onPress={() => type('')} />
         }
       />
-      {meant && (
-        <Notice
-          text={t(reading.swapped ? 'field.swapped_place' : 'map.noMinus')}
-          action={{
-            label: t(reading.swapped ? 'map.swap' : 'map.addMinus'),
-            onPress: () => type(formatPin(meant)),
-          }}
-        />
-      )}
+      <MeantPlace reading={reading} onAccept={(pin) => type(formatPin(pin))} />
       {towns.length > 0 && (
         <Stack>
           {towns.slice(0, MOST_SHOWN).map((town, index) => (

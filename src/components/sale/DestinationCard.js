@@ -7,12 +7,19 @@ import { Notice } from '@kit/Notice';
 import { Stack } from '@kit/Stack';
 import { TextField } from '@kit/TextField';
 import { space } from '@kit/theme';
-import { locationIn, placeOf, placeSetAside, withPastedLocation } from '../../../utils/forms/destination.js';
+import {
+  locationIn,
+  placeOf,
+  placeSetAside,
+  withLocation,
+  withPastedLocation,
+} from '../../../utils/forms/destination.js';
 import { slotIn } from '../../../utils/pairs.js';
 import { slotText } from '../../i18n/slots';
 import { useWords } from '../../i18n/useWords';
 import { serverNow } from '../../platform/clock';
 import { PlaceChoice } from '../orders/PlaceChoice';
+import { MeantPlace } from '../places/MeantPlace';
 import { SlotDialog } from '../slots/SlotDialog';
 
 /** @import { Area, Store } from '../../../utils/types.js' */
@@ -42,19 +49,11 @@ function AddressField({ form }) {
         onChange={(text) => (isPaste(text) ? takeLocation(text) : field.onChange(text))}
         onBlur={() => (location?.value ? takeLocation(field.value) : field.onBlur())}
       />
-      {location?.code && location.code !== 'bad_place' && (
-        <Notice
-          tone="note"
-          text={t(`field.${location.code}`)}
-          action={
-            location.swapped && {
-              label: t('place.swap'),
-              onPress: () =>
-                takeLocation(
-                  field.value.replace(location.text, `${location.swapped?.lat}, ${location.swapped?.lng}`),
-                ),
-            }
-          }
+      {location?.code === 'short_link' && <Notice tone="note" text={t('field.short_link')} />}
+      {location && (
+        <MeantPlace
+          reading={location}
+          onAccept={(pin) => form.update((sale) => withLocation(sale, location.text, pin))}
         />
       )}
       {setAside && (

@@ -17,6 +17,7 @@ export const en = {
     dismiss: 'Dismiss',
     moreActions: 'More actions',
     close: 'Close',
+    delete: 'Delete',
   },
   list: {
     restNotKept: 'The rest will load when the connection is back.',
@@ -50,6 +51,7 @@ export const fr = {
     dismiss: 'Fermer',
     moreActions: 'Autres actions',
     close: 'Fermer',
+    delete: 'Supprimer',
   },
   list: {
     restNotKept: 'La suite s’affichera au retour de la connexion.',
@@ -83,6 +85,7 @@ export const ar = {
     dismiss: 'إغلاق',
     moreActions: 'إجراءات أخرى',
     close: 'إغلاق',
+    delete: 'حذف',
   },
   list: {
     restNotKept: 'سيظهر الباقي عند عودة الاتصال.',

@@ -35,7 +35,6 @@ export const en = {
     delete: 'Delete product',
     deleteTitle: 'Delete this product?',
     deleteMessage: 'It leaves the catalogue. Past orders keep its name and price.',
-    deleteYes: 'Delete',
     deleted: 'Product deleted',
     deactivatedTitle: 'Deactivated, not deleted',
     deactivatedMessage: 'This product is in open orders. You can delete it once they are finished.',
@@ -109,7 +108,6 @@ export const fr = {
     delete: 'Supprimer le produit',
     deleteTitle: 'Supprimer ce produit\u00a0?',
     deleteMessage: 'Il quitte le catalogue. Les anciennes commandes gardent son nom et son prix.',
-    deleteYes: 'Supprimer',
     deleted: 'Produit supprimé',
     deactivatedTitle: 'Désactivé, mais pas supprimé',
     deactivatedMessage:
@@ -185,7 +183,6 @@ export const ar = {
     delete: 'حذف المنتج',
     deleteTitle: 'حذف هذا المنتج؟',
     deleteMessage: 'سيُزال من قائمة المنتجات. تحتفظ الطلبات السابقة باسمه وثمنه.',
-    deleteYes: 'حذف',
     deleted: 'تم حذف المنتج',
     deactivatedTitle: 'تم تعطيله ولم يُحذف',
     deactivatedMessage: 'هذا المنتج موجود في طلبات جارية. يمكنك حذفه بعد انتهائها.',

@@ -49,7 +49,6 @@ export const en = {
     delete: 'Delete promotion',
     deleteTitle: 'Delete this promotion?',
     deleteMessage: 'Orders already placed keep their saving. To pause it instead, turn it off.',
-    deleteYes: 'Delete',
     deleted: 'Promotion deleted',
   },
   covered: {
@@ -122,7 +121,6 @@ export const fr = {
     delete: 'Supprimer la promotion',
     deleteTitle: 'Supprimer cette promotion\u00a0?',
     deleteMessage: 'Les commandes déjà passées gardent leur remise. Pour la suspendre, désactivez-la plutôt.',
-    deleteYes: 'Supprimer',
     deleted: 'Promotion supprimée',
   },
   covered: {
@@ -201,7 +199,6 @@ export const ar = {
     delete: 'حذف العرض',
     deleteTitle: 'حذف هذا العرض؟',
     deleteMessage: 'تحتفظ الطلبات السابقة بتخفيضها. لإيقافه مؤقتًا، ألغِ تفعيله بدل حذفه.',
-    deleteYes: 'حذف',
     deleted: 'تم حذف العرض',
   },
   covered: {

@@ -22,8 +22,7 @@ import { useWords } from '../../i18n/useWords';
 import { useAppDispatch, useProfile } from '../../state/hooks';
 import { chooseLanguage } from '../../state/language';
 import { signedOut } from '../../state/session';
-import { useAreas, usePromotions } from '../../state/termsApi';
-import { useStore } from '../../state/views';
+import { useAreas, usePromotions, useStore } from '../../state/views';
 
 const SIGN = (
   <StarShape size={28} color="onHeader">

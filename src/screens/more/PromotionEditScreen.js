@@ -1,27 +1,22 @@
 import pick from 'lodash/pick';
 import { useState } from 'react';
-import { useConfirm } from '@kit/Confirm';
 import { Notice } from '@kit/Notice';
 import { Page } from '@kit/Page';
 import { Screen } from '@kit/Screen';
-import { useToast } from '@kit/Toast';
 import { PromotionFields } from '@shop/promotions/PromotionFields';
 import { givenText } from '@shop/promotions/promotionText';
 import { usePromotionForm } from '@shop/promotions/usePromotionForm';
 import { useWords } from '../../i18n/useWords';
-import { useAppSelector, useOnline } from '../../state/hooks';
+import { useAppSelector } from '../../state/hooks';
 import {
-  useAreas,
   useChangePromotionMutation,
   useCreatePromotionMutation,
   useDeletePromotionMutation,
-  usePromotions,
 } from '../../state/termsApi';
-import { useWrite } from '../../state/useWrite';
+import { useTerms } from '../../state/views';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';
-import { useAttempt } from '../useAttempt';
-import { useLeaveGuard } from '../useLeaveGuard';
+import { useEditor, useLastCopy } from '../useEditor';
 import { Waiting } from '../Waiting';
 import { PromotionProducts } from './PromotionProducts';
 
@@ -32,84 +27,41 @@ import { PromotionProducts } from './PromotionProducts';
 function PromotionEditor({ navigation, promotion, deleted, areas }) {
   const words = useWords();
   const { t } = words;
-  const confirm = useConfirm();
-  const toast = useToast();
-  const online = useOnline();
   const deletedProducts = useAppSelector((state) => state.deletedProducts);
   const form = usePromotionForm(promotion, { areas, deletedProducts });
   const [choosing, setChoosing] = useState(false);
-  const deletion = useAttempt();
-  const busy = form.saving || deletion.running === true;
-  const leave = useLeaveGuard({ dirty: form.dirty && !deleted, saving: busy });
-  const write = useWrite((id) => !promotion && leave.replace('PromotionEdit', { id }));
+  const editor = useEditor({ screen: 'PromotionEdit', form, id: promotion?.id, deleted });
   const [createPromotion] = useCreatePromotionMutation();
   const [changePromotion] = useChangePromotionMutation();
   const [deletePromotion] = useDeletePromotionMutation();
 
-  /** @param {string} done */
-  function finish(done) {
-    toast(done);
-    leave.close();
-  }
-
-  function save() {
-    deletion.forget();
+  const save = () =>
     form.submit((data, { changed, seen }) =>
-      write({
+      editor.save({
         about: t('promotion.about', { title: data.title }),
-        subjectId: promotion?.id,
         request: (idempotencyKey) =>
           promotion
             ? changePromotion({ id: promotion.id, data: { ...pick(data, changed), seen }, idempotencyKey })
             : createPromotion({ data, idempotencyKey }),
-        onSaved: () => finish(t('promotion.saved')),
+        onSaved: () => editor.finish(t('promotion.saved')),
       }),
     );
-  }
 
-  /** @param {Promotion} doomed */
-  async function remove({ id, title }) {
-    const question = {
-      title: t('promotion.deleteTitle'),
-      message: t('promotion.deleteMessage'),
-      yes: t('promotion.deleteYes'),
-      no: t('common.cancel'),
-      danger: true,
-    };
-    if (!(await confirm(question))) return;
-    await deletion.run('delete', () =>
-      write({
-        about: t('promotion.aboutDeleting', { title }),
-        subjectId: id,
-        request: (idempotencyKey) => deletePromotion({ id, idempotencyKey }),
-        onSaved: () => finish(t('promotion.deleted')),
-      }),
-    );
-  }
-
-  /** @type {import('@kit/Menu').MenuItem[] | undefined} */
-  const menu = promotion && [
-    {
-      icon: 'trash-2',
+  const menu =
+    promotion &&
+    editor.menuToDelete({
       label: t('promotion.delete'),
-      danger: true,
-      disabled: !online || deleted || busy,
-      onPress: () => remove(promotion),
-    },
-  ];
+      question: { title: t('promotion.deleteTitle'), message: t('promotion.deleteMessage') },
+      about: t('promotion.aboutDeleting', { title: promotion.title }),
+      request: (idempotencyKey) => deletePromotion({ id: promotion.id, idempotencyKey }),
+      onSaved: () => editor.finish(t('promotion.deleted')),
+    });
 
   return (
     <Screen
-      form={{ saving: busy, attempts: form.attempts }}
+      form={editor.state}
       header={<BackHeader title={t(promotion ? 'promotion.title' : 'promotions.add')} menu={menu} />}
-      footer={
-        <SaveFooter
-          failure={deleted && !busy ? { code: 'not_found' } : (deletion.failure ?? form.failure)}
-          saving={busy}
-          disabled={deleted}
-          onSave={save}
-        />
-      }
+      footer={<SaveFooter {...editor.footer} onSave={save} />}
     >
       <Page>
         {promotion && promotion.orderCount > 0 && (
@@ -137,27 +89,20 @@ function PromotionEditor({ navigation, promotion, deleted, areas }) {
 export function PromotionEditScreen({ navigation, route }) {
   const { t } = useWords();
   const id = route.params?.id;
-  const { areas, ...areasQuery } = useAreas();
-  const { promotions, ...promotionsQuery } = usePromotions();
-  const promotion = promotions?.find((other) => other.id === id);
-  const [last, setLast] = useState(promotion);
-  if (promotion && promotion !== last) setLast(promotion);
-  const deleted = Boolean(id && promotions && !promotion);
+  const { terms, failure, refetch } = useTerms();
+  const stored = terms?.promotions.find((other) => other.id === id);
+  const promotion = useLastCopy(stored);
+  const deleted = Boolean(id && terms && !stored);
 
-  if (areas && (last || !id))
+  if (terms && (promotion || !id))
     return (
-      <PromotionEditor
-        navigation={navigation}
-        promotion={promotion ?? last}
-        deleted={deleted}
-        areas={areas}
-      />
+      <PromotionEditor navigation={navigation} promotion={promotion} deleted={deleted} areas={terms.areas} />
     );
   return (
     <Waiting
       title={t('promotion.title')}
-      failure={promotionsQuery.failure ?? areasQuery.failure ?? (deleted ? { code: 'not_found' } : undefined)}
-      onRetry={() => Promise.all([areasQuery.refetch(), promotionsQuery.refetch()])}
+      failure={failure ?? (deleted ? { code: 'not_found' } : undefined)}
+      onRetry={refetch}
     />
   );
 }

@@ -7,7 +7,7 @@ import { useStandings } from '@shop/promotions/useStandings';
 import { LIMITS } from '../../../utils/limits.js';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
-import { useAreas, usePromotions } from '../../state/termsApi';
+import { useTerms } from '../../state/views';
 import { AddButton, BackHeader } from '../headers';
 import { Waiting } from '../Waiting';
 
@@ -16,11 +16,9 @@ export function PromotionsScreen({ navigation }) {
   const { t, format } = useWords();
   const confirm = useConfirm();
   const online = useOnline();
-  const { areas, ...areasQuery } = useAreas();
-  const { promotions, ...promotionsQuery } = usePromotions({ fresh: true });
+  const { terms, failure, refetch } = useTerms();
+  const { areas, promotions } = terms ?? {};
   const rows = useStandings(promotions, areas);
-  const failure = promotionsQuery.failure ?? areasQuery.failure;
-  const refetch = () => Promise.all([areasQuery.refetch(), promotionsQuery.refetch()]);
 
   if (!rows || !areas) return <Waiting title={t('promotions.title')} failure={failure} onRetry={refetch} />;
 

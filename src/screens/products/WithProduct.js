@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useProduct } from '../../state/views';
+import { useLastCopy } from '../useEditor';
 import { Waiting } from '../Waiting';
 
 /** @import { Product } from '../../../utils/types.js' */
@@ -10,9 +10,7 @@ import { Waiting } from '../Waiting';
  */
 export function WithProduct({ id, title, children }) {
   const { product, deleted, failure, refetch } = useProduct(id);
-  const [last, setLast] = useState(product);
-  if (product && product !== last) setLast(product);
-
-  if (last) return children(product ?? last, deleted);
+  const last = useLastCopy(product);
+  if (last) return children(last, deleted);
   return <Waiting title={title} failure={failure} onRetry={refetch} />;
 }
