@@ -81,8 +81,8 @@ const histories = new LRUCache({
   fetchMethod: (_key, _stale, { context }) => readHistory(context),
 });
 
-/** Every product that sold, best first. @param {ShopReader} shop */
-async function readRanking(shop) {
+/** The products that sold, best first. @param {ShopReader} shop @param {Place} [after] Where the page before ended. */
+async function readRanking(shop, after) {
   const since = startOfDay(addDays(dayOf(Date.now()), 1 - DAYS));
   const { last } = await shop
     .selectFrom('stores')
@@ -91,13 +91,20 @@ async function readRanking(shop) {
   const context = { shop, since, upTo: Math.max(0, last - NEWEST_ORDERS) };
   const { upTo, tally, ranking } = await histories.forceFetch(`${shop.id} ${since}`, { context });
 
-  const newest = await countSales(shop, { since, after: upTo, upTo: last });
+  const newest = (await countSales(shop, { since, after: upTo, upTo: last })).map((sales) =>
+    addedTo(sales, tally),
+  );
   const moved = new Set(newest.map(({ id }) => id));
+  /** @param {Place} place */
+  const isLater = (place) => !after || byPopularity(after, place) < 0;
+  const start = after ? ranking.findIndex(isLater) : 0;
   return {
-    ranking: [
-      ...ranking.filter(({ id }) => !moved.has(id)),
-      ...newest.map((sales) => addedTo(sales, tally)),
-    ].sort(byPopularity),
+    /** Only as much of the history is merged as can reach the first `count`. @param {number} count */
+    first(count) {
+      const older = start === -1 ? [] : ranking.slice(start, start + count + moved.size);
+      const unmoved = older.filter(({ id }) => !moved.has(id));
+      return [...unmoved, ...newest.filter(isLater)].sort(byPopularity).slice(0, count);
+    },
     hasSold: (/** @type {string} */ id) => moved.has(id) || tally.has(id),
   };
 }
@@ -105,19 +112,28 @@ async function readRanking(shop) {
 /**
  * The best sellers usually fill a page. Where they do not, the list is a narrow one, and is read whole.
  * @param {Listed} listed
- * @param {Place[]} sold
+ * @param {(count: number) => Place[]} firstSold
  * @param {number} count
  */
-async function firstListed(listed, sold, count) {
-  /** @param {Listed} rows */
-  async function among(rows) {
+async function firstListed(listed, firstSold, count) {
+  /** @param {Place[]} sold @param {Listed} rows */
+  async function among(sold, rows) {
     const ids = new Set((await rows.select('id').execute()).map(({ id }) => id));
     return sold.filter(({ id }) => ids.has(id)).slice(0, count);
   }
-  if (sold.length === 0) return [];
-  const bestIds = sold.slice(0, PRODUCTS_A_QUERY).map(({ id }) => id);
-  const best = await among(listed.where('id', 'in', bestIds));
-  return best.length === count || bestIds.length === sold.length ? best : among(listed);
+  const best = firstSold(PRODUCTS_A_QUERY);
+  if (best.length === 0) return [];
+  const places = await among(
+    best,
+    listed.where(
+      'id',
+      'in',
+      best.map(({ id }) => id),
+    ),
+  );
+  return places.length === count || best.length < PRODUCTS_A_QUERY
+    ? places
+    : among(firstSold(Infinity), listed);
 }
 
 /**
@@ -127,9 +143,8 @@ async function firstListed(listed, sold, count) {
  * @param {{ after?: Place, count: number }} page
  */
 export async function popularPlaces(shop, listed, { after, count }) {
-  const { ranking, hasSold } = await readRanking(shop);
-  const sold = after ? ranking.filter((place) => byPopularity(after, place) < 0) : ranking;
-  const places = await firstListed(listed, sold, count);
+  const { first, hasSold } = await readRanking(shop, after);
+  const places = await firstListed(listed, first, count);
   if (places.length === count) return places;
 
   const inOrder = listed.select(['id', 'name_key as nameKey']).orderBy('name_key').orderBy('id');
