@@ -3,17 +3,11 @@ import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { LIMITS } from '../../utils/limits.js';
+import { pinIn } from '../../utils/pairs.js';
 import { quoteOrder } from '../../utils/quote.js';
 import { rememberLastPlace } from '../customers/lastPlace.js';
 import { ShopWriter } from '../db/shop.js';
-import {
-  frozenItems,
-  frozenTerms,
-  itemColumns,
-  pinAndSlotColumns,
-  pinOf,
-  termColumns,
-} from '../orders/placing.js';
+import { frozenItems, frozenTerms, itemColumns, pinAndSlotColumns, termColumns } from '../orders/placing.js';
 import { notify } from '../push/outbox.js';
 import { readShelf } from '../stock/shelf.js';
 import { takeOrderNumbers } from '../stores/stores.js';
@@ -93,7 +87,7 @@ async function readLines(db, orderIds) {
 async function rememberPlaces(shop, deliveries, now) {
   for (const order of sortBy(deliveries, 'customerId')) {
     const { id: orderId, customerId, address, createdAt } = order;
-    const place = { orderId, address, pin: pinOf(order), at: createdAt < now ? createdAt : now };
+    const place = { orderId, address, pin: pinIn(order), at: createdAt < now ? createdAt : now };
     if (customerId) await rememberLastPlace(shop, customerId, place, { unlessOlder: true });
   }
 }
@@ -113,7 +107,7 @@ async function admit(tx, shop, orders) {
 
   for (const [index, order] of orders.entries()) {
     const { id, address, notes, createdAt, lines } = order;
-    const delivery = deliveries.includes(order) ? { pin: pinOf(order) } : null;
+    const delivery = deliveries.includes(order) ? { pin: pinIn(order) } : null;
     const quote = quoteOrder({ lines, at: Date.parse(createdAt), delivery, ...terms });
     for (const [position, item] of frozenItems(quote, lines).entries()) {
       const frozen = { store_id: shop.id, ...itemColumns(item) };

@@ -1,5 +1,6 @@
 // Changes to an open order, other than its status and its slot.
 import { canBeGivenPlace, isOpen } from '../../utils/orderStatus.js';
+import { pinIn } from '../../utils/pairs.js';
 import { quoteDelivery } from '../../utils/quote.js';
 import { correctLastPlace } from '../customers/lastPlace.js';
 import { Refusal } from '../errors.js';
@@ -8,7 +9,7 @@ import { lockStore } from '../stores/stores.js';
 import { readTerms } from '../stores/terms.js';
 import { changeOrder } from './changeOrder.js';
 import { lockOrder } from './orders.js';
-import { frozenTerms, pinOf, requireAsAsked } from './placing.js';
+import { frozenTerms, requireAsAsked } from './placing.js';
 
 /** @import { OrderChange } from '../../utils/schemas.js' */
 /** @import { Order, OrderItem } from '../../utils/types.js' */
@@ -41,7 +42,7 @@ async function storeShares(shop, orderId, items) {
  */
 async function givePlace(shop, order, change) {
   const { areaId, expectedTotal } = change;
-  const pin = pinOf(change) ?? pinOf(order);
+  const pin = pinIn(change) ?? pinIn(order);
   await correctLastPlace(shop, order, { pin, areaId });
 
   const { termsStamp } = await lockStore(shop);
@@ -59,7 +60,7 @@ async function givePlace(shop, order, change) {
 /** @param {ShopWriter} shop @param {string} id @param {OrderChange} change */
 export async function amendOrder(shop, id, change) {
   const order = await lockOrder(shop, id);
-  const givesPlace = Boolean(change.areaId ?? pinOf(change));
+  const givesPlace = Boolean(change.areaId ?? pinIn(change));
   if (!(givesPlace ? canBeGivenPlace(order) : isOpen(order)))
     throw new Refusal('invalid_transition', { status: order.status });
   await requireSeen(change.seen, async () => order);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { pinIn } from '../../utils/pairs.js';
 import { quoteOrder } from '../../utils/quote.js';
 import { findOrAddCustomer, readCustomer } from '../customers/customers.js';
 import { rememberLastPlace } from '../customers/lastPlace.js';
@@ -13,7 +14,6 @@ import {
   frozenTerms,
   itemColumns,
   pinAndSlotColumns,
-  pinOf,
   requireAsAsked,
   termColumns,
 } from './placing.js';
@@ -81,7 +81,7 @@ export async function createManualOrder(shop, input) {
   if (slotStart && slotEnd) await requireBookable(shop, { slotStart, slotEnd });
 
   const id = randomUUID();
-  const delivery = input.fulfilment === 'delivery' ? { pin: pinOf(input), areaId: input.areaId } : null;
+  const delivery = input.fulfilment === 'delivery' ? { pin: pinIn(input), areaId: input.areaId } : null;
   const customer = await customerOf(shop, input);
   if (delivery && customer) {
     const place = { ...delivery, orderId: id, address, at: timeNow() };

@@ -5,11 +5,6 @@ import { Refusal, invalid } from '../errors.js';
 /** @import { Quote } from '../../utils/quote.js' */
 /** @import { Order, OrderItem, PricedLine } from '../../utils/types.js' */
 
-/** @typedef {{ lat?: number | null, lng?: number | null }} MaybePin */
-
-/** @param {MaybePin} place */
-export const pinOf = ({ lat = null, lng = null }) => (lat === null || lng === null ? null : { lat, lng });
-
 /** An order keeps these, whatever becomes of its area or its promotion. @param {Quote<unknown>} quote */
 export const frozenTerms = ({ area, promotion, warnings, subtotal, discountTotal, deliveryFee, total }) => ({
   areaId: area?.id ?? null,

@@ -21,6 +21,20 @@ import { Pending } from './Pending';
  * @property {() => PromiseLike<unknown>} refetch
  */
 
+/**
+ * A list that comes in one piece.
+ * @template Item
+ * @param {Pick<Paged<Item>, 'items' | 'complete' | 'failure' | 'refetch'>} list
+ * @returns {Paged<Item>}
+ */
+export const unpaged = (list) => ({
+  ...list,
+  outdated: false,
+  hasMore: false,
+  fetching: false,
+  fetchMore() {},
+});
+
 const useStyles = themed((colors) => ({
   list: { flex: 1 },
   veil: { ...StyleSheet.absoluteFill, backgroundColor: colors.page, opacity: 0.8 },

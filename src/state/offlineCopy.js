@@ -36,6 +36,17 @@ function fitted({ pages, pageParams }) {
 }
 
 /**
+ * What is kept of a query's data. Half of the promotions would price a delivery wrongly, so what has no pages is kept
+ * whole or not at all.
+ * @param {any} data
+ * @returns {unknown[]}
+ */
+function keptOf(data) {
+  if (data.pages) return [fitted(data)];
+  return JSON.stringify(data).length <= BUDGET_CHARACTERS ? [data] : [];
+}
+
+/**
  * Writes each kept query to the disk when it has changed, and again if that failed. Gives the function that stops it.
  * @param {AppStore} store
  * @param {string} ownerId
@@ -61,7 +72,7 @@ export function keepOfflineCopy({ dispatch, getState }, ownerId, role) {
         const { data } = endpoint.select(arg)(state);
         return write(COPY + name, data, () => ({
           ownerId,
-          entries: [{ endpointName: endpoint.name, arg, value: data.pages ? fitted(data) : data }],
+          entries: keptOf(data).map((value) => ({ endpointName: endpoint.name, arg, value })),
         }));
       }),
     );

@@ -16,7 +16,7 @@ test('a live event redraws only its own row', async () => {
   await waitFor(async () => expect(await see('Accepted')).toHaveLength(1 + orders.length));
 
   // Each row formats its own time once whenever it is drawn.
-  const drawn = jest.spyOn(time, 'formatDateTime');
+  const drawn = jest.spyOn(time, 'formatWhen');
   await owner.post(`/orders/${orders[1].id}/prepare`);
   await waitFor(async () => expect(await see('Preparing')).toHaveLength(2));
   expect(new Set(drawn.mock.calls.map(([createdAt]) => createdAt))).toEqual(new Set([orders[1].createdAt]));

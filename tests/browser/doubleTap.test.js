@@ -81,16 +81,15 @@ test('a product and its + count every tap, but the − that removes a line spare
 test('Enter pressed twice does not answer the question that it opened', async (t) => {
   const { owner, start } = await newShop(t);
   const { id } = await owner.sell([line(await owner.addProduct())]);
+  for (const step of ['prepare', 'ready']) await owner.post(`/orders/${id}/${step}`);
   const app = await start({ path: `/orders/${id}` });
-  await app.tap('More actions');
-  await app.button('Cancel order').click({ trial: true });
   // A key gives a click with no place, on whatever has the focus.
-  await app.button('Cancel order').evaluate(async (button) => {
+  await app.button('Hand over').evaluate(async (button) => {
     const later = new Promise((resolve) => setTimeout(resolve, 300));
     button.click();
     await later;
     document.querySelector('[role="dialog"] button').click();
   });
-  await app.tap('Keep the order');
-  assert.equal((await owner.get(`/orders/${id}`)).status, 'accepted');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Back' }).click();
+  assert.equal((await owner.get(`/orders/${id}`)).status, 'ready');
 });

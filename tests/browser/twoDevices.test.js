@@ -116,6 +116,7 @@ test('the list of products, its categories and the header follow, with no list f
   await untilEqual(rows, ['Thé vert', 'Zit']);
   await owner.must('DELETE', `/products/${tea.id}`);
   await untilEqual(rows, ['Zit']);
+  await app.tab('More');
   await owner.patch('/store', { name: 'Dar Atay' });
   await app.see('Dar Atay');
 });

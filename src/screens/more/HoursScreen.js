@@ -1,4 +1,3 @@
-import pick from 'lodash/pick';
 import { useState } from 'react';
 import { Button } from '@kit/Button';
 import { Card } from '@kit/Card';
@@ -7,7 +6,6 @@ import { Notice } from '@kit/Notice';
 import { Page } from '@kit/Page';
 import { Screen } from '@kit/Screen';
 import { Text } from '@kit/Text';
-import { useToast } from '@kit/Toast';
 import { useEditForm } from '@shop/forms/useEditForm';
 import { SpecialRuns } from '@shop/hours/SpecialRuns';
 import { WeekEditor } from '@shop/hours/WeekEditor';
@@ -25,13 +23,11 @@ import { usualHours } from '../../../utils/hours/usual.js';
 import { dayOf } from '../../../utils/time.js';
 import { runLines, weekLines } from '../../i18n/hours';
 import { useWords } from '../../i18n/useWords';
-import { useChangeStoreMutation } from '../../state/accountApi';
-import { useWrite } from '../../state/useWrite';
 import { useStore } from '../../state/views';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';
-import { useLeaveGuard } from '../useLeaveGuard';
 import { Waiting } from '../Waiting';
+import { useStoreSave } from './useStoreSave';
 
 /** @import { HoursValues, WeekValues } from '../../../utils/forms/hoursForm.js' */
 
@@ -39,17 +35,14 @@ import { Waiting } from '../Waiting';
 function HoursEditor({ store }) {
   const words = useWords();
   const { t } = words;
-  const toast = useToast();
-  const write = useWrite();
   const now = useServerClock();
-  const [changeStore] = useChangeStoreMutation();
   const form = useEditForm(store, {
     toValues: hoursValues,
     read: readHours,
     merge: mergeHours,
     show: (name, theirs) => linesOf(name, theirs).join(' · '),
   });
-  const { close } = useLeaveGuard(form);
+  const save = useStoreSave(form, { about: t('hours.title'), done: t('hours.saved') });
   const { hours } = form.values;
   const [removed, setRemoved] = useState(/** @type {WeekValues | null} */ (null));
 
@@ -66,20 +59,6 @@ function HoursEditor({ store }) {
     setRemoved(hours);
     form.set('hours', null);
   }
-
-  const save = () =>
-    form.submit((timetable, { changed, seen }) =>
-      write({
-        about: t('hours.title'),
-        subjectId: store.id,
-        request: (idempotencyKey) =>
-          changeStore({ data: { ...pick(timetable, changed), seen }, idempotencyKey }),
-        onSaved() {
-          toast(t('hours.saved'));
-          close();
-        },
-      }),
-    );
 
   return (
     <Screen

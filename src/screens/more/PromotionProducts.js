@@ -1,5 +1,4 @@
 import difference from 'lodash/difference';
-import noop from 'lodash/noop';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@kit/Button';
@@ -11,7 +10,8 @@ import { Body } from '@kit/Screen';
 import { Row, Stack } from '@kit/Stack';
 import { space } from '@kit/theme';
 import { FailureNotice } from '@shop/forms/FailureNotice';
-import { PagedList } from '@shop/PagedList';
+import { PagedList, unpaged } from '@shop/PagedList';
+import { hueOf } from '@shop/products/ProductPicture';
 import { ProductSearch } from '@shop/products/ProductSearch';
 import { ProductCheckRow } from '@shop/promotions/ProductCheckRow';
 import { areTooMany, toggled, withIds } from '../../../utils/forms/promotionForm.js';
@@ -47,16 +47,7 @@ function useProductsAmong(ids, filter) {
       .filter(passes)
       .sort(compare);
   }, [ids, byId, filter]);
-  return {
-    items,
-    complete,
-    failure,
-    refetch,
-    outdated: false,
-    hasMore: false,
-    fetching: false,
-    fetchMore: noop,
-  };
+  return unpaged({ items, complete, failure, refetch });
 }
 
 /**
@@ -178,6 +169,7 @@ export function PromotionProducts({ chosen, onChange, onClose }) {
               key={name}
               role="checkbox"
               label={name}
+              tone={hueOf(name)}
               on={name === category}
               onPress={() => setCategory(name === category ? undefined : name)}
             />

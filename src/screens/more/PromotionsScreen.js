@@ -1,7 +1,6 @@
-import noop from 'lodash/noop';
 import { useConfirm } from '@kit/Confirm';
 import { Body, Screen } from '@kit/Screen';
-import { PagedList } from '@shop/PagedList';
+import { PagedList, unpaged } from '@shop/PagedList';
 import { PromotionRow } from '@shop/promotions/PromotionRow';
 import { useStandings } from '@shop/promotions/useStandings';
 import { LIMITS } from '../../../utils/limits.js';
@@ -58,16 +57,7 @@ export function PromotionsScreen({ navigation }) {
     >
       <Body>
         <PagedList
-          list={{
-            items: rows,
-            complete: true,
-            failure,
-            refetch,
-            outdated: false,
-            hasMore: false,
-            fetching: false,
-            fetchMore: noop,
-          }}
+          list={unpaged({ items: rows, complete: true, failure, refetch })}
           renderItem={({ item }) => (
             <PromotionRow standing={item} onOpen={(id) => navigation.navigate('PromotionEdit', { id })} />
           )}

@@ -1,20 +1,16 @@
-import pick from 'lodash/pick';
 import { Page } from '@kit/Page';
 import { Screen } from '@kit/Screen';
-import { useToast } from '@kit/Toast';
 import { useEditForm } from '@shop/forms/useEditForm';
 import { IdentityFields, PlaceFields } from '@shop/StoreForm';
 import { STORE_LINKS, readStore, storeValues } from '../../../utils/forms/storeForm.js';
 import { formatPin } from '../../../utils/places/typedPlace.js';
 import { useWords } from '../../i18n/useWords';
-import { useChangeStoreMutation } from '../../state/accountApi';
 import { useMapSetting } from '../../state/useMapSetting';
-import { useWrite } from '../../state/useWrite';
 import { useStore } from '../../state/views';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';
-import { useLeaveGuard } from '../useLeaveGuard';
 import { Waiting } from '../Waiting';
+import { useStoreSave } from './useStoreSave';
 
 /** @import { Store } from '../../../utils/types.js' */
 
@@ -37,26 +33,9 @@ function useStoreForm(store) {
 /** @param {{ store: Store }} props */
 function StoreEditor({ store }) {
   const { t } = useWords();
-  const toast = useToast();
-  const write = useWrite();
-  const [changeStore] = useChangeStoreMutation();
   const form = useStoreForm(store);
   const setting = useMapSetting();
-  const { close } = useLeaveGuard(form);
-
-  const save = () =>
-    form.submit((details, { changed, seen }) =>
-      write({
-        about: t('more.store'),
-        subjectId: store.id,
-        request: (idempotencyKey) =>
-          changeStore({ data: { ...pick(details, changed), seen }, idempotencyKey }),
-        onSaved() {
-          toast(t('more.saved'));
-          close();
-        },
-      }),
-    );
+  const save = useStoreSave(form, { about: t('more.store'), done: t('more.saved') });
 
   return (
     <Screen

@@ -9,6 +9,7 @@ import { SlotPicker } from '@shop/slots/SlotPicker';
 import { SlotVerdict } from '@shop/slots/SlotVerdict';
 import { useSlotForm } from '@shop/slots/useSlotForm';
 import { isOpen } from '../../../utils/orderStatus.js';
+import { slotIn } from '../../../utils/pairs.js';
 import { slotText } from '../../i18n/slots';
 import { useWords } from '../../i18n/useWords';
 import { useSetSlotMutation } from '../../state/ordersApi';
@@ -29,7 +30,7 @@ function Schedule({ order, store }) {
   const toast = useToast();
   const write = useWrite();
   const [setSlot] = useSetSlotMutation();
-  const form = useSlotForm(store, slotStart && slotEnd ? { slotStart, slotEnd } : null, { booked: true });
+  const form = useSlotForm(store, slotIn(order), { booked: true });
   const open = isOpen(order);
   const { close } = useLeaveGuard({ dirty: open && (form.dirty || form.saving), saving: form.saving });
   const [opened] = useState(order);
