@@ -174,5 +174,9 @@ export function useTerms() {
 /** The customers whose name or phone holds `search`; none while it is empty. @param {string} search */
 export function useCustomers(search) {
   const query = useCustomersQuery(search, { skip: search === '' });
-  return { failure: failureIn(query), found: (search && query.data?.items) || [] };
+  return {
+    failure: failureIn(query),
+    searching: query.isFetching,
+    found: (search && query.data?.items) || [],
+  };
 }

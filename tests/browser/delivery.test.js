@@ -44,6 +44,18 @@ test("a regular's delivery is filled in from their name alone", async (t) => {
   );
 });
 
+test('on a slow link, a regular is not taken for unknown', async (t) => {
+  const { app, deliver } = await openDelivery(t);
+  await deliver(HERE);
+  const search = await app.holdNext('GET /customers?*', () =>
+    app.fill({ 'Customer: name or phone': 'essai' }),
+  );
+  await app.see('Looking among your customers…');
+  await search.pass();
+  await app.see('48 boulevard Atlas');
+  await app.lose('Looking among your customers…');
+});
+
 test('a regular known by their district gets its fee, until the address changes', async (t) => {
   const { area, app, deliver } = await openDelivery(t);
   await deliver({ areaId: area.id });

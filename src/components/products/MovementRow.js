@@ -2,6 +2,7 @@ import { ListRow } from '@kit/ListRow';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';
+import { serverNow } from '../../platform/clock';
 
 /** @param {{ movement: import('../../../utils/types.js').Movement }} props */
 export function MovementRow({ movement: { delta, reason, orderNumber, at } }) {
@@ -10,12 +11,12 @@ export function MovementRow({ movement: { delta, reason, orderNumber, at } }) {
     <ListRow>
       <Row gap="md">
         <Stack grow>
-          <Text strong>
+          <Text size="row" strong>
             {t(`stock.reasons.${reason}`)}
             {orderNumber !== null && ` · ${t('order.number', { number: orderNumber })}`}
           </Text>
           <Text size="small" color="muted">
-            {format.dateTime(at)}
+            {format.when(at, serverNow())}
           </Text>
         </Stack>
         <Text size="title" strong flex="fixed" color={delta > 0 ? 'primary' : 'error'}>

@@ -26,7 +26,7 @@ import { PhoneField } from '../forms/fields';
 /**
  * @typedef {object} Props
  * @property {SaleForm} form
- * @property {{ found: CustomerRecord[], failure: Failure | undefined, onChange: (text: string) => void }} search
+ * @property {{ found: CustomerRecord[], searching: boolean, failure: Failure | undefined, onChange: (text: string) => void }} search
  * @property {CustomerRecord | undefined} phoneOwner Who already has the number typed for a new customer.
  */
 
@@ -52,7 +52,7 @@ function NameAndPhone({ customer }) {
 }
 
 /** @param {Props} props */
-function Finder({ form, search: { found, failure, onChange } }) {
+function Finder({ form, search: { found, searching, failure, onChange } }) {
   const { t } = useWords();
   const typed = form.values.customerSearch.trim();
 
@@ -79,7 +79,8 @@ function Finder({ form, search: { found, failure, onChange } }) {
       {typed !== '' && (
         <Card flush>
           <MenuRow icon="user-plus" label={t('sale.newCustomer')} onPress={addNew} />
-          {found.length > 0 && <Divider />}
+          {(searching || found.length > 0) && <Divider />}
+          {searching && found.length === 0 && <MenuRow icon="search" label={t('sale.searching')} />}
           {found.map((customer) => (
             <ListRow key={customer.id} onPress={() => choose(form, customer)}>
               <NameAndPhone customer={customer} />

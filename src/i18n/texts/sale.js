@@ -34,6 +34,7 @@ export const en = {
     saveAndAccept: 'Save and accept',
     outsideTitle: 'Deliver outside the service area?',
     outsideYes: 'Deliver with no fee',
+    searching: 'Looking among your customers…',
   },
 };
 
@@ -74,6 +75,7 @@ export const fr = {
     saveAndAccept: 'Enregistrer et accepter',
     outsideTitle: 'Livrer hors zone\u00a0?',
     outsideYes: 'Livrer sans frais',
+    searching: 'Recherche parmi vos clients…',
   },
 };
 
@@ -114,5 +116,6 @@ export const ar = {
     saveAndAccept: 'حفظ وقبول',
     outsideTitle: 'هل تريد التوصيل خارج المنطقة؟',
     outsideYes: 'التوصيل بدون رسوم',
+    searching: 'جارٍ البحث بين زبنائك…',
   },
 };

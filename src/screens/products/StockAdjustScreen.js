@@ -19,7 +19,7 @@ import { SaveFooter } from '../SaveFooter';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { WithProduct } from './WithProduct';
 
-const styles = StyleSheet.create({ top: { padding: space.lg, paddingBottom: space.sm } });
+const styles = StyleSheet.create({ top: { padding: space.md, paddingBottom: space.sm } });
 
 /** @param {{ item: import('../../../utils/types.js').Movement }} row */
 const renderMovement = ({ item }) => <MovementRow movement={item} />;
