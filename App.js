@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
-import { KitRoot } from '@kit/KitRoot';
+import { KitRoot } from '@kit/frame/KitRoot';
 import { EntryNavigator } from './screens/EntryNavigator';
 import { directionOf } from './src/i18n';
 import { useWords } from './src/i18n/useWords';

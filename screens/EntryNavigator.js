@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { Navigation, STACK_PROPS } from '@kit/Navigation';
+import { Navigation, STACK_PROPS } from '@kit/frame/Navigation';
 import { useWords } from '../src/i18n/useWords';
 import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Awning } from '@kit/Awning';
-import { Page } from '@kit/Page';
-import { Screen } from '@kit/Screen';
+import { Awning } from '@kit/frame/Awning';
+import { Page } from '@kit/frame/Page';
+import { Screen } from '@kit/frame/Screen';
 import { Row, Stack } from '@kit/Stack';
 import { Star } from '@kit/Star';
 import { Text } from '@kit/Text';

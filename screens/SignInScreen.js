@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Button } from '@kit/Button';
-import { Field } from '@kit/Field';
+import { Field } from '@kit/fields/Field';
 import { Notice } from '@kit/Notice';
 import { FailureNotice } from '@shop/forms/FailureNotice';
 import { EmailField, PasswordField } from '@shop/forms/fields';

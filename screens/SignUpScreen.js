@@ -1,5 +1,5 @@
 import { Button } from '@kit/Button';
-import { TextField } from '@kit/TextField';
+import { TextField } from '@kit/fields/TextField';
 import { FailureNotice } from '@shop/forms/FailureNotice';
 import { EmailField, PasswordField } from '@shop/forms/fields';
 import { useForm } from '@shop/forms/useForm';

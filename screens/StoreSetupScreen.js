@@ -1,5 +1,5 @@
-import { Header } from '@kit/Header';
-import { Screen } from '@kit/Screen';
+import { Header } from '@kit/frame/Header';
+import { Screen } from '@kit/frame/Screen';
 import { downloaded } from '@shop/downloaded';
 import { Pending } from '@shop/Pending';
 import { useWords } from '../src/i18n/useWords';

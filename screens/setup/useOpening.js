@@ -1,8 +1,8 @@
 import { useCallback, useEffect } from 'react';
-import { useConfirm } from '@kit/Confirm';
+import { useConfirm } from '@kit/overlays/Confirm';
 import { useWords } from '../../src/i18n/useWords';
-import { accountApi, useCreateStoreMutation } from '../../src/state/accountApi';
-import { failureIn } from '../../src/state/api';
+import { accountApi, useCreateStoreMutation } from '../../src/state/requests/accountApi';
+import { failureIn } from '../../src/state/requests/api';
 import { useAppDispatch, useAppSelector } from '../../src/state/hooks';
 import { storeOpened } from '../../src/state/session';
 import { useWrite } from '../../src/state/useWrite';

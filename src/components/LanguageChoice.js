@@ -1,4 +1,4 @@
-import { Choice } from '@kit/Choice';
+import { Choice } from '@kit/fields/Choice';
 import { LOCALES } from '../../utils/choices.js';
 import { LANGUAGE_NAMES } from '../i18n';
 import { useWords } from '../i18n/useWords';

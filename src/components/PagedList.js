@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Loading } from '@kit/EmptyState';
-import { Scroll } from '@kit/keyboard';
+import { Scroll } from '@kit/frame/keyboard';
 import { Text } from '@kit/Text';
 import { height, space, themed } from '@kit/theme';
 import { useWords } from '../i18n/useWords';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Select } from '@kit/Select';
-import { TextField } from '@kit/TextField';
+import { Select } from '@kit/fields/Select';
+import { TextField } from '@kit/fields/TextField';
 import { BUSINESS_TYPES } from '../../utils/choices.js';
 import { readCodeOrTown } from '../../utils/forms/storeForm.js';
 import { pinIn } from '../../utils/pairs.js';

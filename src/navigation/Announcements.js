@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
-import { useToast } from '@kit/Toast';
+import { useToast } from '@kit/overlays/Toast';
 import { NewOrderBanner } from '@shop/orders/NewOrderBanner';
 import { OfflineBanner } from '@shop/OfflineBanner';
 import { OutcomeBanner } from '@shop/OutcomeBanner';

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { Navigation, STACK_PROPS, TAB_PROPS } from '@kit/Navigation';
+import { Navigation, STACK_PROPS, TAB_PROPS } from '@kit/frame/Navigation';
 import { Stack } from '@kit/Stack';
 import { useWords } from '../i18n/useWords';
 import { ArrivalNotice, LinkNotice, OutcomeNotices } from './Announcements';

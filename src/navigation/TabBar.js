@@ -5,8 +5,8 @@ import { Text } from '@kit/Text';
 import { column, height, radius, space, themed } from '@kit/theme';
 import { useWords } from '../i18n/useWords';
 import { TABS } from '../screens/routes';
-import { AS_KEPT } from '../state/api';
-import { useNewOrdersQuery } from '../state/ordersApi';
+import { AS_KEPT } from '../state/requests/api';
+import { useNewOrdersQuery } from '../state/requests/ordersApi';
 
 const useStyles = themed((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import { useEffect } from 'react';
-import { Header } from '@kit/Header';
-import { Screen } from '@kit/Screen';
+import { Header } from '@kit/frame/Header';
+import { Screen } from '@kit/frame/Screen';
 import { downloaded } from '@shop/downloaded';
 import { Pending } from '@shop/Pending';
 import { SCREENS, TABS } from '../screens/routes';

@@ -1,4 +1,4 @@
-import { Screen } from '@kit/Screen';
+import { Screen } from '@kit/frame/Screen';
 import { Pending } from '@shop/Pending';
 import { BackHeader } from './headers';
 

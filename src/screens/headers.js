@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@kit/Button';
-import { Header } from '@kit/Header';
-import { Menu } from '@kit/Menu';
+import { Header } from '@kit/frame/Header';
+import { Menu } from '@kit/overlays/Menu';
 import { useWords } from '../i18n/useWords';
 import { useOnline } from '../state/hooks';
 
@@ -12,7 +12,7 @@ export const AddButton = (props) => (
 
 /**
  * The header of a screen over the tabs.
- * @param {Omit<Parameters<typeof Header>[0], 'back'> & { menu?: import('@kit/Menu').MenuItem[] }} props
+ * @param {Omit<Parameters<typeof Header>[0], 'back'> & { menu?: import('@kit/overlays/Menu').MenuItem[] }} props
  */
 export function BackHeader({ menu = [], actions, ...header }) {
   const { t } = useWords();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useConfirm } from '@kit/Confirm';
-import { useToast } from '@kit/Toast';
+import { useConfirm } from '@kit/overlays/Confirm';
+import { useToast } from '@kit/overlays/Toast';
 import { useWords } from '../i18n/useWords';
 import { useOnline } from '../state/hooks';
 import { useWrite } from '../state/useWrite';
@@ -64,7 +64,7 @@ export function useEditor({ screen, form, id: subjectId, deleted }) {
      * The header's menu, whose one entry asks and then deletes.
      * @template Reply
      * @param {Omit<Change<Reply>, 'subjectId'> & { label: string, question: { title: string, message: string } }} change
-     * @returns {import('@kit/Menu').MenuItem[]}
+     * @returns {import('@kit/overlays/Menu').MenuItem[]}
      */
     menuToDelete: ({ label, question, ...change }) => [
       {

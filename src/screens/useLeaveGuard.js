@@ -1,6 +1,6 @@
 import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useConfirm } from '@kit/Confirm';
+import { useConfirm } from '@kit/overlays/Confirm';
 import { useWords } from '../i18n/useWords';
 import { warnBeforeClosing } from '../platform/warnBeforeClosing';
 

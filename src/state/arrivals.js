@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { ordersChanged } from './news';
-import { ordersApi } from './ordersApi';
+import { ordersApi } from './requests/ordersApi';
 import { signedOut } from './session';
 
 /** @import { Order } from '../../utils/types.js' */

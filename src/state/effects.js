@@ -1,14 +1,14 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
-import { accountApi } from './accountApi';
-import { TAGS, api } from './api';
+import { accountApi } from './requests/accountApi';
+import { TAGS, api } from './requests/api';
 import { fellBehind } from './connection';
 import { sendLanguage } from './language';
-import { newer, overReplies } from './listCache';
+import { newer, overReplies } from './cache/listCache';
 import { storeChanged } from './news';
-import { orderEffects } from './orderCache';
-import { productEffects } from './productCache';
+import { orderEffects } from './cache/orderCache';
+import { productEffects } from './cache/productCache';
 import { signedIn } from './session';
-import { termsEffects } from './termsCache';
+import { termsEffects } from './cache/termsCache';
 
 /** @typedef {import('@reduxjs/toolkit').TypedStartListening<import('./store').RootState, import('./store').AppDispatch>} On */
 

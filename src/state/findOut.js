@@ -1,7 +1,7 @@
 // Learns what became of a write that got no reply. It only asks: sending it again could make it happen.
 import { fellBehind } from './connection';
 import { listen } from './listen';
-import { ask } from './request';
+import { ask } from './requests/request';
 import { writeChanged, writeNoted } from './writes';
 
 /** @import { AppDispatch, RootState } from './store' */

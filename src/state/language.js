@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { asLocale, currentLocale, deviceLocale, directionOf, i18n } from '../i18n';
 import { applyDirection } from '../platform/direction';
 import { GETS_PUSH } from '../platform/push';
-import { accountApi } from './accountApi';
+import { accountApi } from './requests/accountApi';
 
 /** @import { Locale } from '../../utils/types.js' */
 /** @import { AppThunk } from './store' */

@@ -1,12 +1,12 @@
 import { keepTrayClear, stopPush } from '../platform/push';
-import { api } from './api';
+import { api } from './requests/api';
 import { forgetAccount, keepAccount, readAccount } from './device';
 import { hearEvents } from './events';
-import { holdKeptQueries } from './kept';
+import { holdKeptQueries } from './cache/kept';
 import { restoreLanguage } from './language';
 import { watchLink } from './link';
 import { changes, listen } from './listen';
-import { keepOfflineCopy, restoreOfflineCopy } from './offlineCopy';
+import { keepOfflineCopy, restoreOfflineCopy } from './cache/offlineCopy';
 import { offerPushToken } from './pushToken';
 import { started } from './session';
 import { sessionEnder } from './signOut';

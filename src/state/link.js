@@ -1,8 +1,8 @@
 // Judges the link by one small request, so that a slow or failed query does not turn the whole app offline.
 import throttle from 'lodash/throttle';
-import { api } from './api';
+import { api } from './requests/api';
 import { answered, linkDoubted, unanswered } from './connection';
-import { send } from './http';
+import { send } from './requests/http';
 import { listen } from './listen';
 
 /** @import { AppStore } from './store' */

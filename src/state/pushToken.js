@@ -1,6 +1,6 @@
 import { i18n } from '../i18n';
 import { watchPushToken } from '../platform/push';
-import { accountApi } from './accountApi';
+import { accountApi } from './requests/accountApi';
 import { fellBehind } from './connection';
 import { listen } from './listen';
 

@@ -1,9 +1,9 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { api } from './api';
+import { api } from './requests/api';
 import { arrivals } from './arrivals';
 import { connection } from './connection';
 import { effects } from './effects';
-import { deletedProducts } from './productCache';
+import { deletedProducts } from './cache/productCache';
 import { session } from './session';
 import { writes } from './writes';
 

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { isUnanswered } from '../../utils/failure.js';
-import { accountApi } from './accountApi';
-import { failureIn } from './api';
+import { accountApi } from './requests/accountApi';
+import { failureIn } from './requests/api';
 import { useAppDispatch } from './hooks';
 
 /** Signing in and signing up. Each gives its failure, if any. */

@@ -3,7 +3,7 @@ import { fellBehind } from './connection';
 import { useAppDispatch } from './hooks';
 import { listen } from './listen';
 import { productsChanged } from './news';
-import { refetchProduct } from './productCache';
+import { refetchProduct } from './cache/productCache';
 
 /** @typedef {ReturnType<typeof productsChanged>['payload']} ProductNews */
 

@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { isUnanswered } from '../../utils/failure.js';
-import { failureIn } from './api';
+import { failureIn } from './requests/api';
 import { findOut, pause } from './findOut';
 import { useAppDispatch } from './hooks';
 import { listen } from './listen';

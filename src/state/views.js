@@ -1,19 +1,19 @@
 // What screens read: the server's answer, or the nearest thing in the cache until there is one.
 import { useMemo } from 'react';
 import { isOpen } from '../../utils/orderStatus.js';
-import { useStoreQuery } from './accountApi';
-import { AS_KEPT, failureIn } from './api';
+import { useStoreQuery } from './requests/accountApi';
+import { AS_KEPT, failureIn } from './requests/api';
 import { useAppSelector } from './hooks';
-import { orderCache, orderRules } from './orderCache';
+import { orderCache, orderRules } from './cache/orderCache';
 import {
   OPEN_ORDERS,
   ordersApi,
   useCustomersQuery,
   useOrderQuery,
   useOrdersInfiniteQuery,
-} from './ordersApi';
-import { itemsOf } from './pages';
-import { productCache, productRules } from './productCache';
+} from './requests/ordersApi';
+import { itemsOf } from './cache/pages';
+import { productCache, productRules } from './cache/productCache';
 import {
   BEST_SELLERS,
   productsApi,
@@ -22,12 +22,12 @@ import {
   useProductQuery,
   useProductsByIdQuery,
   useProductsInfiniteQuery,
-} from './productsApi';
-import { useAreasQuery, usePromotionsQuery } from './termsApi';
+} from './requests/productsApi';
+import { useAreasQuery, usePromotionsQuery } from './requests/termsApi';
 
 /** @import { Area, OrderStatus, Promotion, Store } from '../../utils/types.js' */
-/** @import { Pages } from './api' */
-/** @import { ProductFilter } from './productsApi' */
+/** @import { Pages } from './requests/api' */
+/** @import { ProductFilter } from './requests/productsApi' */
 /** @import { RootState } from './store' */
 
 /** What a screen shows in place of something that has not come. @param {Parameters<typeof failureIn>[0] & { refetch: () => PromiseLike<unknown> }} query */
@@ -49,7 +49,7 @@ const waitingFor = (query) => ({ failure: failureIn(query), refetch: query.refet
  * @template Item
  * @param {ListQuery<Item>} query
  * @param {(state: RootState) => { data?: Pages<Item> }} [selectWhole] A kept list that holds this one.
- * @param {import('./listCache').ListRules<Item>} [rules] Draws this list from that one, until the server answers.
+ * @param {import('./cache/listCache').ListRules<Item>} [rules] Draws this list from that one, until the server answers.
  */
 function useList(query, selectWhole, rules) {
   const { currentData, data, isFetching, hasNextPage, fetchNextPage } = query;

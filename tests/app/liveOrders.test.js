@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
-import { placeRows } from '../../src/state/listCache';
-import { orderRules } from '../../src/state/orderCache';
-import { itemsOf } from '../../src/state/pages';
+import { placeRows } from '../../src/state/cache/listCache';
+import { orderRules } from '../../src/state/cache/orderCache';
+import { itemsOf } from '../../src/state/cache/pages';
 import * as time from '../../utils/time.js';
 import { line } from '../support/client.js';
 import { launch, see, signedInOwner } from '../support/app/phone.js';

@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { send } from '../../src/state/http';
+import { send } from '../../src/state/requests/http';
 
 const sendPhoto = () =>
   send({ url: '/images', photo: { uri: 'file:///photo.jpg', onProgress() {} } }, 'token');

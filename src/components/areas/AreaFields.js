@@ -1,12 +1,12 @@
 import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDirection } from '@kit/Direction';
-import { FieldError } from '@kit/Field';
+import { FieldError } from '@kit/fields/Field';
 import { Row, Stack } from '@kit/Stack';
-import { TextField } from '@kit/TextField';
+import { TextField } from '@kit/fields/TextField';
 import { textUnit } from '@kit/textUnit';
 import { space } from '@kit/theme';
-import { Toggle } from '@kit/Toggle';
+import { Toggle } from '@kit/fields/Toggle';
 import { drawingFault, drawnOutline } from '../../../utils/forms/areaForm.js';
 import { hiddenBy } from '../../../utils/places/overlaps.js';
 import { useWords } from '../../i18n/useWords';

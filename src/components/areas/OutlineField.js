@@ -1,8 +1,8 @@
 import clamp from 'lodash/clamp';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@kit/Button';
-import { Choice } from '@kit/Choice';
-import { FieldError } from '@kit/Field';
+import { Choice } from '@kit/fields/Choice';
+import { FieldError } from '@kit/fields/Field';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { height, space } from '@kit/theme';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Box } from '@kit/Box';
-import { FieldError } from '@kit/Field';
-import { Input } from '@kit/Input';
-import { Slider } from '@kit/Slider';
+import { Box } from '@kit/fields/Box';
+import { FieldError } from '@kit/fields/Field';
+import { Input } from '@kit/fields/Input';
+import { Slider } from '@kit/fields/Slider';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { space } from '@kit/theme';

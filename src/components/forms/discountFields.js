@@ -1,6 +1,6 @@
 // The fields that a product's discount and a promotion have in common.
-import { Choice } from '@kit/Choice';
-import { DayField } from '@kit/DayField';
+import { Choice } from '@kit/fields/Choice';
+import { DayField } from '@kit/fields/DayField';
 import { DISCOUNT_KINDS } from '../../../utils/choices.js';
 import { dayOf, endOfDay, lastDayBefore, startOfDay } from '../../../utils/time.js';
 import { useWords } from '../../i18n/useWords';

@@ -2,10 +2,10 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { IconButton } from '@kit/Button';
-import { TextField } from '@kit/TextField';
+import { TextField } from '@kit/fields/TextField';
 import { useWords } from '../../i18n/useWords';
 
-/** @import { TextFieldProps } from '@kit/TextField' */
+/** @import { TextFieldProps } from '@kit/fields/TextField' */
 
 /** Groups of digits would swap places in a right-to-left field. A browser keeps them in order by itself. */
 export const IN_TYPED_ORDER = Platform.select({

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' } });
 
 /**
  * Checked once it has been left with something in it, or once the form has refused it.
- * @param {Omit<import('@kit/TextField').TextFieldProps, 'error'> & { value: string, refusal?: FieldError }} props
+ * @param {Omit<import('@kit/fields/TextField').TextFieldProps, 'error'> & { value: string, refusal?: FieldError }} props
  */
 function CheckedTime({ refusal, ...field }) {
   const words = useWords();

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@kit/Badge';
 import { Button } from '@kit/Button';
-import { Choice } from '@kit/Choice';
-import { DayField } from '@kit/DayField';
+import { Choice } from '@kit/fields/Choice';
+import { DayField } from '@kit/fields/DayField';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
-import { TextField } from '@kit/TextField';
+import { TextField } from '@kit/fields/TextField';
 import { space } from '@kit/theme';
 import { fieldErrorsOf } from '../../../utils/failure.js';
 import {

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { Fragment, useState } from 'react';
 import { Button } from '@kit/Button';
 import { Divider } from '@kit/Card';
-import { FieldError } from '@kit/Field';
+import { FieldError } from '@kit/fields/Field';
 import { Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { space, themed } from '@kit/theme';

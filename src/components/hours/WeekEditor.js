@@ -3,7 +3,7 @@ import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@kit/Button';
 import { Card, Divider } from '@kit/Card';
-import { Choice } from '@kit/Choice';
+import { Choice } from '@kit/fields/Choice';
 import { Row } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { isReadable, rangesToOpen, readRange, withBreak } from '../../../utils/forms/hoursForm.js';

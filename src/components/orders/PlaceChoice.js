@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@kit/Button';
-import { Chip, Chips } from '@kit/Chips';
+import { Chip, Chips } from '@kit/fields/Chips';
 import { MenuRow } from '@kit/ListRow';
 import { Text } from '@kit/Text';
 import { space } from '@kit/theme';

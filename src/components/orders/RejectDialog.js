@@ -1,8 +1,8 @@
 import { Button } from '@kit/Button';
-import { Chip } from '@kit/Chips';
-import { Dialog } from '@kit/Dialog';
+import { Chip } from '@kit/fields/Chips';
+import { Dialog } from '@kit/overlays/Dialog';
 import { Row } from '@kit/Stack';
-import { TextField } from '@kit/TextField';
+import { TextField } from '@kit/fields/TextField';
 import { check } from '../../../utils/fields.js';
 import { rejectionSchema } from '../../../utils/schemas.js';
 import { useWords } from '../../i18n/useWords';

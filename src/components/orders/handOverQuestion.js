@@ -2,7 +2,7 @@
  * @param {import('../../i18n/useWords').Words} words
  * @param {number} total
  * @param {import('../../../utils/types.js').PaymentMethod} paymentMethod
- * @returns {import('@kit/Confirm').Question}
+ * @returns {import('@kit/overlays/Confirm').Question}
  */
 export const handOverQuestion = ({ t, format }, total, paymentMethod) => ({
   title: t('order.handOverTitle'),

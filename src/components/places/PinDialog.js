@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, IconButton } from '@kit/Button';
-import { FullDialog } from '@kit/FullDialog';
+import { FullDialog } from '@kit/overlays/FullDialog';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { column, space } from '@kit/theme';

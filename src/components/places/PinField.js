@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { FieldError } from '@kit/Field';
+import { FieldError } from '@kit/fields/Field';
 import { Stack } from '@kit/Stack';
 import { radius } from '@kit/theme';
 import { useWords } from '../../i18n/useWords';

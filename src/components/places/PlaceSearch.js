@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { IconButton } from '@kit/Button';
 import { MenuRow } from '@kit/ListRow';
 import { Stack } from '@kit/Stack';
-import { TextField } from '@kit/TextField';
+import { TextField } from '@kit/fields/TextField';
 import { LIMITS } from '../../../utils/limits.js';
 import { formatPin, mayBeTown, readPlace } from '../../../utils/places/typedPlace.js';
 import { isBlank } from '../../../utils/text.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, IconButton } from '@kit/Button';
-import { Dialog } from '@kit/Dialog';
+import { Dialog } from '@kit/overlays/Dialog';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { formatPin } from '../../../utils/places/typedPlace.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Card, Divider } from '@kit/Card';
-import { Choice } from '@kit/Choice';
-import { Field, FieldError } from '@kit/Field';
+import { Choice } from '@kit/fields/Choice';
+import { Field, FieldError } from '@kit/fields/Field';
 import { Icon } from '@kit/Icon';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Select } from '@kit/Select';
-import { TextField } from '@kit/TextField';
+import { Select } from '@kit/fields/Select';
+import { TextField } from '@kit/fields/TextField';
 import { useWords } from '../../i18n/useWords';
 
 /** No category's name starts with a space, so this is none of them. */
@@ -8,7 +8,7 @@ const NEW = ' new';
 
 /**
  * Picks one of the categories in use, or names a new one.
- * @param {{ categories: string[], field: Omit<import('@kit/TextField').TextFieldProps, 'label'> & { value: string } }} props
+ * @param {{ categories: string[], field: Omit<import('@kit/fields/TextField').TextFieldProps, 'label'> & { value: string } }} props
  */
 export function CategoryField({ categories, field }) {
   const { t } = useWords();

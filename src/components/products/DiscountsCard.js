@@ -1,7 +1,7 @@
 import { Badge } from '@kit/Badge';
 import { Button, IconButton } from '@kit/Button';
 import { Card, Divider } from '@kit/Card';
-import { FieldError } from '@kit/Field';
+import { FieldError } from '@kit/fields/Field';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { newDiscount } from '../../../utils/forms/discountForm.js';

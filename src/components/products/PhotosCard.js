@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button, IconButton } from '@kit/Button';
 import { Card } from '@kit/Card';
 import { Carousel } from '@kit/Carousel';
-import { FieldError } from '@kit/Field';
+import { FieldError } from '@kit/fields/Field';
 import { Notice } from '@kit/Notice';
 import { ProgressBar } from '@kit/ProgressBar';
 import { Row, Stack } from '@kit/Stack';

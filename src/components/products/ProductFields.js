@@ -1,7 +1,7 @@
 import { Button } from '@kit/Button';
 import { Card } from '@kit/Card';
-import { TextField } from '@kit/TextField';
-import { Toggle } from '@kit/Toggle';
+import { TextField } from '@kit/fields/TextField';
+import { Toggle } from '@kit/fields/Toggle';
 import { useWords } from '../../i18n/useWords';
 import { AmountField, CountField } from '../forms/fields';
 import { CategoryField } from './CategoryField';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Chip, Chips } from '@kit/Chips';
+import { Chip, Chips } from '@kit/fields/Chips';
 import { useWords } from '../../i18n/useWords';
 import { hueOf } from './ProductPicture';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SearchField } from '@kit/SearchField';
+import { SearchField } from '@kit/fields/SearchField';
 import { space } from '@kit/theme';
 import { LIMITS } from '../../../utils/limits.js';
 import { useWords } from '../../i18n/useWords';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CheckBox } from '@kit/CheckBox';
+import { CheckBox } from '@kit/fields/CheckBox';
 import { useWords } from '../../i18n/useWords';
 import { Price } from '../products/Price';
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Button } from '@kit/Button';
 import { Card, Divider } from '@kit/Card';
-import { CheckBox } from '@kit/CheckBox';
-import { Choice } from '@kit/Choice';
-import { Field } from '@kit/Field';
+import { CheckBox } from '@kit/fields/CheckBox';
+import { Choice } from '@kit/fields/Choice';
+import { Field } from '@kit/fields/Field';
 import { Notice } from '@kit/Notice';
 import { Stack } from '@kit/Stack';
-import { TextField } from '@kit/TextField';
-import { Toggle } from '@kit/Toggle';
+import { TextField } from '@kit/fields/TextField';
+import { Toggle } from '@kit/fields/Toggle';
 import { toggled, withIds } from '../../../utils/forms/promotionForm.js';
 import { useWords } from '../../i18n/useWords';
 import { PeriodFields, SavingFields } from '../forms/discountFields';

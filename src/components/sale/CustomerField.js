@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { Box } from '@kit/Box';
+import { Box } from '@kit/fields/Box';
 import { Button, IconButton } from '@kit/Button';
 import { Card, Divider } from '@kit/Card';
-import { Field } from '@kit/Field';
+import { Field } from '@kit/fields/Field';
 import { Icon } from '@kit/Icon';
 import { ListRow, MenuRow } from '@kit/ListRow';
 import { Notice } from '@kit/Notice';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
-import { TextField } from '@kit/TextField';
+import { TextField } from '@kit/fields/TextField';
 import { space } from '@kit/theme';
 import { withCustomer } from '../../../utils/forms/destination.js';
 import { LIMITS } from '../../../utils/limits.js';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Divider } from '@kit/Card';
-import { FieldError } from '@kit/Field';
+import { FieldError } from '@kit/fields/Field';
 import { MenuRow } from '@kit/ListRow';
 import { Notice } from '@kit/Notice';
 import { Stack } from '@kit/Stack';
-import { TextField } from '@kit/TextField';
+import { TextField } from '@kit/fields/TextField';
 import { space } from '@kit/theme';
 import {
   locationIn,

@@ -1,5 +1,5 @@
-import { Choice } from '@kit/Choice';
-import { TextField } from '@kit/TextField';
+import { Choice } from '@kit/fields/Choice';
+import { TextField } from '@kit/fields/TextField';
 import { PAYMENT_METHODS } from '../../../utils/choices.js';
 import { useWords } from '../../i18n/useWords';
 

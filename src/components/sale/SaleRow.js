@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from '@kit/Card';
-import { FieldError } from '@kit/Field';
+import { FieldError } from '@kit/fields/Field';
 import { Row, Stack } from '@kit/Stack';
-import { Stepper } from '@kit/Stepper';
+import { Stepper } from '@kit/fields/Stepper';
 import { Text } from '@kit/Text';
 import { lineTotal } from '../../../utils/forms/basket.js';
 import { parseWhole } from '../../../utils/numbers.js';

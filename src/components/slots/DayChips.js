@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { DayPicker } from '@kit/DayPicker';
+import { DayPicker } from '@kit/fields/DayPicker';
 import { useDirection } from '@kit/Direction';
 import { Icon } from '@kit/Icon';
 import { Row } from '@kit/Stack';

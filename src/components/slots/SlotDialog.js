@@ -1,6 +1,6 @@
 import { Button } from '@kit/Button';
-import { FullDialog } from '@kit/FullDialog';
-import { Page } from '@kit/Page';
+import { FullDialog } from '@kit/overlays/FullDialog';
+import { Page } from '@kit/frame/Page';
 import { useWords } from '../../i18n/useWords';
 import { SlotPicker } from './SlotPicker';
 import { SlotVerdict } from './SlotVerdict';

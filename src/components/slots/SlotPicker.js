@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Choice } from '@kit/Choice';
+import { Choice } from '@kit/fields/Choice';
 import { Icon } from '@kit/Icon';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';

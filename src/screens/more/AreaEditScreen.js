@@ -2,15 +2,19 @@ import pick from 'lodash/pick';
 import { useMemo } from 'react';
 import { Divider } from '@kit/Card';
 import { Notice } from '@kit/Notice';
-import { Page } from '@kit/Page';
-import { Screen } from '@kit/Screen';
+import { Page } from '@kit/frame/Page';
+import { Screen } from '@kit/frame/Screen';
 import { AreaFields } from '@shop/areas/AreaFields';
 import { OutlineField } from '@shop/areas/OutlineField';
 import { useAreaForm } from '@shop/areas/useAreaForm';
 import { LIMITS } from '../../../utils/limits.js';
 import { isolate } from '../../i18n';
 import { useWords } from '../../i18n/useWords';
-import { useChangeAreaMutation, useCreateAreaMutation, useDeleteAreaMutation } from '../../state/termsApi';
+import {
+  useChangeAreaMutation,
+  useCreateAreaMutation,
+  useDeleteAreaMutation,
+} from '../../state/requests/termsApi';
 import { useMapSetting } from '../../state/useMapSetting';
 import { useAreas, usePromotions, useStore } from '../../state/views';
 import { BackHeader } from '../headers';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Button } from '@kit/Button';
 import { Card } from '@kit/Card';
-import { FieldError } from '@kit/Field';
+import { FieldError } from '@kit/fields/Field';
 import { Notice } from '@kit/Notice';
-import { Page } from '@kit/Page';
-import { Screen } from '@kit/Screen';
+import { Page } from '@kit/frame/Page';
+import { Screen } from '@kit/frame/Screen';
 import { Text } from '@kit/Text';
 import { useEditForm } from '@shop/forms/useEditForm';
 import { SpecialRuns } from '@shop/hours/SpecialRuns';

@@ -1,8 +1,8 @@
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { Notice } from '@kit/Notice';
-import { Page } from '@kit/Page';
-import { Screen } from '@kit/Screen';
+import { Page } from '@kit/frame/Page';
+import { Screen } from '@kit/frame/Screen';
 import { PromotionFields } from '@shop/promotions/PromotionFields';
 import { givenText } from '@shop/promotions/promotionText';
 import { usePromotionForm } from '@shop/promotions/usePromotionForm';
@@ -12,7 +12,7 @@ import {
   useChangePromotionMutation,
   useCreatePromotionMutation,
   useDeletePromotionMutation,
-} from '../../state/termsApi';
+} from '../../state/requests/termsApi';
 import { useTerms } from '../../state/views';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';

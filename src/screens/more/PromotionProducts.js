@@ -2,11 +2,11 @@ import difference from 'lodash/difference';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@kit/Button';
-import { Chip, Chips } from '@kit/Chips';
-import { Choice } from '@kit/Choice';
-import { FullDialog } from '@kit/FullDialog';
+import { Chip, Chips } from '@kit/fields/Chips';
+import { Choice } from '@kit/fields/Choice';
+import { FullDialog } from '@kit/overlays/FullDialog';
 import { Notice } from '@kit/Notice';
-import { Body } from '@kit/Screen';
+import { Body } from '@kit/frame/Screen';
 import { Row, Stack } from '@kit/Stack';
 import { space } from '@kit/theme';
 import { FailureNotice } from '@shop/forms/FailureNotice';
@@ -17,15 +17,15 @@ import { ProductCheckRow } from '@shop/promotions/ProductCheckRow';
 import { areTooMany, toggled, withIds } from '../../../utils/forms/promotionForm.js';
 import { LIMITS } from '../../../utils/limits.js';
 import { useWords } from '../../i18n/useWords';
-import { failureIn } from '../../state/api';
-import { productRules } from '../../state/productCache';
-import { useLazyProductIdsQuery } from '../../state/productIdsApi';
+import { failureIn } from '../../state/requests/api';
+import { productRules } from '../../state/cache/productCache';
+import { useLazyProductIdsQuery } from '../../state/requests/productIdsApi';
 import { useCategories, useProducts, useProductsById } from '../../state/views';
 import { useAttempt } from '../useAttempt';
 import { useSearch } from '../useSearch';
 
 /** @import { Product } from '../../../utils/types.js' */
-/** @import { ProductFilter } from '../../state/productsApi' */
+/** @import { ProductFilter } from '../../state/requests/productsApi' */
 
 const styles = StyleSheet.create({ views: { paddingHorizontal: space.md, paddingTop: space.sm } });
 

@@ -1,5 +1,5 @@
-import { useConfirm } from '@kit/Confirm';
-import { Body, Screen } from '@kit/Screen';
+import { useConfirm } from '@kit/overlays/Confirm';
+import { Body, Screen } from '@kit/frame/Screen';
 import { PagedList, unpaged } from '@shop/PagedList';
 import { PromotionRow } from '@shop/promotions/PromotionRow';
 import { useStandings } from '@shop/promotions/useStandings';

@@ -1,5 +1,5 @@
-import { Page } from '@kit/Page';
-import { Screen } from '@kit/Screen';
+import { Page } from '@kit/frame/Page';
+import { Screen } from '@kit/frame/Screen';
 import { useEditForm } from '@shop/forms/useEditForm';
 import { IdentityFields, PlaceFields } from '@shop/StoreForm';
 import { STORE_LINKS, readStore, storeValues } from '../../../utils/forms/storeForm.js';

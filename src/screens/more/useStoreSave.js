@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
-import { useToast } from '@kit/Toast';
-import { useChangeStoreMutation } from '../../state/accountApi';
+import { useToast } from '@kit/overlays/Toast';
+import { useChangeStoreMutation } from '../../state/requests/accountApi';
 import { useWrite } from '../../state/useWrite';
 import { useLeaveGuard } from '../useLeaveGuard';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '@kit/Button';
-import { Page } from '@kit/Page';
-import { Screen } from '@kit/Screen';
+import { Page } from '@kit/frame/Page';
+import { Screen } from '@kit/frame/Screen';
 import { Row } from '@kit/Stack';
 import { OrderFailure } from '@shop/orders/OrderFailure';
 import { BasketBar } from '@shop/sale/BasketBar';

@@ -1,9 +1,9 @@
 import partition from 'lodash/partition';
 import { useState } from 'react';
 import { Button } from '@kit/Button';
-import { FullDialog } from '@kit/FullDialog';
-import { Page } from '@kit/Page';
-import { Screen } from '@kit/Screen';
+import { FullDialog } from '@kit/overlays/FullDialog';
+import { Page } from '@kit/frame/Page';
+import { Screen } from '@kit/frame/Screen';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { OrderFailure } from '@shop/orders/OrderFailure';

@@ -1,4 +1,4 @@
-import { Choice } from '@kit/Choice';
+import { Choice } from '@kit/fields/Choice';
 import { FormStateProvider } from '@kit/FormState';
 import { FULFILMENTS } from '../../../utils/choices.js';
 import { useWords } from '../../i18n/useWords';

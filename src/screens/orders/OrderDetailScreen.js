@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useConfirm } from '@kit/Confirm';
-import { Screen } from '@kit/Screen';
+import { useConfirm } from '@kit/overlays/Confirm';
+import { Screen } from '@kit/frame/Screen';
 import { handOverQuestion } from '@shop/orders/handOverQuestion';
 import { OrderActions, actionsFor } from '@shop/orders/OrderActions';
 import { OrderFailure } from '@shop/orders/OrderFailure';
@@ -8,7 +8,7 @@ import { RejectDialog } from '@shop/orders/RejectDialog';
 import { StatusBand } from '@shop/orders/StatusBand';
 import { useWords } from '../../i18n/useWords';
 import { useOnline, useProfile } from '../../state/hooks';
-import { useActOnOrderMutation } from '../../state/ordersApi';
+import { useActOnOrderMutation } from '../../state/requests/ordersApi';
 import { useWrite } from '../../state/useWrite';
 import { useOrder } from '../../state/views';
 import { BackHeader } from '../headers';
@@ -79,7 +79,7 @@ function OrderDetail({ order }) {
   /** @param {{ reason: string }} data */
   const reject = (data) => attempt.run('reject', () => send('reject', data));
 
-  /** @type {import('@kit/Menu').MenuItem[]} */
+  /** @type {import('@kit/overlays/Menu').MenuItem[]} */
   const menu = rare.map((action) => ({
     icon: action === 'cancel' ? 'x-circle' : 'check-circle',
     label: t(`order.actions.${action}`),

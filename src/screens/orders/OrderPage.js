@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '@kit/Notice';
-import { Page } from '@kit/Page';
+import { Page } from '@kit/frame/Page';
 import { fitsHours } from '../../../utils/hours/slots.js';
 import { canBeGivenPlace, isOpen } from '../../../utils/orderStatus.js';
 import { slotIn } from '../../../utils/pairs.js';

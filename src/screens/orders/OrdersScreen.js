@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
-import { Chip, Chips } from '@kit/Chips';
-import { Header } from '@kit/Header';
-import { Body, Screen } from '@kit/Screen';
+import { Chip, Chips } from '@kit/fields/Chips';
+import { Header } from '@kit/frame/Header';
+import { Body, Screen } from '@kit/frame/Screen';
 import { ORDER_STATUSES } from '../../../utils/orderStatus.js';
 import { OrderRow } from '@shop/orders/OrderRow';
 import { PagedList } from '@shop/PagedList';

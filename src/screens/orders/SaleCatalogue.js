@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { Chip, Chips } from '@kit/Chips';
-import { Body } from '@kit/Screen';
+import { Chip, Chips } from '@kit/fields/Chips';
+import { Body } from '@kit/frame/Screen';
 import { column, space, themed } from '@kit/theme';
 import { TILE_MARGIN } from '@kit/Tile';
 import { PagedList } from '@shop/PagedList';

@@ -1,5 +1,5 @@
 // The parts that a counter's basket and a delivery's form share.
-import { FieldError } from '@kit/Field';
+import { FieldError } from '@kit/fields/Field';
 import { Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { CustomerField } from '@shop/sale/CustomerField';

@@ -1,8 +1,8 @@
 import { parsePhone } from '../../../utils/phone.js';
 import { fold } from '../../../utils/spelling.js';
-import { failureIn } from '../../state/api';
+import { failureIn } from '../../state/requests/api';
 import { useAppDispatch } from '../../state/hooks';
-import { ordersApi, useCustomersQuery } from '../../state/ordersApi';
+import { ordersApi, useCustomersQuery } from '../../state/requests/ordersApi';
 
 /**
  * One number is one customer, so a "new" one with a known number is saved under the known name.

@@ -1,12 +1,12 @@
 import isEqual from 'lodash/isEqual';
-import { useConfirm } from '@kit/Confirm';
-import { useToast } from '@kit/Toast';
+import { useConfirm } from '@kit/overlays/Confirm';
+import { useToast } from '@kit/overlays/Toast';
 import { WALK_IN, quoteSale, readSale } from '../../../utils/forms/saleForm.js';
 import { useForm } from '@shop/forms/useForm';
 import { handOverQuestion } from '@shop/orders/handOverQuestion';
 import { usePriceClock } from '@shop/products/usePriceClock';
 import { useWords } from '../../i18n/useWords';
-import { useCreateOrderMutation } from '../../state/ordersApi';
+import { useCreateOrderMutation } from '../../state/requests/ordersApi';
 import { useWrite } from '../../state/useWrite';
 import { useTerms } from '../../state/views';
 import { useLeaveGuard } from '../useLeaveGuard';

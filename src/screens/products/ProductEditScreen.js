@@ -1,6 +1,6 @@
-import { useConfirm } from '@kit/Confirm';
-import { Page } from '@kit/Page';
-import { Screen } from '@kit/Screen';
+import { useConfirm } from '@kit/overlays/Confirm';
+import { Page } from '@kit/frame/Page';
+import { Screen } from '@kit/frame/Screen';
 import { productChange } from '../../../utils/forms/productForm.js';
 import { DiscountsCard } from '@shop/products/DiscountsCard';
 import { PhotosCard } from '@shop/products/PhotosCard';
@@ -11,7 +11,7 @@ import {
   useChangeProductMutation,
   useCreateProductMutation,
   useDeleteProductMutation,
-} from '../../state/productsApi';
+} from '../../state/requests/productsApi';
 import { useCategories } from '../../state/views';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';

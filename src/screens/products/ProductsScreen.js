@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
-import { Header } from '@kit/Header';
-import { Body, Screen } from '@kit/Screen';
+import { Header } from '@kit/frame/Header';
+import { Body, Screen } from '@kit/frame/Screen';
 import { PagedList } from '@shop/PagedList';
 import { ProductFilters } from '@shop/products/ProductFilters';
 import { ProductRow } from '@shop/products/ProductRow';

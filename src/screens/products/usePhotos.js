@@ -4,7 +4,7 @@ import { useWords } from '../../i18n/useWords';
 import { shrinkPhoto } from '../../platform/photoFiles';
 import { interruptedDraft, pickPhotos, resumePicking } from '../../platform/pickPhotos';
 import { useAppDispatch } from '../../state/hooks';
-import { ask } from '../../state/request';
+import { ask } from '../../state/requests/request';
 
 /** @import { PickedPhoto } from '../../platform/pickPhotos' */
 /** @import { PhotoValue } from '../../../utils/forms/productForm.js' */

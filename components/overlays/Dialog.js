@@ -1,0 +1,55 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormStateProvider } from '../FormState';
+import { ClearOfKeyboard } from '../frame/keyboard';
+import { Overlay } from './Overlay';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { column, radius, space, themed } from '../theme';
+
+/** @import { ReactNode } from 'react' */
+
+const useStyles = themed((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  holder: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    ...column,
+    maxHeight: '90%',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  content: { padding: space.lg, paddingTop: space.xl, gap: space.md },
+  actions: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+}));
+
+/**
+ * A sheet at the bottom, under the thumb. It is open while it is mounted.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {() => void} props.onClose
+ * @param {ReactNode} props.actions
+ * @param {import('../FormState').FormState} [props.form] Governs the content, not the actions.
+ * @param {ReactNode} [props.children]
+ */
+export function Dialog({ title, onClose, actions, form, children }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onClose={onClose} style={styles.scrim}>
+      <ClearOfKeyboard behavior="padding" style={styles.holder}>
+        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" size="title" strong>
+              {title}
+            </Text>
+            <FormStateProvider form={form}>{children}</FormStateProvider>
+          </ScrollView>
+          <Stack gap="sm" style={styles.actions}>
+            {actions}
+          </Stack>
+        </View>
+      </ClearOfKeyboard>
+    </Overlay>
+  );
+}

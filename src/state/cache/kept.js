@@ -1,0 +1,35 @@
+// The queries that each role keeps fresh, whichever screens are visited. They alone reach the disk.
+import { accountApi } from '../requests/accountApi';
+import { OPEN_ORDERS, ordersApi } from '../requests/ordersApi';
+import { BEST_SELLERS, productsApi } from '../requests/productsApi';
+import { termsApi } from '../requests/termsApi';
+
+/** @typedef {{ endpoint: { name: string, initiate: Function, select: Function }, arg?: object }} Kept */
+
+/** @type {Record<NonNullable<import('../../../utils/types.js').Profile['role']>, Record<string, Kept>>} */
+export const KEPT = {
+  owner: {
+    orders: { endpoint: ordersApi.endpoints.orders, arg: {} },
+    openOrders: { endpoint: ordersApi.endpoints.orders, arg: OPEN_ORDERS },
+    newOrders: { endpoint: ordersApi.endpoints.newOrders },
+    products: { endpoint: productsApi.endpoints.products, arg: {} },
+    bestSellers: { endpoint: productsApi.endpoints.products, arg: BEST_SELLERS },
+    categories: { endpoint: productsApi.endpoints.categories },
+    store: { endpoint: accountApi.endpoints.store },
+    areas: { endpoint: termsApi.endpoints.areas },
+    promotions: { endpoint: termsApi.endpoints.promotions },
+  },
+};
+
+/**
+ * Gives the function that lets them go.
+ * @param {import('../store').AppStore} store
+ * @param {keyof typeof KEPT} role
+ */
+export function holdKeptQueries({ dispatch }, role) {
+  /** @type {{ unsubscribe(): void }[]} */
+  const held = Object.values(KEPT[role]).map(({ endpoint, arg }) =>
+    dispatch(endpoint.initiate(arg, { forceRefetch: true })),
+  );
+  return () => held.forEach((query) => query.unsubscribe());
+}

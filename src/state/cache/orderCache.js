@@ -1,0 +1,65 @@
+import throttle from 'lodash/throttle';
+import { isOpen } from '../../../utils/orderStatus.js';
+import { api } from '../requests/api';
+import { startedOffline } from '../arrivals';
+import { listCache } from './listCache';
+import { ordersChanged } from '../news';
+import { ordersApi } from '../requests/ordersApi';
+
+/** @import { Order } from '../../../utils/types.js' */
+
+/** In a rush of orders, the badge's count is fetched at this pace. */
+const RECOUNT_MS = 500;
+/** A larger backlog would not fit the offline copy. */
+const MOST_OPEN_PAGES = 5;
+
+/** @param {import('../requests/ordersApi').OrderFilter} filter @returns {import('./listCache').ListRules<Order>} */
+export const orderRules = ({ status, open }) => ({
+  passes: (order) => (!status || order.status === status) && (!open || isOpen(order)),
+  compare: (a, b) => b.number - a.number,
+});
+
+const { orders, newOrders, order, createOrder, actOnOrder, changeOrder, setSlot } = ordersApi.endpoints;
+
+export const orderCache = listCache({ list: orders, detail: order, rulesOf: orderRules });
+
+/** @param {import('../effects').On} on */
+export function orderEffects(on) {
+  const recount = throttle((dispatch) => dispatch(api.util.invalidateTags(['NewOrders'])), RECOUNT_MS);
+
+  on({
+    actionCreator: ordersChanged,
+    effect({ payload: changed }, { dispatch }) {
+      dispatch(orderCache.write(changed));
+      if (changed.some(({ source }) => source === 'online')) recount(dispatch);
+      // An order may have brought a new customer.
+      if (changed.some(({ customer }) => customer)) dispatch(api.util.invalidateTags(['Customers']));
+    },
+  });
+
+  for (const { matchFulfilled } of [createOrder, actOnOrder, changeOrder, setSlot]) {
+    on({
+      matcher: matchFulfilled,
+      effect: ({ payload }, { dispatch }) => void dispatch(ordersChanged([payload])),
+    });
+  }
+
+  on({
+    matcher: newOrders.matchRejected,
+    effect({ payload: failure }, { dispatch, getState }) {
+      if (failure) dispatch(startedOffline(newOrders.select()(getState()).data?.items[0]?.number ?? 0));
+    },
+  });
+
+  // No screen scrolls this list, and all of it must open offline.
+  on({
+    matcher: orders.matchFulfilled,
+    async effect({ payload: { pages }, meta }, { dispatch, delay }) {
+      const filter = meta.arg.originalArgs;
+      if (!filter.open || !pages.at(-1)?.nextCursor || pages.length >= MOST_OPEN_PAGES) return;
+      // Until this turn ends the query counts as running, and another would be dropped.
+      await delay(0);
+      dispatch(orders.initiate(filter, { direction: 'forward', subscribe: false }));
+    },
+  });
+}

@@ -1,0 +1,37 @@
+import { api, tagged } from './api';
+
+/** @import { SignInInput, SignUpInput, StoreInput } from '../../../utils/schemas.js' */
+/** @import { Locale, Profile, Store } from '../../../utils/types.js' */
+/** @import { Keyed, Mutation, Query } from './api' */
+/** @import { Account } from '../session' */
+
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** @type {Mutation<Account, SignUpInput>} */
+    signUp: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/sign-up', data }) }),
+
+    /** @type {Mutation<Account, SignInInput>} */
+    signIn: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/sign-in', data }) }),
+
+    /** @type {Mutation<Profile, Locale>} */
+    setLocale: build.mutation({
+      query: (locale) => ({ method: 'PATCH', url: '/profile', data: { locale } }),
+    }),
+
+    /** @type {Mutation<null, string>} */
+    registerDevice: build.mutation({
+      query: (token) => ({ method: 'PUT', url: '/device', data: { token, platform: 'android' } }),
+    }),
+
+    /** @type {Query<Store, void>} */
+    store: build.query({ query: () => ({ url: '/store' }), providesTags: tagged('Store') }),
+
+    /** @type {Mutation<Store, Keyed<StoreInput>>} */
+    createStore: build.mutation({ query: (write) => ({ method: 'POST', url: '/store', ...write }) }),
+
+    /** @type {Mutation<Store, Keyed<Partial<StoreInput> & { seen: Partial<Store> }>>} */
+    changeStore: build.mutation({ query: (write) => ({ method: 'PATCH', url: '/store', ...write }) }),
+  }),
+});
+
+export const { useStoreQuery, useCreateStoreMutation, useChangeStoreMutation } = accountApi;

@@ -1,0 +1,106 @@
+import { LIMITS } from '../../../utils/limits.js';
+import { BY_CURSOR, api, tagged } from './api';
+
+/** @import { Failure } from '../../../utils/failure.js' */
+/** @import { OrderChange, OrderInput } from '../../../utils/schemas.js' */
+/** @import { CustomerRecord, Order, OrderAction, OrderStatus, Page, Slot } from '../../../utils/types.js' */
+/** @import { Keyed, List, Mutation, Query } from './api' */
+
+/** @typedef {{ status?: OrderStatus, open?: true, limit?: number }} OrderFilter */
+
+/** @type {OrderFilter} */
+export const OPEN_ORDERS = { open: true, limit: LIMITS.pageMax };
+
+const DAY_SECONDS = 24 * 60 * 60;
+const CUSTOMERS_SHOWN = 5;
+
+/**
+ * What each refusal shows to be out of date on this device.
+ * @type {Partial<Record<Failure['code'], (typeof import('./api').TAGS)[number][]>>}
+ */
+const OUTDATED = {
+  invalid_transition: ['Orders', 'NewOrders'],
+  changed_meanwhile: ['Orders'],
+  price_changed: ['Areas', 'Promotions'],
+  outside_area: ['Areas', 'Promotions'],
+  not_found: ['Areas'],
+  invalid: ['Areas', 'Store'],
+};
+
+/** @param {Order | undefined} _order @param {Failure | undefined} failure */
+const whenOutdated = (_order, failure) => (failure && OUTDATED[failure.code]) ?? [];
+
+export const ordersApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** @type {List<Order, OrderFilter>} */
+    orders: build.infiniteQuery({
+      query: ({ queryArg, pageParam }) => ({ url: '/orders', params: { ...queryArg, cursor: pageParam } }),
+      infiniteQueryOptions: BY_CURSOR,
+      providesTags: tagged('Orders'),
+      keepUnusedDataFor: DAY_SECONDS,
+    }),
+
+    /**
+     * The badge's count and the newest of those orders.
+     * @type {Query<Page<Order> & { newCount: number }, void>}
+     */
+    newOrders: build.query({
+      query: () => ({ url: '/orders', params: { status: 'new', limit: 1 } }),
+      providesTags: tagged('NewOrders'),
+    }),
+
+    /** @type {Query<Order, string>} */
+    order: build.query({
+      query: (id) => ({ url: `/orders/${encodeURIComponent(id)}` }),
+      providesTags: tagged('Orders'),
+    }),
+
+    /** @type {Mutation<Order, Keyed<OrderInput>>} */
+    createOrder: build.mutation({
+      query: (write) => ({ method: 'POST', url: '/orders', ...write }),
+      invalidatesTags: whenOutdated,
+    }),
+
+    /** @type {Mutation<Order, { id: string, action: OrderAction } & Keyed<{ reason: string } | undefined>>} */
+    actOnOrder: build.mutation({
+      query: ({ id, action, ...write }) => ({ method: 'POST', url: `/orders/${id}/${action}`, ...write }),
+      invalidatesTags: whenOutdated,
+    }),
+
+    /** @type {Mutation<Order, { id: string } & Keyed<OrderChange>>} */
+    changeOrder: build.mutation({
+      query: ({ id, ...write }) => ({ method: 'PATCH', url: `/orders/${id}`, ...write }),
+      invalidatesTags: whenOutdated,
+    }),
+
+    /**
+     * No slot is "as soon as possible".
+     * @type {Mutation<Order, { id: string } & Keyed<Slot | null>>}
+     */
+    setSlot: build.mutation({
+      query: ({ id, data, idempotencyKey }) => ({
+        url: `/orders/${id}/slot`,
+        idempotencyKey,
+        ...(data ? { method: 'PUT', data } : { method: 'DELETE' }),
+      }),
+      invalidatesTags: whenOutdated,
+    }),
+
+    /** @type {Query<Page<CustomerRecord>, string>} */
+    customers: build.query({
+      query: (q) => ({ url: '/customers', params: { q: q || undefined, limit: CUSTOMERS_SHOWN } }),
+      providesTags: tagged('Customers'),
+    }),
+  }),
+});
+
+export const {
+  useOrdersInfiniteQuery,
+  useNewOrdersQuery,
+  useOrderQuery,
+  useCreateOrderMutation,
+  useActOnOrderMutation,
+  useChangeOrderMutation,
+  useSetSlotMutation,
+  useCustomersQuery,
+} = ordersApi;

@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { fitsHours } from '../../../utils/hours/slots.js';
+import { createStorage } from '../../support/backend.js';
+import { Client } from '../../support/client.js';
+import { CLEAN_ENV, ROOT } from '../../support/serverProcess.js';
+import { until } from '../../support/until.js';
+
+test('the demo opens a stocked shop under the sign-in that it prints, touches no real store, and leaves nothing', async (t) => {
+  const storage = await createStorage({ t });
+  const env = { ...CLEAN_ENV, ...storage.env, TMPDIR: storage.folder };
+  const demo = spawn(process.execPath, [join(ROOT, 'scripts/demo.js')], {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const ended = once(demo, 'close');
+  t.after(() => demo.kill());
+  let printed = '';
+  demo.stdout.on('data', (text) => (printed += text));
+
+  const [, url, email, password] = await until(() =>
+    /(http\S+)\s+Email +(\S+)\s+Password +(\S+)\n/.exec(printed),
+  );
+  const owner = new Client(url, (await new Client(url).post('/auth/sign-in', { email, password })).token);
+  const products = await owner.all('/products');
+  assert.ok(products.every(({ images, category }) => images.length === 1 && category));
+  assert.equal(products.filter(({ price, effectivePrice }) => effectivePrice < price).length, 3);
+  assert.equal((await owner.all('/products', { lowStock: true })).length, 2);
+  const [store, areas, [promotion], orders] = [
+    await owner.get('/store'),
+    await owner.all('/areas'),
+    await owner.all('/promotions'),
+    await owner.all('/orders'),
+  ];
+  assert.ok(store.lat && store.hours && promotion.saved > 0);
+  assert.ok(areas.length > 1 && areas.every(({ id }) => orders.some(({ areaId }) => areaId === id)));
+  assert.ok(orders.some(({ warnings }) => warnings.includes('outside_area')));
+  const booked = orders.filter(({ slotStart }) => slotStart);
+  assert.ok(booked.length > 0 && booked.every((order) => fitsHours(order, store)));
+  const statuses = new Set(orders.map(({ status }) => status));
+  assert.deepEqual([...statuses].sort(), [
+    'accepted',
+    'cancelled',
+    'delivered',
+    'new',
+    'preparing',
+    'ready',
+    'rejected',
+  ]);
+
+  demo.kill('SIGINT');
+  assert.deepEqual([(await ended)[0], readdirSync(storage.folder)], [0, []]);
+});
