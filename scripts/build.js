@@ -11,6 +11,7 @@ const SOURCES = [
   'app.json',
   'app.config.js',
   'babel.config.cjs',
+  'metro.config.cjs',
   'package-lock.json',
   'scripts/build.js',
   'tsconfig.json',

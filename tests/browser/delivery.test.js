@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CUSTOMER, line } from '../support/client.js';
 import { addCustomer, startDelivery } from '../support/browser/delivery.js';
+import { tapMap } from '../support/browser/map.js';
 import { setUpShops } from '../support/browser/shop.js';
 
 const { newShop } = setUpShops();
@@ -195,6 +196,23 @@ test('an online order from outside arrives flagged, and takes a fee and a promot
     await app.see(text);
   await app.lose('Outside the service area');
   assert.equal((await owner.get(`/orders/${id}`)).total, 6900);
+});
+
+test('a delivery from before the first area is given its pin from the menu', async (t) => {
+  const { owner, start } = await newShop(t);
+  await owner.patch('/store', HERE);
+  const { id } = await owner.orderOnline([line(await owner.addProduct({ price: 6000 }))]);
+  await owner.addArea();
+  const app = await start({ path: `/orders/${id}` });
+  for (const step of ['More actions', 'Set the place', 'Save']) await app.tap(step);
+  await app.see('Place a pin, or choose an area.');
+
+  await app.tap('Place on the map');
+  await tapMap(app, { lat: 33.575, lng: -7.595 });
+  for (const step of ['Done', 'Save']) await app.tap(step);
+  await app.see('Place saved');
+  const { areaName, total } = await owner.get(`/orders/${id}`);
+  assert.deepEqual([areaName, total], ['Centre', 7500]);
 });
 
 test('an order keeps its slot when the hours change, and says that it no longer fits', async (t) => {

@@ -6,6 +6,7 @@ import { OrderActions, actionsFor } from '@shop/orders/OrderActions';
 import { OrderFailure } from '@shop/orders/OrderFailure';
 import { RejectDialog } from '@shop/orders/RejectDialog';
 import { StatusBand } from '@shop/orders/StatusBand';
+import { canBeGivenPlace } from '../../../utils/orderStatus.js';
 import { useWords } from '../../i18n/useWords';
 import { useOnline, useProfile } from '../../state/hooks';
 import { useActOnOrderMutation } from '../../state/requests/ordersApi';
@@ -38,8 +39,8 @@ function questionBefore(words, order, action) {
   };
 }
 
-/** @param {{ order: Order }} props */
-function OrderDetail({ order }) {
+/** @param {{ order: Order } & import('../routes').TabProps} props */
+function OrderDetail({ order, navigation }) {
   const { id, number, status } = order;
   const words = useWords();
   const { t } = words;
@@ -87,6 +88,13 @@ function OrderDetail({ order }) {
     disabled: !online || attempt.running,
     onPress: () => take(action),
   }));
+  // An order from before the first area has no warning to lead there.
+  if (canBeGivenPlace(order))
+    menu.unshift({
+      icon: 'map-pin',
+      label: t('place.set'),
+      onPress: () => navigation.navigate('OrderPlace', { id }),
+    });
 
   return (
     <Screen
@@ -113,9 +121,9 @@ function OrderDetail({ order }) {
 }
 
 /** @param {import('../routes').ScreenProps<'OrderDetail'>} props */
-export function OrderDetailScreen({ route }) {
+export function OrderDetailScreen({ route, navigation }) {
   const { t } = useWords();
   const { order, failure, refetch } = useOrder(route.params.id);
-  if (order) return <OrderDetail order={order} />;
+  if (order) return <OrderDetail order={order} navigation={navigation} />;
   return <Waiting title={t('order.untitled')} failure={failure} onRetry={refetch} />;
 }
