@@ -15,7 +15,7 @@ const coveredValue = ({ productIds }, { productId, lineTotal }) =>
 const coveredSum = (promotion, lines) => lines.reduce((sum, line) => sum + coveredValue(promotion, line), 0);
 
 /** @param {Pick<PromotionTerms, 'kind' | 'value'>} promotion @param {number} sum */
-export const savingOn = ({ kind, value }, sum) =>
+const savingOn = ({ kind, value }, sum) =>
   kind === 'percent' ? proportion(sum, value, 100) : Math.min(value, sum);
 
 /**

@@ -1,6 +1,7 @@
 // Searching and sorting on the device, with the same results as the server's lists.
 import { nameKeys } from './nameKeys.js';
 import { searchPlan } from './searchPlan.js';
+import { compareKeys } from './text.js';
 
 export { categoryKey } from './spelling.js';
 
@@ -24,9 +25,6 @@ const keysOf = onceForEachName(nameKeys);
 const passes = (keys, test) =>
   test.every((needles) => needles.some(({ key, text }) => keys[key].includes(text)));
 
-/** @param {string} a @param {string} b */
-const compare = (a, b) => (a < b ? -1 : Number(a > b));
-
 /** Gives the test that a name must pass to be found. @param {string} query */
 export function nameMatcher(query) {
   const { match } = searchPlan(query);
@@ -45,5 +43,5 @@ export function listOrder(query) {
     const rank = ranks.findIndex((test) => passes(keys, test));
     return `${rank === -1 ? ranks.length : rank}${keys.order}`;
   });
-  return (a, b) => compare(placeOf(a.name), placeOf(b.name)) || compare(a.id, b.id);
+  return (a, b) => compareKeys(placeOf(a.name), placeOf(b.name)) || compareKeys(a.id, b.id);
 }

@@ -26,3 +26,6 @@ export const characterCount = (text) => text.replace(SURROGATE_PAIR, ' ').length
 
 /** A NUL or half of a surrogate pair does not survive every database. @param {string} text */
 export const isStorable = (text) => !/[\0\ud800-\udfff]/.test(text.replace(SURROGATE_PAIR, ''));
+
+/** The order of sort keys, which no language changes. @param {string} a @param {string} b */
+export const compareKeys = (a, b) => (a < b ? -1 : Number(a > b));

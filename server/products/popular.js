@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { setImmediate as giveWay } from 'node:timers/promises';
+import { compareKeys } from '../../utils/text.js';
 import { MINUTE_MS, addDays, dayOf, startOfDay } from '../../utils/time.js';
 
 /** @import { Place } from '../db/names.js' */
@@ -17,12 +18,9 @@ const [NEWEST_ORDERS, HISTORY_MS] = [200, 10 * MINUTE_MS];
 /** Few, since on SQLite every request waits while a query runs. */
 const [ORDERS_A_QUERY, PRODUCTS_A_QUERY] = [500, 500];
 
-/** @param {string} a @param {string} b */
-const compare = (a, b) => Number(a > b) - Number(a < b);
-
 /** @param {Place} a @param {Place} b */
 const byPopularity = (a, b) =>
-  b.rank - a.rank || compare(a.nameKey ?? '', b.nameKey ?? '') || compare(a.id, b.id);
+  b.rank - a.rank || compareKeys(a.nameKey ?? '', b.nameKey ?? '') || compareKeys(a.id, b.id);
 
 /**
  * The products of the delivered orders numbered above `after`, up to `upTo`.

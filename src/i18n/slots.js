@@ -10,7 +10,7 @@ const NEAR_DAYS = /** @type {const} */ (['yesterday', 'today', 'tomorrow']);
 export const timesText = (start, end) => isolate(`${formatTime(start)}–${formatTime(end)}`);
 
 /** "Today", "Tomorrow" or "Fri 15 Jan". @param {Words} words @param {string} day @param {number} now */
-export function dayText({ t, format }, day, now) {
+function dayText({ t, format }, day, now) {
   const today = dayOf(now);
   const near = NEAR_DAYS[daysBetween(today, day) + 1];
   if (near) return t(`slots.days.${near}`);

@@ -14,7 +14,7 @@ import { LINK, readPlace } from '../places/typedPlace.js';
  */
 
 /** @param {CustomerRecord | null} customer @returns {Place | undefined} */
-export function lastPlaceOf(customer) {
+function lastPlaceOf(customer) {
   const pin = customer && pinIn({ lat: customer.lastLat, lng: customer.lastLng });
   if (pin) return { pin };
   return customer?.lastAreaId ? { areaId: customer.lastAreaId } : undefined;

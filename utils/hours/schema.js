@@ -30,7 +30,7 @@ const weekSchema = record(eachWeekday(() => list(range, LIMITS.rangesInDay)))
 /** Null is "not set". */
 export const hoursSchema = weekSchema.notRequired();
 
-export const specialRunSchema = record({
+const specialRunSchema = record({
   name: requiredText(LIMITS.name),
   from: day(),
   to: day().test({

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Chip, Chips } from '@kit/fields/Chips';
 import { useWords } from '../../i18n/useWords';
-import { hueOf } from './ProductPicture';
+import { CategoryChips } from './CategoryChips';
 
 /**
  * @param {object} props
@@ -21,16 +21,7 @@ function Filters({ categories, category, lowStock, onCategory, onLowStock }) {
         on={lowStock}
         onPress={() => onLowStock(!lowStock)}
       />
-      {categories.map((name) => (
-        <Chip
-          key={name}
-          role="checkbox"
-          label={name}
-          tone={hueOf(name)}
-          on={name === category}
-          onPress={() => onCategory(name === category ? '' : name)}
-        />
-      ))}
+      <CategoryChips categories={categories} chosen={category} onChoose={onCategory} />
     </Chips>
   );
 }

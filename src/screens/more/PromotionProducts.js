@@ -2,7 +2,7 @@ import difference from 'lodash/difference';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@kit/Button';
-import { Chip, Chips } from '@kit/fields/Chips';
+import { Chips } from '@kit/fields/Chips';
 import { Choice } from '@kit/fields/Choice';
 import { FullDialog } from '@kit/overlays/FullDialog';
 import { Notice } from '@kit/Notice';
@@ -11,7 +11,7 @@ import { Row, Stack } from '@kit/Stack';
 import { space } from '@kit/theme';
 import { FailureNotice } from '@shop/forms/FailureNotice';
 import { PagedList, unpaged } from '@shop/PagedList';
-import { hueOf } from '@shop/products/ProductPicture';
+import { CategoryChips } from '@shop/products/CategoryChips';
 import { ProductSearch } from '@shop/products/ProductSearch';
 import { ProductCheckRow } from '@shop/promotions/ProductCheckRow';
 import { areTooMany, toggled, withIds } from '../../../utils/forms/promotionForm.js';
@@ -164,16 +164,11 @@ export function PromotionProducts({ chosen, onChange, onClose }) {
         </Stack>
         <ProductSearch value={search.text} onChange={search.onChange} />
         <Chips>
-          {categories.map((name) => (
-            <Chip
-              key={name}
-              role="checkbox"
-              label={name}
-              tone={hueOf(name)}
-              on={name === category}
-              onPress={() => setCategory(name === category ? undefined : name)}
-            />
-          ))}
+          <CategoryChips
+            categories={categories}
+            chosen={category}
+            onChoose={(name) => setCategory(name || undefined)}
+          />
         </Chips>
         <PagedList
           list={list}

@@ -5,7 +5,7 @@ import { Body } from '@kit/frame/Screen';
 import { column, space, themed } from '@kit/theme';
 import { TILE_MARGIN } from '@kit/Tile';
 import { PagedList } from '@shop/PagedList';
-import { hueOf } from '@shop/products/ProductPicture';
+import { CategoryChips } from '@shop/products/CategoryChips';
 import { ProductSearch, noProducts } from '@shop/products/ProductSearch';
 import { ProductTile } from '@shop/sale/ProductTile';
 import { useWords } from '../../i18n/useWords';
@@ -53,15 +53,12 @@ export function SaleCatalogue({ basket: { rowOf, freshen }, onAddProduct }) {
       <ProductSearch value={search.text} onChange={search.onChange} />
       <Chips>
         <Chip label={words.t('sale.bestSellers')} on={!search.query && !category} onPress={() => show('')} />
-        {categories.map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            tone={hueOf(name)}
-            on={!search.query && name === category}
-            onPress={() => show(name)}
-          />
-        ))}
+        <CategoryChips
+          role="radio"
+          categories={categories}
+          chosen={search.query ? undefined : category}
+          onChoose={show}
+        />
       </Chips>
       <View style={styles.grid}>
         <PagedList
