@@ -28,6 +28,8 @@ export const FIELD_CODES = /** @type {const} */ ([
   'swapped_place',
   'too_soon',
   'outside_hours',
+  'bad_code',
+  'inactive_courier',
 ]);
 
 /** Every error that the API gives, with its HTTP status. */
@@ -47,6 +49,8 @@ export const ERROR_STATUS = /** @type {const} */ ({
   too_many_photos: 409,
   email_taken: 409,
   store_exists: 409,
+  role_taken: 409,
+  amount_changed: 409,
   too_large: 413,
   invalid: 422,
   idempotency_mismatch: 422,

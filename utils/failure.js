@@ -6,9 +6,10 @@ import { ERROR_STATUS, FIELD_CODES } from './errorCodes.js';
 /**
  * @typedef {{ code: 'invalid', details: FieldError[] }
  *   | { code: 'insufficient_stock', details: Shortage[] }
- *   | { code: 'invalid_transition', details: { status: OrderStatus } }
+ *   | { code: 'invalid_transition', details: { status: OrderStatus, broughtBack?: true } }
  *   | { code: 'stock_changed', details: { stock: number } }
  *   | { code: 'price_changed', details: { total: number } }
+ *   | { code: 'amount_changed', details: { amount: number } }
  *   | { code: 'changed_meanwhile', details: { current: any } }
  *   | { code: 'idempotency_mismatch', details: { id?: string } | null }
  *   | { code: 'rate_limited', details: { seconds: number } }

@@ -7,14 +7,22 @@
 /** @typedef {(typeof import('./choices.js').PAYMENT_METHODS)[number]} PaymentMethod */
 /** @typedef {(typeof import('./choices.js').ADJUSTMENT_REASONS)[number]} AdjustmentReason */
 /** @typedef {(typeof import('./orderStatus.js').ORDER_STATUSES)[number]} OrderStatus */
-/** @typedef {keyof typeof import('./orderStatus.js').ORDER_ACTIONS} OrderAction */
+/** @typedef {(typeof import('./orderStatus.js').OPEN_STATUSES)[number]} OpenStatus */
+/** @typedef {'owner' | 'courier'} Role */
+/** @typedef {typeof import('./orderStatus.js').ORDER_ACTIONS} Actions */
+/** @typedef {keyof Actions} OrderAction */
+/**
+ * @template {Role} Who
+ * @typedef {{ [Name in OrderAction]: Who extends Actions[Name]['who'][number] ? Name : never }[OrderAction]} ActionOf
+ */
 
 /**
  * @typedef {object} Profile
  * @property {string} id
  * @property {string} email
- * @property {'owner' | null} role
+ * @property {Role | null} role
  * @property {string} displayName
+ * @property {string | null} phone
  * @property {Locale} locale
  * @property {string | null} storeId
  */
@@ -142,7 +150,11 @@
  * @property {string | null} notes
  * @property {PaymentMethod} paymentMethod
  * @property {string | null} rejectReason
- * @property {string | null} courierId
+ * @property {string | null} courierId The owner's own id once they have handed it over.
+ * @property {string | null} courierName Null unless a courier has it.
+ * @property {string | null} failureReason Why its courier could not deliver it.
+ * @property {boolean} broughtBack It closed on the road, undelivered.
+ * @property {string | null} closedAt
  * @property {number} subtotal
  * @property {number} discountTotal
  * @property {number} deliveryFee
@@ -152,11 +164,43 @@
  * @property {OrderItem[]} items
  */
 
+/** @typedef {Page<Order> & { newCount: number, openCounts: Record<OpenStatus, number> }} OrderPage */
+
+/** @typedef {{ code: string, expiresAt: string }} Invite */
+
+/**
+ * A courier, as one store sees them.
+ * @typedef {object} Courier
+ * @property {string} id Their profile's.
+ * @property {string} displayName
+ * @property {string} phone
+ * @property {boolean} active
+ * @property {number} openCount
+ * @property {number} cashHeld
+ */
+
+/** @typedef {Pick<Store, 'id' | 'name' | 'phone' | 'address' | 'lat' | 'lng'>} StoreCard */
+/** @typedef {StoreCard & { active: boolean, cashHeld: number }} CourierStore A store, as one of its couriers sees it. */
+
+/**
+ * An order, as its courier sees it. Once closed it has no customer, address, area, pin or notes.
+ * @typedef {Pick<Order,
+ *   'id' | 'number' | 'version' | 'status' | 'address' | 'areaName' | 'lat' | 'lng' | 'notes' | 'slotStart' | 'slotEnd'
+ *   | 'paymentMethod' | 'total' | 'failureReason' | 'broughtBack' | 'createdAt' | 'closedAt'
+ * > & {
+ *   store: StoreCard,
+ *   customer: { name: string, phone: string } | null,
+ *   items: { nameSnapshot: string, qty: number, unit: 'piece' }[],
+ * }} Delivery
+ */
+
 /** @typedef {{ type: 'order.created' | 'order.updated', order: Order }} OrderEvent */
 /** @typedef {{ type: 'products.changed', products: Product[], deletedIds: string[] }} ProductsEvent */
 /** @typedef {{ type: 'store.updated', store: Store }} StoreEvent */
 /** @typedef {{ type: 'areas.changed' | 'promotions.changed' }} TermsEvent */
-/** @typedef {OrderEvent | ProductsEvent | StoreEvent | TermsEvent} ChangeEvent */
+/** @typedef {{ type: 'couriers.changed' }} CouriersEvent */
+/** @typedef {{ type: 'delivery.updated', delivery: Delivery } | { type: 'delivery.removed', id: string }} DeliveryEvent */
+/** @typedef {OrderEvent | ProductsEvent | StoreEvent | TermsEvent | CouriersEvent | DeliveryEvent} ChangeEvent */
 /** @typedef {ChangeEvent | { type: 'ready' } | { type: 'ping' }} LiveEvent */
 
 /**

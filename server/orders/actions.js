@@ -10,7 +10,7 @@ import { lockOrder } from './orders.js';
  */
 export async function takeAction(shop, { id, action, reason }) {
   const order = await lockOrder(shop, id);
-  if (!canTakeAction(order, action, shop.ownerId))
+  if (!canTakeAction(order, action, 'owner'))
     throw new Refusal('invalid_transition', { status: order.status });
 
   if (action === 'accept') await takeStock(shop, order, await readShelf(shop, order.items, { lock: true }));

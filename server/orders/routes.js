@@ -10,7 +10,9 @@ import { createManualOrder } from './manualOrder.js';
 import { listOrders, readOrder } from './orders.js';
 import { setSlot } from './slots.js';
 
-const ACTIONS = /** @type {import('../../utils/types.js').OrderAction[]} */ (Object.keys(ORDER_ACTIONS));
+const ACTIONS = /** @type {import('../../utils/types.js').OrderAction[]} */ (
+  Object.keys(ORDER_ACTIONS).slice(0, 6)
+);
 const ordersQuery = listQuery({ status: choice(ORDER_STATUSES), open: switchFilter() });
 
 /** @param {import('fastify').FastifyInstance} api */

@@ -1,3 +1,5 @@
+import { statusText } from './status';
+
 /** @import { FieldError } from '../../utils/errorCodes.js' */
 /** @import { Failure } from '../../utils/failure.js' */
 /** @import { Words } from './useWords' */
@@ -17,11 +19,13 @@ export function failureText(words, failure) {
       return t('discounts.notBelowPrice', { place: Number(/\d+/.exec(discount.field)) + 1 });
     }
     case 'invalid_transition':
-      return t('failure.invalid_transition', { status: t(`status.${failure.details.status}`) });
+      return t('failure.invalid_transition', { status: statusText(words, failure.details) });
     case 'stock_changed':
       return t('failure.stock_changed', { stock: format.whole(failure.details.stock) });
     case 'price_changed':
       return t('failure.price_changed', { total: format.money(failure.details.total) });
+    case 'amount_changed':
+      return t('failure.amount_changed', { amount: format.money(failure.details.amount) });
     case 'rate_limited':
       return t('failure.rate_limited', { count: Math.ceil(failure.details.seconds / 60) });
     case 'not_saved':

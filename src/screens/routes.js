@@ -87,6 +87,11 @@ export const SCREENS = {
     load: async () => (await import('./more/AreaEditScreen')).AreaEditScreen,
   }),
 
+  Couriers: /** @type {Route<undefined>} */ ({
+    path: 'more/couriers',
+    load: async () => (await import('./more/CouriersScreen')).CouriersScreen,
+  }),
+
   Promotions: /** @type {Route<undefined>} */ ({
     path: 'more/promotions',
     load: async () => (await import('./more/PromotionsScreen')).PromotionsScreen,

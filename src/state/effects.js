@@ -3,6 +3,7 @@ import { accountApi } from './requests/accountApi';
 import { TAGS, api } from './requests/api';
 import { fellBehind } from './connection';
 import { sendLanguage } from './language';
+import { courierEffects } from './cache/courierCache';
 import { newer, overReplies } from './cache/listCache';
 import { storeChanged } from './news';
 import { orderEffects } from './cache/orderCache';
@@ -39,7 +40,8 @@ function accountEffects(on) {
 export function effects() {
   const { startListening, middleware } = createListenerMiddleware();
   const on = /** @type {On} */ (startListening);
-  for (const subject of [accountEffects, orderEffects, productEffects, termsEffects]) subject(on);
+  for (const subject of [accountEffects, orderEffects, productEffects, termsEffects, courierEffects])
+    subject(on);
 
   on({
     actionCreator: fellBehind,

@@ -4,7 +4,7 @@ import { serverNow } from '../platform/clock';
 import { watchNetwork } from '../platform/network';
 import { fellBehind, linkDoubted, synced } from './connection';
 import { listen } from './listen';
-import { ordersChanged, productsChanged, storeChanged, termsChanged } from './news';
+import { couriersChanged, ordersChanged, productsChanged, storeChanged, termsChanged } from './news';
 import { openSocket } from './socket';
 
 /** In a rush, events are drawn together at this pace. */
@@ -37,6 +37,7 @@ export function hearEvents({ dispatch, getState }, token) {
       if (event.type === 'store.updated') return dispatch(storeChanged(event.store));
       if (event.type === 'areas.changed' || event.type === 'promotions.changed')
         return dispatch(termsChanged(event.type));
+      if (event.type === 'couriers.changed') return dispatch(couriersChanged());
       batch.push(event);
       return flush();
     },

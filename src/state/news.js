@@ -10,6 +10,8 @@ export const ordersChanged = createAction('news/ordersChanged');
 /** @type {Creator<{ products: Product[], deletedIds: string[] }>} */
 export const productsChanged = createAction('news/productsChanged');
 
+export const couriersChanged = createAction('news/couriersChanged');
+
 /** @type {Creator<Store>} */
 export const storeChanged = createAction('news/storeChanged');
 

@@ -42,15 +42,12 @@ async function settle(dispatch, write, request, sentBefore) {
 
 /** The writes of one screen. @param {import('./store').AppDispatch} dispatch */
 function createWriter(dispatch) {
-  // A key lasts until something is stored under it.
-  let key = nanoid();
-  let sentBefore = false;
+  /**
+   * A key lasts until something is stored under it. Each subject has its own, so that a list's rows can save at once.
+   * @type {Map<string | undefined, { key: string, sentBefore: boolean }>}
+   */
+  const attempts = new Map();
   let left = false;
-
-  function renewKey() {
-    key = nanoid();
-    sentBefore = false;
-  }
 
   return {
     /**
@@ -59,6 +56,9 @@ function createWriter(dispatch) {
      * @returns {Promise<Failure | undefined>}
      */
     async send({ about, subjectId, request, onSaved }) {
+      const attempt = attempts.get(subjectId) ?? { key: nanoid(), sentBefore: false };
+      attempts.set(subjectId, attempt);
+      const { key, sentBefore } = attempt;
       /** @type {Write} */
       const write = { key, about, subjectId, sentAt: Date.now(), outcome: 'sending', left };
       dispatch(writeNoted(write));
@@ -69,14 +69,14 @@ function createWriter(dispatch) {
         return undefined;
       }
       if (failure?.code === 'not_saved') {
-        sentBefore = true;
+        attempt.sentBefore = true;
         dispatch(writeChanged({ key, outcome: 'unsaved' }));
       } else if (left) {
         dispatch(writeChanged({ key, outcome: failure ? 'unsaved' : 'saved', refusal: failure }));
       } else {
         dispatch(writeForgotten(key));
         if (failure) return failure;
-        renewKey();
+        attempts.delete(subjectId);
         onSaved?.(/** @type {Reply} */ (reply));
       }
       return failure;
@@ -89,8 +89,9 @@ function createWriter(dispatch) {
         listen({
           actionCreator: writeNoted,
           effect({ payload: write }) {
-            if (write.key !== key || write.outcome !== 'late') return;
-            renewKey();
+            const late = write.outcome === 'late' && [...attempts].find(([, { key }]) => key === write.key);
+            if (!late) return;
+            attempts.delete(late[0]);
             onLate(write.subjectId);
           },
         }),
@@ -98,7 +99,7 @@ function createWriter(dispatch) {
       return () => {
         stopListening();
         left = true;
-        dispatch(writeChanged({ key, left }));
+        for (const { key } of attempts.values()) dispatch(writeChanged({ key, left }));
       };
     },
   };

@@ -1,8 +1,9 @@
 // What screens read: the server's answer, or the nearest thing in the cache until there is one.
 import { useMemo } from 'react';
-import { isOpen } from '../../utils/orderStatus.js';
+import { isOpenStatus } from '../../utils/orderStatus.js';
 import { useStoreQuery } from './requests/accountApi';
 import { AS_KEPT, failureIn } from './requests/api';
+import { useCouriersQuery } from './requests/couriersApi';
 import { useAppSelector } from './hooks';
 import { orderCache, orderRules } from './cache/orderCache';
 import {
@@ -89,7 +90,7 @@ const selectBestSellers = productsApi.endpoints.products.select(BEST_SELLERS);
 /** @param {OrderStatus | undefined} status */
 export function useOrders(status) {
   const rules = useMemo(() => orderRules({ status }), [status]);
-  const selectWhole = status && isOpen({ status }) ? selectOpenOrders : selectAllOrders;
+  const selectWhole = status && isOpenStatus(status) ? selectOpenOrders : selectAllOrders;
   return useList(useOrdersInfiniteQuery({ status }), selectWhole, rules);
 }
 
@@ -156,6 +157,11 @@ export function useAreas() {
 export function usePromotions() {
   const query = usePromotionsQuery(undefined, AS_KEPT);
   return { ...waitingFor(query), promotions: query.data?.items };
+}
+
+export function useCouriers() {
+  const query = useCouriersQuery(undefined, AS_KEPT);
+  return { ...waitingFor(query), couriers: query.data?.items };
 }
 
 /** @typedef {{ store: Store, areas: Area[], promotions: Promotion[] }} Terms */

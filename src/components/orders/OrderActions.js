@@ -16,7 +16,7 @@ const STEPS = /** @type {const} */ (['accept', 'prepare', 'ready', 'hand-over'])
  */
 export function actionsFor(order, ownerId) {
   /** @param {readonly OrderAction[]} actions */
-  const allowed = (actions) => actions.filter((action) => canTakeAction(order, action, ownerId));
+  const allowed = (actions) => actions.filter((action) => canTakeAction(order, action, 'owner'));
   const steps = allowed(STEPS);
   return {
     pinned: [...allowed(['reject']), ...steps.slice(0, 1)],

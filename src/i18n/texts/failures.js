@@ -28,6 +28,8 @@ export const en = {
     not_saved: 'Not saved. {{cause}}',
     photo_unsent: 'A photo was not sent. Try it again or remove it.',
     outside_area: 'This place is outside the service area.',
+    role_taken: 'This account already has another role. An owner and a courier each need their own account.',
+    amount_changed: 'The cash held is now {{amount}}. Check it and save again.',
   },
   field: {
     required: 'This is required.',
@@ -60,6 +62,8 @@ export const en = {
     swapped_place: 'Latitude and longitude seem to be swapped.',
     too_soon: 'A slot starts at least 30 minutes from now.',
     outside_hours: 'This is outside the opening hours.',
+    bad_code: 'This code is wrong or has ended. Ask the store for its current code.',
+    inactive_courier: 'This courier is no longer active. Choose another.',
   },
 };
 
@@ -99,6 +103,9 @@ export const fr = {
     not_saved: 'Non enregistré. {{cause}}',
     photo_unsent: 'Une photo n’a pas été envoyée. Réessayez ou retirez-la.',
     outside_area: 'Ce lieu est hors zone de livraison.',
+    role_taken: 'Ce compte a déjà un autre rôle. Un commerçant et un livreur ont chacun leur propre compte.',
+    amount_changed:
+      'Les espèces en main sont maintenant de {{amount}}. Vérifiez, puis enregistrez à nouveau.',
   },
   field: {
     required: 'Ce champ est obligatoire.',
@@ -134,6 +141,8 @@ export const fr = {
     swapped_place: 'La latitude et la longitude semblent inversées.',
     too_soon: 'Un créneau commence au plus tôt dans 30 minutes.',
     outside_hours: 'C’est en dehors des horaires d’ouverture.',
+    bad_code: 'Ce code est faux ou a expiré. Demandez le code actuel à la boutique.',
+    inactive_courier: 'Ce livreur n’est plus actif. Choisissez-en un autre.',
   },
 };
 
@@ -171,6 +180,8 @@ export const ar = {
     not_saved: 'لم يتم الحفظ. {{cause}}',
     photo_unsent: 'لم تُرسل إحدى الصور. أعد المحاولة أو أزلها.',
     outside_area: 'هذا المكان خارج منطقة التوصيل.',
+    role_taken: 'لهذا الحساب دور آخر. يحتاج كل من صاحب المتجر والموزّع إلى حساب خاص به.',
+    amount_changed: 'أصبح المبلغ المحصَّل {{amount}}. تحقق منه ثم احفظ من جديد.',
   },
   field: {
     required: 'هذا الحقل إلزامي.',
@@ -211,5 +222,7 @@ export const ar = {
     swapped_place: 'يبدو أن خط العرض وخط الطول معكوسان.',
     too_soon: 'يبدأ موعد التوصيل بعد 30 دقيقة على الأقل.',
     outside_hours: 'هذا خارج أوقات العمل.',
+    bad_code: 'هذا الرمز خاطئ أو انتهت صلاحيته. اطلب الرمز الحالي من المتجر.',
+    inactive_courier: 'هذا الموزّع لم يعد نشطًا. اختر غيره.',
   },
 };

@@ -21,6 +21,7 @@ export const en = {
     delivered: 'Delivered',
     rejected: 'Rejected',
     cancelled: 'Cancelled',
+    broughtBack: 'Not delivered',
   },
   order: {
     untitled: 'Order',
@@ -119,6 +120,7 @@ export const fr = {
     delivered: 'Livrée',
     rejected: 'Refusée',
     cancelled: 'Annulée',
+    broughtBack: 'Non livrée',
   },
   order: {
     untitled: 'Commande',
@@ -219,6 +221,7 @@ export const ar = {
     delivered: 'تم التسليم',
     rejected: 'مرفوض',
     cancelled: 'ملغى',
+    broughtBack: 'لم يُسلَّم',
   },
   order: {
     untitled: 'الطلب',

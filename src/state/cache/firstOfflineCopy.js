@@ -14,11 +14,12 @@ const NO_TERMS = {
   slotStart: null,
   slotEnd: null,
 };
+const NO_ROUND = { courierName: null, failureReason: null, broughtBack: false, closedAt: null };
 
 /** A reviver for `JSON.parse`. Version 0 gives way to whatever the server sends. @param {string} _key @param {any} value */
 export function upgraded(_key, value) {
   if (value?.currency) return { ...value, ...NO_PIN, ...NO_HOURS, version: 0 };
-  if (value?.fulfilment) return { ...value, ...NO_PIN, ...NO_TERMS, version: 0 };
+  if (value?.fulfilment) return { ...value, ...NO_PIN, ...NO_TERMS, ...NO_ROUND, version: 0 };
   if (value?.updatedAt) return { ...value, version: 0 };
   if (value?.unitPrice) return { ...value, lineTotal: value.unitPrice * value.qty - value.lineDiscount };
   return value;

@@ -1,5 +1,6 @@
 // The queries that each role keeps fresh, whichever screens are visited. They alone reach the disk.
 import { accountApi } from '../requests/accountApi';
+import { couriersApi } from '../requests/couriersApi';
 import { OPEN_ORDERS, ordersApi } from '../requests/ordersApi';
 import { BEST_SELLERS, productsApi } from '../requests/productsApi';
 import { termsApi } from '../requests/termsApi';
@@ -18,6 +19,7 @@ export const KEPT = {
     store: { endpoint: accountApi.endpoints.store },
     areas: { endpoint: termsApi.endpoints.areas },
     promotions: { endpoint: termsApi.endpoints.promotions },
+    couriers: { endpoint: couriersApi.endpoints.couriers },
   },
 };
 

@@ -14,6 +14,10 @@ export const TAGS = /** @type {const} */ ([
   'Customers',
   'Areas',
   'Promotions',
+  'Couriers',
+  'Invite',
+  'Deliveries',
+  'CourierStores',
   'Unanswered',
 ]);
 

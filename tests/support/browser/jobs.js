@@ -3,6 +3,8 @@
 import { PASSWORD, line, newEmail } from '../client.js';
 import { addCustomer, startDelivery } from './delivery.js';
 import { AREA_JOBS } from './jobs/areas.js';
+import { COURIER_JOBS } from './jobs/couriers.js';
+import { DELIVERY_JOBS } from './jobs/deliveries.js';
 import { HOURS_JOBS } from './jobs/hours.js';
 import { PROMOTION_JOBS } from './jobs/promotions.js';
 import { STORE_JOBS } from './jobs/store.js';
@@ -87,6 +89,8 @@ export const JOBS = {
   ...STORE_JOBS,
   ...HOURS_JOBS,
   ...AREA_JOBS,
+  ...DELIVERY_JOBS,
+  ...COURIER_JOBS,
   ...PROMOTION_JOBS,
 
   'A new product': {
