@@ -1,14 +1,12 @@
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '@kit/Button';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';
+import { call, openWhatsApp } from '../../platform/dial';
 
 // A long name sends the buttons to the next line.
 const styles = StyleSheet.create({ who: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' } });
-
-/** A tablet with no dialler refuses; the number is on the screen. @param {string} url */
-const open = (url) => Linking.openURL(url).catch(() => {});
 
 /** @param {{ customer: import('../../../utils/types.js').Customer | null }} props */
 export function OrderCustomer({ customer }) {
@@ -31,14 +29,9 @@ export function OrderCustomer({ customer }) {
             filled
             icon="phone"
             label={t('order.call', { phone: format.phone(customer.phone) })}
-            onPress={() => open(`tel:${customer.phone}`)}
+            onPress={() => call(customer.phone)}
           />
-          <Button
-            kind="secondary"
-            small
-            label={t('order.whatsApp')}
-            onPress={() => open(`https://wa.me/${customer.phone.slice(1)}`)}
-          />
+          <Button kind="secondary" small label={t('order.whatsApp')} onPress={() => openWhatsApp(customer)} />
         </Row>
       )}
     </Row>

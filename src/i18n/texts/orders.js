@@ -78,6 +78,8 @@ export const en = {
       below_minimum: '{{missing}} short. The order can still go ahead.',
       no_location: 'No delivery fee is charged without one.',
     },
+    deliverTitle: 'Was order #{{number}} delivered?',
+    deliverYes: 'Yes, delivered',
   },
   place: {
     title: 'Place of delivery',
@@ -177,6 +179,8 @@ export const fr = {
       below_minimum: 'Il manque {{missing}}. Cela ne bloque rien.',
       no_location: 'Sans eux, la livraison n’est pas facturée.',
     },
+    deliverTitle: 'Commande n°\u00a0{{number}} livrée\u00a0?',
+    deliverYes: 'Oui, livrée',
   },
   place: {
     title: 'Lieu de livraison',
@@ -278,6 +282,8 @@ export const ar = {
       below_minimum: 'ينقص {{missing}}. يمكن متابعة الطلب.',
       no_location: 'بدونهما لا تُحتسب رسوم التوصيل.',
     },
+    deliverTitle: 'هل تم تسليم الطلب رقم {{number}}؟',
+    deliverYes: 'نعم، تم التسليم',
   },
   place: {
     title: 'مكان التوصيل',

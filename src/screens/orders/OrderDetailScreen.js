@@ -4,7 +4,6 @@ import { Screen } from '@kit/frame/Screen';
 import { handOverQuestion } from '@shop/orders/handOverQuestion';
 import { OrderActions, actionsFor } from '@shop/orders/OrderActions';
 import { OrderFailure } from '@shop/orders/OrderFailure';
-import { RejectDialog } from '@shop/orders/RejectDialog';
 import { StatusBand } from '@shop/orders/StatusBand';
 import { canBeGivenPlace } from '../../../utils/orderStatus.js';
 import { useWords } from '../../i18n/useWords';
@@ -115,7 +114,6 @@ function OrderDetail({ order, navigation }) {
     >
       <StatusBand order={order} />
       <OrderPage order={order} />
-      {rejecting && <RejectDialog disabled={!online} onReject={reject} onClose={() => setRejecting(false)} />}
     </Screen>
   );
 }

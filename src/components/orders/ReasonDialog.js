@@ -9,20 +9,20 @@ import { useWords } from '../../i18n/useWords';
 import { FailureNotice } from '../forms/FailureNotice';
 import { useForm } from '../forms/useForm';
 
-const COMMON_REASONS = /** @type {const} */ (['stock', 'closed', 'far']);
-
 /**
+ * Asks why, with the usual answers a tap away.
  * @param {object} props
+ * @param {{ title: string, label: string, reasons: string[], yes: string, no: string }} props.question
  * @param {boolean} props.disabled
- * @param {(rejection: { reason: string }) => Promise<import('../../../utils/failure.js').Failure | undefined>} props.onReject
+ * @param {(answer: { reason: string }) => Promise<import('../../../utils/failure.js').Failure | undefined>} props.onSend
  * @param {() => void} props.onClose
  */
-export function RejectDialog({ disabled, onReject, onClose }) {
+export function ReasonDialog({ question: { title, label, reasons, yes, no }, disabled, onSend, onClose }) {
   const { t } = useWords();
   const form = useForm({ reason: '' }, (values) => check(rejectionSchema, values));
   return (
     <Dialog
-      title={t('order.rejectTitle')}
+      title={title}
       form={form}
       onClose={onClose}
       actions={
@@ -30,29 +30,26 @@ export function RejectDialog({ disabled, onReject, onClose }) {
           <FailureNotice failure={form.failure?.code === 'invalid' ? undefined : form.failure} />
           <Button
             kind="danger"
-            label={t('order.rejectYes')}
+            label={yes}
             busy={form.saving}
             disabled={disabled}
-            onPress={() => form.submit(onReject)}
+            onPress={() => form.submit(onSend)}
           />
-          <Button kind="quiet" label={t(form.saving ? 'common.dismiss' : 'order.keep')} onPress={onClose} />
+          <Button kind="quiet" label={form.saving ? t('common.dismiss') : no} onPress={onClose} />
         </>
       }
     >
       <Row wrap>
-        {COMMON_REASONS.map((key) => {
-          const reason = t(`order.commonReasons.${key}`);
-          return (
-            <Chip
-              key={key}
-              label={reason}
-              on={form.values.reason === reason}
-              onPress={() => form.set('reason', reason)}
-            />
-          );
-        })}
+        {reasons.map((reason) => (
+          <Chip
+            key={reason}
+            label={reason}
+            on={form.values.reason === reason}
+            onPress={() => form.set('reason', reason)}
+          />
+        ))}
       </Row>
-      <TextField label={t('order.rejectReason')} multiline {...form.field('reason')} />
+      <TextField label={label} multiline {...form.field('reason')} />
     </Dialog>
   );
 }
