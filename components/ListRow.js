@@ -14,18 +14,23 @@ const useStyles = themed((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  current: { backgroundColor: colors.secondGround },
   menu: { minHeight: height.field, paddingHorizontal: space.md, paddingVertical: space.xs },
 }));
 
 /**
  * One row of a list, over a hairline. Without `onPress` it may hold controls of its own.
- * @param {{ onPress?: () => void, children: import('react').ReactNode }} props
+ * @param {object} props
+ * @param {() => void} [props.onPress]
+ * @param {boolean} [props.current] Its screen lies beside the list.
+ * @param {import('react').ReactNode} props.children
  */
-export function ListRow({ onPress, children }) {
-  const { row } = useStyles();
-  if (!onPress) return <View style={row}>{children}</View>;
+export function ListRow({ onPress, current, children }) {
+  const styles = useStyles();
+  const row = { 'aria-current': current || undefined, style: [styles.row, current && styles.current] };
+  if (!onPress) return <View {...row}>{children}</View>;
   return (
-    <Tap onPress={onPress} style={row}>
+    <Tap onPress={onPress} {...row}>
       {children}
     </Tap>
   );

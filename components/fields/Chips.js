@@ -9,7 +9,10 @@ const styles = StyleSheet.create({
   chip: {
     maxWidth: 240,
     minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: 6,
     paddingHorizontal: space.md,
     borderRadius: radius.round,
   },
@@ -30,9 +33,15 @@ export function Chips({ children }) {
 }
 
 /**
- * @param {{ label: string, on: boolean, onPress: () => void, role?: 'radio' | 'checkbox', tone?: import('../theme').Tone }} props
+ * @param {object} props
+ * @param {string} props.label
+ * @param {number} [props.count] How many it would show.
+ * @param {boolean} props.on
+ * @param {() => void} props.onPress
+ * @param {'radio' | 'checkbox'} [props.role]
+ * @param {import('../theme').Tone} [props.tone]
  */
-export function Chip({ label, on, onPress, role = 'radio', tone }) {
+export function Chip({ label, count, on, onPress, role = 'radio', tone }) {
   const colors = useColors();
   const ground = tone ? colors[`${tone}Ground`] : colors.well;
   return (
@@ -41,6 +50,11 @@ export function Chip({ label, on, onPress, role = 'radio', tone }) {
         <Text size="small" strong={on} typed center numberOfLines={1} color={on ? 'onChosen' : tone}>
           {label}
         </Text>
+        {count !== undefined && (
+          <Text size="small" strong flex="fixed" color={on ? 'onChosen' : tone}>
+            {count}
+          </Text>
+        )}
       </View>
     </Tap>
   );

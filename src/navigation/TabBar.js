@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }) {
               key={key}
               role="tab"
               aria-selected={current}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, undefined, { merge: true })}
               style={styles.tab}
             >
               <View style={[styles.pill, current && styles.current]}>

@@ -1,22 +1,19 @@
-import mapValues from 'lodash/mapValues';
 import { useEffect } from 'react';
 import { Header } from '@kit/frame/Header';
 import { Screen } from '@kit/frame/Screen';
 import { downloaded } from '@shop/downloaded';
 import { Pending } from '@shop/Pending';
-import { SCREENS, TABS } from '../screens/routes';
 import { Waiting } from '../screens/Waiting';
 import { useWords } from '../i18n/useWords';
 import { useOnline } from '../state/hooks';
 
 /** @import { Component, Route, Tab } from '../screens/routes' */
 
-/** @type {(() => Promise<unknown>)[]} */
-const loaders = [];
+/** @typedef {{ component: Component, load?: () => Promise<unknown> }} Prepared */
 
-/** @param {Route<unknown> | Tab} route @returns {Component} */
-function componentOf(route) {
-  if ('component' in route) return route.component;
+/** @param {Route<unknown> | Tab} route @returns {Prepared} */
+function prepare(route) {
+  if ('component' in route) return { component: route.component };
 
   /** @param {Parameters<typeof Pending>[0]} props */
   function Meanwhile(props) {
@@ -30,19 +27,33 @@ function componentOf(route) {
   }
 
   const { load, Downloaded } = downloaded(route.load, Meanwhile);
-  loaders.push(load);
-  return function LazyScreen(props) {
-    return <Downloaded online={useOnline()} {...props} />;
+  return {
+    load,
+    component: function LazyScreen(props) {
+      return <Downloaded online={useOnline()} {...props} />;
+    },
   };
 }
 
-export const TAB_COMPONENTS = mapValues(TABS, componentOf);
-export const SCREEN_COMPONENTS = mapValues(SCREENS, componentOf);
+/** Gives each route of a table a component that can be drawn at once. @param {Record<string, Route<unknown> | Tab>} routes */
+export const screensOf = (routes) =>
+  Object.entries(routes).map(([name, route]) => ({ name, ...prepare(route) }));
 
-/** Once the first screen is up, fetches the others, so that they open when the connection is gone. */
-export function usePreloadedScreens() {
+/**
+ * Once the first screen is up, fetches the others, so that they open when the connection is gone. It is a component,
+ * so that a change of the link redraws no navigator.
+ * @param {{ screens: Prepared[] }} props
+ */
+export function Preloader({ screens }) {
   const online = useOnline();
   useEffect(() => {
-    if (online) Promise.allSettled(loaders.map((load) => load()));
-  }, [online]);
+    if (online) Promise.allSettled(screens.map(({ load }) => load?.()));
+  }, [online, screens]);
+  return null;
 }
+
+/**
+ * Another order or product is another screen, never new parameters for a form in use.
+ * @param {{ params?: { id?: string } }} route
+ */
+export const byId = ({ params }) => params?.id ?? 'new';

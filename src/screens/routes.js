@@ -11,18 +11,20 @@ import { OrdersScreen } from './orders/OrdersScreen';
  */
 
 /**
- * @typedef {Route<undefined> & { icon: import('@kit/Icon').IconName, title: import('i18next').ParseKeys }} Tab
+ * A tab's parameters are its list's filters: see `useFilters`.
+ * @template {string} [Filter=never]
+ * @typedef {Route<Partial<Record<Filter, string>> | undefined> & { icon: import('@kit/Icon').IconName, title: import('i18next').ParseKeys }} Tab
  */
 
 export const TABS = {
-  Orders: /** @type {Tab} */ ({
+  Orders: /** @type {Tab<'status' | 'q'>} */ ({
     path: 'orders',
     icon: 'shopping-bag',
     title: 'orders.title',
     component: OrdersScreen,
   }),
 
-  Products: /** @type {Tab} */ ({
+  Products: /** @type {Tab<'q' | 'inCategory' | 'lowStock'>} */ ({
     path: 'products',
     icon: 'package',
     title: 'products.title',

@@ -1,5 +1,5 @@
 export const en = {
-  app: { name: 'Store Owner', tagline: 'Your products, stock and orders, always right.' },
+  app: { name: 'Store Owner', tagline: 'Orders, stock and deliveries, always right.' },
   common: {
     back: 'Back',
     save: 'Save',
@@ -33,7 +33,7 @@ export const en = {
 
 /** @type {import('./index.js').Translation<typeof en>} */
 export const fr = {
-  app: { name: 'Store Owner', tagline: 'Vos produits, votre stock et vos commandes, toujours à jour.' },
+  app: { name: 'Store Owner', tagline: 'Commandes, stock et livraisons, toujours à jour.' },
   common: {
     back: 'Retour',
     save: 'Enregistrer',
@@ -67,7 +67,7 @@ export const fr = {
 
 /** @type {import('./index.js').Translation<typeof en>} */
 export const ar = {
-  app: { name: 'Store Owner', tagline: 'منتجاتك ومخزونك وطلباتك، مضبوطة دائمًا.' },
+  app: { name: 'Store Owner', tagline: 'الطلبات والمخزون والتوصيل، مضبوطة دائمًا.' },
   common: {
     back: 'رجوع',
     save: 'حفظ',
