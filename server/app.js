@@ -3,7 +3,9 @@ import Fastify, { LogController } from 'fastify';
 import { LIMITS } from '../utils/limits.js';
 import { accountRoutes } from './accounts/routes.js';
 import { areaRoutes } from './areas/routes.js';
+import { courierRoutes } from './couriers/routes.js';
 import { customerRoutes } from './customers/routes.js';
+import { deliveryRoutes } from './deliveries/routes.js';
 import { Refusal } from './errors.js';
 import { eventRoutes } from './events/routes.js';
 import { healthRoutes } from './health.js';
@@ -41,6 +43,8 @@ const SUBJECTS = [
   stockRoutes,
   customerRoutes,
   orderRoutes,
+  courierRoutes,
+  deliveryRoutes,
   eventRoutes,
 ];
 

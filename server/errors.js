@@ -19,6 +19,8 @@ const MESSAGES = {
   too_many_photos: 'The store has too many photos that no product uses',
   email_taken: 'This email already has an account',
   store_exists: 'This account already has a store',
+  role_taken: 'This account already has the other role',
+  amount_changed: 'The courier holds another amount',
   too_large: 'The request is over its size limit',
   invalid: 'Some fields are not valid',
   idempotency_mismatch: 'This Idempotency-Key was used for another request',
@@ -44,6 +46,10 @@ export class Refusal extends Error {
 
 /** @param {FieldError[]} errors */
 export const invalid = (errors) => new Refusal('invalid', errors);
+
+/** An order's state forbids what was asked. @param {import('../utils/orderStatus.js').Standing} order */
+export const wrongState = ({ status, broughtBack }) =>
+  new Refusal('invalid_transition', { status, ...(broughtBack && { broughtBack }) });
 
 /** @template Thing @param {Thing | undefined} thing @returns {Thing} */
 export function found(thing) {

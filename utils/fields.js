@@ -59,7 +59,7 @@ export const password = (limit) =>
  * @param {(text: string) => string | null} parse
  * @param {FieldCode} code
  */
-const parsed = (parse, code) =>
+export const parsed = (parse, code) =>
   tidied((text) => parse(text) ?? text.trim())
     .required('required')
     .test({ message: code, test: (text) => !text || parse(text) !== null });

@@ -1,22 +1,42 @@
+import { CourierReader } from '../db/courier.js';
+
 /** @import { Locale, Profile } from '../../utils/types.js' */
+/** @import { Transaction } from '../db/database.js' */
 
 /** @param {import('../db/tables.js').Db} db @param {string} id @returns {Promise<Profile>} */
 export async function readProfile(db, id) {
-  const profile = await db
+  const { isCourier, ...profile } = await db
     .selectFrom('profiles')
     .leftJoin('stores', 'stores.owner_id', 'profiles.id')
-    .select(['profiles.id', 'email', 'display_name as displayName', 'locale', 'stores.id as storeId'])
+    .select(['profiles.id', 'email', 'display_name as displayName', 'profiles.phone', 'locale'])
+    .select(['stores.id as storeId', 'is_courier as isCourier'])
     .where('profiles.id', '=', id)
     .executeTakeFirstOrThrow();
-  return { ...profile, role: profile.storeId === null ? null : 'owner' };
+  if (profile.storeId !== null) return { ...profile, role: 'owner' };
+  return { ...profile, role: isCourier ? 'courier' : null };
+}
+
+/** Opening a store and joining one both start here, so an account never does both. @param {Transaction} tx @param {string} id */
+export async function lockRole({ db }, id) {
+  await db.selectFrom('profiles').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+  // Read apart from the lock: a query that waited for it would not see a store opened meanwhile.
+  return (await readProfile(db, id)).role;
+}
+
+/** Tells the owner of each store that lists this courier. @param {Transaction} tx @param {string} id */
+export async function announceCourier({ db, announce }, id) {
+  const stores = await new CourierReader(db, id).stores().select(['stores.id', 'owner_id']).execute();
+  for (const store of stores)
+    announce({ type: 'couriers.changed', to: [store.owner_id], storeId: store.id, ids: [id] });
 }
 
 /**
- * @param {import('../db/database.js').Transaction} tx
+ * @param {Transaction} tx
  * @param {string} id
  * @param {{ displayName?: string, locale?: Locale }} change
  */
-export async function changeProfile({ db }, id, { displayName, locale }) {
+export async function changeProfile(tx, id, { displayName, locale }) {
+  const { db } = tx;
   if (displayName ?? locale) {
     await db
       .updateTable('profiles')
@@ -24,5 +44,6 @@ export async function changeProfile({ db }, id, { displayName, locale }) {
       .where('id', '=', id)
       .execute();
   }
+  if (displayName) await announceCourier(tx, id);
   return readProfile(db, id);
 }

@@ -1,3 +1,5 @@
+import { notify } from '../push/outbox.js';
+
 /** @import { DeleteQueryBuilder, DeleteResult, Insertable, InsertQueryBuilder, InsertResult } from 'kysely' */
 /** @import { SelectQueryBuilder, UpdateQueryBuilder, UpdateResult } from 'kysely' */
 /** @import { Transaction } from './database.js' */
@@ -55,18 +57,18 @@ export class ShopReader {
 
 /**
  * The same view inside a transaction, where it can also write. To rule out deadlocks, a command takes its locks
- * in this order: idempotency key, order, customer, products by id, category, images by id, the store's row,
- * promotion. The lock on the store's row also guards the terms of its areas and promotions.
+ * in this order: idempotency key, profile, roster, orders, courier's link, customer, products by id, category, images
+ * by id, the store's row, promotion. The lock on the store's row also guards the terms of its areas and promotions.
  */
 export class ShopWriter extends ShopReader {
   #db;
-  #announce;
+  #tx;
 
   /** @param {Transaction} tx @param {ShopIdentity} identity */
-  constructor({ db, announce }, { storeId, ownerId }) {
-    super(db, storeId);
-    this.#db = /** @type {Untyped} */ (/** @type {unknown} */ (db));
-    this.#announce = announce;
+  constructor(tx, { storeId, ownerId }) {
+    super(tx.db, storeId);
+    this.#db = /** @type {Untyped} */ (/** @type {unknown} */ (tx.db));
+    this.#tx = tx;
     this.ownerId = ownerId;
   }
 
@@ -107,6 +109,26 @@ export class ShopWriter extends ShopReader {
    * @param {string[]} ids The rows that changed.
    */
   announce(type, ids) {
-    this.#announce({ type, to: [this.ownerId], storeId: this.id, ids });
+    this.#tx.announce({ type, to: [this.ownerId], storeId: this.id, ids });
+  }
+
+  /**
+   * The same, for a courier's sockets.
+   * @param {string} courierId
+   * @param {import('../../utils/types.js').DeliveryEvent['type'] | 'ready'} type
+   * @param {string[]} ids
+   */
+  announceTo(courierId, type, ids) {
+    this.#tx.announce({ type, to: [courierId], storeId: this.id, ids });
+  }
+
+  /** Pushes to a user's phones, after the commit. @param {Parameters<typeof notify>[1]} push */
+  notify(push) {
+    return notify(this.#tx, push);
+  }
+
+  /** Until the commit, nothing else changes the store's invite, who is active in it, or who has which order. */
+  lockRoster() {
+    return this.#tx.lock(`couriers of ${this.id}`);
   }
 }

@@ -2,7 +2,7 @@
  * What one server tells all servers, itself included, once a transaction has committed.
  * It holds ids alone: a server on which a recipient is listening reads the rows.
  * @typedef {object} Signal
- * @property {import('../../utils/types.js').ChangeEvent['type'] | 'sessions.ended'} type
+ * @property {import('../../utils/types.js').ChangeEvent['type'] | 'ready' | 'sessions.ended'} type
  * @property {string[]} to The profiles whose sockets hear of it.
  * @property {string} [storeId] The store that the rows belong to.
  * @property {string[]} [ids] The rows that changed.

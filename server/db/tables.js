@@ -7,6 +7,8 @@
  * @typedef {import('kysely').ColumnType<boolean | number, boolean, boolean>} Flag
  */
 
+/** @typedef {import('kysely').ColumnType<boolean | number, boolean | undefined, boolean>} FlagWithDefault */
+
 /**
  * @typedef {object} Profiles
  * @property {string} id
@@ -14,6 +16,8 @@
  * @property {string} password_hash
  * @property {string} display_name
  * @property {Api.Locale} locale
+ * @property {string | null} phone
+ * @property {FlagWithDefault} is_courier They have joined a store.
  * @property {Generated<string>} created_at
  */
 
@@ -159,6 +163,9 @@
  * @property {Api.PaymentMethod} payment_method
  * @property {string | null} reject_reason
  * @property {string | null} courier_id
+ * @property {string | null} failure_reason
+ * @property {FlagWithDefault} brought_back
+ * @property {string | null} closed_at
  * @property {number} subtotal
  * @property {number} discount_total
  * @property {number} delivery_fee
@@ -181,6 +188,27 @@
  * @property {number | null} unit_price
  * @property {number | null} line_discount
  * @property {number} promotion_share The line's part of the order's `discount_total`.
+ */
+
+/** @typedef {{ store_id: string, code: string, expires_at: string }} Invites */
+
+/**
+ * @typedef {object} CourierLinks
+ * @property {GeneratedAlways<number>} seq
+ * @property {string} store_id
+ * @property {string} courier_id
+ * @property {Flag} active
+ * @property {Generated<number>} cash_held Their delivered cash orders, less their settlements.
+ */
+
+/**
+ * @typedef {object} Settlements
+ * @property {GeneratedAlways<number>} seq
+ * @property {string} store_id
+ * @property {string} courier_id
+ * @property {number} received
+ * @property {number} written_off
+ * @property {string} at
  */
 
 /**
@@ -220,6 +248,9 @@
  * @property {Customers} customers
  * @property {Orders} orders
  * @property {OrderItems} order_items
+ * @property {Invites} invites
+ * @property {CourierLinks} courier_links
+ * @property {Settlements} settlements
  */
 
 /**

@@ -3,6 +3,7 @@ import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import { SOCKET_UNAUTHORIZED } from '../../utils/errorCodes.js';
 import { liveSessions } from '../accounts/sessions.js';
+import { CourierReader } from '../db/courier.js';
 import { ShopReader } from '../db/shop.js';
 import { LOADERS } from './loaders.js';
 
@@ -115,12 +116,13 @@ export class Audience {
     const byType = groupBy(signals, 'type');
     if (byType['sessions.ended']) await this.dropEnded(this.#of(profileId));
 
+    const courier = new CourierReader(this.#db, profileId);
     for (const [type, load] of Object.entries(LOADERS)) {
       for (const [storeId, ofStore] of Object.entries(groupBy(byType[type], 'storeId'))) {
         const shop = new ShopReader(this.#db, storeId);
         const changedIds = ofStore.flatMap(({ ids = [] }) => ids);
         for (const ids of chunk(changedIds, BATCH)) {
-          for (const event of await load(shop, ids)) send(this.#of(profileId), event);
+          for (const event of await load({ shop, courier }, ids)) send(this.#of(profileId), event);
         }
       }
     }

@@ -4,15 +4,19 @@ import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
 import { LIMITS } from '../../utils/limits.js';
 import { isStorable } from '../../utils/text.js';
+import { CourierReader, CourierWriter } from '../db/courier.js';
+import { findDelivery } from '../deliveries/deliveries.js';
 import { Refusal, found, invalid } from '../errors.js';
 import { sha256 } from '../hash.js';
 import { DAY_MS, timeAgo } from '../time.js';
 import { SIGNED_IN, shopIn } from './access.js';
 
 /** @import { FastifyRequest } from 'fastify' */
+/** @import { Delivery } from '../../utils/types.js' */
 /** @import { Database, Transaction } from '../db/database.js' */
 
 const FIELD = 'Idempotency-Key';
+const DELIVERY_TARGET = 'POST /api/deliveries/';
 const KEPT_MS = 7 * DAY_MS;
 
 /** The keyed writes that this server is busy with, which a question about their key waits for. @type {Set<{ profileId: string, key: string, ended: Promise<unknown> }>} */
@@ -100,6 +104,23 @@ export const writeShopOnce = (request, input, command) =>
   writeOnce(request, input, (tx) => command(shopIn(tx, request)));
 
 /**
+ * The same, for a courier. Only the delivery's id is kept, and a repeat reads it afresh: by then it may be closed, or
+ * no longer theirs.
+ * @param {FastifyRequest} request
+ * @param {object} input
+ * @param {(courier: CourierWriter) => Promise<Delivery>} command
+ */
+export async function writeDeliveryOnce(request, input, command) {
+  /** @type {Delivery | undefined} */
+  let written;
+  const { id } = await writeOnce(request, input, async (tx) => {
+    written = await command(new CourierWriter(tx, request.courier.id));
+    return { id: written.id };
+  });
+  return written ?? found(await findDelivery(request.courier, id));
+}
+
+/**
  * Lets a caller who lost a reply find out what happened, without the risk of making it happen.
  * @param {import('fastify').FastifyInstance} api
  * @param {{ database: Database }} services
@@ -114,11 +135,16 @@ export async function requestRoutes(api, { database }) {
     await Promise.allSettled(awaited.map(({ ended }) => ended));
     const stored = await database.db
       .selectFrom('requests')
-      .select('reply')
+      .select(['target', 'reply'])
       .where('profile_id', '=', session.profileId)
       .where('key', '=', key)
       .executeTakeFirst();
-    return { reply: JSON.parse(String(found(stored).reply)) };
+    const { target, reply: text } = found(stored);
+    const reply = JSON.parse(String(text));
+    if (!target.startsWith(DELIVERY_TARGET)) return { reply };
+    return {
+      reply: (await findDelivery(new CourierReader(database.db, session.profileId), reply.id)) ?? reply,
+    };
   });
 }
 

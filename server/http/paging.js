@@ -7,6 +7,8 @@ import { invalid } from '../errors.js';
 /** @import { Place } from '../db/names.js' */
 
 const CURSOR_CHARACTERS = 8_000;
+/** The times that both engines can compare. */
+const [FIRST_TIME, LAST_TIME] = ['0001-01-01T00:00:00Z', '9999-12-31T23:59:59.999Z'].map(Date.parse);
 
 /** @typedef {{ limit: number, cursor?: string | null }} PageQuery */
 
@@ -37,10 +39,24 @@ export const idsFilter = () =>
 
 const badCursor = () => invalid([{ field: 'cursor', code: 'not_allowed' }]);
 
-/** For lists that count down. @param {string} cursor */
+/** For lists in the order of one number. @param {string} cursor */
 export function readNumberCursor(cursor) {
   if (!/^\d{1,15}$/.test(cursor)) throw badCursor();
   return Number(cursor);
+}
+
+/** For lists in the order of several numbers or times, and then of an id. @param {number[]} numbers @param {string} id */
+export const keyCursor = (numbers, id) => [...numbers, id].join('.');
+
+/** @param {string} cursor @param {number} count Of its numbers. */
+export function readKeyCursor(cursor, count) {
+  const parts = cursor.split('.');
+  const id = parts.pop() ?? '';
+  if (parts.length !== count || !isId(id) || !parts.every((part) => /^-?\d{1,15}$/.test(part)))
+    throw badCursor();
+  const numbers = parts.map(Number);
+  if (numbers.some((number) => number < FIRST_TIME || number > LAST_TIME)) throw badCursor();
+  return { numbers, id };
 }
 
 /** For lists by name. @param {Place} place */

@@ -7,7 +7,9 @@ import { createLanes } from '../lanes.js';
 const MINUTE_MS = 60_000;
 const ENTRIES_A_MINUTE = 60;
 const WRONG_PASSWORDS = 10;
-const WRONG_PASSWORD_WINDOW_MS = 15 * MINUTE_MS;
+/** An address has room for a few couriers, since a mobile network puts many phones behind one. */
+const [WRONG_CODES_OF_ACCOUNT, WRONG_CODES_OF_ADDRESS] = [10, 30];
+const GUESS_WINDOW_MS = 15 * MINUTE_MS;
 
 /**
  * Each throws `rate_limited` once its limit is passed.
@@ -16,6 +18,8 @@ const WRONG_PASSWORD_WINDOW_MS = 15 * MINUTE_MS;
  * @property {(request: FastifyRequest) => Promise<void>} countEntry A sign-up or a sign-in.
  * @property {<Result>(request: FastifyRequest, email: string, signIn: () => Promise<Result>) => Promise<Result>} countGuess
  *   Runs a sign-in, and counts it if it is refused.
+ * @property {<Result>(request: FastifyRequest, join: () => Promise<Result>) => Promise<Result>} countCode
+ *   Runs a courier's join, and counts it if its code is wrong.
  */
 
 /** @type {RateLimits} */
@@ -23,14 +27,17 @@ const NO_LIMITS = {
   countUser: async () => {},
   countEntry: async () => {},
   countGuess: (_request, _email, signIn) => signIn(),
+  countCode: (_request, join) => join(),
 };
 
 /**
- * The plugin counts every request, so wrong passwords are counted here.
- * Guesses for one email from one address take turns, so that those sent together cannot pass the limit.
- * @returns {RateLimits['countGuess']}
+ * The plugin counts every request, so wrong guesses are counted here.
+ * Those with one key take turns, so that guesses sent together cannot pass the limit.
+ * @param {number} most
+ * @param {(refusal: Refusal) => boolean} isWrong
+ * @returns {<Result>(key: string, guess: () => Promise<Result>) => Promise<Result>}
  */
-function guessCounter() {
+function guessCounter(most, isWrong) {
   /** The oldest come first. @type {Map<string, { count: number, endsAt: number }>} */
   const windows = new Map();
   const inTurn = createLanes(1);
@@ -42,24 +49,25 @@ function guessCounter() {
       if (endsAt > now) break;
       windows.delete(oldest);
     }
-    return windows.get(key) ?? { count: 0, endsAt: now + WRONG_PASSWORD_WINDOW_MS };
+    return windows.get(key) ?? { count: 0, endsAt: now + GUESS_WINDOW_MS };
   }
 
-  return (request, email, signIn) => {
-    const key = `${request.ip} ${email}`;
-    return inTurn(key, async () => {
+  return (key, guess) =>
+    inTurn(key, async () => {
       const { count, endsAt } = windowOf(key);
-      if (count >= WRONG_PASSWORDS)
-        throw new Refusal('rate_limited', null, Math.ceil((endsAt - Date.now()) / 1000));
+      if (count >= most) throw new Refusal('rate_limited', null, Math.ceil((endsAt - Date.now()) / 1000));
       try {
-        return await signIn();
+        return await guess();
       } catch (error) {
-        if (error instanceof Refusal) windows.set(key, { count: count + 1, endsAt });
+        if (error instanceof Refusal && isWrong(error)) windows.set(key, { count: count + 1, endsAt });
         throw error;
       }
     });
-  };
 }
+
+/** @param {Refusal} refusal */
+const isWrongCode = ({ details }) =>
+  Array.isArray(details) && details.some(({ code }) => code === 'bad_code');
 
 /**
  * @param {FastifyInstance} api
@@ -80,9 +88,13 @@ export async function createRateLimits(api, requestsAMinute) {
     };
   }
 
+  const passwords = guessCounter(WRONG_PASSWORDS, () => true);
+  const codesOfAccount = guessCounter(WRONG_CODES_OF_ACCOUNT, isWrongCode);
+  const codesOfAddress = guessCounter(WRONG_CODES_OF_ADDRESS, isWrongCode);
   return {
     countUser: limiter(requestsAMinute, (request) => request.session.profileId),
     countEntry: limiter(ENTRIES_A_MINUTE, (request) => request.ip),
-    countGuess: guessCounter(),
+    countGuess: ({ ip }, email, signIn) => passwords(`${ip} ${email}`, signIn),
+    countCode: ({ ip, session }, join) => codesOfAccount(session.profileId, () => codesOfAddress(ip, join)),
   };
 }

@@ -8,7 +8,6 @@ import { quoteOrder } from '../../utils/quote.js';
 import { rememberLastPlace } from '../customers/lastPlace.js';
 import { ShopWriter } from '../db/shop.js';
 import { frozenItems, frozenTerms, itemColumns, pinAndSlotColumns, termColumns } from '../orders/placing.js';
-import { notify } from '../push/outbox.js';
 import { readShelf } from '../stock/shelf.js';
 import { takeOrderNumbers } from '../stores/stores.js';
 import { readTerms } from '../stores/terms.js';
@@ -120,6 +119,9 @@ async function admit(tx, shop, orders) {
       .set({
         courier_id: null,
         reject_reason: null,
+        failure_reason: null,
+        brought_back: false,
+        closed_at: null,
         created_at: createdAt,
         updated_at: now,
         taken_in_at: now,
@@ -131,7 +133,7 @@ async function admit(tx, shop, orders) {
   }
   const ids = orders.map(({ id }) => id);
   shop.announce('order.created', ids);
-  await notify(tx, { to: shop.ownerId, kind: 'new_order', about: ids });
+  await shop.notify({ to: shop.ownerId, kind: 'new_order', about: ids });
 }
 
 /**

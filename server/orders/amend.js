@@ -3,7 +3,7 @@ import { canBeGivenPlace, isOpen } from '../../utils/orderStatus.js';
 import { pinIn } from '../../utils/pairs.js';
 import { quoteDelivery } from '../../utils/quote.js';
 import { correctLastPlace } from '../customers/lastPlace.js';
-import { Refusal } from '../errors.js';
+import { Refusal, wrongState } from '../errors.js';
 import { requireSeen } from '../seen.js';
 import { lockStore } from '../stores/stores.js';
 import { readTerms } from '../stores/terms.js';
@@ -61,8 +61,7 @@ async function givePlace(shop, order, change) {
 export async function amendOrder(shop, id, change) {
   const order = await lockOrder(shop, id);
   const givesPlace = Boolean(change.areaId ?? pinIn(change));
-  if (!(givesPlace ? canBeGivenPlace(order) : isOpen(order)))
-    throw new Refusal('invalid_transition', { status: order.status });
+  if (!(givesPlace ? canBeGivenPlace(order) : isOpen(order))) throw wrongState(order);
   await requireSeen(change.seen, async () => order);
 
   const { paymentMethod = order.paymentMethod, expectedTotal } = change;

@@ -1,3 +1,6 @@
+import { isOpen } from '../../utils/orderStatus.js';
+import { addToCashHeld } from '../couriers/cash.js';
+import { courierOf, tellCouriers } from '../couriers/news.js';
 import { countGivenAway } from '../promotions/givenAway.js';
 import { timeNow } from '../time.js';
 import { pinAndSlotColumns, termColumns } from './placing.js';
@@ -5,7 +8,8 @@ import { pinAndSlotColumns, termColumns } from './placing.js';
 /** @import { Order } from '../../utils/types.js' */
 
 /**
- * The only code that changes a placed order's row. It raises the version and tells the owner's devices.
+ * The only code that changes a placed order's row. It raises the version, keeps the figures that follow from the
+ * order, and tells the owner and the courier.
  * @param {import('../db/shop.js').ShopWriter} shop
  * @param {Order} order Locked.
  * @param {Partial<Omit<Order, 'id' | 'number' | 'source' | 'fulfilment' | 'customer' | 'address' | 'notes' | 'createdAt'>>} change
@@ -13,12 +17,16 @@ import { pinAndSlotColumns, termColumns } from './placing.js';
  */
 export async function changeOrder(shop, order, change) {
   const changed = { ...order, ...change, version: order.version + 1, updatedAt: timeNow() };
+  if (!isOpen(changed)) changed.closedAt ??= changed.updatedAt;
   await shop
     .updateTable('orders')
     .set({
       status: changed.status,
       courier_id: changed.courierId,
       reject_reason: changed.rejectReason,
+      failure_reason: changed.failureReason,
+      brought_back: changed.broughtBack,
+      closed_at: changed.closedAt,
       payment_method: changed.paymentMethod,
       ...pinAndSlotColumns(changed),
       ...termColumns(changed),
@@ -27,7 +35,12 @@ export async function changeOrder(shop, order, change) {
     })
     .where('id', '=', order.id)
     .execute();
-  if (change.status === 'delivered') await countGivenAway(shop, changed);
+  if (change.status === 'delivered') {
+    const courierId = courierOf(shop, changed);
+    if (courierId && changed.paymentMethod === 'cash') await addToCashHeld(shop, courierId, changed.total);
+    await countGivenAway(shop, changed);
+  }
   shop.announce('order.updated', [order.id]);
+  await tellCouriers(shop, order, changed);
   return changed;
 }

@@ -1,23 +1,16 @@
 // Reading orders.
 import { expressionBuilder, sql } from 'kysely';
-import { OPEN_STATUSES } from '../../utils/orderStatus.js';
 import { withLineTotal } from '../../utils/quote.js';
+import { jsonObject } from '../db/json.js';
+import { IS_CARRIED, IS_OPEN } from '../db/orderStates.js';
 import { ShopReader } from '../db/shop.js';
 import { found } from '../errors.js';
-import { readNumberCursor, readPage } from '../http/paging.js';
 
-/** @import { Order, OrderStatus } from '../../utils/types.js' */
+/** @import { Order } from '../../utils/types.js' */
 /** @import { ShopWriter } from '../db/shop.js' */
 
 /** @type {import('kysely').ExpressionBuilder<import('../db/tables.js').Tables, 'orders'>} */
 const eb = expressionBuilder();
-
-/** @param {Record<string, string>} columns By key. */
-const jsonObject = (columns) =>
-  eb.fn(
-    'json_build_object',
-    Object.entries(columns).flatMap(([key, column]) => [sql.lit(key), sql.ref(column)]),
-  );
 
 /** A line that the channel adds after its order was taken in has no store, and is never part of it. */
 const LINES = eb
@@ -25,21 +18,18 @@ const LINES = eb
   .whereRef('order_id', '=', 'orders.id')
   .where('order_items.store_id', 'is not', null);
 
-/** The statuses are written into the SQL, or the index of open orders would not be used. */
-const IS_OPEN = eb(
-  'status',
-  'in',
-  OPEN_STATUSES.map((status) => sql.lit(status)),
-);
+/** An order's lines, as JSON. @param {Record<string, string>} columns By key. */
+export const linesOf = (columns) =>
+  LINES.select(({ fn }) =>
+    fn
+      .agg('json_agg', [jsonObject(columns)])
+      .orderBy('seq')
+      .as('json'),
+  ).as('items');
 
-const ITEM = jsonObject({
-  productId: 'product_id',
-  nameSnapshot: 'name_snapshot',
-  unitPrice: 'unit_price',
-  qty: 'qty',
-  lineDiscount: 'line_discount',
-  promotionShare: 'promotion_share',
-});
+/** Only a delivery that names someone is looked up. @type {import('kysely').RawBuilder<string | null>} */
+const COURIER_NAME = sql`case when fulfilment = 'delivery' and courier_id is not null then
+  (select display_name from profiles where profiles.id = courier_id and is_courier = true) end`;
 
 const COLUMNS = /** @type {const} */ ([
   'orders.id',
@@ -69,25 +59,37 @@ const COLUMNS = /** @type {const} */ ([
   'payment_method as paymentMethod',
   'reject_reason as rejectReason',
   'courier_id as courierId',
+  COURIER_NAME.as('courierName'),
+  'failure_reason as failureReason',
+  'brought_back as broughtBack',
+  'closed_at as closedAt',
   'subtotal',
   'discount_total as discountTotal',
   'delivery_fee as deliveryFee',
   'total',
   'created_at as createdAt',
   'updated_at as updatedAt',
-  LINES.select(({ fn }) => fn.agg('json_agg', [ITEM]).orderBy('seq').as('json')).as('items'),
+  linesOf({
+    productId: 'product_id',
+    nameSnapshot: 'name_snapshot',
+    unitPrice: 'unit_price',
+    qty: 'qty',
+    lineDiscount: 'line_discount',
+    promotionShare: 'promotion_share',
+  }),
 ]);
 
 /** An order is seen only once it has been taken in and numbered. @param {ShopReader} shop */
-const takenIn = (shop) => shop.selectFrom('orders').where('number', 'is not', null);
+export const takenIn = (shop) => shop.selectFrom('orders').where('number', 'is not', null);
 
 /** @param {ShopReader} shop */
-const orderRows = (shop) => takenIn(shop).select(COLUMNS);
+export const orderRows = (shop) => takenIn(shop).select(COLUMNS);
 
 /** @param {import('kysely').InferResult<ReturnType<typeof orderRows>>[number]} row @returns {Order} */
-const toOrder = (row) => ({
+export const toOrder = (row) => ({
   ...row,
   number: Number(row.number),
+  broughtBack: Boolean(row.broughtBack),
   customer: JSON.parse(String(row.customer)),
   warnings: JSON.parse(row.warnings),
   items: JSON.parse(String(row.items ?? '[]')).map(withLineTotal),
@@ -106,25 +108,15 @@ export const lockOrder = async (shop, id) =>
 export const readOrders = async (shop, ids) =>
   (await orderRows(shop).where('orders.id', 'in', ids).orderBy('number').execute()).map(toOrder);
 
-/**
- * @param {ShopReader} shop
- * @param {import('../http/paging.js').PageQuery & { status?: OrderStatus, open?: string }} filters
- */
-export async function listOrders(shop, { status, open, cursor, limit }) {
-  let query = orderRows(shop).orderBy('number', 'desc');
-  if (status) query = query.where('status', '=', status);
-  if (open === 'true') query = query.where(IS_OPEN);
-  if (cursor) query = query.where('number', '<', readNumberCursor(cursor));
-
-  const [page, { count }] = await Promise.all([
-    readPage((count) => query.limit(count).execute(), {
-      limit,
-      toItem: toOrder,
-      toCursor: (row) => Number(row.number),
-    }),
-    takenIn(shop).select(eb.fn.countAll().as('count')).where('status', '=', 'new').executeTakeFirstOrThrow(),
-  ]);
-  return { ...page, newCount: Number(count) };
+/** @param {ShopWriter} shop @param {string} courierId */
+export async function lockOpenOrdersOf(shop, courierId) {
+  const rows = await orderRows(shop)
+    .where('courier_id', '=', courierId)
+    .where(IS_CARRIED)
+    .where(IS_OPEN)
+    .forNoKeyUpdate()
+    .execute();
+  return rows.map(toOrder);
 }
 
 /** @param {ShopReader} shop @param {string} productId */

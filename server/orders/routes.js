@@ -1,19 +1,23 @@
-import { choice } from '../../utils/fields.js';
-import { ORDER_ACTIONS, ORDER_STATUSES } from '../../utils/orderStatus.js';
-import { orderChangeSchema, orderSchema, rejectionSchema, slotSchema } from '../../utils/schemas.js';
+import { choice, id, optionalText } from '../../utils/fields.js';
+import { LIMITS } from '../../utils/limits.js';
+import { ORDER_STATUSES } from '../../utils/orderStatus.js';
+import { orderChangeSchema, orderSchema, slotSchema } from '../../utils/schemas.js';
 import { writeShopOnce } from '../http/idempotency.js';
 import { pathId, valid, validBody } from '../http/input.js';
 import { listQuery, switchFilter } from '../http/paging.js';
-import { takeAction } from './actions.js';
+import { actionInput, actionsOf, carryOut } from './actions.js';
 import { amendOrder } from './amend.js';
+import { listOrders } from './list.js';
 import { createManualOrder } from './manualOrder.js';
-import { listOrders, readOrder } from './orders.js';
+import { lockOrder, readOrder } from './orders.js';
 import { setSlot } from './slots.js';
 
-const ACTIONS = /** @type {import('../../utils/types.js').OrderAction[]} */ (
-  Object.keys(ORDER_ACTIONS).slice(0, 6)
-);
-const ordersQuery = listQuery({ status: choice(ORDER_STATUSES), open: switchFilter() });
+const ordersQuery = listQuery({
+  status: choice(ORDER_STATUSES),
+  open: switchFilter(),
+  customerId: id(),
+  q: optionalText(LIMITS.name),
+});
 
 /** @param {import('fastify').FastifyInstance} api */
 export async function orderRoutes(api) {
@@ -44,11 +48,13 @@ export async function orderRoutes(api) {
     return writeShopOnce(request, {}, (shop) => setSlot(shop, id, null));
   });
 
-  for (const action of ACTIONS) {
+  for (const action of actionsOf('owner')) {
     api.post(`/orders/:id/${action}`, async (request) => {
       const id = pathId(request);
-      const input = action === 'reject' ? validBody(rejectionSchema, request) : {};
-      return writeShopOnce(request, input, (shop) => takeAction(shop, { id, action, ...input }));
+      const input = actionInput(action, request);
+      return writeShopOnce(request, input, async (shop) =>
+        carryOut(shop, await lockOrder(shop, id), 'owner', { action, ...input }),
+      );
     });
   }
 }

@@ -1,6 +1,6 @@
 import { slotError } from '../../utils/hours/slots.js';
 import { isOpen } from '../../utils/orderStatus.js';
-import { Refusal, invalid } from '../errors.js';
+import { invalid, wrongState } from '../errors.js';
 import { readStore } from '../stores/stores.js';
 import { changeOrder } from './changeOrder.js';
 import { lockOrder } from './orders.js';
@@ -17,7 +17,7 @@ export async function requireBookable(shop, slot) {
 /** @param {ShopWriter} shop @param {string} id @param {Slot | null} slot Null is as soon as possible. */
 export async function setSlot(shop, id, slot) {
   const order = await lockOrder(shop, id);
-  if (!isOpen(order)) throw new Refusal('invalid_transition', { status: order.status });
+  if (!isOpen(order)) throw wrongState(order);
   if (slot) await requireBookable(shop, slot);
   return changeOrder(shop, order, slot ?? { slotStart: null, slotEnd: null });
 }

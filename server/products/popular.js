@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { setImmediate as giveWay } from 'node:timers/promises';
 import { compareKeys } from '../../utils/text.js';
 import { MINUTE_MS, addDays, dayOf, startOfDay } from '../../utils/time.js';
+import { isListedAs } from '../db/orderStates.js';
 
 /** @import { Place } from '../db/names.js' */
 /** @import { ShopReader } from '../db/shop.js' */
@@ -37,7 +38,7 @@ const countSales = (shop, { since, after, upTo }) =>
     )
     .select(['products.id', 'name_key as nameKey'])
     .select(sql`count(distinct orders.id)`.$castTo().as('rank'))
-    .where('status', '=', 'delivered')
+    .where(isListedAs('delivered'))
     .where('number', '>', after)
     .where('number', '<=', upTo)
     .where('orders.created_at', '>=', since)

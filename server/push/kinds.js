@@ -1,19 +1,20 @@
+import { DELIVERY_KINDS } from './deliveries.js';
 import { newOrder } from './newOrder.js';
 
-/** @import { Tables } from '../db/tables.js' */
+/** @typedef {import('kysely').Expression<import('kysely').SqlBool>} Condition About a row of the outbox. */
 
 /**
  * @typedef {object} KindOfPush
  * @property {string} idField The name under which the app finds the id of what the push is about.
- * @property {(eb: import('kysely').ExpressionBuilder<Tables, 'pushes'>) => import('kysely').Expression<import('kysely').SqlBool>} isDealtWith
- *   True of a row of the outbox that its user no longer needs.
+ * @property {string} [type] What the app is given, where that is not the kind's name.
+ * @property {Condition} [isUntrue] It no longer holds, or is no longer its user's to know. It is never sent.
+ * @property {Condition} [isDealtWith] Its user no longer needs it. It is dropped if it is late.
  * @property {(db: import('../db/tables.js').Db, news: News) => Promise<{ title: string, body: string }>} word
  *   The text names no customer: it passes through the platform's service, and shows on a locked screen.
  */
 
 /** @typedef {{ subjectId: string, count: number, locale: import('../../utils/types.js').Locale }} News `subjectId` is the newest. */
 
-/** By the `type` that the app is given. */
-export const KINDS = { new_order: newOrder };
+export const KINDS = { new_order: newOrder, ...DELIVERY_KINDS };
 
 /** @typedef {keyof typeof KINDS} PushKind */

@@ -1,11 +1,13 @@
+import { sql } from 'kysely';
 import { formatAmount } from '../../utils/money.js';
+import { counted } from './counted.js';
 
 /** @import { Locale } from '../../utils/types.js' */
 
 /**
  * @typedef {object} Texts
  * @property {string} title Followed by the order's number.
- * @property {Partial<Record<Intl.LDMLPluralRule, string>> & { other: string }} several `#` stands for their count.
+ * @property {import('./counted.js').Plural} several
  * @property {string} newest Followed by the order's number.
  * @property {string} currency
  * @property {string} delivery
@@ -47,16 +49,7 @@ const isolated = (text) => `\u2066${text}\u2069`;
 export const newOrder = {
   idField: 'orderId',
 
-  isDealtWith: (eb) =>
-    eb.not(
-      eb.exists(
-        eb
-          .selectFrom('orders')
-          .select('id')
-          .whereRef('orders.id', '=', 'subject_id')
-          .where('status', '=', 'new'),
-      ),
-    ),
+  isDealtWith: sql`not exists (select 1 from orders where orders.id = subject_id and status = 'new')`,
 
   async word(db, { subjectId, count, locale }) {
     const { number, total, fulfilment } = await db
@@ -69,7 +62,6 @@ export const newOrder = {
     const summary = `${texts[fulfilment]} · ${locale === 'ar' ? isolated(amount) : amount}\u00a0${texts.currency}`;
     if (count === 1) return { title: `${texts.title}${number}`, body: summary };
 
-    const several = texts.several[new Intl.PluralRules(locale).select(count)] ?? texts.several.other;
-    return { title: several.replace('#', String(count)), body: `${texts.newest}${number} · ${summary}` };
+    return { title: counted(texts.several, count, locale), body: `${texts.newest}${number} · ${summary}` };
   },
 };

@@ -88,14 +88,17 @@ export const removeStalePushes = (db) =>
 /** @param {Db} db @param {string} sessionId */
 async function dropOldNews(db, sessionId) {
   await removeStalePushes(db).where('session_id', '=', sessionId).execute();
-  for (const [kind, { isDealtWith }] of Object.entries(KINDS)) {
-    await db
-      .deleteFrom('pushes')
-      .where('session_id', '=', sessionId)
-      .where('kind', '=', /** @type {PushKind} */ (kind))
-      .where('created_at', '<', timeAgo(LATE_MS))
-      .where(isDealtWith)
-      .execute();
+  const waiting = await db
+    .selectFrom('pushes')
+    .select('kind')
+    .distinct()
+    .where('session_id', '=', sessionId)
+    .execute();
+  for (const { kind } of waiting) {
+    const { isUntrue, isDealtWith } = KINDS[kind];
+    const rows = db.deleteFrom('pushes').where('session_id', '=', sessionId).where('kind', '=', kind);
+    if (isUntrue) await rows.where(isUntrue).execute();
+    if (isDealtWith) await rows.where('created_at', '<', timeAgo(LATE_MS)).where(isDealtWith).execute();
   }
 }
 

@@ -44,11 +44,11 @@ export function startSending(database, senders, log) {
     const device = await findDevice(database.db, sessionId);
     if (!device) return { outcome: 'unregistered' };
 
-    const { idField, word } = KINDS[kind];
+    const { type = kind, idField, word } = KINDS[kind];
     const attempt = await senders[device.platform]({
       token: device.token,
       text: await word(database.db, { subjectId, count, locale: device.locale }),
-      data: { type: kind, [idField]: subjectId, ...(count > 1 && { count: String(count) }) },
+      data: { type, [idField]: subjectId, ...(count > 1 && { count: String(count) }) },
       tag: subjectId,
       ttlSeconds: Math.max(0, Math.ceil((Date.parse(createdAt) + FRESH_MS - Date.now()) / 1000)),
     });

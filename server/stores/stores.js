@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { lockRole } from '../accounts/profiles.js';
+import { announceStoreCard } from '../couriers/links.js';
 import { ShopWriter } from '../db/shop.js';
 import { Refusal } from '../errors.js';
 import { requireSeen } from '../seen.js';
@@ -7,6 +9,8 @@ import { requireSeen } from '../seen.js';
 /** @import { Store } from '../../utils/types.js' */
 /** @import { Transaction } from '../db/database.js' */
 /** @import { ShopReader } from '../db/shop.js' */
+
+const SEEN_BY_COURIERS = /** @type {const} */ (['name', 'phone', 'address', 'lat', 'lng']);
 
 /** @param {ShopReader} shop @returns {Promise<Store>} */
 export async function readStore(shop) {
@@ -48,6 +52,7 @@ export async function createStore(
   { ownerId, maxStores },
   { name, businessType, phone, address, ...more },
 ) {
+  if ((await lockRole(tx, ownerId)) === 'courier') throw new Refusal('role_taken');
   const created = await tx.db
     .insertInto('stores')
     .values({
@@ -77,14 +82,17 @@ export const lockStore = (shop) =>
 /** @param {ShopWriter} shop @param {StoreChange} change */
 export async function changeStore(shop, { name, businessType, phone, address, seen, ...more }) {
   await lockStore(shop);
-  await requireSeen(seen, () => readStore(shop));
+  const before = await readStore(shop);
+  await requireSeen(seen, async () => before);
   await shop
     .updateTable('stores')
     .set({ name, business_type: businessType, phone, address, ...placeAndHoursColumns(more) })
     .set((eb) => ({ version: eb('version', '+', 1) }))
     .execute();
   shop.announce('store.updated', [shop.id]);
-  return readStore(shop);
+  const after = await readStore(shop);
+  if (SEEN_BY_COURIERS.some((field) => after[field] !== before[field])) await announceStoreCard(shop);
+  return after;
 }
 
 /**

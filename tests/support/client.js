@@ -16,6 +16,8 @@ export const STORE = {
 
 export const CUSTOMER = { name: 'Client Essai', phone: '+212600000001' };
 
+export const COURIER_PHONE = '+212600000009';
+
 /** The middle of the area that `addArea` draws. */
 export const CENTRE = { lat: 33.5731, lng: -7.5898 };
 
@@ -170,6 +172,39 @@ export class Client {
       areaIds,
       ...fields,
     });
+  }
+
+  /** Joins this owner's store as a courier, by its live code or a new one. */
+  async join(owner) {
+    const live = await owner.send('GET', '/invite');
+    const { code } = live.status === 200 ? live.body : await owner.post('/invite');
+    return (await this.post('/courier/join', { code, phone: COURIER_PHONE })).profile;
+  }
+
+  /** A new courier of this store. `account` is a session of its own, for the app under test. */
+  async hireCourier(fields) {
+    const courier = await signUp(this.url, { displayName: 'Youssef', locale: 'en', ...fields });
+    const profile = await courier.join(this);
+    const { token } = await courier.signInAgain();
+    return Object.assign(courier, { profile, account: { token, profile } });
+  }
+
+  assign(order, courier) {
+    return this.must('PUT', `/orders/${order.id}/courier`, { courierId: courier?.id ?? null });
+  }
+
+  /** Enters a delivery, assigns it, and takes it as far as `upTo`. */
+  async dispatch(items, courier, { upTo = 'accepted', ...fields } = {}) {
+    const { id } = await this.assign(await this.deliver(items, fields), courier);
+    const steps = [
+      ['preparing', this, `/orders/${id}/prepare`],
+      ['ready', this, `/orders/${id}/ready`],
+      ['out_for_delivery', courier, `/deliveries/${id}/pick-up`],
+      ['delivered', courier, `/deliveries/${id}/deliver`],
+    ];
+    for (const [, who, path] of steps.slice(0, steps.findIndex(([status]) => status === upTo) + 1))
+      await who.post(path);
+    return this.get(`/orders/${id}`);
   }
 
   async stockOf(product) {

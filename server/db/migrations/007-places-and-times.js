@@ -1,7 +1,4 @@
-import { runAll } from './steps.js';
-
-/** @param {string} table @param {string[]} columns */
-const addColumns = (table, columns) => columns.map((column) => `alter table ${table} add column ${column}`);
+import { addColumns, runAll } from './steps.js';
 
 /**
  * Adds areas and promotions, the store's pin and hours, an order's place and slot, and where each customer's last

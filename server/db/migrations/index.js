@@ -5,6 +5,7 @@ import { searchKeys } from './004-search-keys.js';
 import { roomToWrite } from './005-room-to-write.js';
 import { outbox } from './006-outbox.js';
 import { placesAndTimes } from './007-places-and-times.js';
+import { couriers } from './008-couriers.js';
 import { runAll } from './steps.js';
 
 /**
@@ -19,4 +20,5 @@ export const MIGRATIONS = {
   '005-room-to-write': roomToWrite,
   '006-outbox': outbox,
   '007-places-and-times': placesAndTimes,
+  '008-couriers': couriers,
 };

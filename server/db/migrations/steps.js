@@ -11,6 +11,10 @@ export async function runAll(db, statements) {
   for (const statement of statements) await sql.raw(statement).execute(db);
 }
 
+/** @param {string} table @param {string[]} columns */
+export const addColumns = (table, columns) =>
+  columns.map((column) => `alter table ${table} add column ${column}`);
+
 /**
  * Stores text that was worked out in JavaScript, many rows to a statement.
  * @param {Untyped} db
