@@ -1,13 +1,25 @@
+import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../Button';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { column, height, space, themed } from '../theme';
 
-/** @import { ReactNode } from 'react' */
+/** @import { ComponentType, ReactNode } from 'react' */
+
+/**
+ * What the app adds to every header below the provider.
+ * @typedef {object} HeaderSlots
+ * @property {ComponentType<{ hasBack: boolean }>} Signal Stands before the actions.
+ * @property {ComponentType<{ hasBack: boolean }>} Floating Places itself on the header or under it, over the screen.
+ */
+
+const Slots = createContext(/** @type {HeaderSlots | null} */ (null));
+
+export const HeaderSlotsProvider = Slots.Provider;
 
 const useStyles = themed((colors) => ({
-  band: { backgroundColor: colors.header },
+  band: { backgroundColor: colors.header, zIndex: 1 },
   line: { ...column, minHeight: height.header, padding: space.xs, paddingEnd: space.sm },
   inset: { paddingStart: space.lg },
 }));
@@ -23,9 +35,11 @@ const useStyles = themed((colors) => ({
  */
 export function Header({ title, back, mark, actions, children }) {
   const styles = useStyles();
+  const slots = useContext(Slots);
+  const hasBack = back !== undefined;
   return (
     <View style={styles.band}>
-      <Row gap={back ? 'xs' : 'sm'} style={[styles.line, !back && styles.inset]}>
+      <Row gap={mark ? 'sm' : 'xs'} style={[styles.line, !back && styles.inset]}>
         {back && <IconButton icon="arrow-left" color="onHeader" {...back} />}
         {mark}
         <Stack grow>
@@ -35,8 +49,10 @@ export function Header({ title, back, mark, actions, children }) {
             </Text>
           )}
         </Stack>
+        {slots && <slots.Signal hasBack={hasBack} />}
         {actions}
       </Row>
+      {slots && <slots.Floating hasBack={hasBack} />}
     </View>
   );
 }

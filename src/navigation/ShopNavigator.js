@@ -3,11 +3,10 @@ import { useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { STACK_PROPS, TAB_PROPS } from '@kit/frame/Navigation';
 import { SCREENS, TABS } from '../screens/routes';
-import { ArrivalNotice } from './Announcements';
 import { linking } from './linking';
 import { byId, screensOf } from './screenComponents';
-import { SessionFrame } from './SessionFrame';
 import { TabBar } from './TabBar';
+import { WaitingFrame } from './WaitingFrame';
 
 const Tab = createBottomTabNavigator();
 const Root = createStackNavigator();
@@ -31,18 +30,13 @@ export function ShopNavigator() {
     useNavigationContainerRef
   )();
   return (
-    <SessionFrame
-      navigation={navigation}
-      linking={linking}
-      screens={ALL}
-      banner={<ArrivalNotice navigation={navigation} />}
-    >
+    <WaitingFrame navigation={navigation} linking={linking} screens={ALL}>
       <Root.Navigator {...STACK_PROPS}>
         <Root.Screen name="Tabs" component={Tabs} />
         {DETAILS.map(({ name, component }) => (
           <Root.Screen key={name} name={name} component={component} getId={byId} />
         ))}
       </Root.Navigator>
-    </SessionFrame>
+    </WaitingFrame>
   );
 }

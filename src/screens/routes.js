@@ -41,6 +41,12 @@ export const TABS = {
 
 /** These cover the tabs. */
 export const SCREENS = {
+  // The queue over a form or a basket, to which Back returns.
+  Queue: /** @type {Route<Partial<Record<'status' | 'q', string>> | undefined>} */ ({
+    path: 'queue',
+    component: OrdersScreen,
+  }),
+
   OrderDetail: /** @type {Route<{ id: string }>} */ ({ path: 'orders/:id', component: OrderDetailScreen }),
 
   Schedule: /** @type {Route<{ id: string }>} */ ({

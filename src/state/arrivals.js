@@ -1,15 +1,22 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { isOpen } from '../../utils/orderStatus.js';
 import { ordersChanged } from './news';
 import { ordersApi } from './requests/ordersApi';
 import { signedOut } from './session';
 
+/** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { Order } from '../../utils/types.js' */
+/** @import { RootState } from './store' */
 
 const initialState = {
-  /** The order that the banner announces. */
+  /** The new order that the banner announces. */
   order: /** @type {Order | null} */ (null),
   /** The highest number among the new orders seen; null until the first look. */
   highest: /** @type {number | null} */ (null),
+  /** The orders up to this number had come when someone last looked at the queue. */
+  lookedUpTo: 0,
+  /** What couriers could not deliver, until the owner has been told. */
+  undelivered: /** @type {Order[]} */ ([]),
 };
 
 /** @param {typeof initialState} state @param {Order} order */
@@ -21,20 +28,34 @@ function notice(state, order) {
   }
 }
 
-/** Announces each new order once, whether it came live or while the link was down. */
+/** @param {typeof initialState} state @param {string} id */
+function forgetUndelivered(state, id) {
+  const place = state.undelivered.findIndex((order) => order.id === id);
+  if (place >= 0) state.undelivered.splice(place, 1);
+}
+
+/** Announces each new order and each failed delivery once, whether it came live or while the link was down. */
 export const arrivals = createSlice({
   name: 'arrivals',
   initialState,
   reducers: {
     /** The first look failed, so whatever this device has not shown yet is news when it comes. */
-    startedOffline(
-      state,
-      /** @type {import('@reduxjs/toolkit').PayloadAction<number>} */ { payload: highestShown },
-    ) {
+    startedOffline(state, /** @type {PayloadAction<number>} */ { payload: highestShown }) {
       state.highest ??= highestShown;
     },
-    arrivalDismissed(state) {
-      state.order = null;
+    /** @param {PayloadAction<Order[]>} action The open orders that have just failed, and the failed that have closed. */
+    failuresHeard(state, { payload }) {
+      for (const order of payload) {
+        forgetUndelivered(state, order.id);
+        if (isOpen(order)) state.undelivered.push(order);
+      }
+    },
+    bannerEnded(state, /** @type {PayloadAction<string>} */ { payload: id }) {
+      if (state.order?.id === id) state.order = null;
+      forgetUndelivered(state, id);
+    },
+    lookedAt(state, /** @type {PayloadAction<number>} */ { payload: newest }) {
+      state.lookedUpTo = newest;
     },
   },
   extraReducers: (builder) =>
@@ -44,10 +65,36 @@ export const arrivals = createSlice({
         for (const order of payload) notice(state, order);
       })
       .addMatcher(ordersApi.endpoints.newOrders.matchFulfilled, (state, { payload: { items } }) => {
-        // What was waiting before the app opened is the badge's to show.
+        // What was waiting before the app opened gets no banner.
         state.highest ??= items[0]?.number ?? 0;
         for (const order of items) notice(state, order);
       }),
 });
 
-export const { startedOffline, arrivalDismissed } = arrivals.actions;
+export const { startedOffline, failuresHeard, bannerEnded } = arrivals.actions;
+
+/** The pill was tapped. */
+export const queueSummoned = createAction('arrivals/queueSummoned');
+
+const selectNewOrders = ordersApi.endpoints.newOrders.select();
+
+/** @param {RootState} state */
+const newestWaiting = (state) => selectNewOrders(state).data?.items[0]?.number ?? 0;
+
+/** @param {RootState} state */
+export const selectWaitingCount = (state) => selectNewOrders(state).data?.newCount ?? 0;
+
+/** Whether an order is still New that came after the last look at the queue. @param {RootState} state */
+export const selectUnseen = (state) => newestWaiting(state) > state.arrivals.lookedUpTo;
+
+/** A new order's banner is brief, so it goes first. @param {RootState} state @returns {Order | undefined} */
+export const selectAnnounced = ({ arrivals: { order, undelivered } }) => order ?? undelivered[0];
+
+/** Every touch of the queue calls this, so it dispatches only what is news. */
+export const lookAtQueue =
+  () => (/** @type {import('./store').AppDispatch} */ dispatch, /** @type {() => RootState} */ getState) => {
+    const state = getState();
+    const { highest, lookedUpTo } = state.arrivals;
+    const newest = Math.max(highest ?? 0, newestWaiting(state));
+    if (newest > lookedUpTo) dispatch(arrivals.actions.lookedAt(newest));
+  };

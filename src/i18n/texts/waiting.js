@@ -1,7 +1,30 @@
-export const en = {};
+export const en = {
+  waiting: {
+    pill_one: '{{count}} order waiting',
+    pill_other: '{{count}} orders waiting',
+    undelivered: 'Could not deliver #{{number}}',
+  },
+};
 
 /** @type {import('./index.js').Translation<typeof en>} */
-export const fr = {};
+export const fr = {
+  waiting: {
+    pill_one: '{{count}} commande en attente',
+    pill_many: '{{count}} commandes en attente',
+    pill_other: '{{count}} commandes en attente',
+    undelivered: 'Échec de livraison n°\u00a0{{number}}',
+  },
+};
 
 /** @type {import('./index.js').Translation<typeof en>} */
-export const ar = {};
+export const ar = {
+  waiting: {
+    pill_zero: 'لا طلب في الانتظار',
+    pill_one: 'طلب واحد في الانتظار',
+    pill_two: 'طلبان في الانتظار',
+    pill_few: '{{count}} طلبات في الانتظار',
+    pill_many: '{{count}} طلبًا في الانتظار',
+    pill_other: '{{count}} طلب في الانتظار',
+    undelivered: 'تعذَّر توصيل الطلب {{number}}',
+  },
+};

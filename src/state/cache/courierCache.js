@@ -1,10 +1,37 @@
-import { couriersChanged } from '../news';
+import { isOpen } from '../../../utils/orderStatus.js';
+import { failuresHeard } from '../arrivals';
+import { couriersChanged, ordersChanged } from '../news';
 import { api } from '../requests/api';
+import { ordersApi } from '../requests/ordersApi';
+import { orderCache } from './orderCache';
+import { itemsOf } from './pages';
+
+/** @import { Order } from '../../../utils/types.js' */
+
+/**
+ * Picks out the deliveries that have failed since this device last saw them, and the announced ones that have closed.
+ * @param {Order[]} orders
+ * @param {{ dispatch: import('../store').AppDispatch, getOriginalState: () => import('../store').RootState }} store
+ */
+function hearFailures(orders, { dispatch, getOriginalState }) {
+  const before = getOriginalState();
+  const news = orders.filter((order) => {
+    if (!isOpen(order)) return before.arrivals.undelivered.some(({ id }) => id === order.id);
+    const known = order.failureReason && orderCache.newest(before).get(order.id);
+    return known && known.version < order.version && known.failureReason !== order.failureReason;
+  });
+  if (news.length > 0) dispatch(failuresHeard(news));
+}
 
 /** @param {import('../effects').On} on */
 export function courierEffects(on) {
   on({
     actionCreator: couriersChanged,
     effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags(['Couriers', 'Invite'])),
+  });
+  on({ actionCreator: ordersChanged, effect: ({ payload }, store) => hearFailures(payload, store) });
+  on({
+    matcher: ordersApi.endpoints.orders.matchFulfilled,
+    effect: ({ payload }, store) => hearFailures(itemsOf(payload), store),
   });
 }

@@ -1,0 +1,87 @@
+import { useEffect } from 'react';
+import { HeaderSlotsProvider } from '@kit/frame/Header';
+import { isOpen } from '../../utils/orderStatus.js';
+import { useWords } from '../i18n/useWords';
+import { chime } from '../platform/chime';
+import { bannerEnded, failuresHeard, lookAtQueue, selectUnseen, selectWaitingCount } from '../state/arrivals';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
+import { listen } from '../state/listen';
+import { SessionFrame } from './SessionFrame';
+import { WAITING_SLOTS } from './WaitingHeader';
+
+/** @import { Routes } from '../screens/routes' */
+
+const BANNER_MS = 8_000;
+const REMINDER_MS = 60_000;
+
+/** A device that will not play a sound still shows the banner and the pill. */
+const ring = () => void chime().catch(() => {});
+
+function useRinging() {
+  const dispatch = useAppDispatch();
+  const arrived = useAppSelector(({ arrivals }) => arrivals.order?.id);
+  const highest = useAppSelector(({ arrivals }) => arrivals.highest);
+  const unseen = useAppSelector(selectUnseen);
+
+  useEffect(() => {
+    if (!arrived) return undefined;
+    ring();
+    const timer = setTimeout(() => dispatch(bannerEnded(arrived)), BANNER_MS);
+    return () => clearTimeout(timer);
+  }, [arrived, dispatch]);
+
+  useEffect(
+    () =>
+      dispatch(
+        listen({
+          actionCreator: failuresHeard,
+          effect: ({ payload }) => void (payload.some(isOpen) && ring()),
+        }),
+      ),
+    [dispatch],
+  );
+
+  // Each arrival has just rung, and starts the minute again.
+  useEffect(() => {
+    if (!unseen) return undefined;
+    const timer = setInterval(ring, REMINDER_MS);
+    return () => clearInterval(timer);
+  }, [unseen, highest]);
+}
+
+/**
+ * Someone who comes to the queue from another screen is looking at it.
+ * @param {import('@react-navigation/native').NavigationContainerRef<Routes>} navigation
+ */
+function useComingToQueue(navigation) {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    /** @returns {string | undefined} */
+    const current = () => (navigation.isReady() ? navigation.getCurrentRoute()?.name : undefined);
+    const isQueue = (/** @type {string | undefined} */ name) => name === 'Orders' || name === 'Queue';
+    let last = current();
+    return navigation.addListener('state', () => {
+      const now = current();
+      // "Tabs" is the current screen only while the app starts.
+      if (isQueue(now) && last && last !== 'Tabs' && last !== now) dispatch(lookAtQueue());
+      last = now;
+    });
+  }, [navigation, dispatch]);
+}
+
+/**
+ * The owner's frame, which makes sure that they hear of each order on whichever screen is open.
+ * @param {Omit<Parameters<typeof SessionFrame<Routes>>[0], 'title'>} props
+ */
+export function WaitingFrame(props) {
+  const name = useWords().t('app.name');
+  const count = useAppSelector(selectWaitingCount);
+  useRinging();
+  useComingToQueue(props.navigation);
+  return (
+    <HeaderSlotsProvider value={WAITING_SLOTS}>
+      {/* The count comes first, since a narrow tab cuts off the end. */}
+      <SessionFrame {...props} title={count > 0 ? `(${count}) ${name}` : name} />
+    </HeaderSlotsProvider>
+  );
+}
