@@ -8,9 +8,9 @@ import { height, space } from '../theme';
 const styles = StyleSheet.create({ search: { minHeight: height.touch, paddingStart: space.md } });
 
 /**
- * @param {{ label: string, clearLabel: string, value: string, maxLength: number, onChange: (text: string) => void }} props
+ * @param {{ label: string, clearLabel: string, value: string, maxLength: number, autoFocus?: boolean, onChange: (text: string) => void }} props
  */
-export function SearchField({ label, clearLabel, value, maxLength, onChange }) {
+export function SearchField({ label, clearLabel, value, maxLength, autoFocus, onChange }) {
   return (
     <Box style={styles.search}>
       <Icon name="search" color="muted" />
@@ -20,6 +20,7 @@ export function SearchField({ label, clearLabel, value, maxLength, onChange }) {
         placeholder={label}
         value={value}
         maxLength={maxLength}
+        autoFocus={autoFocus}
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}

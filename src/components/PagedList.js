@@ -55,8 +55,9 @@ const keyOf = (item) => item.id;
  * @param {import('@kit/EmptyState').EmptyStateProps} props.empty
  * @param {import('react').ReactElement} [props.header]
  * @param {number} [props.columns]
+ * @param {(item: Item) => string} [props.kindOf] Rows are reused only for their own kind.
  */
-export function PagedList({ list, filter, renderItem, empty, header, columns }) {
+export function PagedList({ list, filter, renderItem, empty, header, columns, kindOf }) {
   const { t } = useWords();
   const styles = useStyles();
   const { items, outdated, complete, hasMore, fetching, failure, fetchMore, refetch } = list;
@@ -101,6 +102,7 @@ export function PagedList({ list, filter, renderItem, empty, header, columns }) 
         numColumns={columns}
         drawDistance={2 * height.row}
         keyExtractor={keyOf}
+        getItemType={kindOf}
         renderItem={renderItem}
         renderScrollComponent={Scroll}
         // At the top, a new row comes into view. Further down, the rows being read stay still.

@@ -1,15 +1,18 @@
 // What screens read: the server's answer, or the nearest thing in the cache until there is one.
+import { createSelector } from '@reduxjs/toolkit';
+import countBy from 'lodash/countBy';
+import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
-import { isOpenStatus } from '../../utils/orderStatus.js';
 import { useStoreQuery } from './requests/accountApi';
 import { AS_KEPT, failureIn } from './requests/api';
 import { useCouriersQuery } from './requests/couriersApi';
 import { useAppSelector } from './hooks';
-import { orderCache, orderRules } from './cache/orderCache';
+import { MOST_OPEN_PAGES, orderCache, orderRules } from './cache/orderCache';
 import {
   OPEN_ORDERS,
   ordersApi,
   useCustomersQuery,
+  useNewOrdersQuery,
   useOrderQuery,
   useOrdersInfiniteQuery,
 } from './requests/ordersApi';
@@ -87,11 +90,35 @@ const selectOpenOrders = ordersApi.endpoints.orders.select(OPEN_ORDERS);
 const selectAllProducts = productsApi.endpoints.products.select({});
 const selectBestSellers = productsApi.endpoints.products.select(BEST_SELLERS);
 
-/** @param {OrderStatus | undefined} status */
-export function useOrders(status) {
-  const rules = useMemo(() => orderRules({ status }), [status]);
-  const selectWhole = status && isOpenStatus(status) ? selectOpenOrders : selectAllOrders;
-  return useList(useOrdersInfiniteQuery({ status }), selectWhole, rules);
+/** Every order that the device keeps: the newest, and all that are open. */
+const selectKeptOrders = createSelector(
+  [(/** @type {RootState} */ state) => selectAllOrders(state).data, (state) => selectOpenOrders(state).data],
+  (newest, open) => {
+    const items = uniqBy([...itemsOf(newest), ...itemsOf(open)], 'id');
+    return {
+      data: newest && { ...newest, pages: [{ items, nextCursor: newest.pages.at(-1)?.nextCursor ?? null }] },
+    };
+  },
+);
+
+/** @param {{ status?: OrderStatus, q?: string }} filter @param {{ skip: boolean }} options */
+export function useOrders({ status, q }, options) {
+  const rules = useMemo(() => orderRules({ status, q }), [status, q]);
+  return useList(useOrdersInfiniteQuery({ status, q }, options), selectKeptOrders, rules);
+}
+
+/** The open orders, and how many there are in each stage. */
+export function useOpenOrders() {
+  const query = useOrdersInfiniteQuery(OPEN_ORDERS, AS_KEPT);
+  const list = useList(query);
+  const { items, complete } = list;
+  const counted = useMemo(() => countBy(items, 'status'), [items]);
+  const told = useNewOrdersQuery(undefined, { ...AS_KEPT, skip: complete }).data?.openCounts;
+  return {
+    ...list,
+    isCutShort: list.hasMore && (query.data?.pages.length ?? 0) >= MOST_OPEN_PAGES,
+    counts: /** @type {Partial<Record<OrderStatus, number>> | undefined} */ (complete ? counted : told),
+  };
 }
 
 /** @param {ProductFilter} filter Keep it the same object while it means the same. */
@@ -112,11 +139,12 @@ export const useCategories = () => useCategoriesQuery().data?.items ?? NO_CATEGO
 /** @param {string} productId */
 export const useMovements = (productId) => useList(useMovementsInfiniteQuery(productId));
 
+/** @param {string | undefined} id */
+export const useCachedOrder = (id) =>
+  useAppSelector((state) => (id ? orderCache.newest(state).get(id) : undefined));
+
 /** @param {string} id */
-export const useOrder = (id) => ({
-  ...waitingFor(useOrderQuery(id)),
-  order: useAppSelector((state) => orderCache.newest(state).get(id)),
-});
+export const useOrder = (id) => ({ ...waitingFor(useOrderQuery(id)), order: useCachedOrder(id) });
 
 /** @param {string} id */
 export const useProduct = (id) => ({

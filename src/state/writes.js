@@ -19,20 +19,27 @@ import { signedOut } from './session';
 
 const initialState = /** @type {Record<string, Write>} */ ({});
 
+/** @param {typeof initialState} state @param {string} id */
+function forgetUnsaved(state, id) {
+  for (const { key, outcome, subjectId } of Object.values(state)) {
+    if (outcome === 'unsaved' && subjectId === id) delete state[key];
+  }
+}
+
 export const writes = createSlice({
   name: 'writes',
   initialState,
   reducers: {
     /** Trying again deals with what was not saved before. */
     writeNoted(state, /** @type {PayloadAction<Write>} */ { payload }) {
-      for (const { key, outcome, subjectId } of Object.values(state)) {
-        if (outcome === 'unsaved' && subjectId && subjectId === payload.subjectId) delete state[key];
-      }
+      if (payload.subjectId) forgetUnsaved(state, payload.subjectId);
       state[payload.key] = payload;
     },
     writeChanged(state, /** @type {PayloadAction<Pick<Write, 'key'> & Partial<Write>>} */ { payload }) {
       if (payload.key in state) Object.assign(state[payload.key], payload);
     },
+    unsavedDismissed: (state, /** @type {PayloadAction<string>} */ { payload }) =>
+      forgetUnsaved(state, payload),
     writeForgotten(state, /** @type {PayloadAction<string>} */ { payload }) {
       delete state[payload];
     },
@@ -40,4 +47,4 @@ export const writes = createSlice({
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
-export const { writeNoted, writeChanged, writeForgotten } = writes.actions;
+export const { writeNoted, writeChanged, unsavedDismissed, writeForgotten } = writes.actions;

@@ -25,11 +25,13 @@ const styles = StyleSheet.create({
  * @param {Store | undefined} props.store
  * @param {Parameters<typeof PinPreview>[0]['setting']} props.setting
  * @param {(() => void) | undefined} props.onSchedule Absent once the slot can no longer change.
+ * @param {(() => void) | undefined} props.onAssign Absent while no courier can be chosen.
+ * @param {boolean} props.canAct
  */
-export function DeliveryCard({ order, store, setting, onSchedule }) {
+export function DeliveryCard({ order, store, setting, onSchedule, onAssign, canAct }) {
   const words = useWords();
   const { t, format } = words;
-  const { fulfilment, address, areaName } = order;
+  const { fulfilment, address, areaName, courierName } = order;
   const [pin, storePin, slot] = [pinIn(order), store && pinIn(store), slotIn(order)];
   return (
     <Card flush>
@@ -63,6 +65,18 @@ export function DeliveryCard({ order, store, setting, onSchedule }) {
             label={t('order.slot')}
             value={slotText(words, slot, serverNow())}
             onPress={onSchedule}
+          />
+        </>
+      )}
+      {(courierName !== null || onAssign) && (
+        <>
+          <Divider />
+          <MenuRow
+            icon="user"
+            label={t('order.courier')}
+            value={courierName ?? t('order.toAssign')}
+            disabled={!canAct}
+            onPress={onAssign}
           />
         </>
       )}

@@ -1,47 +1,41 @@
 import { Button } from '@kit/Button';
 import { Row } from '@kit/Stack';
-import { canTakeAction } from '../../../utils/orderStatus.js';
 import { useWords } from '../../i18n/useWords';
+import { STEP_ICONS, stepText } from './stepText';
 
-/** @import { Order, OrderAction } from '../../../utils/types.js' */
+/** @import { Step } from '../../../utils/queue.js' */
 
-/** The first of these that an order allows is its next step. */
-const STEPS = /** @type {const} */ (['accept', 'prepare', 'ready', 'hand-over']);
-
-/**
- * What can be done to an order: `pinned` is under the thumb, with the next step last, and `rare` under ⋯.
- * @param {Order} order
- * @param {string} ownerId
- * @returns {{ pinned: OrderAction[], rare: OrderAction[] }}
- */
-export function actionsFor(order, ownerId) {
-  /** @param {readonly OrderAction[]} actions */
-  const allowed = (actions) => actions.filter((action) => canTakeAction(order, action, 'owner'));
-  const steps = allowed(STEPS);
-  return {
-    pinned: [...allowed(['reject']), ...steps.slice(0, 1)],
-    rare: [...steps.slice(1), ...allowed(['cancel'])],
-  };
+/** A step that takes the order no further does not call for the thumb. @param {import('../../../utils/types.js').Order} order @param {Step} step */
+function kindOf({ courierId }, step) {
+  if (step === 'reject') return 'danger';
+  return step === 'call' || (step === 'assign' && courierId !== null) ? 'secondary' : 'primary';
 }
 
 /**
- * @param {{ actions: OrderAction[], running: OrderAction | undefined, disabled: boolean, onAction: (action: OrderAction) => void }} props
+ * The buttons under an order's detail.
+ * @param {object} props
+ * @param {import('../../../utils/types.js').Order} props.order
+ * @param {Step[]} props.steps
+ * @param {Step | undefined} props.running
+ * @param {boolean} props.online
+ * @param {(step: Step) => void} props.onStep
  */
-export function OrderActions({ actions, running, disabled, onAction }) {
-  const { t } = useWords();
+export function OrderActions({ order, steps, running, online, onStep }) {
+  const words = useWords();
   // One that was taken from under ⋯ shows here until it has ended.
-  const shown = running && !actions.includes(running) ? [running] : actions;
+  const shown = running && !steps.includes(running) ? [running] : steps;
   return (
     <Row wrap even>
-      {shown.map((action) => (
+      {shown.map((step) => (
         <Button
-          key={action}
-          grow={action !== 'reject'}
-          kind={action === 'reject' ? 'danger' : 'primary'}
-          label={t(`order.actions.${action}`)}
-          busy={running === action}
-          disabled={disabled || (running !== undefined && running !== action)}
-          onPress={() => onAction(action)}
+          key={step}
+          grow={step !== 'reject'}
+          kind={kindOf(order, step)}
+          icon={step === 'call' || step === 'assign' ? STEP_ICONS[step] : undefined}
+          label={stepText(words, order, step)}
+          busy={running === step}
+          disabled={(!online && step !== 'call') || (running !== undefined && running !== step)}
+          onPress={() => onStep(step)}
         />
       ))}
     </Row>

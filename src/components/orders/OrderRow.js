@@ -1,52 +1,128 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListRow } from '@kit/ListRow';
 import { Icon } from '@kit/Icon';
+import { ListRow } from '@kit/ListRow';
 import { Row, Stack } from '@kit/Stack';
+import { Tap } from '@kit/Tap';
 import { Text } from '@kit/Text';
-import { slotText } from '../../i18n/slots';
+import { space } from '@kit/theme';
+import { isOpen, listedStatus } from '../../../utils/orderStatus.js';
+import { isolate } from '../../i18n';
+import { statusText } from '../../i18n/status';
 import { useWords } from '../../i18n/useWords';
-import { serverNow } from '../../platform/clock';
-import { StatusBadge } from './StatusBadge';
+import { STATUS_TONES } from './StatusBadge';
+
+/** @import { Order } from '../../../utils/types.js' */
 
 const FULFILMENT_ICONS = /** @type {const} */ ({ pickup: 'shopping-bag', delivery: 'truck' });
+/** More would not fit on the line. */
+const ITEMS_NAMED = 6;
 
-// In large text the total drops to a line of its own, rather than squeeze the name.
-const styles = StyleSheet.create({ who: { flexGrow: 1, flexBasis: '55%' } });
+const styles = StyleSheet.create({
+  // In large text the total drops to a line of its own, rather than squeeze the name.
+  who: { flexGrow: 1, flexBasis: '45%' },
+  summary: { flex: 1, marginVertical: -space.sm, paddingVertical: space.xs },
+  courier: { maxWidth: '45%' },
+});
 
-/** @param {{ order: import('../../../utils/types.js').Order, onOpen: (id: string) => void }} props */
-function Order({ order, onOpen }) {
-  const words = useWords();
-  const { t, format } = words;
-  const hasSlot = order.slotStart !== null;
+/**
+ * @param {{ icon: import('@kit/Icon').IconName, color: import('@kit/theme').Color, strong?: boolean, style?: import('react-native').ViewProps['style'], children: string }} props
+ */
+function Mark({ icon, color, strong, style, children }) {
   return (
-    <ListRow onPress={() => onOpen(order.id)}>
-      <Stack gap="xs">
-        <Row spread wrap>
-          <Row style={styles.who}>
-            <Text size="row" flex="fixed" color="muted">
-              {t('order.number', { number: order.number })}
-            </Text>
-            <Text size="row" strong typed flex="grow">
-              {order.customer?.name ?? t('order.walkIn')}
-            </Text>
-          </Row>
-          <Text size="row" strong flex="fixed">
-            {format.money(order.total)}
-          </Text>
-        </Row>
-        <Row spread wrap>
-          <Row>
-            <Icon name={FULFILMENT_ICONS[order.fulfilment]} size={14} color="muted" />
-            <Text size="caption" strong={hasSlot} color={hasSlot ? 'ink' : 'muted'}>
-              {hasSlot ? slotText(words, order, serverNow()) : format.when(order.createdAt, serverNow())}
-            </Text>
-          </Row>
-          <StatusBadge status={order.status} />
-        </Row>
-      </Stack>
-    </ListRow>
+    <Row gap="xs" style={style}>
+      <Icon name={icon} size={13} color={color} />
+      <Text size="caption" strong={strong} color={color} numberOfLines={1}>
+        {children}
+      </Text>
+    </Row>
   );
 }
 
-export const OrderRow = memo(Order);
+/** What most needs the owner's eye, if anything does. @param {Order} order @param {boolean} short */
+function markOf(order, short) {
+  if (!isOpen(order)) return undefined;
+  if (short) return 'short';
+  if (order.failureReason !== null) return 'failed';
+  if (order.warnings.length > 0) return 'warning';
+  return order.notes === null ? undefined : 'note';
+}
+
+const MARKS = /** @type {const} */ ({
+  short: { icon: 'alert-triangle', color: 'error' },
+  failed: { icon: 'alert-circle', color: 'error' },
+  warning: { icon: 'alert-triangle', color: 'note' },
+  note: { icon: 'file-text', color: 'ink' },
+});
+
+/**
+ * @param {object} props
+ * @param {Order} props.order
+ * @param {string} props.due Its slot or its age.
+ * @param {boolean} props.late Its slot has passed.
+ * @param {boolean} props.short
+ * @param {boolean} props.current
+ * @param {() => void} props.onOpen
+ * @param {import('react').ReactNode} props.children The button of its next step.
+ */
+export function OrderRow({ order, due, late, short, current, onOpen, children }) {
+  const words = useWords();
+  const { t, format } = words;
+  const { slotEnd, courierName } = order;
+  const mark = markOf(order, short);
+  const isBooked = isOpen(order) && slotEnd !== null;
+  const items = order.items
+    .slice(0, ITEMS_NAMED)
+    .map(({ qty, nameSnapshot }) => `${qty}× ${isolate(nameSnapshot)}`);
+
+  return (
+    <ListRow current={current}>
+      <Row gap="md">
+        <Tap onPress={onOpen} style={styles.summary}>
+          <Row spread wrap>
+            <Row gap="xs" style={styles.who}>
+              <Text size="small" flex="fixed" color="muted">
+                {t('order.number', { number: order.number })}
+              </Text>
+              <Text size="row" strong typed flex="grow" numberOfLines={1}>
+                {order.customer?.name ?? t('order.walkIn')}
+              </Text>
+            </Row>
+            <Text size="row" strong flex="fixed">
+              {format.money(order.total)}
+            </Text>
+          </Row>
+          <Row spread wrap>
+            <Mark
+              icon={FULFILMENT_ICONS[order.fulfilment]}
+              strong={isBooked}
+              color={late ? 'error' : isBooked ? 'ink' : 'muted'}
+            >
+              {due}
+            </Mark>
+            <Text size="caption" strong color={STATUS_TONES[listedStatus(order)]}>
+              {statusText(words, order)}
+            </Text>
+          </Row>
+          <Row>
+            {mark && (
+              <Mark strong {...MARKS[mark]}>
+                {t(`queue.marks.${mark}`)}
+              </Mark>
+            )}
+            <Stack grow>
+              <Text size="caption" color="muted" numberOfLines={1}>
+                {items.join(format.locale === 'ar' ? '، ' : ', ')}
+              </Text>
+            </Stack>
+            {courierName !== null && (
+              <Mark icon="user" color="muted" style={styles.courier}>
+                {isolate(courierName)}
+              </Mark>
+            )}
+          </Row>
+        </Tap>
+        {children}
+      </Row>
+    </ListRow>
+  );
+}

@@ -1,4 +1,6 @@
 import { Badge } from '@kit/Badge';
+import { listedStatus } from '../../../utils/orderStatus.js';
+import { statusText } from '../../i18n/status';
 import { useWords } from '../../i18n/useWords';
 
 /** @import { OrderStatus } from '../../../utils/types.js' */
@@ -15,7 +17,7 @@ export const STATUS_TONES = {
   cancelled: 'neutral',
 };
 
-/** @param {{ status: OrderStatus }} props */
-export function StatusBadge({ status }) {
-  return <Badge tone={STATUS_TONES[status]} label={useWords().t(`status.${status}`)} />;
+/** @param {{ order: import('../../../utils/orderStatus.js').Standing }} props */
+export function StatusBadge({ order }) {
+  return <Badge tone={STATUS_TONES[listedStatus(order)]} label={statusText(useWords(), order)} />;
 }

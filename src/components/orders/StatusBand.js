@@ -1,18 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@kit/Stack';
-import { StarShape } from '@kit/Star';
 import { Text } from '@kit/Text';
-import { column, radius, space, useColors } from '@kit/theme';
-import { OPEN_STATUSES } from '../../../utils/orderStatus.js';
+import { column, radius, useColors } from '@kit/theme';
+import { OPEN_STATUSES, listedStatus } from '../../../utils/orderStatus.js';
+import { statusText } from '../../i18n/status';
 import { useWords } from '../../i18n/useWords';
 import { serverNow } from '../../platform/clock';
+import { StageBand } from './StageBand';
 import { STATUS_TONES } from './StatusBadge';
 
 /** @type {readonly import('../../../utils/types.js').OrderStatus[]} */
 const STAGES = [...OPEN_STATUSES, 'delivered'];
 
 const styles = StyleSheet.create({
-  band: { ...column, paddingHorizontal: space.md, paddingVertical: 6 },
+  band: { ...column, paddingVertical: 6 },
   words: { flex: 1 },
   stages: { flexDirection: 'row', gap: 3 },
   stage: { width: 10, height: 5, borderRadius: radius.round },
@@ -22,18 +23,20 @@ const styles = StyleSheet.create({
  * Where an order stands, and when it came.
  * @param {{ order: import('../../../utils/types.js').Order }} props
  */
-export function StatusBand({ order: { status, source, createdAt } }) {
-  const { t, format } = useWords();
+export function StatusBand({ order }) {
+  const words = useWords();
+  const { t, format } = words;
+  const { source, createdAt } = order;
+  const status = listedStatus(order);
   const colors = useColors();
   const tone = STATUS_TONES[status];
   const reached = STAGES.indexOf(status);
   return (
     <View style={{ backgroundColor: colors[`${tone}Ground`] }}>
-      <Row style={styles.band}>
-        <StarShape size={14} color={tone} />
+      <StageBand tone={tone} style={styles.band}>
         <Row wrap style={styles.words}>
           <Text size="small" strong color={tone} aria-live="polite">
-            {t(`status.${status}`)}
+            {statusText(words, order)}
           </Text>
           <Text size="caption" color={tone}>
             {t(`order.source.${source}`)} · {format.when(createdAt, serverNow())}
@@ -49,7 +52,7 @@ export function StatusBand({ order: { status, source, createdAt } }) {
             ))}
           </View>
         )}
-      </Row>
+      </StageBand>
     </View>
   );
 }

@@ -11,7 +11,8 @@ const useStyles = themed((colors) => ({
 }));
 
 /** Which order is being scheduled. @param {{ order: import('../../../utils/types.js').Order }} props */
-export function OrderLine({ order: { number, customer, areaName, status } }) {
+export function OrderLine({ order }) {
+  const { number, customer, areaName } = order;
   const { t } = useWords();
   const styles = useStyles();
   return (
@@ -32,7 +33,7 @@ export function OrderLine({ order: { number, customer, areaName, status } }) {
             </Text>
           )}
         </Row>
-        <StatusBadge status={status} />
+        <StatusBadge order={order} />
       </Row>
     </View>
   );

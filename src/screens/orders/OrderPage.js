@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Notice } from '@kit/Notice';
 import { Page } from '@kit/frame/Page';
 import { fitsHours } from '../../../utils/hours/slots.js';
-import { canBeGivenPlace, isOpen } from '../../../utils/orderStatus.js';
+import { canBeGivenPlace, canTakeAction, isOpen } from '../../../utils/orderStatus.js';
 import { slotIn } from '../../../utils/pairs.js';
 import { DeliveryCard } from '@shop/orders/DeliveryCard';
 import { OrderCustomer } from '@shop/orders/OrderCustomer';
@@ -14,16 +14,21 @@ import { useProductsById, useStore } from '../../state/views';
 
 /**
  * What an order's detail says: who, what to watch for, where and when, and what it holds.
- * @param {{ order: import('../../../utils/types.js').Order }} props
+ * @param {object} props
+ * @param {import('../../../utils/types.js').Order} props.order
+ * @param {boolean} props.hasCouriers The store has an active one.
+ * @param {boolean} props.canAct
+ * @param {(step: 'assign' | 'bring-back') => void} props.onStep
  */
-export function OrderPage({ order }) {
+export function OrderPage({ order, hasCouriers, canAct, onStep }) {
   const { t } = useWords();
   const navigation = /** @type {import('../routes').TabProps['navigation']} */ (useNavigation());
   const { store } = useStore();
   const setting = useMapSetting();
   const products = useProductsById(order.items.map(({ productId }) => productId));
-  const { id, notes, rejectReason } = order;
+  const { id, notes, rejectReason, failureReason } = order;
   const open = isOpen(order);
+  const canAssign = hasCouriers && canTakeAction(order, 'assign', 'owner');
   const slot = slotIn(order);
 
   return (
@@ -31,6 +36,23 @@ export function OrderPage({ order }) {
       <OrderCustomer customer={order.customer} />
       {rejectReason !== null && (
         <Notice tone="neutral" icon="slash" text={t('order.rejectReason')} detail={rejectReason} typed />
+      )}
+      {failureReason !== null && order.status !== 'delivered' && (
+        <Notice
+          tone={open ? 'error' : 'neutral'}
+          text={t('order.failed')}
+          detail={failureReason}
+          typed
+          action={
+            open
+              ? {
+                  label: t('order.actions.bring-back'),
+                  disabled: !canAct,
+                  onPress: () => onStep('bring-back'),
+                }
+              : undefined
+          }
+        />
       )}
       {notes !== null && <Notice tone="note" icon="file-text" text={notes} typed />}
       {open && (
@@ -46,6 +68,8 @@ export function OrderPage({ order }) {
         order={order}
         store={store}
         setting={setting}
+        canAct={canAct}
+        onAssign={canAssign ? () => onStep('assign') : undefined}
         onSchedule={open ? () => navigation.navigate('Schedule', { id }) : undefined}
       />
       <OrderTicket order={order} products={products.byId} />

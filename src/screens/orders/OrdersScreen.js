@@ -1,69 +1,106 @@
 import { useCallback, useState } from 'react';
-import { Chip, Chips } from '@kit/fields/Chips';
-import { Header } from '@kit/frame/Header';
 import { Body, Screen } from '@kit/frame/Screen';
-import { ORDER_STATUSES } from '../../../utils/orderStatus.js';
-import { OrderRow } from '@shop/orders/OrderRow';
-import { PagedList } from '@shop/PagedList';
+import { Stack } from '@kit/Stack';
+import { CHOICES, StatusChips } from '@shop/orders/StatusChips';
+import { useServerClock } from '@shop/slots/useServerClock';
 import { useWords } from '../../i18n/useWords';
-import { useOrders } from '../../state/views';
-import { AddButton } from '../headers';
+import { useFilters, useSearchFilter } from '../useFilters';
+import { Checklist } from './Checklist';
+import { Backlog } from './queue/Backlog';
+import { OrderList } from './queue/OrderList';
+import { OrdersHeader } from './queue/OrdersHeader';
+import { useListedOrders } from './queue/useListedOrders';
+import { useQueueLook } from './useQueueLook';
 
-/** @import { Order, OrderStatus } from '../../../utils/types.js' */
+/** @import { Chosen } from '@shop/orders/StatusChips' */
 
-/** Hand over passes through "out for delivery" in one step, so no order rests there. */
-const FILTERS = ORDER_STATUSES.filter((status) => status !== 'out_for_delivery');
+/**
+ * @param {import('../../i18n/useWords').Words} words
+ * @param {{ chosen: Chosen, q: string }} filter
+ * @param {() => void} showAll
+ * @returns {import('@kit/EmptyState').EmptyStateProps}
+ */
+function whenEmpty({ t }, { chosen, q }, showAll) {
+  if (q)
+    return { icon: 'search', tone: 'neutral', title: t('queue.notFound'), hint: t('queue.notFoundHint') };
+  if (chosen === 'all')
+    return { icon: 'shopping-bag', title: t('orders.empty'), hint: t('orders.emptyHint') };
+  const action = /** @type {const} */ ({ label: t('orders.showAll'), kind: 'secondary', onPress: showAll });
+  if (!chosen) return { icon: 'shopping-bag', title: t('queue.empty'), hint: t('orders.emptyHint'), action };
+  return {
+    icon: 'filter',
+    tone: 'neutral',
+    title: t('orders.noMatch'),
+    hint: t('orders.noMatchHint'),
+    action,
+  };
+}
 
-/** @param {import('../routes').TabProps} props */
-export function OrdersScreen({ navigation }) {
-  const { t } = useWords();
-  const [status, setStatus] = useState(/** @type {OrderStatus | undefined} */ (undefined));
-  const orders = useOrders(status);
+/**
+ * The Orders tab. The waiting pill also opens it over a form, as `Queue`.
+ * @param {import('../routes').TabProps & { route: { name: string } }} props
+ */
+export function OrdersScreen({ navigation, route }) {
+  const words = useWords();
+  const inTabs = route.name !== 'Queue';
+  const now = useServerClock();
+  const [filters, setFilters] = useFilters();
+  const search = useSearchFilter();
+  const [searching, setSearching] = useState(search.text !== '');
+  const [summons, setSummons] = useState(0);
+  const filter = { chosen: CHOICES.find((choice) => choice === filters.status), q: search.query };
+  const { list, isQueue, counts } = useListedOrders(filter, now);
+
+  function endSearch() {
+    search.onChange('');
+    setSearching(false);
+  }
+
+  /** @param {Chosen} status */
+  function choose(status) {
+    endSearch();
+    setFilters({ status });
+  }
 
   const open = useCallback(
     (/** @type {string} */ id) => navigation.navigate('OrderDetail', { id }),
     [navigation],
   );
-  const renderItem = useCallback(
-    (/** @type {{ item: Order }} */ { item }) => <OrderRow order={item} onOpen={open} />,
-    [open],
-  );
-
-  /** @type {import('@kit/EmptyState').EmptyStateProps} */
-  const empty = status
-    ? {
-        icon: 'filter',
-        tone: 'neutral',
-        title: t('orders.noMatch'),
-        hint: t('orders.noMatchHint'),
-        action: { label: t('orders.showAll'), kind: 'secondary', onPress: () => setStatus(undefined) },
-      }
-    : { icon: 'shopping-bag', title: t('orders.empty'), hint: t('orders.emptyHint') };
+  const look = useQueueLook(() => {
+    choose(undefined);
+    setSummons(summons + 1);
+  });
 
   return (
-    <Screen
-      inTabs
-      header={
-        <Header
-          title={t('orders.title')}
-          actions={<AddButton label={t('orders.add')} onPress={() => navigation.navigate('ManualOrder')} />}
-        />
-      }
-    >
-      <Body>
-        <Chips>
-          <Chip label={t('common.all')} on={!status} onPress={() => setStatus(undefined)} />
-          {FILTERS.map((filter) => (
-            <Chip
-              key={filter}
-              label={t(`status.${filter}`)}
-              on={filter === status}
-              onPress={() => setStatus(filter)}
-            />
-          ))}
-        </Chips>
-        <PagedList list={orders} filter={status} renderItem={renderItem} empty={empty} />
-      </Body>
-    </Screen>
+    <Stack grow {...look}>
+      <Screen
+        inTabs={inTabs}
+        header={
+          <OrdersHeader
+            inTabs={inTabs}
+            search={searching || filter.q ? search : undefined}
+            onSearch={() => setSearching(true)}
+            onEndSearch={endSearch}
+          />
+        }
+      >
+        <Body>
+          <StatusChips chosen={filter.q ? 'all' : filter.chosen} counts={counts} onChoose={choose} />
+          <OrderList
+            list={list}
+            filter={JSON.stringify([filter, summons])}
+            now={now}
+            empty={whenEmpty(words, filter, () => choose('all'))}
+            header={
+              <>
+                {isQueue && inTabs && !filter.chosen && <Checklist />}
+                {isQueue && <Backlog />}
+              </>
+            }
+            onOpen={open}
+          />
+        </Body>
+      </Screen>
+    </Stack>
   );
 }

@@ -1,27 +1,36 @@
 import throttle from 'lodash/throttle';
-import { isOpen } from '../../../utils/orderStatus.js';
+import { orderMatcher } from '../../../utils/orderSearch.js';
+import { isOpen, listedStatus } from '../../../utils/orderStatus.js';
 import { api } from '../requests/api';
 import { startedOffline } from '../arrivals';
 import { listCache } from './listCache';
 import { ordersChanged } from '../news';
-import { ordersApi } from '../requests/ordersApi';
+import { OPEN_ORDERS, ordersApi } from '../requests/ordersApi';
 
 /** @import { Order } from '../../../utils/types.js' */
 
 /** In a rush of orders, the badge's count is fetched at this pace. */
 const RECOUNT_MS = 500;
-/** A larger backlog would not fit the offline copy. */
-const MOST_OPEN_PAGES = 5;
+/** The rest of a larger backlog is fetched when the owner asks for it. */
+export const MOST_OPEN_PAGES = 5;
 
 /** @param {import('../requests/ordersApi').OrderFilter} filter @returns {import('./listCache').ListRules<Order>} */
-export const orderRules = ({ status, open }) => ({
-  passes: (order) => (!status || order.status === status) && (!open || isOpen(order)),
-  compare: (a, b) => b.number - a.number,
-});
+export function orderRules({ status, open, q }) {
+  const isFound = q ? orderMatcher(q) : () => true;
+  return {
+    passes: (order) =>
+      (!status || listedStatus(order) === status) && (!open || isOpen(order)) && isFound(order),
+    compare: (a, b) => b.number - a.number,
+  };
+}
 
-const { orders, newOrders, order, createOrder, actOnOrder, changeOrder, setSlot } = ordersApi.endpoints;
+const { orders, newOrders, order, createOrder, actOnOrder, assignCourier, changeOrder, setSlot } =
+  ordersApi.endpoints;
 
 export const orderCache = listCache({ list: orders, detail: order, rulesOf: orderRules });
+
+/** The stages are then counted by the server. @param {import('../requests/api').ApiState} state */
+const isOpenListPartial = (state) => orders.select(OPEN_ORDERS)(state).hasNextPage;
 
 /** @param {import('../effects').On} on */
 export function orderEffects(on) {
@@ -29,15 +38,16 @@ export function orderEffects(on) {
 
   on({
     actionCreator: ordersChanged,
-    effect({ payload: changed }, { dispatch }) {
+    effect({ payload: changed }, { dispatch, getState }) {
       dispatch(orderCache.write(changed));
-      if (changed.some(({ source }) => source === 'online')) recount(dispatch);
+      if (changed.some(({ source }) => source === 'online') || isOpenListPartial(getState()))
+        recount(dispatch);
       // An order may have brought a new customer.
       if (changed.some(({ customer }) => customer)) dispatch(api.util.invalidateTags(['Customers']));
     },
   });
 
-  for (const { matchFulfilled } of [createOrder, actOnOrder, changeOrder, setSlot]) {
+  for (const { matchFulfilled } of [createOrder, actOnOrder, assignCourier, changeOrder, setSlot]) {
     on({
       matcher: matchFulfilled,
       effect: ({ payload }, { dispatch }) => void dispatch(ordersChanged([payload])),
@@ -51,7 +61,7 @@ export function orderEffects(on) {
     },
   });
 
-  // No screen scrolls this list, and all of it must open offline.
+  // The queue sorts all open orders, and all of them must open offline.
   on({
     matcher: orders.matchFulfilled,
     async effect({ payload: { pages }, meta }, { dispatch, delay }) {

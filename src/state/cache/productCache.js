@@ -3,7 +3,7 @@ import throttle from 'lodash/throttle';
 import { categoryKey, listOrder, nameMatcher } from '../../../utils/search.js';
 import { isLowStock } from '../../../utils/stock.js';
 import { api } from '../requests/api';
-import { listCache } from './listCache';
+import { listCache, newer, overReplies } from './listCache';
 import { productsChanged } from '../news';
 import { productsApi } from '../requests/productsApi';
 import { signedOut } from '../session';
@@ -45,6 +45,25 @@ export const deletedProducts = createSlice({
 /** Reads a product again. What comes back is news, like an event. @param {string} id */
 export const refetchProduct = (id) => product.initiate(id, { subscribe: false, forceRefetch: true });
 
+/**
+ * Keeps current the products that were fetched by their ids.
+ * @param {Product[]} changed
+ * @param {string[]} deletedIds
+ * @returns {import('../requests/api').Thunk}
+ */
+const writeById = (changed, deletedIds) => (dispatch, getState) => {
+  const { selectCachedArgsForQuery, updateQueryData } = productsApi.util;
+  const copies = new Map(changed.map((copy) => [copy.id, copy]));
+  /** @param {Product[]} known */
+  const updated = (known) =>
+    known.filter(({ id }) => !deletedIds.includes(id)).map((one) => newer(one, copies.get(one.id) ?? one));
+
+  for (const ids of selectCachedArgsForQuery(getState(), 'productsById')) {
+    if (ids.some((id) => copies.has(id) || deletedIds.includes(id)))
+      dispatch(updateQueryData('productsById', ids, updated));
+  }
+};
+
 /** @param {Product} changed */
 const oneChanged = (changed) => productsChanged({ products: [changed], deletedIds: [] });
 
@@ -68,6 +87,7 @@ export function productEffects(on) {
       const moved = living.filter(({ id, version }) => known.get(id)?.version !== version);
 
       dispatch(productCache.write(living, payload.deletedIds));
+      dispatch(overReplies(['productsById'], writeById(living, payload.deletedIds)));
       if (isRegrouped || payload.deletedIds.length > 0) refetchCategories(dispatch);
       dispatch(api.util.invalidateTags(moved.map(({ id }) => ({ type: 'Movements', id }))));
     },

@@ -3,10 +3,10 @@ import { BY_CURSOR, api, tagged } from './api';
 
 /** @import { Failure } from '../../../utils/failure.js' */
 /** @import { OrderChange, OrderInput } from '../../../utils/schemas.js' */
-/** @import { CustomerRecord, Order, OrderAction, OrderStatus, Page, Slot } from '../../../utils/types.js' */
+/** @import { CustomerRecord, Order, OrderAction, OrderPage, OrderStatus, Page, Slot } from '../../../utils/types.js' */
 /** @import { Keyed, List, Mutation, Query } from './api' */
 
-/** @typedef {{ status?: OrderStatus, open?: true, limit?: number }} OrderFilter */
+/** @typedef {{ status?: OrderStatus, open?: true, q?: string, limit?: number }} OrderFilter */
 
 /** @type {OrderFilter} */
 export const OPEN_ORDERS = { open: true, limit: LIMITS.pageMax };
@@ -24,7 +24,7 @@ const OUTDATED = {
   price_changed: ['Areas', 'Promotions'],
   outside_area: ['Areas', 'Promotions'],
   not_found: ['Areas'],
-  invalid: ['Areas', 'Store'],
+  invalid: ['Areas', 'Store', 'Couriers'],
 };
 
 /** @param {Order | undefined} _order @param {Failure | undefined} failure */
@@ -41,8 +41,8 @@ export const ordersApi = api.injectEndpoints({
     }),
 
     /**
-     * The badge's count and the newest of those orders.
-     * @type {Query<Page<Order> & { newCount: number }, void>}
+     * How many orders are in each stage, and the newest of those that are New.
+     * @type {Query<OrderPage, void>}
      */
     newOrders: build.query({
       query: () => ({ url: '/orders', params: { status: 'new', limit: 1 } }),
@@ -61,9 +61,15 @@ export const ordersApi = api.injectEndpoints({
       invalidatesTags: whenOutdated,
     }),
 
-    /** @type {Mutation<Order, { id: string, action: OrderAction } & Keyed<{ reason: string } | undefined>>} */
+    /** @type {Mutation<Order, { id: string, action: OrderAction } & Keyed<{ reason: string } | Pick<Order, 'paymentMethod'> | undefined>>} */
     actOnOrder: build.mutation({
       query: ({ id, action, ...write }) => ({ method: 'POST', url: `/orders/${id}/${action}`, ...write }),
+      invalidatesTags: whenOutdated,
+    }),
+
+    /** @type {Mutation<Order, { id: string } & Keyed<Pick<Order, 'courierId'>>>} */
+    assignCourier: build.mutation({
+      query: ({ id, ...write }) => ({ method: 'PUT', url: `/orders/${id}/courier`, ...write }),
       invalidatesTags: whenOutdated,
     }),
 
@@ -99,7 +105,6 @@ export const {
   useNewOrdersQuery,
   useOrderQuery,
   useCreateOrderMutation,
-  useActOnOrderMutation,
   useChangeOrderMutation,
   useSetSlotMutation,
   useCustomersQuery,

@@ -1,0 +1,118 @@
+import { useCallback, useState } from 'react';
+import { useConfirm } from '@kit/overlays/Confirm';
+import { handOverQuestion } from '@shop/orders/handOverQuestion';
+import { otherPayment, stepText } from '@shop/orders/stepText';
+import { canTakeStep } from '../../../../utils/queue.js';
+import { useWords } from '../../../i18n/useWords';
+import { call } from '../../../platform/dial';
+import { useAppDispatch } from '../../../state/hooks';
+import { ordersApi } from '../../../state/requests/ordersApi';
+import { useWrite } from '../../../state/useWrite';
+import { useCouriers } from '../../../state/views';
+import { useAttempts } from '../../useAttempt';
+
+/** @import { Failure } from '../../../../utils/failure.js' */
+/** @import { Step } from '../../../../utils/queue.js' */
+/** @import { Order } from '../../../../utils/types.js' */
+
+/** @typedef {Exclude<Step, 'call'>} Write */
+/** @typedef {{ id: string, step: 'reject' | 'assign' | 'deliver' }} Asked A step that needs an answer first. */
+
+const { actOnOrder, assignCourier, changeOrder } = ordersApi.endpoints;
+const UNTRACKED = { track: false };
+
+/** @type {import('../../../../utils/types.js').Courier[]} */
+const NO_COURIERS = [];
+
+/**
+ * @param {import('../../../state/store').AppDispatch} dispatch
+ * @param {Order} order
+ * @param {Write} step
+ * @param {import('../../../state/requests/api').Keyed<any>} answer
+ */
+function request(dispatch, order, step, answer) {
+  const write = { ...answer, id: order.id };
+  if (step === 'assign') return dispatch(assignCourier.initiate(write, UNTRACKED));
+  if (step !== 'change-payment') return dispatch(actOnOrder.initiate({ ...write, action: step }, UNTRACKED));
+  return dispatch(
+    changeOrder.initiate({ ...write, data: { paymentMethod: otherPayment(order) } }, UNTRACKED),
+  );
+}
+
+/**
+ * What cannot be undone asks first.
+ * @param {import('../../../i18n/useWords').Words} words
+ * @param {Order} order
+ * @param {Step} step
+ */
+function questionBefore(words, order, step) {
+  const { t } = words;
+  if (step === 'hand-over') return handOverQuestion(words, order.total, order.paymentMethod);
+  if (step !== 'cancel' && step !== 'bring-back') return null;
+  const texts =
+    step === 'cancel'
+      ? { title: t('order.cancelTitle'), message: t('order.cancelMessage'), yes: t('order.cancelYes') }
+      : {
+          title: t('order.bringBackTitle'),
+          message: t('order.bringBackMessage'),
+          yes: t('order.bringBackYes'),
+        };
+  return { ...texts, no: t('order.keep'), danger: true };
+}
+
+/**
+ * A failure is told while its step can still be taken, or while it explains why that no longer can.
+ * @param {Order} order
+ * @param {import('../../useAttempt').Attempt<Step> | undefined} attempt
+ */
+export function standingFailure(order, { action, failure } = {}) {
+  const explains = failure?.code === 'invalid_transition' && failure.details.status === order.status;
+  return action && (explains || canTakeStep(order, action)) ? failure : undefined;
+}
+
+/**
+ * Takes the steps of any order, from its detail or from its row. Draw a `StepDialog` with what this gives.
+ * @param {(id: string, attempt: Promise<Failure | undefined>) => unknown} [onAttempt]
+ */
+export function useOrderSteps(onAttempt) {
+  const { t, format } = useWords();
+  const confirm = useConfirm();
+  const dispatch = useAppDispatch();
+  const write = useWrite();
+  const { couriers = NO_COURIERS } = useCouriers();
+  const { attempts, run, forget } = /** @type {typeof useAttempts<Step>} */ (useAttempts)();
+  const [asked, ask] = useState(/** @type {Asked | null} */ (null));
+
+  const send = useCallback(
+    /** @param {Order} order @param {Write} step @param {object} [answer] */
+    (order, step, answer) => {
+      const attempt = run(order.id, step, () =>
+        write({
+          about: `${t('order.title', { number: order.number })} · ${stepText({ t, format }, order, step)}`,
+          subjectId: order.id,
+          request: (idempotencyKey) => request(dispatch, order, step, { data: answer, idempotencyKey }),
+        }),
+      );
+      onAttempt?.(order.id, attempt);
+      return attempt;
+    },
+    [run, write, dispatch, onAttempt, t, format],
+  );
+
+  const take = useCallback(
+    /** @param {Order} order @param {Step} step */
+    async (order, step) => {
+      if (step === 'call') return call(couriers.find(({ id }) => id === order.courierId)?.phone ?? '');
+      if (step === 'reject' || step === 'assign' || step === 'deliver') return ask({ id: order.id, step });
+      const question = questionBefore({ t, format }, order, step);
+      if (question && !(await confirm(question))) return;
+      // The owner delivers it after all, so its courier is relieved first.
+      const hasCourier = step === 'hand-over' && order.courierId !== null;
+      if (hasCourier && (await send(order, 'assign', { courierId: null }))) return;
+      await send(order, step);
+    },
+    [couriers, confirm, send, t, format],
+  );
+
+  return { couriers, attempts, forget, take, send, asked, stopAsking: () => ask(null) };
+}
