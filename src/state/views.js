@@ -107,6 +107,9 @@ export function useOrders({ status, q }, options) {
   return useList(useOrdersInfiniteQuery({ status, q }, options), selectKeptOrders, rules);
 }
 
+export const useHasNoOrders = () =>
+  useAppSelector((state) => selectAllOrders(state).data?.pages[0].items.length === 0);
+
 /** The open orders, and how many there are in each stage. */
 export function useOpenOrders() {
   const query = useOrdersInfiniteQuery(OPEN_ORDERS, AS_KEPT);

@@ -4,6 +4,7 @@ import { Stack } from '@kit/Stack';
 import { CHOICES, StatusChips } from '@shop/orders/StatusChips';
 import { useServerClock } from '@shop/slots/useServerClock';
 import { useWords } from '../../i18n/useWords';
+import { useHasNoOrders } from '../../state/views';
 import { useFilters, useSearchFilter } from '../useFilters';
 import { Checklist } from './Checklist';
 import { Backlog } from './queue/Backlog';
@@ -17,13 +18,13 @@ import { useQueueLook } from './useQueueLook';
 /**
  * @param {import('../../i18n/useWords').Words} words
  * @param {{ chosen: Chosen, q: string }} filter
- * @param {() => void} showAll
+ * @param {(() => void) | undefined} showAll Absent while the store has no orders at all.
  * @returns {import('@kit/EmptyState').EmptyStateProps}
  */
 function whenEmpty({ t }, { chosen, q }, showAll) {
   if (q)
     return { icon: 'search', tone: 'neutral', title: t('queue.notFound'), hint: t('queue.notFoundHint') };
-  if (chosen === 'all')
+  if (!showAll || chosen === 'all')
     return { icon: 'shopping-bag', title: t('orders.empty'), hint: t('orders.emptyHint') };
   const action = /** @type {const} */ ({ label: t('orders.showAll'), kind: 'secondary', onPress: showAll });
   if (!chosen) return { icon: 'shopping-bag', title: t('queue.empty'), hint: t('orders.emptyHint'), action };
@@ -44,6 +45,7 @@ export function OrdersScreen({ navigation, route }) {
   const words = useWords();
   const inTabs = route.name !== 'Queue';
   const now = useServerClock();
+  const hasNoOrders = useHasNoOrders();
   const [filters, setFilters] = useFilters();
   const search = useSearchFilter();
   const [searching, setSearching] = useState(search.text !== '');
@@ -90,7 +92,7 @@ export function OrdersScreen({ navigation, route }) {
             list={list}
             filter={JSON.stringify([filter, summons])}
             now={now}
-            empty={whenEmpty(words, filter, () => choose('all'))}
+            empty={whenEmpty(words, filter, hasNoOrders ? undefined : () => choose('all'))}
             header={
               <>
                 {isQueue && inTabs && !filter.chosen && <Checklist />}

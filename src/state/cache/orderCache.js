@@ -1,6 +1,7 @@
 import throttle from 'lodash/throttle';
-import { orderMatcher } from '../../../utils/orderSearch.js';
+import { readOrderSearch } from '../../../utils/orderSearch.js';
 import { isOpen, listedStatus } from '../../../utils/orderStatus.js';
+import { nameMatcher } from '../../../utils/search.js';
 import { api } from '../requests/api';
 import { startedOffline } from '../arrivals';
 import { listCache } from './listCache';
@@ -13,6 +14,20 @@ import { OPEN_ORDERS, ordersApi } from '../requests/ordersApi';
 const RECOUNT_MS = 500;
 /** The rest of a larger backlog is fetched when the owner asks for it. */
 export const MOST_OPEN_PAGES = 5;
+
+/** @param {string} query @returns {(order: Order) => boolean} */
+function orderMatcher(query) {
+  const { number, customer: wanted } = readOrderSearch(query);
+  const isNamed = nameMatcher(wanted?.name ?? '');
+  /** @param {Order['customer']} customer */
+  const isTheirs = (customer) =>
+    Boolean(
+      wanted &&
+      customer &&
+      (isNamed(customer.name) || wanted.phoneDigits.some((digits) => customer.phone.includes(digits))),
+    );
+  return (order) => order.number === number || isTheirs(order.customer);
+}
 
 /** @param {import('../requests/ordersApi').OrderFilter} filter @returns {import('./listCache').ListRules<Order>} */
 export function orderRules({ status, open, q }) {
