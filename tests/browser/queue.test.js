@@ -222,7 +222,7 @@ test('a failed delivery stands out, and once brought back is listed with the can
   const { id } = await owner.dispatch(items, courier, { upTo: 'out_for_delivery' });
   await courier.post(`/deliveries/${id}/fail`, { reason: '<b>Absent</b>' });
   const app = await start();
-  await app.tap(/^#1 .*Delivery failed/);
+  await app.tap(/^#1 .*Failed/);
   await app.see('<b>Absent</b>');
   await app.tap('Brought back');
   await app.tap('Yes, it is back');

@@ -19,8 +19,9 @@ const ITEMS_NAMED = 6;
 
 const styles = StyleSheet.create({
   // In large text the total drops to a line of its own, rather than squeeze the name.
-  who: { flexGrow: 1, flexBasis: '45%' },
+  who: { flexGrow: 1, flexBasis: '60%' },
   summary: { flex: 1, marginVertical: -space.sm, paddingVertical: space.xs },
+  warning: { flexGrow: 1 },
   courier: { maxWidth: '45%' },
 });
 
@@ -43,14 +44,12 @@ function markOf(order, short) {
   if (!isOpen(order)) return undefined;
   if (short) return 'short';
   if (order.failureReason !== null) return 'failed';
-  if (order.warnings.length > 0) return 'warning';
   return order.notes === null ? undefined : 'note';
 }
 
 const MARKS = /** @type {const} */ ({
   short: { icon: 'alert-triangle', color: 'error' },
   failed: { icon: 'alert-circle', color: 'error' },
-  warning: { icon: 'alert-triangle', color: 'note' },
   note: { icon: 'file-text', color: 'ink' },
 });
 
@@ -99,6 +98,11 @@ export function OrderRow({ order, due, late, short, current, onOpen, children })
             >
               {due}
             </Mark>
+            {isOpen(order) && order.warnings.length > 0 && (
+              <Row role="img" aria-label={t('queue.marks.warning')} style={styles.warning}>
+                <Icon name="alert-triangle" size={14} color="working" />
+              </Row>
+            )}
             <Text size="caption" strong color={STATUS_TONES[listedStatus(order)]}>
               {statusText(words, order)}
             </Text>
