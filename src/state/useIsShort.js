@@ -16,7 +16,10 @@ export function useIsShort({ status, items }) {
     (state) => ids.filter((id) => !productCache.newest(state).has(id)),
     shallowEqual,
   );
-  const fetched = useProductsByIdQuery(missing, { ...AS_KEPT, skip: missing.length === 0 }).currentData;
+  const fetched = useProductsByIdQuery(
+    { ids: missing },
+    { ...AS_KEPT, skip: missing.length === 0 },
+  ).currentData;
 
   return useAppSelector((state) =>
     wanted.some(([id, qty]) => {

@@ -163,7 +163,7 @@ export const useProduct = (id) => ({
 export function useProductsById(ids) {
   const cached = useAppSelector(productCache.newest);
   const missing = ids.filter((id) => !cached.has(id));
-  const query = useProductsByIdQuery(missing, { skip: missing.length === 0 });
+  const query = useProductsByIdQuery({ ids: missing }, { skip: missing.length === 0 });
   const byId = useMemo(
     () =>
       new Map([

@@ -26,15 +26,13 @@ const styles = StyleSheet.create({
 });
 
 /**
- * @param {{ icon: import('@kit/Icon').IconName, color: import('@kit/theme').Color, strong?: boolean, style?: import('react-native').ViewProps['style'], children: string }} props
+ * @param {{ icon: import('@kit/Icon').IconName, color: import('@kit/theme').Color, strong?: boolean, typed?: boolean, style?: import('react-native').ViewProps['style'], children: string }} props
  */
-function Mark({ icon, color, strong, style, children }) {
+function Mark({ icon, color, style, ...text }) {
   return (
     <Row gap="xs" style={style}>
       <Icon name={icon} size={13} color={color} />
-      <Text size="caption" strong={strong} color={color} numberOfLines={1}>
-        {children}
-      </Text>
+      <Text size="caption" color={color} numberOfLines={1} {...text} />
     </Row>
   );
 }
@@ -119,8 +117,8 @@ export function OrderRow({ order, due, late, short, current, onOpen, children })
               </Text>
             </Stack>
             {courierName !== null && (
-              <Mark icon="user" color="muted" style={styles.courier}>
-                {isolate(courierName)}
+              <Mark icon="user" color="muted" typed style={styles.courier}>
+                {courierName}
               </Mark>
             )}
           </Row>

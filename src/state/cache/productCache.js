@@ -58,9 +58,9 @@ const writeById = (changed, deletedIds) => (dispatch, getState) => {
   const updated = (known) =>
     known.filter(({ id }) => !deletedIds.includes(id)).map((one) => newer(one, copies.get(one.id) ?? one));
 
-  for (const ids of selectCachedArgsForQuery(getState(), 'productsById')) {
-    if (ids.some((id) => copies.has(id) || deletedIds.includes(id)))
-      dispatch(updateQueryData('productsById', ids, updated));
+  for (const wanted of selectCachedArgsForQuery(getState(), 'productsById')) {
+    if (wanted.ids.some((id) => copies.has(id) || deletedIds.includes(id)))
+      dispatch(updateQueryData('productsById', wanted, updated));
   }
 };
 

@@ -32,11 +32,11 @@ export const productsApi = api.injectEndpoints({
 
     /**
      * Those of the products that still exist.
-     * @type {Query<Product[], string[]>}
+     * @type {Query<Product[], { ids: string[] }>}
      */
     productsById: build.query({
       /** @returns {Promise<{ data: Product[] } | { error: import('../../../utils/failure.js').Failure }>} */
-      async queryFn(/** @type {string[]} */ ids, _api, _options, ask) {
+      async queryFn(/** @type {{ ids: string[] }} */ { ids }, _api, _options, ask) {
         const replies = await Promise.all(
           chunk(ids, IDS_IN_A_REQUEST).map((some) =>
             ask({ url: '/products', params: { ids: some.join(), limit: IDS_IN_A_REQUEST } }),
