@@ -35,7 +35,7 @@ const useStyles = themed((colors) => ({
   quiet: {},
   danger: { backgroundColor: colors.errorGround },
   off: { backgroundColor: colors.neutralGround },
-  small: { gap: 6, paddingHorizontal: 10 },
+  small: { minHeight: height.touch, gap: 6, paddingHorizontal: 10 },
   spread: { justifyContent: 'space-between' },
   grow: { flexGrow: 1, flexShrink: 1 },
   icon: { alignItems: 'center', borderRadius: radius.card },

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CENTRE, line } from '../support/client.js';
+import { CENTRE, line, signUp } from '../support/client.js';
 import { addCustomer, startDelivery } from '../support/browser/delivery.js';
 import { drawCircle, drawPolygon, tapMap } from '../support/browser/map.js';
 import { photoFile, setUpShops } from '../support/browser/shop.js';
 import { untilEqual } from '../support/until.js';
 
-const { shared, newShop } = setUpShops();
+const { shared, open, newShop } = setUpShops();
 
 test('check 1: an empty store shows "no products yet" with an Add button', async (t) => {
   const app = await (await newShop(t)).start();
@@ -63,7 +63,7 @@ test('check 4: an order written to the database appears as New, and is pushed', 
 
   // How fast it comes is the benchmark's to say.
   const orderId = owner.writeOrder([line(tea, 2)]);
-  await app.button(/#1.*Client Essai.*40\.00\sDH.*New$/).waitFor();
+  await app.button(/#1.*Client Essai.*40\.00\sDH.*New/).waitFor();
   await app.see('New order #1');
   await app.page.getByRole('tab', { name: 'Orders 1 new' }).waitFor();
   assert.match(await app.page.evaluate(() => window.played), /new-order.*\.wav$/);
@@ -213,6 +213,47 @@ test('check 9: a promotion takes 12.00 off 120.00 in its area, and nothing in an
       ['A', 1200],
     ],
   );
+});
+
+test('check 10: a courier joins by code, is assigned a Ready order, picks it up and delivers it', async (t) => {
+  const { owner, start } = await newShop(t);
+  const { id } = await owner.deliver([line(await owner.addProduct())]);
+  for (const step of ['prepare', 'ready']) await owner.post(`/orders/${id}/${step}`);
+  const shop = await start({ path: '/more/couriers' });
+  await shop.tap(/invite code/i);
+  const code = await shop.text(/^[A-Z0-9]{6}$/).innerText();
+
+  const courier = await signUp(shared.server.url, { displayName: 'Youssef', locale: 'en' });
+  const road = await open(t, { account: await courier.signInAgain() });
+  await road.tap(/^Courier/);
+  await road.fill({ 'Invite code': code.toLowerCase(), 'Your phone': '06 00 00 00 09' });
+  await road.tap('Join the store');
+  await road.see('Nothing to deliver');
+  await shop.see('Youssef');
+
+  const pushesTo = (phone) =>
+    shared.fcm.messages.filter(({ token }) => token === phone).map(({ data }) => data);
+  await courier.must('PUT', '/device', { token: 'on-the-road', platform: 'android' });
+  const first = await owner.hireCourier({ displayName: 'Samira' });
+  await first.must('PUT', '/device', { token: 'relieved', platform: 'android' });
+  await owner.assign({ id }, first);
+  await untilEqual(() => pushesTo('relieved'), [{ type: 'courier_assigned', orderId: id }]);
+
+  await shop.tap('Back');
+  await shop.tab('Orders');
+  await shop.tap('Reassign');
+  await shop.tap(/^Youssef/);
+  await road.see(/^New delivery #1/);
+  await untilEqual(() => pushesTo('on-the-road'), [{ type: 'courier_assigned', orderId: id }]);
+  await untilEqual(() => pushesTo('relieved').at(-1), { type: 'courier_unassigned', orderId: id });
+
+  await road.tap('Picked up');
+  await shop.button(/^#1 .*Out for delivery/).waitFor();
+  assert.equal((await owner.get(`/orders/${id}`)).status, 'out_for_delivery');
+  await road.tap('Delivered');
+  await road.tap('Yes, delivered');
+  await shop.see('No orders in progress');
+  assert.equal((await owner.get(`/orders/${id}`)).status, 'delivered');
 });
 
 test('check 12: offline, an order opens under the banner with its actions disabled', async (t) => {

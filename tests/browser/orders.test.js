@@ -153,16 +153,16 @@ test('an event that comes after a newer one changes nothing', async (t) => {
         tell = (event) => socket.send(JSON.stringify(event));
       }),
   });
-  await app.button(/^#1 .*Accepted$/).waitFor();
+  await app.button(/^#1 .*Accepted/).waitFor();
   await owner.post(`/orders/${order.id}/prepare`);
-  await app.button(/^#1 .*Preparing$/).waitFor();
+  await app.button(/^#1 .*Preparing/).waitFor();
 
   tell({ type: 'order.updated', order });
   tell({ type: 'products.changed', products: [tea], deletedIds: [] });
   // Its row shows that the two before it have been read.
   tell({ type: 'order.created', order: { ...order, id: crypto.randomUUID(), number: 2 } });
   await app.see('#2');
-  assert.equal(await app.button(/^#1 .*Preparing$/).count(), 1);
+  assert.equal(await app.button(/^#1 .*Preparing/).count(), 1);
   await app.page.route('**/api/products', () => {});
   await app.tab('Products');
   await app.see('Stock: 9');
@@ -172,45 +172,45 @@ test('a change made elsewhere moves the order between filters, and the badge fol
   const { owner, start } = await newShop(t);
   const { id } = await owner.orderOnline([line(await owner.addProduct())]);
   const app = await start();
-  await app.choose('New');
+  await app.choose('New 1');
   await app.see('Client Essai');
   await app.page.getByRole('tab', { name: 'Orders 1 new' }).waitFor();
 
   await owner.post(`/orders/${id}/accept`);
   await app.see('No order has this status');
   await app.page.getByRole('tab', { name: 'Orders', exact: true }).waitFor();
-  await app.choose('Accepted');
+  await app.choose('Accepted 1');
   await app.see('Client Essai');
 });
 
-test('an order that arrives while the list is on its way is not lost under it', async (t) => {
+test('an order that changes while a list is on its way is not lost under it', async (t) => {
   const { owner, start } = await newShop(t);
-  const tea = await owner.addProduct();
+  const { id } = await owner.sell([line(await owner.addProduct())]);
   const app = await start();
-  await app.see('No orders yet');
+  await app.see('#1');
   await app.page.route(
-    '**/api/orders?status=new',
+    '**/api/orders?status=cancelled',
     async (route) => {
       const stale = await route.fetch();
-      owner.writeOrder([line(tea)]);
-      await app.see('New order #1');
+      await owner.post(`/orders/${id}/cancel`);
+      await app.page.getByRole('radio', { name: 'In progress 0' }).waitFor();
       await route.fulfill({ response: stale });
     },
     { times: 1 },
   );
 
-  const answered = app.page.waitForResponse('**/api/orders?status=new');
-  await app.choose('New');
+  const answered = app.page.waitForResponse('**/api/orders?status=cancelled');
+  await app.choose('Cancelled');
   await answered;
   await app.page.getByRole('progressbar').waitFor({ state: 'hidden' });
-  await app.button(/^#1 Client Essai/).waitFor();
+  await app.button(/^#1 .*Cancelled/).waitFor();
 });
 
 test('the list scrolls without end, and a new order comes into view at its top', async (t) => {
   const { owner, start } = await newShop(t);
   const tea = await owner.addProduct({ stock: 500 });
   for (let count = 0; count < 120; count += 1) await owner.sell([line(tea)]);
-  const app = await start();
+  const app = await start({ path: '/orders?status=all' });
   await app.see('#120');
 
   owner.writeOrder([line(tea)]);

@@ -6,6 +6,7 @@ import { textsIn } from '../../src/i18n/texts/index.js';
 import { CENTRE, PASSWORD, discount, line } from '../support/client.js';
 import { fillStoreSetup } from '../support/browser/jobs/store.js';
 import { photoFile, setUpShops } from '../support/browser/shop.js';
+import { queueTour } from '../support/browser/tours/queue.js';
 
 const { open, newShop } = setUpShops();
 
@@ -116,6 +117,9 @@ for (const [name, locale, look] of [
       [words.account.password]: PASSWORD,
     });
     await visitor.tap(words.account.createAccount);
+    await visitor.see(words.role.title);
+    await inspect(visitor, 'role');
+    await visitor.tap(starting(words.role.names.owner));
     await visitor.fill({ [words.store.phone]: '06 00 00 00 01' });
     await inspect(visitor, 'store-setup');
     await fillStoreSetup(visitor, {
@@ -245,6 +249,9 @@ for (const [name, locale, look] of [
     await app.see(words.offline.title);
     await app.button(words.more.signOut).scrollIntoViewIfNeeded();
     await inspect(app, 'more-offline');
+
+    const tour = { t, open, newShop, inspect, words, locale, options };
+    await queueTour(tour);
 
     assert.deepEqual(faults, []);
   });

@@ -8,7 +8,7 @@ import { call, openWhatsApp } from '../../platform/dial';
 // A long name sends the buttons to the next line.
 const styles = StyleSheet.create({ who: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' } });
 
-/** @param {{ customer: import('../../../utils/types.js').Customer | null }} props */
+/** @param {{ customer: import('../../../utils/types.js').Delivery['customer'] }} props */
 export function OrderCustomer({ customer }) {
   const { t, format } = useWords();
   return (

@@ -30,27 +30,35 @@ import * as waiting from './waiting.js';
  * }} Translation
  */
 
-/** @param {import('../../../utils/types.js').Locale} locale */
-export const textsIn = (locale) => ({
-  ...common[locale],
-  ...failures[locale],
-  ...saving[locale],
-  ...account[locale],
-  ...orders[locale],
-  ...sale[locale],
-  ...products[locale],
-  ...stock[locale],
-  ...store[locale],
-  ...more[locale],
-  ...map[locale],
-  ...areas[locale],
-  ...hours[locale],
-  ...slots[locale],
-  ...promotions[locale],
-  ...role[locale],
-  ...queue[locale],
-  ...checklist[locale],
-  ...waiting[locale],
-  ...deliveries[locale],
-  ...couriers[locale],
-});
+const SUBJECTS = /** @type {const} */ ([
+  account,
+  areas,
+  checklist,
+  common,
+  couriers,
+  deliveries,
+  failures,
+  hours,
+  map,
+  more,
+  orders,
+  products,
+  promotions,
+  queue,
+  role,
+  sale,
+  saving,
+  slots,
+  stock,
+  store,
+  waiting,
+]);
+
+/**
+ * Each subject's file checks its translations against its English, whose keys are therefore everyone's.
+ * @template {readonly { en: object }[]} Subjects
+ * @typedef {Subjects extends readonly [infer First extends { en: object }, ...infer Rest extends { en: object }[]] ? First['en'] & AllOf<Rest> : unknown} AllOf
+ */
+
+/** @param {import('../../../utils/types.js').Locale} locale @returns {AllOf<typeof SUBJECTS>} */
+export const textsIn = (locale) => Object.assign({}, ...SUBJECTS.map((subject) => subject[locale]));
