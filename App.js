@@ -2,12 +2,24 @@ import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { KitRoot } from '@kit/frame/KitRoot';
 import { EntryNavigator } from './screens/EntryNavigator';
+import { onDemand } from './screens/onDemand';
 import { directionOf } from './src/i18n';
 import { useWords } from './src/i18n/useWords';
 import { ShopNavigator } from './src/navigation/ShopNavigator';
 import { useAppSelector } from './src/state/hooks';
 import { run } from './src/state/lifecycle';
 import { createStore } from './src/state/store';
+
+const CourierNavigator = onDemand(
+  async () => (await import('./src/navigation/CourierNavigator')).CourierNavigator,
+);
+
+/** @param {{ profile: import('./utils/types.js').Profile | undefined }} props */
+function Navigator({ profile }) {
+  if (profile?.storeId) return <ShopNavigator />;
+  if (profile?.role === 'courier') return <CourierNavigator />;
+  return <EntryNavigator signedIn={profile !== undefined} />;
+}
 
 function Screens() {
   const { locale } = useWords().format;
@@ -16,7 +28,7 @@ function Screens() {
   return (
     // The key closes any dialog of a session along with it.
     <KitRoot key={account?.profile.id} direction={directionOf(locale)}>
-      {account?.profile.storeId ? <ShopNavigator /> : <EntryNavigator signedIn={account !== null} />}
+      <Navigator profile={account?.profile} />
     </KitRoot>
   );
 }

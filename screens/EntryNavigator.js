@@ -1,11 +1,16 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { Navigation, STACK_PROPS } from '@kit/frame/Navigation';
 import { useWords } from '../src/i18n/useWords';
+import { Drafts } from './drafts';
+import { onDemand } from './onDemand';
+import { RoleScreen } from './RoleScreen';
 import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
-import { StoreSetupScreen } from './StoreSetupScreen';
 
-/** @typedef {{ SignIn: { email?: string } | undefined, SignUp: undefined, StoreSetup: undefined }} EntryRoutes */
+/**
+ * @typedef {{ SignIn: { email?: string } | undefined }
+ *   & Record<'SignUp' | 'Role' | 'StoreSetup' | 'CourierJoin', undefined>} EntryRoutes
+ */
 /**
  * @template {keyof EntryRoutes} Name
  * @typedef {import('@react-navigation/stack').StackScreenProps<EntryRoutes, Name>} EntryProps
@@ -13,27 +18,41 @@ import { StoreSetupScreen } from './StoreSetupScreen';
 
 const Entry = /** @type {typeof createStackNavigator<EntryRoutes>} */ (createStackNavigator)();
 
-/** @type {import('@react-navigation/native').LinkingOptions<EntryRoutes>} */
-const linking = {
+const StoreSetupScreen = onDemand(async () => (await import('./setup/StoreSetup')).StoreSetup);
+const CourierJoinScreen = onDemand(async () => (await import('./CourierJoinScreen')).CourierJoinScreen);
+
+/** @typedef {import('@react-navigation/native').LinkingOptions<EntryRoutes>} Linking */
+
+/** @type {Linking} */
+const SIGNED_OUT = { prefixes: [], config: { screens: { SignIn: 'sign-in', SignUp: 'sign-up' } } };
+
+/** @type {Linking} */
+const SIGNED_IN = {
   prefixes: [],
-  config: { screens: { SignIn: 'sign-in', SignUp: 'sign-up', StoreSetup: 'setup' } },
+  config: { initialRouteName: 'Role', screens: { Role: 'role', StoreSetup: 'setup', CourierJoin: 'join' } },
 };
 
-/** The way in, up to the moment that the owner has a store. @param {{ signedIn: boolean }} props */
+/** The way in, up to the moment that the account has opened a store or joined one. @param {{ signedIn: boolean }} props */
 export function EntryNavigator({ signedIn }) {
   const { t } = useWords();
   return (
-    <Navigation linking={linking} title={t('app.name')}>
-      <Entry.Navigator {...STACK_PROPS}>
-        {signedIn ? (
-          <Entry.Screen name="StoreSetup" component={StoreSetupScreen} />
-        ) : (
-          <>
-            <Entry.Screen name="SignIn" component={SignInScreen} />
-            <Entry.Screen name="SignUp" component={SignUpScreen} />
-          </>
-        )}
-      </Entry.Navigator>
+    <Navigation linking={signedIn ? SIGNED_IN : SIGNED_OUT} title={t('app.name')}>
+      <Drafts>
+        <Entry.Navigator {...STACK_PROPS}>
+          {signedIn ? (
+            <>
+              <Entry.Screen name="Role" component={RoleScreen} />
+              <Entry.Screen name="StoreSetup" component={StoreSetupScreen} />
+              <Entry.Screen name="CourierJoin" component={CourierJoinScreen} />
+            </>
+          ) : (
+            <>
+              <Entry.Screen name="SignIn" component={SignInScreen} />
+              <Entry.Screen name="SignUp" component={SignUpScreen} />
+            </>
+          )}
+        </Entry.Navigator>
+      </Drafts>
     </Navigation>
   );
 }

@@ -15,7 +15,7 @@ const useStyles = themed((colors) => ({
 
 /**
  * The frame of the screens for getting in. Its sign scrolls away, to leave room for the keyboard.
- * @param {{ title: string, form: import('@kit/FormState').FormState, footer: import('react').ReactNode, children: import('react').ReactNode }} props
+ * @param {{ title: string, form?: import('@kit/FormState').FormState, footer: import('react').ReactNode, children: import('react').ReactNode }} props
  */
 export function Shopfront({ title, form, footer, children }) {
   const { t } = useWords();

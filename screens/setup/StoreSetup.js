@@ -5,18 +5,18 @@ import { Awning } from '@kit/frame/Awning';
 import { Button } from '@kit/Button';
 import { Header } from '@kit/frame/Header';
 import { STACK_PROPS } from '@kit/frame/Navigation';
-import { Notice } from '@kit/Notice';
 import { Page } from '@kit/frame/Page';
 import { ProgressBar } from '@kit/ProgressBar';
 import { Screen } from '@kit/frame/Screen';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { FailureNotice } from '@shop/forms/FailureNotice';
-import { useForm } from '@shop/forms/useForm';
 import { useWords } from '../../src/i18n/useWords';
 import { warnBeforeClosing } from '../../src/platform/warnBeforeClosing';
 import { fieldErrorsOf } from '../../utils/failure.js';
 import { STEPS, firstStepWith, readSetup, setupValues } from '../../utils/forms/setupForm.js';
+import { useDraftForm } from '../drafts';
+import { UnsureNotice } from '../UnsureNotice';
 import { STEP_FIELDS } from './steps';
 import { useOpening } from './useOpening';
 
@@ -27,10 +27,10 @@ import { useOpening } from './useOpening';
 const Steps = /** @type {typeof createStackNavigator<StepRoutes>} */ (createStackNavigator)();
 
 /** @param {Step} step */
-const useSetupForm = (step) => useForm(setupValues(), (values) => readSetup(values, step));
+const useSetupForm = (step) => useDraftForm(setupValues(), (values) => readSetup(values, step));
 
-/** @param {{ step: Step, form: ReturnType<typeof useSetupForm>, opening: ReturnType<typeof useOpening> }} props */
-function StepScreen({ step, form, opening: { save, unsure } }) {
+/** @param {{ step: Step, form: ReturnType<typeof useSetupForm>, save: ReturnType<typeof useOpening> }} props */
+function StepScreen({ step, form, save }) {
   const { t } = useWords();
   const navigation = /** @type {import('@react-navigation/stack').StackNavigationProp<StepRoutes>} */ (
     useNavigation()
@@ -62,10 +62,10 @@ function StepScreen({ step, form, opening: { save, unsure } }) {
       form={form}
       footer={
         <>
-          {unsure && <Notice tone="progress" text={`${t('outcome.unsure')} ${unsure.about}`} />}
+          <UnsureNotice />
           <FailureNotice failure={form.failure} />
           <Row even>
-            {index > 0 && <Button kind="secondary" label={t('common.back')} onPress={navigation.goBack} />}
+            <Button kind="secondary" label={t('common.back')} onPress={navigation.goBack} />
             <Button grow label={t(next ? 'store.next' : 'store.open')} busy={form.saving} onPress={submit} />
           </Row>
         </>
@@ -89,7 +89,7 @@ function StepScreen({ step, form, opening: { save, unsure } }) {
 export function StoreSetup() {
   const [current, setCurrent] = useState(/** @type {Step} */ (STEPS[0]));
   const form = useSetupForm(current);
-  const opening = useOpening();
+  const save = useOpening();
   const isBegun = form.values.name !== '';
   useEffect(() => (isBegun ? warnBeforeClosing() : undefined), [isBegun]);
 
@@ -97,7 +97,7 @@ export function StoreSetup() {
     <Steps.Navigator {...STACK_PROPS}>
       {STEPS.map((step) => (
         <Steps.Screen key={step} name={step} listeners={{ focus: () => setCurrent(step) }}>
-          {() => <StepScreen step={step} form={form} opening={opening} />}
+          {() => <StepScreen step={step} form={form} save={save} />}
         </Steps.Screen>
       ))}
     </Steps.Navigator>

@@ -1,31 +1,12 @@
-import { Button } from '@kit/Button';
 import { Text } from '@kit/Text';
 import { WeekEditor } from '@shop/hours/WeekEditor';
 import { IdentityFields, PlaceFields } from '@shop/StoreForm';
 import { useWords } from '../../src/i18n/useWords';
-import { useAppDispatch } from '../../src/state/hooks';
-import { signedOut } from '../../src/state/session';
 import { useMapSetting } from '../../src/state/useMapSetting';
 import { fieldErrorsOf } from '../../utils/failure.js';
 import { weekOf } from '../../utils/forms/setupForm.js';
 
 /** @typedef {{ form: import('@shop/forms/useForm').Form<import('../../utils/forms/setupForm.js').SetupValues> }} Props */
-
-/** @param {Props} props */
-function Identity({ form }) {
-  const { t } = useWords();
-  const dispatch = useAppDispatch();
-  return (
-    <>
-      <IdentityFields form={form} />
-      <Button
-        kind="quiet"
-        label={t('more.signOut')}
-        onPress={() => dispatch(signedOut({ expired: false }))}
-      />
-    </>
-  );
-}
 
 /** @param {Props} props */
 function Place({ form }) {
@@ -57,4 +38,4 @@ function Hours({ form }) {
   );
 }
 
-export const STEP_FIELDS = { identity: Identity, place: Place, hours: Hours };
+export const STEP_FIELDS = { identity: IdentityFields, place: Place, hours: Hours };

@@ -15,12 +15,36 @@ const config = {
 };
 
 /** @template {keyof Routes & string} Name @param {Name} name @param {Routes[Name]} params */
-const linkTo = (name, params) => PREFIX + getPathFromState({ routes: [{ name, params }] }, config).slice(1);
+const pathTo = (name, params) => getPathFromState({ routes: [{ name, params }] }, config).slice(1);
 
-/** One order opens; a burst of them opens the list. @param {import('../platform/push').PushData | undefined} push */
-function linkOf(push) {
-  if (push?.type !== 'new_order' || typeof push.orderId !== 'string') return null;
-  return Number(push.count) > 1 ? PREFIX + TABS.Orders.path : linkTo('OrderDetail', { id: push.orderId });
+/**
+ * What a navigator needs to follow taps on notifications, the one that started the app too.
+ * @param {object} paths
+ * @param {string[]} paths.types The pushes that it follows.
+ * @param {(id: string) => string} paths.one Where a push about one order leads.
+ * @param {string} paths.several Where a push about a burst of them leads.
+ * @param {() => Promise<string | null | undefined>} [paths.otherwise] Where to start without a push.
+ */
+export function followingPushes({ types, one, several, otherwise }) {
+  /** @param {import('../platform/push').PushData | undefined} push */
+  function pathOf(push) {
+    if (!types.includes(String(push?.type)) || typeof push?.orderId !== 'string') return null;
+    return Number(push.count) > 1 ? several : one(push.orderId);
+  }
+
+  return {
+    prefixes: [PREFIX],
+    async getInitialURL() {
+      const [push, other] = await Promise.all([takeLaunchPush(), otherwise?.()]).catch(() => []);
+      const path = pathOf(push) ?? other;
+      return path ? PREFIX + path : null;
+    },
+    subscribe: (/** @type {(url: string) => void} */ open) =>
+      watchPushTaps((push) => {
+        const path = pathOf(push);
+        if (path) open(PREFIX + path);
+      }),
+  };
 }
 
 /**
@@ -28,15 +52,14 @@ function linkOf(push) {
  * @type {import('@react-navigation/native').LinkingOptions<Routes>}
  */
 export const linking = {
-  prefixes: [PREFIX],
   config,
-  async getInitialURL() {
-    const [push, draft] = await Promise.all([takeLaunchPush(), interruptedDraft()]).catch(() => []);
-    return linkOf(push) ?? (draft && linkTo('ProductEdit', draft.product && { id: draft.product.id }));
-  },
-  subscribe: (open) =>
-    watchPushTaps((push) => {
-      const link = linkOf(push);
-      if (link) open(link);
-    }),
+  ...followingPushes({
+    types: ['new_order', 'delivery_failed'],
+    one: (id) => pathTo('OrderDetail', { id }),
+    several: TABS.Orders.path,
+    async otherwise() {
+      const draft = await interruptedDraft();
+      return draft && pathTo('ProductEdit', draft.product && { id: draft.product.id });
+    },
+  }),
 };

@@ -23,7 +23,7 @@ async function askForToken(channelName) {
   });
   // A channel cannot be changed once made, and this one, from release 0.1, never vibrated.
   await Notifications.deleteNotificationChannelAsync('orders');
-  // The token is worth having even after a refusal: the owner may allow notifications in the settings.
+  // The token is worth having even after a refusal: notifications may be allowed later, in the settings.
   await askPermission();
   return (await Notifications.getDevicePushTokenAsync()).data;
 }

@@ -1,4 +1,4 @@
-// The server pushes to Android alone. Elsewhere the banner and the badge announce new orders.
+// The server pushes to Android alone. Elsewhere the banner and the badge tell the news.
 
 /** @type {boolean} */
 export const GETS_PUSH = false;

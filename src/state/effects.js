@@ -4,6 +4,7 @@ import { TAGS, api } from './requests/api';
 import { fellBehind } from './connection';
 import { sendLanguage } from './language';
 import { courierEffects } from './cache/courierCache';
+import { deliveryEffects } from './cache/deliveryCache';
 import { newer, overReplies } from './cache/listCache';
 import { storeChanged } from './news';
 import { orderEffects } from './cache/orderCache';
@@ -40,7 +41,14 @@ function accountEffects(on) {
 export function effects() {
   const { startListening, middleware } = createListenerMiddleware();
   const on = /** @type {On} */ (startListening);
-  for (const subject of [accountEffects, orderEffects, productEffects, termsEffects, courierEffects])
+  for (const subject of [
+    accountEffects,
+    orderEffects,
+    productEffects,
+    termsEffects,
+    courierEffects,
+    deliveryEffects,
+  ])
     subject(on);
 
   on({

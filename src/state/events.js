@@ -4,11 +4,32 @@ import { serverNow } from '../platform/clock';
 import { watchNetwork } from '../platform/network';
 import { fellBehind, linkDoubted, synced } from './connection';
 import { listen } from './listen';
-import { couriersChanged, ordersChanged, productsChanged, storeChanged, termsChanged } from './news';
+import {
+  couriersChanged,
+  deliveriesChanged,
+  ordersChanged,
+  productsChanged,
+  storeChanged,
+  termsChanged,
+} from './news';
 import { openSocket } from './socket';
 
 /** In a rush, events are drawn together at this pace. */
 const BATCH_MS = 100;
+
+/**
+ * A delivery can be taken away and given back within one batch, so the last word on each stands.
+ * @param {import('../../utils/types.js').DeliveryEvent[]} events
+ */
+function lastWords(events) {
+  const byId = new Map(
+    events.map((event) => ('delivery' in event ? [event.delivery.id, event.delivery] : [event.id, null])),
+  );
+  return {
+    changed: [...byId.values()].filter((delivery) => delivery !== null),
+    removedIds: [...byId.keys()].filter((id) => byId.get(id) === null),
+  };
+}
 
 /**
  * Turns the server's events into news. Gives the function that stops it.
@@ -24,7 +45,11 @@ export function hearEvents({ dispatch, getState }, token) {
     const events = batch.splice(0);
     const orders = events.flatMap((event) => ('order' in event ? [event.order] : []));
     const catalogue = events.filter((event) => event.type === 'products.changed');
+    const round = events.filter(
+      (event) => event.type === 'delivery.updated' || event.type === 'delivery.removed',
+    );
     if (orders.length > 0) dispatch(ordersChanged(orders));
+    if (round.length > 0) dispatch(deliveriesChanged(lastWords(round)));
     if (catalogue.length === 0) return;
     const products = catalogue.flatMap((event) => event.products);
     dispatch(productsChanged({ products, deletedIds: catalogue.flatMap((event) => event.deletedIds) }));

@@ -42,7 +42,7 @@ function serve(store, { token, profile: { id, role } }) {
     holdKeptQueries(store, role),
     keepOfflineCopy(store, id, role),
     hearEvents(store, token),
-    offerPushToken(store),
+    offerPushToken(store, role),
     keepTrayClear(),
   ];
 }

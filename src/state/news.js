@@ -2,13 +2,16 @@
 import { createAction } from '@reduxjs/toolkit';
 
 /** @import { ActionCreatorWithPayload as Creator } from '@reduxjs/toolkit' */
-/** @import { Order, Product, Store } from '../../utils/types.js' */
+/** @import { Delivery, Order, Product, Store } from '../../utils/types.js' */
 
 /** @type {Creator<Order[]>} */
 export const ordersChanged = createAction('news/ordersChanged');
 
 /** @type {Creator<{ products: Product[], deletedIds: string[] }>} */
 export const productsChanged = createAction('news/productsChanged');
+
+/** @type {Creator<{ changed: Delivery[], removedIds: string[] }>} */
+export const deliveriesChanged = createAction('news/deliveriesChanged');
 
 export const couriersChanged = createAction('news/couriersChanged');
 

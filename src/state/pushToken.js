@@ -4,11 +4,14 @@ import { accountApi } from './requests/accountApi';
 import { fellBehind } from './connection';
 import { listen } from './listen';
 
+const CHANNEL_NAMES = /** @type {const} */ ({ owner: 'orders.pushChannel', courier: 'deliveries.title' });
+
 /**
  * Gives the server this phone's push token, trying again at each connection until it has it. Gives the function that stops it.
  * @param {import('./store').AppStore} store
+ * @param {import('../../utils/types.js').Role} role
  */
-export function offerPushToken({ dispatch }) {
+export function offerPushToken({ dispatch }, role) {
   let stopWatching = () => {};
   /** @type {string | undefined} */
   let registered;
@@ -25,7 +28,7 @@ export function offerPushToken({ dispatch }) {
       actionCreator: fellBehind,
       effect() {
         stopWatching();
-        stopWatching = watchPushToken(i18n.t('orders.pushChannel'), register);
+        stopWatching = watchPushToken(i18n.t(CHANNEL_NAMES[role]), register);
       },
     }),
   );

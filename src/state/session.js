@@ -9,7 +9,7 @@ export const session = createSlice({
     /** Whether the device's storage has been read. */
     started: false,
     account: /** @type {Account | null} */ (null),
-    /** The server, not the owner, ended the last session. */
+    /** The server, not the user, ended the last session. */
     expired: false,
   },
   reducers: {
@@ -24,6 +24,9 @@ export const session = createSlice({
     storeOpened(state, /** @type {PayloadAction<string>} */ { payload }) {
       if (state.account) Object.assign(state.account.profile, { role: 'owner', storeId: payload });
     },
+    profileChanged(state, /** @type {PayloadAction<Account['profile']>} */ { payload }) {
+      if (state.account?.profile.id === payload.id) Object.assign(state.account.profile, payload);
+    },
     signedOut(state, /** @type {PayloadAction<{ expired: boolean }>} */ { payload }) {
       state.account = null;
       state.expired = payload.expired;
@@ -31,4 +34,4 @@ export const session = createSlice({
   },
 });
 
-export const { started, signedIn, storeOpened, signedOut } = session.actions;
+export const { started, signedIn, storeOpened, profileChanged, signedOut } = session.actions;

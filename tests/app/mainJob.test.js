@@ -18,6 +18,7 @@ test('a new owner signs up, adds a product, and takes an order from arrival to h
   await tap('Create an account');
   await fill({ 'Your name': 'Owner', Email: email, Password: PASSWORD });
   await tap('Create my account');
+  await tap(/^Owner/);
   await fill({ 'Store name': 'Hanout', Phone: '06 00 00 00 09' });
   fireEvent(screen.UNSAFE_getByType(PickerSelect), 'valueChange', 'grocery');
   await tap('Next');

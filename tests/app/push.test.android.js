@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
+import { keychain } from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { PUSH_CHANNEL } from '../../utils/choices.js';
 import { line } from '../support/client.js';
@@ -77,6 +78,52 @@ test('a push for a burst of orders opens the list', async () => {
   launch();
   await see('#1');
   expect(screen.queryByText('Order #1')).toBeNull();
+});
+
+test('a tap on a failed delivery opens its order', async () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(
+    tapOn(await ownerWithOrder(), { type: 'delivery_failed' }),
+  );
+  launch();
+  expect(await see('Order #1')).toHaveLength(1);
+});
+
+test("a courier's phone is registered, and each of their pushes opens its delivery", async () => {
+  const owner = await signedInOwner();
+  const courier = await owner.hireCourier();
+  keychain.set('account.session', JSON.stringify(courier.account));
+  const lines = [line(await owner.addProduct())];
+  const orders = [];
+  for (let count = 0; count < 3; count += 1) orders.push(await owner.dispatch(lines, courier));
+  await owner.assign(orders[2], null);
+  const registered = [];
+  axios.interceptors.response.use((reply) => {
+    if (reply.config.url.endsWith('/device')) registered.push(reply.status);
+    return reply;
+  });
+
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(
+    tapOn(orders[0], { type: 'courier_assigned' }),
+  );
+  launch();
+  await see('Delivery #1');
+  await waitFor(() => expect(registered).toEqual([204]));
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+    PUSH_CHANNEL,
+    expect.objectContaining({ name: 'My deliveries' }),
+  );
+  await tap('Back');
+  await see('2 to deliver');
+
+  const tapPush = (...push) =>
+    act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](tapOn(...push)));
+  await tapPush(orders[1], { type: 'delivery_changed' });
+  await see('Delivery #2');
+  await tapPush(orders[2], { type: 'courier_unassigned' });
+  await see('This delivery is no longer yours');
+  await tapPush({ id: 'the newest' }, { type: 'courier_assigned', count: '2' });
+  await see('2 to deliver');
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
 });
 
 test('the tray is cleared at the start, and each time the app comes to the front', async () => {

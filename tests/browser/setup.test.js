@@ -18,7 +18,7 @@ const SHOP = { 'Store name': 'Hanout', Phone: '0600000009' };
 async function newcomer(t, options) {
   const user = await signUp(shared.server.url);
   const account = { token: user.token, profile: await user.get('/profile') };
-  return { user, app: await open(t, { account, ...options }) };
+  return { user, app: await open(t, { account, path: '/setup', ...options }) };
 }
 
 async function toPlace(app) {
@@ -178,7 +178,7 @@ test('a store set up on another device meanwhile is opened, and the owner is tol
   await user.post('/store', STORE);
   await app.tap('Open my store');
   await app.see(/What you typed here was not saved/);
-  await app.tap('Open my store');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Open my store' }).click();
   await app.tab('More');
   await app.see(STORE.name);
 });

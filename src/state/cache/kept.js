@@ -1,6 +1,7 @@
 // The queries that each role keeps fresh, whichever screens are visited. They alone reach the disk.
 import { accountApi } from '../requests/accountApi';
 import { couriersApi } from '../requests/couriersApi';
+import { PAST, ROUND, deliveriesApi } from '../requests/deliveriesApi';
 import { OPEN_ORDERS, ordersApi } from '../requests/ordersApi';
 import { BEST_SELLERS, productsApi } from '../requests/productsApi';
 import { termsApi } from '../requests/termsApi';
@@ -20,6 +21,11 @@ export const KEPT = {
     areas: { endpoint: termsApi.endpoints.areas },
     promotions: { endpoint: termsApi.endpoints.promotions },
     couriers: { endpoint: couriersApi.endpoints.couriers },
+  },
+  courier: {
+    round: { endpoint: deliveriesApi.endpoints.deliveries, arg: ROUND },
+    pastDeliveries: { endpoint: deliveriesApi.endpoints.deliveries, arg: PAST },
+    courierStores: { endpoint: deliveriesApi.endpoints.courierStores },
   },
 };
 

@@ -6,6 +6,9 @@ import { itemsOf } from './pages';
 /** @import { ApiState, Pages, Thunk } from '../requests/api' */
 /** @typedef {{ id: string, version: number }} Row */
 
+/** A larger backlog would not fit the offline copy. */
+const MOST_PAGES = 5;
+
 /**
  * Which rows a list holds, and in what order. Without `compare`, only the server knows the order.
  * @template Item
@@ -66,7 +69,7 @@ export function placeRows(list, { passes, compare = asListed(list) }, changed) {
  * @template Filter
  * @param {object} subject
  * @param {{ name: string, select: (filter: Filter) => (state: ApiState) => { data?: Pages<Item> } }} subject.list
- * @param {{ name: string, select: (id: string) => (state: ApiState) => { data?: Item } }} subject.detail
+ * @param {{ name: string, select: (id: string) => (state: ApiState) => { data?: Item | null } }} subject.detail
  * @param {(filter: Filter) => ListRules<Item>} subject.rulesOf
  */
 export function listCache({ list, detail, rulesOf }) {
@@ -91,29 +94,32 @@ export function listCache({ list, detail, rulesOf }) {
     ]);
   });
 
-  /** @param {Item[]} rows @param {string[]} deletedIds @returns {Thunk} */
-  const writeNow = (rows, deletedIds) => (dispatch, getState) => {
-    const known = newest(getState());
-    /** @type {Map<string, Item | null>} */
-    const changed = new Map();
-    // A cached copy that is as new stays, so that its row is not drawn again.
-    for (const [id, row] of newestById(rows)) changed.set(id, newer(known.get(id), row));
-    for (const id of deletedIds) changed.set(id, null);
+  /** @param {Item[]} rows @param {string[]} [deletedIds] @returns {Thunk} */
+  const writeNow =
+    (rows, deletedIds = []) =>
+    (dispatch, getState) => {
+      const known = newest(getState());
+      /** @type {Map<string, Item | null>} */
+      const changed = new Map();
+      // A cached copy that is as new stays, so that its row is not drawn again.
+      for (const [id, row] of newestById(rows)) changed.set(id, newer(known.get(id), row));
+      for (const id of deletedIds) changed.set(id, null);
 
-    for (const { filter, data } of lists(getState())) {
-      const placed = placeRows(data, rulesOf(filter), changed);
-      if (placed !== data) dispatch(update(list.name, filter, () => placed));
-    }
-    for (const id of cachedArgs(getState(), detail.name)) {
-      const row = changed.get(id);
-      if (row) dispatch(update(detail.name, id, () => row));
-    }
-  };
+      for (const { filter, data } of lists(getState())) {
+        const placed = placeRows(data, rulesOf(filter), changed);
+        if (placed !== data) dispatch(update(list.name, filter, () => placed));
+      }
+      for (const id of cachedArgs(getState(), detail.name)) {
+        const row = changed.get(id);
+        if (row) dispatch(update(detail.name, id, () => row));
+      }
+    };
 
   return {
     newest,
+    writeNow,
     /** @param {Item[]} rows @param {string[]} [deletedIds] */
-    write: (rows, deletedIds = []) => overReplies([list.name, detail.name], writeNow(rows, deletedIds)),
+    write: (rows, deletedIds) => overReplies([list.name, detail.name], writeNow(rows, deletedIds)),
   };
 }
 
@@ -129,3 +135,21 @@ export const overReplies = (endpointNames, write) => (dispatch) => {
     if (endpointNames.includes(query.queryCacheKey.split('(')[0])) query.then(() => dispatch(write));
   }
 };
+
+/**
+ * Fetches the next pages of a list by itself, where all of it must open offline.
+ * @param {import('../effects').On} on
+ * @param {{ matchFulfilled: (action: any) => action is any, initiate: Function }} list
+ * @param {(filter: any) => boolean | undefined} isWanted
+ */
+export const fetchWholeList = (on, list, isWanted) =>
+  on({
+    matcher: list.matchFulfilled,
+    async effect({ payload: { pages }, meta }, { dispatch, delay }) {
+      const filter = meta.arg.originalArgs;
+      if (!isWanted(filter) || !pages.at(-1)?.nextCursor || pages.length >= MOST_PAGES) return;
+      // Until this turn ends the query counts as running, and another would be dropped.
+      await delay(0);
+      dispatch(list.initiate(filter, { direction: 'forward', subscribe: false }));
+    },
+  });

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isAnyOf } from '@reduxjs/toolkit';
 import takeWhile from 'lodash/takeWhile';
 import throttle from 'lodash/throttle';
 import { api } from '../requests/api';
@@ -6,6 +7,8 @@ import { synced } from '../connection';
 import { FIRST_COPY, upgraded } from './firstOfflineCopy';
 import { KEPT } from './kept';
 import { changes, listen } from '../listen';
+import { deliveriesChanged } from '../news';
+import { deliveriesApi } from '../requests/deliveriesApi';
 
 /** @import { AppDispatch, AppStore } from '../store' */
 
@@ -88,6 +91,9 @@ export function keepOfflineCopy({ dispatch, getState }, ownerId, role) {
   const stops = [changes((state) => state.api.queries), changes((state) => state.connection.syncedAt)].map(
     (predicate) => dispatch(listen({ predicate, effect: () => void save() })),
   );
+  // A phone that is pocketed stops its timers, and a customer must leave the disk with their delivery.
+  const endsDelivery = isAnyOf(deliveriesChanged, deliveriesApi.endpoints.actOnDelivery.matchFulfilled);
+  stops.push(dispatch(listen({ matcher: endsDelivery, effect: () => save.flush() })));
 
   return () => {
     keeping = false;

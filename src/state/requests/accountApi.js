@@ -13,6 +13,9 @@ export const accountApi = api.injectEndpoints({
     /** @type {Mutation<Account, SignInInput>} */
     signIn: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/sign-in', data }) }),
 
+    /** @type {Query<Profile, void>} */
+    profile: build.query({ query: () => ({ url: '/profile' }), keepUnusedDataFor: 0 }),
+
     /** @type {Mutation<Profile, Locale>} */
     setLocale: build.mutation({
       query: (locale) => ({ method: 'PATCH', url: '/profile', data: { locale } }),

@@ -6,6 +6,7 @@ import { AREA_JOBS } from './jobs/areas.js';
 import { COURIER_JOBS } from './jobs/couriers.js';
 import { DELIVERY_JOBS } from './jobs/deliveries.js';
 import { HOURS_JOBS } from './jobs/hours.js';
+import { DISPATCH_JOBS } from './jobs/orders.js';
 import { PROMOTION_JOBS } from './jobs/promotions.js';
 import { STORE_JOBS } from './jobs/store.js';
 
@@ -20,6 +21,7 @@ import { STORE_JOBS } from './jobs/store.js';
  * creates    The job makes something new, which no other device can have changed.
  * once       It can be done only once, so it never replaces another device's change.
  * entry      The job comes before the day's work: its screen has no Back.
+ * next       Opens another screen after Back, and gives a field of it. An owner's jobs need none.
  */
 
 const onOrder = (action, before, taps, states, saved) => ({
@@ -82,7 +84,7 @@ export const JOBS = {
     fillIn: (app, { email }) => app.fill({ 'Your name': 'Owner', Email: email, Password: PASSWORD }),
     taps: ['Create my account'],
     states: [401, 200],
-    saved: 'Set up your store',
+    saved: 'How will you use the app?',
     unsaved: /^The server cannot be reached/,
   },
 
@@ -91,6 +93,7 @@ export const JOBS = {
   ...AREA_JOBS,
   ...DELIVERY_JOBS,
   ...COURIER_JOBS,
+  ...DISPATCH_JOBS,
   ...PROMOTION_JOBS,
 
   'A new product': {

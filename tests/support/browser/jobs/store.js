@@ -1,10 +1,16 @@
 import { textsIn } from '../../../../src/i18n/texts/index.js';
 import { signUp } from '../../client.js';
 
-/** Goes through Store setup in the app's language, and stops on the last step, before "Open my store". */
+/**
+ * Goes through Store setup in the app's language, from the choice of role or from its first step. It stops on the
+ * last step, before "Open my store".
+ */
 export async function fillStoreSetup(app, fields) {
   const { name = 'Hanout', businessType = 'grocery', phone = '0600000009', address = 'Fès' } = fields ?? {};
-  const { store } = textsIn(fields?.locale ?? 'en');
+  const { role, store } = textsIn(fields?.locale ?? 'en');
+  const asOwner = app.button(new RegExp(`^${role.names.owner}`));
+  await asOwner.or(app.field(store.name)).first().waitFor();
+  if (await asOwner.isVisible()) await asOwner.click();
   await app.fill({ [store.name]: name, [store.phone]: phone });
   await app.field(store.businessType).selectOption(store.types[businessType]);
   await app.tap(store.next);

@@ -15,7 +15,13 @@ function Waiting(props) {
   );
 }
 
-const { Downloaded } = downloaded(async () => (await import('./setup/StoreSetup')).StoreSetup, Waiting);
-
-/** An owner sees it once, so its code stays out of the first download. */
-export const StoreSetupScreen = () => <Downloaded online={useOnline()} />;
+/**
+ * For what an account sees once, or only in one role: its code stays out of the first download.
+ * @param {Parameters<typeof downloaded>[0]} fetchCode
+ */
+export function onDemand(fetchCode) {
+  const { Downloaded } = downloaded(fetchCode, Waiting);
+  return function OnDemand() {
+    return <Downloaded online={useOnline()} />;
+  };
+}

@@ -1,0 +1,26 @@
+import { Button, IconButton } from '@kit/Button';
+import { useWords } from '../../i18n/useWords';
+import { call } from '../../platform/dial';
+import { openDirections } from '../../platform/directions';
+
+/** @param {{ name: string, phone: string }} props */
+export function CallButton({ name, phone }) {
+  const { t } = useWords();
+  return (
+    <IconButton filled icon="phone" label={t('deliveries.call', { name })} onPress={() => call(phone)} />
+  );
+}
+
+/** @param {{ to: import('../../platform/directions').Destination, label?: string }} props */
+export function DirectionsButton({ to, label }) {
+  const { t } = useWords();
+  return (
+    <Button
+      kind="secondary"
+      small
+      icon="navigation"
+      label={label ?? t('deliveries.directions')}
+      onPress={() => openDirections(to)}
+    />
+  );
+}

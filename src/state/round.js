@@ -1,0 +1,54 @@
+// What a courier's screens read.
+import sumBy from 'lodash/sumBy';
+import { useMemo } from 'react';
+import { deliveryCache } from './cache/deliveryCache';
+import { itemsOf } from './cache/pages';
+import { useAppSelector } from './hooks';
+import { AS_KEPT, failureIn } from './requests/api';
+import {
+  useCourierStoresQuery,
+  useDeliveriesInfiniteQuery,
+  useDeliveryQuery,
+} from './requests/deliveriesApi';
+
+/** @param {import('./requests/deliveriesApi').DeliveryFilter} filter One that is kept. */
+export function useDeliveries(filter) {
+  const query = useDeliveriesInfiniteQuery(filter, AS_KEPT);
+  const { data, hasNextPage } = query;
+  return {
+    items: useMemo(() => itemsOf(data), [data]),
+    outdated: false,
+    complete: data !== undefined && !hasNextPage,
+    hasMore: hasNextPage,
+    fetching: query.isFetching,
+    failure: failureIn(query),
+    fetchMore: query.fetchNextPage,
+    refetch: query.refetch,
+  };
+}
+
+/** Nothing once it has been taken away. The caller draws again only when this delivery changes. @param {string} id */
+export const useKnownDelivery = (id) => useAppSelector((state) => deliveryCache.newest(state).get(id));
+
+/** @param {string} id */
+export function useDelivery(id) {
+  const query = useDeliveryQuery(id);
+  const failure = failureIn(query);
+  return {
+    delivery: useKnownDelivery(id),
+    takenAway: query.currentData === null || failure?.code === 'not_found',
+    failure,
+    refetch: query.refetch,
+  };
+}
+
+export function useCourierStores() {
+  const query = useCourierStoresQuery(undefined, AS_KEPT);
+  const stores = query.data?.items;
+  return {
+    stores,
+    cashHeld: stores && sumBy(stores, 'cashHeld'),
+    failure: failureIn(query),
+    refetch: query.refetch,
+  };
+}
