@@ -7,7 +7,8 @@ import { useStoreQuery } from './requests/accountApi';
 import { AS_KEPT, failureIn } from './requests/api';
 import { useCouriersQuery } from './requests/couriersApi';
 import { useAppSelector } from './hooks';
-import { MOST_OPEN_PAGES, orderCache, orderRules } from './cache/orderCache';
+import { MOST_PAGES } from './cache/listCache';
+import { orderCache, orderRules } from './cache/orderCache';
 import {
   OPEN_ORDERS,
   ordersApi,
@@ -110,16 +111,18 @@ export function useOrders({ status, q }, options) {
 export const useHasNoOrders = () =>
   useAppSelector((state) => selectAllOrders(state).data?.pages[0].items.length === 0);
 
+const OPEN_RULES = orderRules(OPEN_ORDERS);
+
 /** The open orders, and how many there are in each stage. */
 export function useOpenOrders() {
   const query = useOrdersInfiniteQuery(OPEN_ORDERS, AS_KEPT);
-  const list = useList(query);
+  const list = useList(query, selectKeptOrders, OPEN_RULES);
   const { items, complete } = list;
   const counted = useMemo(() => countBy(items, 'status'), [items]);
   const told = useNewOrdersQuery(undefined, { ...AS_KEPT, skip: complete }).data?.openCounts;
   return {
     ...list,
-    isCutShort: list.hasMore && (query.data?.pages.length ?? 0) >= MOST_OPEN_PAGES,
+    isCutShort: list.hasMore && (query.data?.pages.length ?? 0) >= MOST_PAGES,
     counts: /** @type {Partial<Record<OrderStatus, number>> | undefined} */ (complete ? counted : told),
   };
 }

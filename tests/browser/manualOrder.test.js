@@ -26,7 +26,8 @@ test('a walk-in sale takes four taps and one write', async (t) => {
   await app.page.getByRole('dialog').getByText('20.00 DH').waitFor();
   await app.tap('Confirm');
 
-  await app.button(/^#1 Walk-in customer 20\.00\sDH.*Delivered$/).waitFor();
+  await app.choose('All');
+  await app.button(/^#1 Walk-in customer 20\.00\sDH.*Delivered/).waitFor();
   const [{ fulfilment, paymentMethod, customer }] = await owner.all('/orders');
   assert.deepEqual(
     [fulfilment, paymentMethod, customer, await owner.stockOf(tea)],
@@ -51,7 +52,7 @@ test('a known phone is the known customer', async (t) => {
   assert.equal((await owner.all('/orders')).length, 1);
   await app.tap('Save');
   await app.tap('Save under that name');
-  await app.button(/^#2 Client Essai 60\.00\sDH.*Accepted$/).waitFor();
+  await app.button(/^#2 Client Essai 60\.00\sDH.*Accepted/).waitFor();
   const [{ paymentMethod }] = await owner.all('/orders');
   assert.deepEqual([paymentMethod, (await owner.all('/customers')).length], ['card_on_delivery', 1]);
 });

@@ -19,7 +19,7 @@ test('the last lists and their orders open after a restart with no connection', 
   await app.page.reload();
   await app.see(/^Last synced/);
   assert.ok(await app.button('New order').isDisabled());
-  await app.choose('New');
+  await app.choose('New 1');
   await app.tap(/Client Essai/);
   await app.see('3 ×');
   await app.tap('Back');
@@ -171,7 +171,7 @@ test('every open order opens offline, however many sales came after it', async (
   await app.cut();
   await app.page.reload();
   await app.see(/^Offline/);
-  await app.choose('New');
+  await app.choose('New 1');
   await app.tap(/Client Essai/);
   await app.see('3 ×');
 });
@@ -272,6 +272,7 @@ test('the offline copy of very large orders is cut to fit, and the list says tha
 
   await app.page.route('**/api/**', (route) => route.abort());
   await app.page.reload();
+  await app.choose('All');
   await app.see('#20');
   await app.see('The rest will load when the connection is back.');
 });

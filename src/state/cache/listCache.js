@@ -7,7 +7,7 @@ import { itemsOf } from './pages';
 /** @typedef {{ id: string, version: number }} Row */
 
 /** A larger backlog would not fit the offline copy. */
-const MOST_PAGES = 5;
+export const MOST_PAGES = 5;
 
 /**
  * Which rows a list holds, and in what order. Without `compare`, only the server knows the order.

@@ -4,7 +4,7 @@ import { isOpen, listedStatus } from '../../../utils/orderStatus.js';
 import { nameMatcher } from '../../../utils/search.js';
 import { api } from '../requests/api';
 import { startedOffline } from '../arrivals';
-import { listCache } from './listCache';
+import { fetchWholeList, listCache } from './listCache';
 import { ordersChanged } from '../news';
 import { OPEN_ORDERS, ordersApi } from '../requests/ordersApi';
 
@@ -12,8 +12,6 @@ import { OPEN_ORDERS, ordersApi } from '../requests/ordersApi';
 
 /** In a rush of orders, the badge's count is fetched at this pace. */
 const RECOUNT_MS = 500;
-/** The rest of a larger backlog is fetched when the owner asks for it. */
-export const MOST_OPEN_PAGES = 5;
 
 /** @param {string} query @returns {(order: Order) => boolean} */
 function orderMatcher(query) {
@@ -77,14 +75,5 @@ export function orderEffects(on) {
   });
 
   // The queue sorts all open orders, and all of them must open offline.
-  on({
-    matcher: orders.matchFulfilled,
-    async effect({ payload: { pages }, meta }, { dispatch, delay }) {
-      const filter = meta.arg.originalArgs;
-      if (!filter.open || !pages.at(-1)?.nextCursor || pages.length >= MOST_OPEN_PAGES) return;
-      // Until this turn ends the query counts as running, and another would be dropped.
-      await delay(0);
-      dispatch(orders.initiate(filter, { direction: 'forward', subscribe: false }));
-    },
-  });
+  fetchWholeList(on, orders, ({ open }) => open);
 }
