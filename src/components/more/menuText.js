@@ -9,6 +9,12 @@ export const areasText = ({ t }, areas) =>
     ? t('more.noAreas')
     : t('more.activeAreas', { count: areas.filter(({ active }) => active).length });
 
+/** @param {Words} words @param {import('../../../utils/types.js').Courier[]} couriers */
+export const couriersText = ({ t }, couriers) =>
+  couriers.length === 0
+    ? t('more.noCouriers')
+    : t('more.activeCouriers', { count: couriers.filter(({ active }) => active).length });
+
 /** @param {Words} words @param {import('../../../utils/promotionState.js').Standing[]} standings */
 export function runningText(words, standings) {
   const { t } = words;

@@ -1,91 +1,24 @@
-import { useState } from 'react';
 import { Awning } from '@kit/frame/Awning';
-import { Button } from '@kit/Button';
-import { Divider } from '@kit/Card';
-import { useConfirm } from '@kit/overlays/Confirm';
-import { Dialog } from '@kit/overlays/Dialog';
 import { Header } from '@kit/frame/Header';
-import { MenuRow } from '@kit/ListRow';
 import { Page } from '@kit/frame/Page';
 import { Screen } from '@kit/frame/Screen';
 import { Row } from '@kit/Stack';
 import { StarShape } from '@kit/Star';
-import { LanguageChoice } from '@shop/LanguageChoice';
 import { MenuGroup } from '@shop/more/MenuGroup';
-import { areasText, runningText } from '@shop/more/menuText';
+import { areasText, couriersText, runningText } from '@shop/more/menuText';
 import { MenuTile } from '@shop/more/MenuTile';
 import { useStandings } from '@shop/promotions/useStandings';
 import { useServerClock } from '@shop/slots/useServerClock';
-import { LANGUAGE_NAMES } from '../../i18n';
 import { openingText } from '../../i18n/hours';
 import { useWords } from '../../i18n/useWords';
-import { useAppDispatch, useProfile } from '../../state/hooks';
-import { chooseLanguage } from '../../state/language';
-import { signedOut } from '../../state/session';
-import { useAreas, usePromotions, useStore } from '../../state/views';
+import { useAreas, useCouriers, usePromotions, useStore } from '../../state/views';
+import { AccountGroup, LanguageRow } from '../SettingsRows';
 
 const SIGN = (
   <StarShape size={28} color="onHeader">
     <StarShape size={16} color="header" />
   </StarShape>
 );
-
-function Language() {
-  const { t, format } = useWords();
-  const dispatch = useAppDispatch();
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
-  return (
-    <>
-      <MenuRow
-        icon="globe"
-        label={t('common.language')}
-        value={LANGUAGE_NAMES[format.locale]}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <Dialog
-          title={t('common.language')}
-          onClose={close}
-          actions={<Button kind="quiet" label={t('common.close')} onPress={close} />}
-        >
-          <LanguageChoice
-            onChoose={(locale) => {
-              close();
-              dispatch(chooseLanguage(locale));
-            }}
-          />
-        </Dialog>
-      )}
-    </>
-  );
-}
-
-function Account() {
-  const { t } = useWords();
-  const confirm = useConfirm();
-  const dispatch = useAppDispatch();
-  const profile = useProfile();
-
-  async function signOut() {
-    const question = {
-      title: t('more.signOutTitle'),
-      message: t('more.signOutMessage'),
-      yes: t('more.signOut'),
-      no: t('common.cancel'),
-      danger: true,
-    };
-    if (await confirm(question)) dispatch(signedOut({ expired: false }));
-  }
-
-  return (
-    <MenuGroup rows title={t('more.account')}>
-      {profile && <MenuRow icon="user" label={profile.displayName} value={profile.email} />}
-      <Divider />
-      <MenuRow danger icon="log-out" label={t('more.signOut')} onPress={signOut} />
-    </MenuGroup>
-  );
-}
 
 /** @param {import('../routes').TabProps} props */
 export function MoreScreen({ navigation }) {
@@ -94,6 +27,7 @@ export function MoreScreen({ navigation }) {
   const now = useServerClock();
   const { store } = useStore();
   const { areas } = useAreas();
+  const { couriers } = useCouriers();
   const standings = useStandings(usePromotions().promotions, areas);
 
   return (
@@ -120,13 +54,25 @@ export function MoreScreen({ navigation }) {
           </Row>
         </MenuGroup>
         <MenuGroup title={t('more.delivery')}>
-          <MenuTile
-            icon="map"
-            tone="teal"
-            label={t('more.areas')}
-            state={areas && areasText(words, areas)}
-            onPress={() => navigation.navigate('Areas')}
-          />
+          <Row even wrap>
+            {' '}
+            <MenuTile
+              half
+              icon="map"
+              tone="teal"
+              label={t('more.areas')}
+              state={areas && areasText(words, areas)}
+              onPress={() => navigation.navigate('Areas')}
+            />
+            <MenuTile
+              half
+              icon="truck"
+              tone="plum"
+              label={t('couriers.title')}
+              state={couriers && couriersText(words, couriers)}
+              onPress={() => navigation.navigate('Couriers')}
+            />
+          </Row>
           <MenuTile
             icon="percent"
             tone="clay"
@@ -136,9 +82,9 @@ export function MoreScreen({ navigation }) {
           />
         </MenuGroup>
         <MenuGroup rows title={t('more.settings')}>
-          <Language />
+          <LanguageRow />
         </MenuGroup>
-        <Account />
+        <AccountGroup signOutMessage={t('more.signOutMessage')} />
       </Page>
     </Screen>
   );

@@ -2,11 +2,12 @@ import { isOpen } from '../../../utils/orderStatus.js';
 import { failuresHeard } from '../arrivals';
 import { couriersChanged, ordersChanged } from '../news';
 import { api } from '../requests/api';
+import { couriersApi } from '../requests/couriersApi';
 import { ordersApi } from '../requests/ordersApi';
 import { orderCache } from './orderCache';
 import { itemsOf } from './pages';
 
-/** @import { Order } from '../../../utils/types.js' */
+/** @import { Courier, Order } from '../../../utils/types.js' */
 
 /**
  * Picks out the deliveries that have failed since this device last saw them, and the announced ones that have closed.
@@ -23,8 +24,38 @@ function hearFailures(orders, { dispatch, getOriginalState }) {
   if (news.length > 0) dispatch(failuresHeard(news));
 }
 
+/** @param {string} id @param {Partial<Courier>} change */
+const amend = (id, change) =>
+  couriersApi.util.updateQueryData('couriers', undefined, ({ items }) => {
+    Object.assign(items.find((courier) => courier.id === id) ?? {}, change);
+  });
+
+/** A reply shows at once, ahead of the list that is read again behind it. @param {import('../effects').On} on */
+function showReplies(on) {
+  const { changeCourier, settleCourier, renewInvite } = couriersApi.endpoints;
+  for (const { matchFulfilled } of [changeCourier, settleCourier]) {
+    on({
+      matcher: matchFulfilled,
+      effect: ({ payload }, { dispatch }) => void dispatch(amend(payload.id, payload)),
+    });
+  }
+  on({
+    matcher: settleCourier.matchRejected,
+    effect({ payload: failure, meta }, { dispatch }) {
+      if (failure?.code === 'amount_changed')
+        dispatch(amend(meta.arg.originalArgs.id, { cashHeld: failure.details.amount }));
+    },
+  });
+  on({
+    matcher: renewInvite.matchFulfilled,
+    effect: ({ payload: live }, { dispatch }) =>
+      void dispatch(couriersApi.util.updateQueryData('invite', undefined, () => ({ live }))),
+  });
+}
+
 /** @param {import('../effects').On} on */
 export function courierEffects(on) {
+  showReplies(on);
   on({
     actionCreator: couriersChanged,
     effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags(['Couriers', 'Invite'])),
