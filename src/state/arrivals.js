@@ -8,18 +8,18 @@ import { signedOut } from './session';
 /** @import { Order } from '../../utils/types.js' */
 /** @import { RootState } from './store' */
 
-const initialState = {
-  /** The new order that the banner announces. */
-  order: /** @type {Order | null} */ (null),
-  /** The highest number among the new orders seen; null until the first look. */
-  highest: /** @type {number | null} */ (null),
-  /** The orders up to this number had come when someone last looked at the queue. */
-  lookedUpTo: 0,
-  /** What couriers could not deliver, until the owner has been told. */
-  undelivered: /** @type {Order[]} */ ([]),
-};
+/**
+ * @typedef {object} Arrivals
+ * @property {Order | null} order The new order that the banner announces.
+ * @property {number | null} highest The highest number among the new orders seen; null until the first look.
+ * @property {number} lookedUpTo The orders up to this number had come when someone last looked at the queue.
+ * @property {Order[]} undelivered What couriers could not deliver, until the owner has been told.
+ */
 
-/** @param {typeof initialState} state @param {Order} order */
+/** @type {Arrivals} */
+const initialState = { order: null, highest: null, lookedUpTo: 0, undelivered: [] };
+
+/** @param {Arrivals} state @param {Order} order */
 function notice(state, order) {
   if (order.status === 'new' && order.number > (state.highest ?? 0)) {
     Object.assign(state, { order, highest: order.number });
@@ -28,7 +28,7 @@ function notice(state, order) {
   }
 }
 
-/** @param {typeof initialState} state @param {string} id */
+/** @param {Arrivals} state @param {string} id */
 function forgetUndelivered(state, id) {
   const place = state.undelivered.findIndex((order) => order.id === id);
   if (place >= 0) state.undelivered.splice(place, 1);
@@ -43,8 +43,8 @@ export const arrivals = createSlice({
     startedOffline(state, /** @type {PayloadAction<number>} */ { payload: highestShown }) {
       state.highest ??= highestShown;
     },
-    /** @param {PayloadAction<Order[]>} action The open orders that have just failed, and the failed that have closed. */
-    failuresHeard(state, { payload }) {
+    /** The open orders that have just failed, and the failed ones that have closed. */
+    failuresHeard(state, /** @type {PayloadAction<Order[]>} */ { payload }) {
       for (const order of payload) {
         forgetUndelivered(state, order.id);
         if (isOpen(order)) state.undelivered.push(order);

@@ -14,6 +14,16 @@ export const readAccount = async () => JSON.parse((await readSecret(SESSION)) ??
 /** @param {Account} account */
 export const keepAccount = (account) => writeSecret(SESSION, JSON.stringify(account));
 
+/** It outlasts a sign-out, and holds nothing but the store's id. */
+const CHECKLIST_HIDDEN = 'device.checklistHidden.';
+
+/** @param {string} storeId */
+export const isChecklistHidden = async (storeId) =>
+  (await AsyncStorage.getItem(CHECKLIST_HIDDEN + storeId)) !== null;
+
+/** @param {string} storeId */
+export const hideChecklist = (storeId) => AsyncStorage.setItem(CHECKLIST_HIDDEN + storeId, 'true');
+
 async function forgetStorage() {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith('account.')));

@@ -6,6 +6,8 @@ import { api, tagged } from './api';
 /** @import { Courier, Invite, Page } from '../../../utils/types.js' */
 /** @import { Keyed, Mutation, Query } from './api' */
 
+/** @template Data @typedef {Promise<{ data: Data } | { error: import('../../../utils/failure.js').Failure }>} Answer */
+
 export const couriersApi = api.injectEndpoints({
   endpoints: (build) => ({
     /**
@@ -13,6 +15,7 @@ export const couriersApi = api.injectEndpoints({
      * @type {Query<{ items: Courier[] }, void>}
      */
     couriers: build.query({
+      /** @returns {Answer<{ items: Courier[] }>} */
       async queryFn(_arg, _api, _options, fetch) {
         const items = [];
         /** @type {string | null} */
@@ -37,6 +40,7 @@ export const couriersApi = api.injectEndpoints({
      * @type {Query<{ live: Invite | null }, void>}
      */
     invite: build.query({
+      /** @returns {Answer<{ live: Invite | null }>} */
       async queryFn(_arg, _api, _options, fetch) {
         const { data = null, error } = await fetch({ url: '/invite' });
         if (error && error.code !== 'not_found') return { error };
