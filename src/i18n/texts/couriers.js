@@ -116,17 +116,17 @@ export const fr = {
   },
   settlement: {
     open: 'Encaisser',
-    title: 'Espèces de {{name}}',
+    title: 'Que verse {{name}}\u00a0?',
     received: 'Montant reçu',
     short: 'Il manque {{amount}}',
     rest: 'Ce qui manque',
     fates: { keep: 'Reste dû', writeOff: 'Passé en perte' },
     keepHint: 'Le livreur vous le doit toujours.',
     writeOffHint: 'Le livreur ne le doit plus. C’est définitif.',
-    save: 'Enregistrer la remise',
+    save: 'Enregistrer le versement',
     saveAndWriteOff: 'Enregistrer, avec la perte',
     nothingLeft: 'Ces espèces ont été enregistrées entre-temps. Il ne reste rien à encaisser.',
-    about: '{{amount}} reçus de {{name}}',
+    about: '{{name}} a versé {{amount}}',
   },
 };
 

@@ -39,7 +39,7 @@ export const fr = {
     hours: 'Horaires',
     delivery: 'Livraison',
     areas: 'Zones',
-    noAreas: 'Tracez où vous livrez',
+    noAreas: 'À tracer',
     activeAreas_one: '{{count}} active',
     activeAreas_many: '{{count}} actives',
     activeAreas_other: '{{count}} actives',

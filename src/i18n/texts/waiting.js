@@ -19,9 +19,9 @@ export const fr = {
 /** @type {import('./index.js').Translation<typeof en>} */
 export const ar = {
   waiting: {
-    pill_zero: 'لا طلب في الانتظار',
-    pill_one: 'طلب واحد في الانتظار',
-    pill_two: 'طلبان في الانتظار',
+    pill_zero: '{{count}} طلب في الانتظار',
+    pill_one: 'طلب في الانتظار ({{count}})',
+    pill_two: 'طلبان في الانتظار ({{count}})',
     pill_few: '{{count}} طلبات في الانتظار',
     pill_many: '{{count}} طلبًا في الانتظار',
     pill_other: '{{count}} طلب في الانتظار',
