@@ -43,7 +43,8 @@ export function OrderBanner({
       style={[styles.banner, { backgroundColor: useColors()[`${tone}Ground`] }]}
     >
       <Tap onPress={onOpen} disabled={disabled} disabledStyle={styles.opaque} style={styles.open}>
-        <Row>
+        {/* In a browser, what a disabled control holds would still catch a tap. */}
+        <Row pointerEvents="none">
           {!narrow && <Icon name={failureReason ? 'alert-triangle' : 'bell'} size={20} color={tone} />}
           <Stack grow>
             <Text size="small" strong color={tone} numberOfLines={narrow ? 2 : 1}>
