@@ -1,10 +1,9 @@
 // A store's list of orders: its filters, its search and its counts.
-import { OPEN_STATUSES } from '../../utils/orderStatus.js';
-import { readOrderSearch } from '../../utils/orderSearch.js';
-import { holds, isFoundBy } from '../db/names.js';
+import { OPEN_STATUSES, isOpenStatus } from '../../utils/orderStatus.js';
 import { IS_OPEN, isListedAs } from '../db/orderStates.js';
 import { readNumberCursor, readPage } from '../http/paging.js';
-import { orderRows, takenIn, toOrder } from './orders.js';
+import { ORDER_COLUMNS, takenIn, toOrder } from './orders.js';
+import { foundBy } from './search.js';
 
 /** @import { OrderPage, OrderStatus } from '../../utils/types.js' */
 /** @import { ShopReader } from '../db/shop.js' */
@@ -29,43 +28,21 @@ async function countOpen(shop) {
  * @returns {Promise<OrderPage>}
  */
 export async function listOrders(shop, { status, open, customerId, q, cursor, limit }) {
-  let query = orderRows(shop).orderBy('number', 'desc');
-  if (status) query = query.where(isListedAs(status));
-  if (open === 'true') query = query.where(IS_OPEN);
-  if (customerId) query = query.where('customer_id', '=', customerId);
-  if (cursor) query = query.where('number', '<', readNumberCursor(cursor));
-  if (q) {
-    const { number, customer } = readOrderSearch(q);
-    query = query.where((eb) =>
-      eb.or([
-        ...(number === undefined ? [] : [eb('number', '=', number)]),
-        ...(customer
-          ? [
-              eb(
-                'customer_id',
-                'in',
-                shop
-                  .selectFrom('customers')
-                  .select('id')
-                  .where(
-                    eb.or([
-                      isFoundBy(customer.name),
-                      ...customer.phoneDigits.map((digits) => holds('phone', digits)),
-                    ]),
-                  ),
-              ),
-            ]
-          : []),
-      ]),
-    );
+  let listed = takenIn(shop);
+  if (status) listed = listed.where(isListedAs(status));
+  if (open === 'true') listed = listed.where(IS_OPEN);
+  if (customerId) listed = listed.where('customer_id', '=', customerId);
+  if (cursor) listed = listed.where('number', '<', readNumberCursor(cursor));
+  const isShort = open === 'true' || Boolean(customerId) || (status !== undefined && isOpenStatus(status));
+
+  /** @param {number} count */
+  async function read(count) {
+    const rows = q ? listed.where(await foundBy(shop, q, { listed, isShort, count })) : listed;
+    return rows.select(ORDER_COLUMNS).orderBy('number', 'desc').limit(count).execute();
   }
 
   const [page, openCounts] = await Promise.all([
-    readPage((count) => query.limit(count).execute(), {
-      limit,
-      toItem: toOrder,
-      toCursor: (row) => Number(row.number),
-    }),
+    readPage(read, { limit, toItem: toOrder, toCursor: (row) => Number(row.number) }),
     countOpen(shop),
   ]);
   return { ...page, newCount: openCounts.new, openCounts };

@@ -31,7 +31,7 @@ export const linesOf = (columns) =>
 const COURIER_NAME = sql`case when fulfilment = 'delivery' and courier_id is not null then
   (select display_name from profiles where profiles.id = courier_id and is_courier = true) end`;
 
-const COLUMNS = /** @type {const} */ ([
+export const ORDER_COLUMNS = /** @type {const} */ ([
   'orders.id',
   'version',
   'number',
@@ -83,7 +83,7 @@ const COLUMNS = /** @type {const} */ ([
 export const takenIn = (shop) => shop.selectFrom('orders').where('number', 'is not', null);
 
 /** @param {ShopReader} shop */
-export const orderRows = (shop) => takenIn(shop).select(COLUMNS);
+const orderRows = (shop) => takenIn(shop).select(ORDER_COLUMNS);
 
 /** @param {import('kysely').InferResult<ReturnType<typeof orderRows>>[number]} row @returns {Order} */
 export const toOrder = (row) => ({

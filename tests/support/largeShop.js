@@ -1,8 +1,11 @@
 // Fills a store with a large, consistent history, far faster than the API could.
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
+import sumBy from 'lodash/sumBy.js';
 import { randomUUID } from 'node:crypto';
+import { OPEN_STATUSES } from '../../utils/orderStatus.js';
 import { categoryKey } from '../../utils/search.js';
+import { addToCashHeld } from '../../server/couriers/cash.js';
 import { openDatabase } from '../../server/db/database.js';
 import { nameColumns } from '../../server/db/names.js';
 import { ShopWriter } from '../../server/db/shop.js';
@@ -15,6 +18,8 @@ const GRADES = ['bio', 'extra', 'royal', 'artisanal', 'rustique', 'fin', 'classi
 
 /** The newest orders are still open; as in a real shop, their count does not grow with the history. */
 const OPEN = ['new', 'accepted', 'preparing', 'ready'].flatMap((status) => Array(5).fill(status));
+/** With a courier, the queue is that of a peak. */
+const PEAK = OPEN_STATUSES.flatMap((status) => Array(60).fill(status));
 const LINES = 3;
 const ORDERS_A_TRANSACTION = 50_000;
 
@@ -31,11 +36,13 @@ const basket = (products, index) =>
 /**
  * Adds `products` products and `orders` three-line orders to a store that has none. The server may be running.
  * Give `dataDir` for SQLite, or `databaseUrl`. One product in 25 is low on stock, and there is a customer for every 20 orders.
+ * Give a `courierId` of the store's for 300 open orders, and a history that they delivered but for 1% brought back.
  */
 export async function seedLargeShop({
   dataDir,
   databaseUrl,
   storeId,
+  courierId,
   products: productCount,
   orders: orderCount,
 }) {
@@ -54,8 +61,15 @@ export async function seedLargeShop({
     (now) => (index) =>
       new Date(now - (orderCount - index) * 120_000).toISOString()
   )(Date.now());
-  const statusOf = (index) => OPEN[orderCount - 1 - index] ?? (index % 50 === 7 ? 'rejected' : 'delivered');
-  const tookStock = (index) => !['new', 'rejected'].includes(statusOf(index));
+  const open = courierId ? PEAK : OPEN;
+  const isOpen = (index) => index >= orderCount - open.length;
+  const isBroughtBack = (index) => Boolean(courierId) && !isOpen(index) && index % 100 === 9;
+  const closedAs = (index) => (index % 50 === 7 ? 'rejected' : 'delivered');
+  const statusOf = (index) =>
+    open[orderCount - 1 - index] ?? (isBroughtBack(index) ? 'out_for_delivery' : closedAs(index));
+  const wasAccepted = (index) => !['new', 'rejected'].includes(statusOf(index));
+  const tookStock = (index) => wasAccepted(index) && !isBroughtBack(index);
+  const carrierOf = (index) => courierId ?? (isOpen(index) ? null : store.owner_id);
 
   const categories = CATEGORIES.map((name) => ({ id: randomUUID(), key: categoryKey(name), name }));
   const products = Array.from({ length: productCount }, (_, index) => {
@@ -124,7 +138,9 @@ export async function seedLargeShop({
         address: `${1 + (index % 90)} rue de l'Exemple, Casablanca`,
         payment_method: 'cash',
         reject_reason: status === 'rejected' ? 'Adresse trop éloignée' : null,
-        courier_id: status === 'delivered' ? store.owner_id : null,
+        courier_id: wasAccepted(index) ? carrierOf(index) : null,
+        brought_back: isBroughtBack(index),
+        closed_at: isOpen(index) ? null : at,
         subtotal: total,
         total,
         created_at: at,
@@ -140,6 +156,8 @@ export async function seedLargeShop({
     await write(async (shop) => {
       await takeOrderNumbers(shop, indexes.length);
       for (const [table, all] of Object.entries(rows)) await insertAll(shop, table, all);
+      const delivered = rows.orders.filter(({ status }) => status === 'delivered');
+      if (courierId) await addToCashHeld(shop, courierId, sumBy(delivered, 'total'));
     });
   }
 
