@@ -32,7 +32,7 @@ process.once('exit', () => {
 
 const [greeting] = await once(createInterface(server.stdout), 'line');
 const url = greeting.split(' ').at(-1);
-const { email, password, placeOrder } = await seedDemo(url, sqliteFileIn(dataDir));
+const { email, password, courier, placeOrder } = await seedDemo(url, sqliteFileIn(dataDir));
 setInterval(placeOrder, ORDER_EVERY_SECONDS * 1000);
 
 console.log(`
@@ -40,5 +40,10 @@ The demo shop is open at ${url}
 
   Email     ${email}
   Password  ${password}
+
+Its courier signs in from another browser, or a private window:
+
+  Email     ${courier.email}
+  Password  ${courier.password}
 
 An online order comes every ${ORDER_EVERY_SECONDS} seconds. Ctrl-C stops the demo and removes its data.`);

@@ -2,6 +2,13 @@
 
 export const OWNER = { email: 'demo@example.com', password: 'demo-password', displayName: 'Démo' };
 
+export const COURIER = {
+  email: 'livreur@example.com',
+  password: 'demo-password',
+  displayName: 'Livreur démo',
+};
+export const COURIER_PHONE = '+212600000010';
+
 /** @type {[string, string][]} */
 const ALL_DAY = [['08:00', '22:00']];
 

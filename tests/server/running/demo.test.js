@@ -10,7 +10,7 @@ import { Client } from '../../support/client.js';
 import { CLEAN_ENV, ROOT } from '../../support/serverProcess.js';
 import { until } from '../../support/until.js';
 
-test('the demo opens a stocked shop under the sign-in that it prints, touches no real store, and leaves nothing', async (t) => {
+test('the demo opens a stocked shop under the sign-ins that it prints, touches no real store, and leaves nothing', async (t) => {
   const storage = await createStorage({ t });
   const env = { ...CLEAN_ENV, ...storage.env, TMPDIR: storage.folder };
   const demo = spawn(process.execPath, [join(ROOT, 'scripts/demo.js')], {
@@ -22,10 +22,14 @@ test('the demo opens a stocked shop under the sign-in that it prints, touches no
   let printed = '';
   demo.stdout.on('data', (text) => (printed += text));
 
-  const [, url, email, password] = await until(() =>
-    /(http\S+)\s+Email +(\S+)\s+Password +(\S+)\n/.exec(printed),
+  await until(() => printed.includes('Ctrl-C'));
+  const [url] = /http\S+/.exec(printed);
+  const [owner, courier] = await Promise.all(
+    Array.from(printed.matchAll(/Email +(\S+)\s+Password +(\S+)/g), async ([, email, password]) => {
+      const { token } = await new Client(url).post('/auth/sign-in', { email, password });
+      return new Client(url, token);
+    }),
   );
-  const owner = new Client(url, (await new Client(url).post('/auth/sign-in', { email, password })).token);
   const products = await owner.all('/products');
   assert.ok(products.every(({ images, category }) => images.length === 1 && category));
   assert.equal(products.filter(({ price, effectivePrice }) => effectivePrice < price).length, 3);
@@ -47,10 +51,19 @@ test('the demo opens a stocked shop under the sign-in that it prints, touches no
     'cancelled',
     'delivered',
     'new',
+    'out_for_delivery',
     'preparing',
     'ready',
     'rejected',
   ]);
+
+  const deliveries = await courier.all('/deliveries');
+  assert.deepEqual(
+    new Set(deliveries.map(({ status }) => status)),
+    new Set(['preparing', 'ready', 'out_for_delivery']),
+  );
+  assert.ok(deliveries.some(({ failureReason }) => failureReason));
+  assert.ok((await courier.all('/courier/stores'))[0].cashHeld > 0);
 
   demo.kill('SIGINT');
   assert.deepEqual([(await ended)[0], readdirSync(storage.folder)], [0, []]);
