@@ -1,7 +1,9 @@
 // Who delivers for a store, and what. Each of these holds the roster's lock, so none of them overlap.
 import { IN_THE_SHOP } from '../../utils/orderStatus.js';
 import { announceCourier, lockRole, readProfile } from '../accounts/profiles.js';
+import { CourierReader } from '../db/courier.js';
 import { ShopWriter } from '../db/shop.js';
+import { readCourierStore } from '../deliveries/deliveries.js';
 import { Refusal, found, invalid } from '../errors.js';
 import { requireAllowed } from '../orders/actions.js';
 import { changeOrder } from '../orders/changeOrder.js';
@@ -30,7 +32,10 @@ export async function join(tx, courierId, { code, phone }) {
   }
   await tx.db.updateTable('profiles').set({ is_courier: true, phone }).where('id', '=', courierId).execute();
   await announceCourier(tx, courierId);
-  return { profile: await readProfile(tx.db, courierId) };
+  return {
+    profile: await readProfile(tx.db, courierId),
+    store: await readCourierStore(new CourierReader(tx.db, courierId), shop.id),
+  };
 }
 
 /**

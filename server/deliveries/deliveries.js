@@ -139,18 +139,29 @@ export function listClosedDeliveries(courier, { cursor, limit }) {
   });
 }
 
+/** @param {CourierReader} courier */
+const storeRows = (courier) =>
+  courier.stores().select(STORE_CARD).select(['seq', 'active', 'cash_held as cashHeld']);
+
+/** @param {import('kysely').InferResult<ReturnType<typeof storeRows>>[number]} row @returns {CourierStore} */
+const toCourierStore = (row) => ({
+  ...toStoreCard(row),
+  active: Boolean(row.active),
+  cashHeld: row.cashHeld,
+});
+
+/** @param {CourierReader} courier @param {string} id Of a store that they have joined. */
+export const readCourierStore = async (courier, id) =>
+  toCourierStore(await storeRows(courier).where('stores.id', '=', id).executeTakeFirstOrThrow());
+
 /** In the order in which they were joined. @param {CourierReader} courier @param {PageQuery} page */
 export function listStores(courier, { cursor, limit }) {
-  const query = courier
-    .stores()
-    .select(STORE_CARD)
-    .select(['seq', 'active', 'cash_held as cashHeld'])
+  const query = storeRows(courier)
     .where('seq', '>', cursor ? readNumberCursor(cursor) : 0)
     .orderBy('seq');
   return readPage((count) => query.limit(count).execute(), {
     limit,
-    /** @returns {CourierStore} */
-    toItem: (row) => ({ ...toStoreCard(row), active: Boolean(row.active), cashHeld: row.cashHeld }),
+    toItem: toCourierStore,
     toCursor: ({ seq }) => seq,
   });
 }
