@@ -38,6 +38,7 @@ test('sign-up gives a token and a profile with no role yet', async () => {
     email,
     role: null,
     displayName: 'Nom',
+    phone: null,
     locale: 'fr',
     storeId: null,
   });

@@ -9,7 +9,7 @@ import { startBackend } from '../support/backend.js';
 import { assertBooksBalance } from '../support/books.js';
 import { assertRefused } from '../support/client.js';
 import { photoForm } from '../support/photos.js';
-import { furnishStore, routesOf } from '../support/routes.js';
+import { callerOf, furnishStore, routesOf } from '../support/routes.js';
 
 const SEED = 20270105;
 
@@ -53,8 +53,9 @@ const store = await furnishStore(backend);
 const routes = await routesOf(store);
 
 /** Sends each request as a session of its own route's, and holds each reply to the contract. */
-async function sendAll({ method }, requests) {
-  const client = await store.owner.signInAgain();
+async function sendAll(route, requests) {
+  const { method } = route;
+  const client = await callerOf(route, store).signInAgain();
   let before = await outside.snapshot();
   let unchecked = 0;
   for (const [path, body, headers] of requests) {
@@ -137,7 +138,7 @@ test('a body that is not JSON is a bad request, and an unknown route is not foun
     ['GET', ''],
     ['PUT', '/products'],
     ['GET', '/orders/1'],
-    ['POST', `/orders/${store.order.id}/deliver`],
+    ['POST', `/orders/${store.order.id}/pick-up`],
   ]) {
     assertRefused(await owner.send(method, path), 404, 'not_found');
   }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { startBackend } from '../support/backend.js';
 import { assertInvalid, assertRefused, inDays, line, pickup, signUp } from '../support/client.js';
-import { furnishStore, routesOf } from '../support/routes.js';
+import { callerOf, furnishStore, getReadyFor, routesOf } from '../support/routes.js';
 import { until } from '../support/until.js';
 
 const backend = await startBackend();
@@ -24,9 +24,10 @@ for (const [index, { access, method, pattern }] of (await routesOf(await furnish
 
   test(`${method} ${pattern} happens once for its key, which then tells what happened`, async () => {
     const store = await furnishStore(backend);
-    const { path, body, after = [] } = (await routesOf(store))[index];
-    for (const action of after) await store.owner.post(`/orders/${store.order.id}/${action}`);
-    const caller = `${method} ${path}` === 'POST /store' ? await signUp(server.url) : store.owner;
+    const route = (await routesOf(store))[index];
+    const { path, body } = route;
+    await getReadyFor(route, store);
+    const caller = `${method} ${path}` === 'POST /store' ? await signUp(server.url) : callerOf(route, store);
     const key = randomUUID();
 
     assertRefused(await askAbout(caller, key), 404, 'not_found');

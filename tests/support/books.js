@@ -15,7 +15,19 @@ const BROKEN_RULES = {
     (SELECT count(*), coalesce(sum(discount_total), 0) FROM orders WHERE promotion_id = p.id AND status = 'delivered')`,
   'an order whose movements do not match its status': `SELECT id FROM orders o WHERE number IS NOT NULL
     AND (SELECT coalesce(-sum(delta), 0) FROM stock_movements WHERE order_id = o.id) <> CASE
-      WHEN status IN ('new', 'rejected', 'cancelled') THEN 0 ELSE (SELECT sum(qty) FROM order_items WHERE order_id = o.id) END`,
+      WHEN status IN ('new', 'rejected', 'cancelled') OR brought_back THEN 0 ELSE (SELECT sum(qty) FROM order_items WHERE order_id = o.id) END`,
+  'a closed order with no time of closing, or an open one with one': `SELECT id FROM orders WHERE number IS NOT NULL
+    AND (closed_at IS NOT NULL) <> (status IN ('delivered', 'rejected', 'cancelled') OR brought_back)`,
+  'cash held that is not what was collected less what was settled': `SELECT seq FROM courier_links l WHERE cash_held <>
+    (SELECT coalesce(sum(total), 0) FROM orders
+      WHERE store_id = l.store_id AND courier_id = l.courier_id AND status = 'delivered' AND payment_method = 'cash')
+    - (SELECT coalesce(sum(received + written_off), 0) FROM settlements
+      WHERE store_id = l.store_id AND courier_id = l.courier_id)`,
+  'an order in the shop whose courier is not active': `SELECT id FROM orders o
+    WHERE status IN ('accepted', 'preparing', 'ready') AND courier_id IS NOT NULL
+    AND NOT EXISTS (SELECT 1 FROM courier_links WHERE store_id = o.store_id AND courier_id = o.courier_id AND active)`,
+  'an order on the road with no courier': `SELECT id FROM orders WHERE status = 'out_for_delivery' AND courier_id IS NULL`,
+  'an account with both roles': `SELECT id FROM stores WHERE owner_id IN (SELECT courier_id FROM courier_links)`,
   'order numbers with a gap or a repeat': `SELECT id FROM stores s WHERE last_order_number <>
     (SELECT count(DISTINCT number) FROM orders WHERE store_id = s.id AND number BETWEEN 1 AND s.last_order_number)`,
 };

@@ -1,9 +1,21 @@
 // Every route of the API, each with a good request. The access matrix fails when one is missing.
 import { randomUUID } from 'node:crypto';
-import { AREA, CENTRE, PASSWORD, STORE, delivery, discount, inDays, line, newEmail } from './client.js';
+import {
+  AREA,
+  CENTRE,
+  COURIER_PHONE,
+  PASSWORD,
+  STORE,
+  delivery,
+  discount,
+  inDays,
+  line,
+  newEmail,
+} from './client.js';
+import { addCourier } from './couriers.js';
 import { photoForm, plainImage, uploadPhoto } from './photos.js';
 
-/** A store with one of everything. */
+/** A store with one of everything. `carried` is ready, and waits for its courier. */
 export async function furnishStore({ newOwner, orderOnline }) {
   const owner = await newOwner();
   const photo = await uploadPhoto(owner);
@@ -18,11 +30,34 @@ export async function furnishStore({ newOwner, orderOnline }) {
   const product = await owner.post('/products', fields, { 'idempotency-key': key });
   const area = await owner.addArea();
   const promotion = await owner.addPromotion({ areaIds: [area.id] });
-  return { owner, photo, product, key, area, promotion, order: await orderOnline(owner, [line(product)]) };
+  const order = await orderOnline(owner, [line(product)]);
+  const courier = await addCourier(owner);
+  const customer = { name: 'Cliente livrée', phone: '+212600000003' };
+  const { total: cash } = await owner.dispatch([line(product)], courier, { upTo: 'delivered' });
+  const carried = await owner.dispatch([line(product)], courier, {
+    upTo: 'ready',
+    customer,
+    address: '9 rue du Port',
+  });
+  const invite = await owner.get('/invite');
+  return { owner, photo, product, key, area, promotion, order, courier, carried, cash, invite };
 }
 
-/** `after` is what has to be done to the order before the request can succeed. */
-export async function routesOf({ owner, photo, product, key, area, promotion, order }) {
+/** Does what has to come before a route's request. */
+export async function getReadyFor({ after = [] }, { owner, order, courier, carried }) {
+  for (const action of after) {
+    if (action === 'pick-up') await courier.post(`/deliveries/${carried.id}/pick-up`);
+    else await owner.post(`/orders/${order.id}/${action}`);
+  }
+}
+
+/** Whose request it is. */
+export const callerOf = ({ access, pattern }, { owner, courier }) =>
+  access === 'courier' || pattern === '/courier/join' ? courier : owner;
+
+/** `after` is what has to be done to an order before the request can succeed. */
+export async function routesOf(store) {
+  const { owner, photo, product, key, area, promotion, order, courier, carried, cash, invite } = store;
   const ids = {
     areas: area.id,
     promotions: promotion.id,
@@ -30,6 +65,8 @@ export async function routesOf({ owner, photo, product, key, area, promotion, or
     products: product.id,
     orders: order.id,
     requests: key,
+    couriers: courier.id,
+    deliveries: carried.id,
   };
   const productFields = {
     name: 'Café',
@@ -80,6 +117,8 @@ export async function routesOf({ owner, photo, product, key, area, promotion, or
     active: true,
   };
 
+  const atTheDoor = { after: ['pick-up'], body: { paymentMethod: 'card_on_delivery' } };
+
   const byAccess = {
     anyone: {
       'GET /health': {},
@@ -100,6 +139,15 @@ export async function routesOf({ owner, photo, product, key, area, promotion, or
       'GET /requests/:key': {},
       'PUT /device': { body: { token: 'device-token', platform: 'android' } },
       'POST /store': { body: storeFields },
+      'POST /courier/join': { body: { code: invite.code, phone: COURIER_PHONE } },
+    },
+    courier: {
+      'GET /courier/stores': { query: ['cursor', 'limit'] },
+      'GET /deliveries': { query: ['closed', 'cursor', 'limit'] },
+      'GET /deliveries/:id': {},
+      'POST /deliveries/:id/pick-up': {},
+      'POST /deliveries/:id/fail': { after: ['pick-up'], body: { reason: 'Absent' } },
+      'POST /deliveries/:id/deliver': atTheDoor,
     },
     owner: {
       'GET /store': {},
@@ -121,7 +169,7 @@ export async function routesOf({ owner, photo, product, key, area, promotion, or
       'GET /products/:id/stock-movements': { query: ['cursor', 'limit'] },
       'POST /products/:id/stock-movements': { body: { delta: 1, reason: 'restock' } },
       'GET /customers': { query: ['q', 'cursor', 'limit'] },
-      'GET /orders': { query: ['status', 'open', 'cursor', 'limit'] },
+      'GET /orders': { query: ['status', 'open', 'customerId', 'q', 'cursor', 'limit'] },
       'POST /orders': { body: delivery([line(product)], orderFields) },
       'GET /orders/:id': {},
       'PATCH /orders/:id': {
@@ -142,6 +190,17 @@ export async function routesOf({ owner, photo, product, key, area, promotion, or
       'POST /orders/:id/ready': { after: ['accept', 'prepare'] },
       'POST /orders/:id/hand-over': { after: ['accept'] },
       'POST /orders/:id/cancel': { after: ['accept'] },
+      'PUT /orders/:id/courier': {
+        after: ['accept'],
+        body: { courierId: courier.id, seen: { id: order.id } },
+      },
+      'POST /orders/:id/deliver': { ...atTheDoor, id: carried.id },
+      'POST /orders/:id/bring-back': { after: ['pick-up'], id: carried.id },
+      'GET /invite': {},
+      'POST /invite': {},
+      'GET /couriers': { query: ['cursor', 'limit'] },
+      'PATCH /couriers/:id': { body: { active: false } },
+      'POST /couriers/:id/settle': { body: { amount: cash, received: 1, writeOff: false } },
       // Last, since the requests above name these.
       'DELETE /areas/:id': {},
       'DELETE /products/:id': {},
@@ -149,13 +208,13 @@ export async function routesOf({ owner, photo, product, key, area, promotion, or
   };
 
   return Object.entries(byAccess).flatMap(([access, routes]) =>
-    Object.entries(routes).map(([name, request]) => {
+    Object.entries(routes).map(([name, { id, ...request }]) => {
       const [method, pattern] = name.split(' ');
       return {
         access,
         method,
         pattern,
-        path: pattern.replace(/:\w+/, ids[pattern.split('/')[1]]),
+        path: pattern.replace(/:\w+/, id ?? ids[pattern.split('/')[1]]),
         ...request,
       };
     }),

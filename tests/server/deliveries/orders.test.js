@@ -61,6 +61,7 @@ test('a delivery keeps the area and promotion that it was placed with', async ()
     status: 'delivered',
     courierId: owner.id,
     updatedAt: handed.updatedAt,
+    closedAt: handed.updatedAt,
   });
   assert.deepEqual(await owner.all('/orders'), [handed]);
 });

@@ -6,7 +6,9 @@ import { openDatabase } from '../../../server/db/database.js';
 import { readSettings } from '../../../server/settings.js';
 import { ON_POSTGRES, createStorage } from '../../support/backend.js';
 import { assertBooksBalance } from '../../support/books.js';
-import { line, openStore, pickup } from '../../support/client.js';
+import { delivery, line, openStore, pickup } from '../../support/client.js';
+import { addCourier } from '../../support/couriers.js';
+import { times } from '../../support/races.js';
 import { until } from '../../support/until.js';
 
 const ROUNDS = 6;
@@ -64,6 +66,62 @@ test('after kill -9 in mid-write, again and again, every acknowledged order is t
   await assertBooksBalance(outside);
   if (!ON_POSTGRES)
     assert.deepEqual(await outside.query('PRAGMA integrity_check'), [{ integrity_check: 'ok' }]);
+});
+
+test('after kill -9 among deliveries and settlements, no cash is lost or counted twice', async (t) => {
+  const storage = await createStorage({ t });
+  let server = await storage.spawn();
+  const outside = await storage.connect();
+  const owner = await openStore(server.url);
+  const product = await owner.addProduct({ price: 700, stock: 1_000_000 });
+  await owner.post('/invite');
+  const couriers = await Promise.all(times(WRITERS, () => addCourier(owner)));
+  let [settled, isOver] = [0, false];
+
+  /** Sends a request again under its key, until some server answers. */
+  async function persist(client, method, path, body) {
+    const headers = { 'idempotency-key': randomUUID() };
+    const { status, body: reply } = await until(() =>
+      client
+        .at(server)
+        .send(method, path, body, headers)
+        .catch(() => false),
+    );
+    assert.ok(status < 300, JSON.stringify(reply));
+    return reply;
+  }
+
+  /** Each round leaves the courier 2.00 short. */
+  async function keepDelivering(courier) {
+    let held = 0;
+    while (!isOver) {
+      const { id } = await persist(owner, 'POST', '/orders', delivery([line(product)]));
+      await persist(owner, 'PUT', `/orders/${id}/courier`, { courierId: courier.id });
+      for (const action of ['prepare', 'ready']) await persist(owner, 'POST', `/orders/${id}/${action}`);
+      for (const action of ['pick-up', 'deliver'])
+        await persist(courier, 'POST', `/deliveries/${id}/${action}`);
+      await persist(owner, 'POST', `/couriers/${courier.id}/settle`, { amount: held + 700, received: 500 });
+      held += 200;
+      settled += 1;
+    }
+    return [courier.id, held];
+  }
+
+  async function keepKilling() {
+    for (let round = 0; round < ROUNDS; round += 1) {
+      const enough = settled + 1 + round;
+      await until(() => settled >= enough);
+      await server.stop('SIGKILL');
+      server = await storage.spawn();
+    }
+    isOver = true;
+  }
+
+  const [, ...held] = await Promise.all([keepKilling(), ...couriers.map(keepDelivering)]);
+  const listed = await owner.at(server).all('/couriers');
+  assert.deepEqual(new Map(listed.map(({ id, cashHeld }) => [id, cashHeld])), new Map(held));
+  assert.equal((await outside.query('SELECT 1 FROM settlements')).length, settled);
+  await assertBooksBalance(outside);
 });
 
 test('a commit waits for the disk', async (t) => {

@@ -124,6 +124,25 @@ test('a store from release 0.1 has no pin, hours or areas, and delivers as befor
   for (const order of await owner.all('/orders')) assertHas(order, NO_PLACE_OR_SLOT);
 });
 
+test('orders of release 0.1 closed at their last change, and an open one can be given to a courier', async (t) => {
+  const { storage, outside } = await storeOf01(t);
+  const owner = await signIn(await storage.serve());
+  const orders = await owner.all('/orders');
+  for (const order of orders) {
+    const closedAt = ['delivered', 'rejected'].includes(order.status) ? order.updatedAt : null;
+    assertHas(order, { closedAt, courierName: null, failureReason: null, broughtBack: false });
+  }
+  assert.deepEqual([(await owner.get('/profile')).phone, await owner.all('/couriers')], [null, []]);
+
+  const courier = await owner.hireCourier();
+  const { id, total } = await owner.post(`/orders/${orders.find(({ number }) => number === 4).id}/accept`);
+  await owner.assign({ id }, courier);
+  for (const action of ['prepare', 'ready']) await owner.post(`/orders/${id}/${action}`);
+  for (const action of ['pick-up', 'deliver']) await courier.post(`/deliveries/${id}/${action}`);
+  assert.equal((await owner.all('/couriers'))[0].cashHeld, total);
+  await assertBooksBalance(outside);
+});
+
 test("each customer of release 0.1 gets their last delivery's address", async (t) => {
   const { storage, outside } = await storeOf01(t);
   const [{ id: storeId }] = await outside.query('SELECT id FROM stores');

@@ -1,0 +1,63 @@
+// Every field that the API may give, by the shape that holds it. The matrix of roles fails on any other.
+const fields = (text) => text.trim().split(/\s+/);
+export const within = (name, shape) => [name, ...shape.map((field) => `${name}.${field}`)];
+export const pageOf = (shape) => [...within('items', shape), 'nextCursor'];
+
+/** The path of each field of a reply, at every depth. A list's items share its path. */
+export function fieldsIn(value) {
+  if (Array.isArray(value)) return [...new Set(value.flatMap(fieldsIn))];
+  if (value?.constructor !== Object) return [];
+  return Object.entries(value).flatMap(([name, inner]) => within(name, fieldsIn(inner)));
+}
+
+const WEEK = fields('mon tue wed thu fri sat sun');
+const STORE_CARD = fields('id name phone address lat lng');
+
+export const PROFILE = fields('id email role displayName phone locale storeId');
+export const STORE = [
+  ...STORE_CARD,
+  ...fields('version businessType postalCode currency'),
+  ...within('hours', WEEK),
+  ...within('specialHours', [...fields('name from to'), ...within('hours', WEEK)]),
+];
+export const TOWN = fields('placeName arabicName adminName1 postalCode lat lng');
+export const AREA = fields(
+  'id version name shape centerLat centerLng radiusKm points deliveryFee minOrder active',
+);
+export const PROMOTION =
+  fields(`id version title kind value minBasket startsAt endsAt areaIds productIds active
+  createdAt orderCount saved`);
+export const PHOTO = fields('id url thumbnailUrl');
+export const PRODUCT = [
+  ...fields(
+    'id version name description category price effectivePrice stock lowStockThreshold active updatedAt',
+  ),
+  ...within('images', PHOTO),
+  ...within('discounts', fields('id kind value startsAt endsAt')),
+];
+export const MOVEMENT = fields('id productId delta reason orderId orderNumber at');
+export const CUSTOMER = fields('id name phone lastAddress lastLat lastLng lastAreaId');
+export const ORDER = [
+  ...fields(`id version number status source fulfilment address lat lng areaId areaName areaMinOrder promotionId
+    promotionTitle warnings slotStart slotEnd notes paymentMethod rejectReason courierId courierName failureReason
+    broughtBack closedAt subtotal discountTotal deliveryFee total createdAt updatedAt`),
+  ...within('customer', fields('id name phone')),
+  ...within('items', fields('productId nameSnapshot unitPrice qty lineDiscount lineTotal promotionShare')),
+];
+export const ORDER_PAGE = [
+  ...pageOf(ORDER),
+  'newCount',
+  ...within('openCounts', fields('new accepted preparing ready out_for_delivery')),
+];
+export const INVITE = fields('code expiresAt');
+export const COURIER = fields('id displayName phone active openCount cashHeld');
+
+// All that a courier is given of a store.
+export const COURIER_STORE = [...STORE_CARD, 'active', 'cashHeld'];
+export const DELIVERY = [
+  ...fields(`id number version status address areaName lat lng notes slotStart slotEnd paymentMethod total
+    failureReason broughtBack createdAt closedAt`),
+  ...within('store', STORE_CARD),
+  ...within('customer', fields('name phone')),
+  ...within('items', fields('nameSnapshot qty unit')),
+];
