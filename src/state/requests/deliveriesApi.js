@@ -49,7 +49,7 @@ export const deliveriesApi = api.injectEndpoints({
 
     /** @type {Query<Page<CourierStore>, void>} */
     courierStores: build.query({
-      query: () => ({ url: '/courier/stores' }),
+      query: () => ({ url: '/courier/stores', params: { limit: LIMITS.pageMax } }),
       providesTags: tagged('CourierStores'),
     }),
 
