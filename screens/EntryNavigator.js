@@ -29,7 +29,15 @@ const SIGNED_OUT = { prefixes: [], config: { screens: { SignIn: 'sign-in', SignU
 /** @type {Linking} */
 const SIGNED_IN = {
   prefixes: [],
-  config: { initialRouteName: 'Role', screens: { Role: 'role', StoreSetup: 'setup', CourierJoin: 'join' } },
+  config: {
+    initialRouteName: 'Role',
+    screens: {
+      Role: 'role',
+      // A reload on any step starts again from the first.
+      StoreSetup: { path: 'setup', alias: ['setup/*'] },
+      CourierJoin: 'join',
+    },
+  },
 };
 
 /** The way in, up to the moment that the account has opened a store or joined one. @param {{ signedIn: boolean }} props */

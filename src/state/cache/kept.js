@@ -21,6 +21,7 @@ export const KEPT = {
     areas: { endpoint: termsApi.endpoints.areas },
     promotions: { endpoint: termsApi.endpoints.promotions },
     couriers: { endpoint: couriersApi.endpoints.couriers },
+    invite: { endpoint: couriersApi.endpoints.invite },
   },
   courier: {
     round: { endpoint: deliveriesApi.endpoints.deliveries, arg: ROUND },
