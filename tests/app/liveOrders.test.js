@@ -1,9 +1,10 @@
-import { waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { placeRows } from '../../src/state/cache/listCache';
 import { orderRules } from '../../src/state/cache/orderCache';
 import { itemsOf } from '../../src/state/cache/pages';
-import * as time from '../../utils/time.js';
+import * as money from '../../utils/money.js';
 import { line } from '../support/client.js';
 import { launch, see, signedInOwner } from '../support/app/phone.js';
 
@@ -11,15 +12,16 @@ test('a live event redraws only its own row', async () => {
   const owner = await signedInOwner();
   const tea = await owner.addProduct();
   const orders = [];
-  for (let count = 0; count < 4; count += 1) orders.push(await owner.sell([line(tea)]));
+  for (const qty of [1, 2, 3, 4]) orders.push(await owner.sell([line(tea, qty)]));
   launch();
-  await waitFor(async () => expect(await see('Accepted')).toHaveLength(1 + orders.length));
+  await waitFor(async () => expect(await see(/× Thé vert$/)).toHaveLength(orders.length));
+  await waitFor(async () => expect(await AsyncStorage.getItem('account.syncedAt')).not.toBeNull());
 
-  // Each row formats its own time once whenever it is drawn.
-  const drawn = jest.spyOn(time, 'formatWhen');
+  // Each row formats its own total whenever it is drawn.
+  const drawn = jest.spyOn(money, 'formatAmount');
   await owner.post(`/orders/${orders[1].id}/prepare`);
-  await waitFor(async () => expect(await see('Preparing')).toHaveLength(2));
-  expect(new Set(drawn.mock.calls.map(([createdAt]) => createdAt))).toEqual(new Set([orders[1].createdAt]));
+  await screen.findByRole('button', { name: /#2.*Preparing/ });
+  expect(new Set(drawn.mock.calls.map(([total]) => total))).toEqual(new Set([orders[1].total]));
 });
 
 test('a list with changes placed in it is the start of the list that the server would give', () => {
