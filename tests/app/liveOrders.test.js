@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { placeRows } from '../../src/state/cache/listCache';
 import { orderRules } from '../../src/state/cache/orderCache';
@@ -20,7 +20,8 @@ test('a live event redraws only its own row', async () => {
   // Each row formats its own total whenever it is drawn.
   const drawn = jest.spyOn(money, 'formatAmount');
   await owner.post(`/orders/${orders[1].id}/prepare`);
-  await screen.findByRole('button', { name: /#2.*Preparing/ });
+  // Its chip, its stage's heading and its row.
+  await waitFor(async () => expect(await see('Preparing')).toHaveLength(3));
   expect(new Set(drawn.mock.calls.map(([total]) => total))).toEqual(new Set([orders[1].total]));
 });
 

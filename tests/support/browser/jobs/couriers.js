@@ -12,7 +12,10 @@ export async function withCourier(owner) {
 
 export const switchOf = (app, name) => app.page.getByRole('switch', { name });
 
-const codeOf = async (owner) => (await owner.send('GET', '/invite')).body.code;
+async function codeOf(owner) {
+  const { status, body } = await owner.send('GET', '/invite');
+  return status === 200 ? body.code : null;
+}
 
 const onCourier = (field) => async (owner) => ({
   id: (await withCourier(owner)).courier.id,
