@@ -14,9 +14,11 @@ const SOURCES = [
   'metro.config.cjs',
   'package-lock.json',
   'scripts/build.js',
+  'scripts/manifest.js',
   'tsconfig.json',
   'assets',
   'components',
+  'public',
   'screens',
   'src',
   'utils',
@@ -46,7 +48,7 @@ async function writeServiceWorker() {
   await generateSW({
     swDest: join(DRAFT, 'sw.js'),
     globDirectory: DRAFT,
-    globPatterns: ['index.html', '**/*.{js,css,ttf,wav}'],
+    globPatterns: ['index.html', 'manifest.webmanifest', '*.{png,ico}', '**/*.{js,css,ttf,wav}'],
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 8_000_000,
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
@@ -97,6 +99,8 @@ if (!existsSync(EXPO)) {
     EXPO_NO_TELEMETRY: '1',
     NODE_ENV: 'production',
   });
+  // Like Workbox, it needs packages that may have been installed only just now.
+  await (await import('./manifest.js')).writeManifest(DRAFT);
   await writeServiceWorker();
   compress();
   rmSync(BUILD, { recursive: true, force: true });

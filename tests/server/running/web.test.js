@@ -17,6 +17,8 @@ function build(version) {
   const files = {
     '/index.html': `<p>${version}</p>`,
     '/sw.js': `// ${version}`,
+    '/manifest.webmanifest': '{}',
+    '/icon-192.png': 'icon',
     [SCRIPT]: 'plain',
     [FONT]: 'font',
   };
@@ -61,6 +63,17 @@ test("every address of the app's gives the page, which is never cached stale", a
     'cache-control': 'max-age=0',
   });
   assert.deepEqual([fresh.text, fresh['cache-control']], ['// two', 'no-cache']);
+});
+
+test("the manifest and its icons have their types, and a new release's are fetched", async () => {
+  for (const [path, type] of [
+    ['/manifest.webmanifest', /^application\/manifest\+json/],
+    ['/icon-192.png', /^image\/png/],
+  ]) {
+    const file = await get(path);
+    assert.match(file['content-type'], type);
+    assert.equal(file['cache-control'], 'no-cache');
+  }
 });
 
 test('hashed files are served precompressed, and cached for good', async () => {
