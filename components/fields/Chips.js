@@ -1,11 +1,20 @@
+import { createContext, useContext, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from '../Icon';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
-import { radius, space, useColors } from '../theme';
+import { height, radius, space, useColors } from '../theme';
+import { useSideScroll } from './useSideScroll';
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingHorizontal: space.md },
+  // A browser scrolls the chip that takes the keyboard's focus clear of the arrows.
+  scroller: { flexGrow: 0, flexShrink: 0, .../** @type {object} */ ({ scrollPaddingInline: height.touch }) },
+  chips: { flexDirection: 'row', gap: 6, paddingHorizontal: space.md },
+  edge: { position: 'absolute', top: 0, bottom: 0 },
+  before: { start: 0 },
+  after: { end: 0 },
+  arrow: { flex: 1, alignItems: 'center' },
+  target: { borderRadius: radius.round },
   chip: {
     maxWidth: 240,
     minHeight: 32,
@@ -18,17 +27,44 @@ const styles = StyleSheet.create({
   },
 });
 
-/** A line of filters that scrolls sideways. @param {{ children: import('react').ReactNode }} props */
-export function Chips({ children }) {
+const Reveal = createContext(/** @type {((chip: View) => void) | null} */ (null));
+
+/**
+ * For a finger or a mouse. The keyboard and screen readers go from chip to chip.
+ * @param {{ side: 'before' | 'after', ground: import('../theme').Color, onPress: () => void }} props
+ */
+function More({ side, ground, onPress }) {
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
-      {children}
-    </ScrollView>
+    <View aria-hidden style={[styles.edge, styles[side], { backgroundColor: useColors()[ground] }]}>
+      <Tap tabIndex={-1} testID={`chips-${side}`} onPress={onPress} style={styles.arrow}>
+        <Icon name={side === 'after' ? 'chevron-right' : 'chevron-left'} />
+      </Tap>
+    </View>
+  );
+}
+
+/**
+ * A line of filters that scrolls sideways, with an arrow at each edge that has more.
+ * @param {{ ground?: import('../theme').Color, children: import('react').ReactNode }} props `ground` is what it lies on.
+ */
+export function Chips({ ground = 'page', children }) {
+  const { scrollProps, content, reveal, moreBefore, moreAfter, turnPage } = useSideScroll();
+  return (
+    <View>
+      <ScrollView
+        {...scrollProps}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+      >
+        <View ref={content} collapsable={false} style={styles.chips}>
+          <Reveal.Provider value={reveal}>{children}</Reveal.Provider>
+        </View>
+      </ScrollView>
+      {moreBefore && <More side="before" ground={ground} onPress={() => turnPage(-1)} />}
+      {moreAfter && <More side="after" ground={ground} onPress={() => turnPage(1)} />}
+    </View>
   );
 }
 
@@ -44,9 +80,14 @@ export function Chips({ children }) {
 export function Chip({ label, count, on, onPress, role = 'radio', tone }) {
   const colors = useColors();
   const ground = tone ? colors[`${tone}Ground`] : colors.well;
+  const reveal = useContext(Reveal);
+  const face = useRef(/** @type {View | null} */ (null));
+  useEffect(() => {
+    if (on && face.current) reveal?.(face.current);
+  }, [on, reveal]);
   return (
-    <Tap role={role} aria-checked={on} onPress={onPress}>
-      <View style={[styles.chip, { backgroundColor: on ? colors.chosen : ground }]}>
+    <Tap role={role} aria-checked={on} onPress={onPress} style={styles.target}>
+      <View ref={face} style={[styles.chip, { backgroundColor: on ? colors.chosen : ground }]}>
         <Text size="small" strong={on} typed center numberOfLines={1} color={on ? 'onChosen' : tone}>
           {label}
         </Text>
