@@ -5,6 +5,8 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const type = { caption: 13, small: 14, row: 15, body: 16, title: 18, amount: 22, display: 32 };
 export const radius = { small: 6, control: 10, card: 12, sheet: 20, round: 999 };
 export const height = { touch: 44, field: 48, button: 52, header: 52, tabs: 56, row: 64 };
+/** Of the wide layout's parts. */
+export const width = { rail: 104, list: 360, widestList: 480, basket: 400, dialog: 480 };
 export const font = { regular: 'PlexArabic400', strong: 'PlexArabic600' };
 
 /** Keeps content a readable width on a wide window. */

@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useDirection } from '../Direction';
 import { Stack } from '../Stack';
@@ -9,29 +9,56 @@ import { useColors } from '../theme';
 
 const IN_BROWSER = Platform.OS === 'web';
 
+const Away = createContext(false);
+
+/** True in a screen that is mounted but out of view. One beside the focused screen is not away. */
+export const useAway = () => useContext(Away);
+
 /**
- * A browser keeps the other screens in the page, where the keyboard would reach them.
- * @param {{ children: ReactNode }} props
+ * The other screens stay mounted, where the keyboard and screen readers would reach them.
+ * @param {{ away: boolean, children: ReactNode }} props
  */
-function HiddenWhenAway({ children }) {
-  const away = !useIsFocused() && IN_BROWSER;
+export function HiddenWhenAway({ away, children }) {
+  const hidden = useAway() || away;
   return (
-    <Stack grow style={/** @type {object} */ (away ? { visibility: 'hidden' } : {})}>
-      {children}
+    <Stack
+      grow
+      aria-hidden={away}
+      style={/** @type {object} */ (hidden && IN_BROWSER ? { visibility: 'hidden' } : {})}
+    >
+      <Away.Provider value={hidden}>{children}</Away.Provider>
     </Stack>
   );
 }
 
+/** @typedef {{ route: { key: string }, children: ReactNode }} SceneProps */
+
+const CurrentTab = createContext('');
+
+/** A tab stays in view without the focus, which a screen beside it may have. @param {SceneProps} props */
+function TabScene({ route, children }) {
+  return <HiddenWhenAway away={useContext(CurrentTab) !== route.key}>{children}</HiddenWhenAway>;
+}
+
+/** @param {{ children: ReactNode }} props */
+function StackScene({ children }) {
+  return <HiddenWhenAway away={!useIsFocused()}>{children}</HiddenWhenAway>;
+}
+
 /** Screens draw their own header. */
 export const TAB_PROPS = {
-  screenLayout: (/** @type {{ children: ReactNode }} */ { children }) => (
-    <HiddenWhenAway>{children}</HiddenWhenAway>
+  /** @param {{ state: import('@react-navigation/native').NavigationState, children: ReactNode }} props */
+  layout: ({ state, children }) => (
+    <CurrentTab.Provider value={state.routes[state.index].key}>{children}</CurrentTab.Provider>
+  ),
+  screenLayout: (/** @type {SceneProps} */ { route, children }) => (
+    <TabScene route={route}>{children}</TabScene>
   ),
   screenOptions: { headerShown: false },
 };
 
 export const STACK_PROPS = {
-  ...TAB_PROPS,
+  screenLayout: (/** @type {SceneProps} */ { children }) => <StackScene>{children}</StackScene>,
   screenOptions: {
     ...TAB_PROPS.screenOptions,
     // In a browser, a card scrolls only once it has a height.

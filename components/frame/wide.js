@@ -1,5 +1,5 @@
 // The wide layout, for a counter PC or a tablet: a rail, and a list beside its detail.
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 
 const WIDE_FROM = 900;
@@ -13,10 +13,3 @@ function onResize(onChange) {
 }
 
 export const useWide = () => useSyncExternalStore(onResize, isWide);
-
-const BesideList = createContext(false);
-
-export const BesideListProvider = BesideList.Provider;
-
-/** True in a screen whose list is in view beside it, with a header of its own. */
-export const useBesideList = () => useContext(BesideList);

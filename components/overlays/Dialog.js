@@ -2,10 +2,11 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormStateProvider } from '../FormState';
 import { ClearOfKeyboard } from '../frame/keyboard';
+import { useWide } from '../frame/wide';
 import { Overlay } from './Overlay';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
-import { column, radius, space, themed } from '../theme';
+import { column, radius, space, themed, width } from '../theme';
 
 /** @import { ReactNode } from 'react' */
 
@@ -19,12 +20,18 @@ const useStyles = themed((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  centred: { justifyContent: 'center' },
+  card: {
+    maxWidth: width.dialog,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
   content: { padding: space.lg, paddingTop: space.xl, gap: space.md },
   actions: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));
 
 /**
- * A sheet at the bottom, under the thumb. It is open while it is mounted.
+ * A sheet at the bottom, under the thumb, or a card in the middle of a wide window. It is open while it is mounted.
  * @param {object} props
  * @param {string} props.title
  * @param {() => void} props.onClose
@@ -35,10 +42,11 @@ const useStyles = themed((colors) => ({
 export function Dialog({ title, onClose, actions, form, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const wide = useWide();
   return (
     <Overlay label={title} onClose={onClose} style={styles.scrim}>
-      <ClearOfKeyboard behavior="padding" style={styles.holder}>
-        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+      <ClearOfKeyboard behavior="padding" style={[styles.holder, wide && styles.centred]}>
+        <View style={[styles.sheet, wide ? styles.card : { paddingBottom: bottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" size="title" strong>
               {title}

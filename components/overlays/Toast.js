@@ -1,10 +1,11 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '../frame/wide';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
-import { height, radius, space, themed } from '../theme';
+import { height, radius, space, themed, width } from '../theme';
 
 const SHOWN_MS = 3_000;
 
@@ -18,14 +19,22 @@ const useStyles = themed((colors) => ({
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  // Over the foot of the list or the catalogue, clear of every total.
+  wide: {
+    bottom: space.xl,
+    start: width.rail + space.lg,
+    maxWidth: width.list - 2 * space.lg,
+    alignItems: 'flex-start',
+  },
   toast: { maxWidth: '100%', padding: space.md, borderRadius: radius.control, backgroundColor: colors.ink },
 }));
 
 /** @param {{ text: string }} props */
 function Toast({ text }) {
   const styles = useStyles();
+  const wide = useWide();
   return (
-    <View style={[styles.layer, { marginBottom: useSafeAreaInsets().bottom }]}>
+    <View style={[styles.layer, wide && styles.wide, { marginBottom: useSafeAreaInsets().bottom }]}>
       <Row role="alert" aria-live="polite" accessible style={styles.toast}>
         <Icon name="check-circle" color="page" />
         <Text size="small" strong color="page">

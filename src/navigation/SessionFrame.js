@@ -3,6 +3,7 @@ import { Stack } from '@kit/Stack';
 import { useWords } from '../i18n/useWords';
 import { LinkNotice, OutcomeNotices } from './Announcements';
 import { Preloader } from './screenComponents';
+import { useHistory } from './useHistory';
 
 /** @import { ReactNode } from 'react' */
 
@@ -19,12 +20,13 @@ import { Preloader } from './screenComponents';
  */
 export function SessionFrame({ navigation, linking, screens, title, banner, children }) {
   const { t } = useWords();
+  const links = useHistory(navigation, linking);
   return (
     <Stack grow>
       <LinkNotice />
       <OutcomeNotices />
       <Stack grow>
-        <Navigation ref={navigation} linking={linking} title={title ?? t('app.name')}>
+        <Navigation ref={navigation} {...links} title={title ?? t('app.name')}>
           {children}
         </Navigation>
         {banner}

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
+import { useWide } from '@kit/frame/wide';
 import { Icon } from '@kit/Icon';
 import { Tap } from '@kit/Tap';
 import { Text } from '@kit/Text';
 import { column, height, radius, space, themed } from '@kit/theme';
 import { useWords } from '../i18n/useWords';
 import { TABS } from '../screens/routes';
-import { AS_KEPT } from '../state/requests/api';
-import { useNewOrdersQuery } from '../state/requests/ordersApi';
+import { TabBadge } from './TabBadge';
 
 const useStyles = themed((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
@@ -14,23 +14,13 @@ const useStyles = themed((colors) => ({
   tab: { flex: 1, minHeight: height.tabs, alignItems: 'center', paddingVertical: space.xs },
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.round },
   current: { backgroundColor: colors.successGround },
-  count: {
-    position: 'absolute',
-    top: 2,
-    start: '50%',
-    marginStart: space.sm,
-    minWidth: 22,
-    paddingHorizontal: 6,
-    borderRadius: radius.round,
-    backgroundColor: colors.waitingGround,
-  },
 }));
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 export function TabBar({ state, navigation, insets }) {
   const { t } = useWords();
   const styles = useStyles();
-  const newCount = useNewOrdersQuery(undefined, AS_KEPT).data?.newCount ?? 0;
+  if (useWide()) return null;
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -38,7 +28,6 @@ export function TabBar({ state, navigation, insets }) {
         {state.routes.map(({ key, name }, index) => {
           const { icon, title } = TABS[/** @type {keyof typeof TABS} */ (name)];
           const current = index === state.index;
-          const waiting = name === 'Orders' && newCount > 0;
           return (
             <Tap
               key={key}
@@ -53,13 +42,7 @@ export function TabBar({ state, navigation, insets }) {
               <Text size="caption" center strong={current} color={current ? 'success' : 'muted'}>
                 {t(title)}
               </Text>
-              {waiting && (
-                <View role="img" aria-label={t('orders.waiting', { count: newCount })} style={styles.count}>
-                  <Text size="caption" strong center color="waiting" flex="fixed">
-                    {newCount}
-                  </Text>
-                </View>
-              )}
+              <TabBadge tab={name} />
             </Tap>
           );
         })}

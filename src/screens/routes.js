@@ -11,9 +11,21 @@ import { OrdersScreen } from './orders/OrdersScreen';
  */
 
 /**
- * A tab's parameters are its list's filters: see `useFilters`.
+ * A tab's parameters are its list's filters: see `useFilters`. In the wide layout, a tab with `beside` has its screens
+ * next to it, and that text while none is open. One without takes the whole width.
  * @template {string} [Filter=never]
- * @typedef {Route<Partial<Record<Filter, string>> | undefined> & { icon: import('@kit/Icon').IconName, title: import('i18next').ParseKeys }} Tab
+ * @typedef {Route<Partial<Record<Filter, string>> | undefined> & {
+ *   icon: import('@kit/Icon').IconName,
+ *   title: import('i18next').ParseKeys,
+ *   beside?: keyof typeof import('../i18n/texts/common.js').en.beside
+ * }} Tab
+ */
+
+/**
+ * `under` names the tab or the screen that Back leads to when this one was opened by its address. A `whole` screen
+ * covers the list in the wide layout too.
+ * @template Params
+ * @typedef {Route<Params> & { under: string, whole?: boolean }} Screen
  */
 
 export const TABS = {
@@ -21,6 +33,7 @@ export const TABS = {
     path: 'orders',
     icon: 'shopping-bag',
     title: 'orders.title',
+    beside: 'orders',
     component: OrdersScreen,
   }),
 
@@ -28,6 +41,7 @@ export const TABS = {
     path: 'products',
     icon: 'package',
     title: 'products.title',
+    beside: 'products',
     load: async () => (await import('./products/ProductsScreen')).ProductsScreen,
   }),
 
@@ -35,84 +49,104 @@ export const TABS = {
     path: 'more',
     icon: 'menu',
     title: 'more.title',
+    beside: 'more',
     load: async () => (await import('./more/MoreScreen')).MoreScreen,
   }),
 };
 
-/** These cover the tabs. */
+/** These cover the tabs, or lie beside them in the wide layout. */
 export const SCREENS = {
   // The queue over a form or a basket, to which Back returns.
-  Queue: /** @type {Route<Partial<Record<'status' | 'q', string>> | undefined>} */ ({
+  Queue: /** @type {Screen<Partial<Record<'status' | 'q', string>> | undefined>} */ ({
     path: 'queue',
+    under: 'Orders',
+    whole: true,
     component: OrdersScreen,
   }),
 
-  OrderDetail: /** @type {Route<{ id: string }>} */ ({ path: 'orders/:id', component: OrderDetailScreen }),
+  OrderDetail: /** @type {Screen<{ id: string }>} */ ({
+    path: 'orders/:id',
+    under: 'Orders',
+    component: OrderDetailScreen,
+  }),
 
-  Schedule: /** @type {Route<{ id: string }>} */ ({
+  Schedule: /** @type {Screen<{ id: string }>} */ ({
     path: 'orders/:id/slot',
+    under: 'OrderDetail',
     load: async () => (await import('./orders/ScheduleScreen')).ScheduleScreen,
   }),
 
-  OrderPlace: /** @type {Route<{ id: string }>} */ ({
+  OrderPlace: /** @type {Screen<{ id: string }>} */ ({
     path: 'orders/:id/place',
+    under: 'OrderDetail',
     load: async () => (await import('./orders/OrderPlaceScreen')).OrderPlaceScreen,
   }),
 
-  ManualOrder: /** @type {Route<undefined>} */ ({
+  ManualOrder: /** @type {Screen<undefined>} */ ({
     path: 'new-order',
+    under: 'Orders',
+    whole: true,
     load: async () => (await import('./orders/ManualOrderScreen')).ManualOrderScreen,
   }),
 
-  ProductEdit: /** @type {Route<{ id?: string, category?: string } | undefined>} */ ({
+  ProductEdit: /** @type {Screen<{ id?: string, category?: string } | undefined>} */ ({
     path: 'product/:id?',
+    under: 'Products',
     load: async () => (await import('./products/ProductEditScreen')).ProductEditScreen,
   }),
 
   // `needed` is a quantity, as an address carries it.
-  StockAdjust: /** @type {Route<{ id: string, needed?: string }>} */ ({
+  StockAdjust: /** @type {Screen<{ id: string, needed?: string }>} */ ({
     path: 'product/:id/stock',
+    under: 'ProductEdit',
     load: async () => (await import('./products/StockAdjustScreen')).StockAdjustScreen,
   }),
 
-  StoreEdit: /** @type {Route<undefined>} */ ({
+  StoreEdit: /** @type {Screen<undefined>} */ ({
     path: 'more/store',
+    under: 'More',
     load: async () => (await import('./more/StoreEditScreen')).StoreEditScreen,
   }),
 
-  Hours: /** @type {Route<undefined>} */ ({
+  Hours: /** @type {Screen<undefined>} */ ({
     path: 'more/hours',
+    under: 'More',
     load: async () => (await import('./more/HoursScreen')).HoursScreen,
   }),
 
-  Areas: /** @type {Route<undefined>} */ ({
+  Areas: /** @type {Screen<undefined>} */ ({
     path: 'more/areas',
+    under: 'More',
     load: async () => (await import('./more/AreasScreen')).AreasScreen,
   }),
 
-  AreaEdit: /** @type {Route<{ id?: string } | undefined>} */ ({
+  AreaEdit: /** @type {Screen<{ id?: string } | undefined>} */ ({
     path: 'more/area/:id?',
+    under: 'Areas',
     load: async () => (await import('./more/AreaEditScreen')).AreaEditScreen,
   }),
 
-  Couriers: /** @type {Route<undefined>} */ ({
+  Couriers: /** @type {Screen<undefined>} */ ({
     path: 'more/couriers',
+    under: 'More',
     load: async () => (await import('./more/CouriersScreen')).CouriersScreen,
   }),
 
-  Promotions: /** @type {Route<undefined>} */ ({
+  Promotions: /** @type {Screen<undefined>} */ ({
     path: 'more/promotions',
+    under: 'More',
     load: async () => (await import('./more/PromotionsScreen')).PromotionsScreen,
   }),
 
-  PromotionEdit: /** @type {Route<{ id?: string } | undefined>} */ ({
+  PromotionEdit: /** @type {Screen<{ id?: string } | undefined>} */ ({
     path: 'more/promotion/:id?',
+    under: 'Promotions',
     load: async () => (await import('./more/PromotionEditScreen')).PromotionEditScreen,
   }),
 };
 
-/** @template Table @typedef {{ [Name in keyof Table]: Table[Name] extends Route<infer Params> ? Params : never }} ParamsOf */
-/** @typedef {ParamsOf<typeof TABS>} TabRoutes */
+/** @template Table @typedef {{ [Name in keyof Table]: Table[Name] extends Screen<infer Params> ? Params : Table[Name] extends Route<infer Params> ? Params : never }} ParamsOf */
+/** @typedef {{ [Name in keyof typeof TABS]: (typeof TABS)[Name]['params'] }} TabRoutes */
 /** @typedef {ParamsOf<typeof SCREENS> & { Tabs: import('@react-navigation/native').NavigatorScreenParams<TabRoutes> | undefined }} Routes */
 
 /**

@@ -21,7 +21,8 @@ export function useFilters() {
       navigation.setParams(mapValues(changes, (value) => value || undefined)),
     [navigation],
   );
-  return [mapValues(useRoute().params, (value) => (typeof value === 'string' ? value : undefined)), change];
+  const params = /** @type {Record<string, unknown> | undefined} */ (useRoute().params);
+  return [mapValues(params, (value) => (typeof value === 'string' ? value : undefined)), change];
 }
 
 /** `useSearch`, with its query kept as the filter `q`. */

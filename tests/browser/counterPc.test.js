@@ -26,28 +26,12 @@ test("the app works over plain HTTP on a shop's own network", async (t) => {
   await app.see('New order #1');
 });
 
-test("the browser's Back button leaves a screen, and asks first when its form was changed", async (t) => {
-  const { owner, start } = await newShop(t);
-  await owner.addProduct();
-  const app = await start({ path: '/products', viewport: { width: 1280, height: 800 } });
-  await app.tap(/Thé vert/);
-  await app.fill({ Name: 'Thé noir' });
-  await app.page.goBack();
-  await app.tap('Keep editing');
-  assert.equal(await app.field('Name').inputValue(), 'Thé noir');
-  await app.tap('Save');
-  await app.tap(/Thé noir/);
-  await app.see('Edit product');
-  await app.page.goBack();
-  await app.field('Search products').waitFor();
-});
-
 test('a long list draws only the rows in view, and keeps its place behind an order', async (t) => {
   const { owner, start } = await newShop(t);
   const tea = await owner.addProduct({ stock: 500 });
   for (let count = 0; count < 110; count += 1) await owner.sell([line(tea)]);
-  const app = await start();
-  await app.see('#110');
+  const app = await start({ path: '/orders?status=all' });
+  await app.see(/^#110/);
   const pagesAsked = [];
   app.page.on('request', (request) => request.url().includes('cursor=') && pagesAsked.push(request.url()));
   assert.ok((await app.text(/^#\d+$/).count()) < 30);

@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { ListRow } from '@kit/ListRow';
 import { ProductSummary } from './ProductSummary';
 
-/** @param {{ product: import('../../../utils/types.js').Product, onOpen: (id: string) => void }} props */
-function Product({ product, onOpen }) {
+/** @param {{ product: import('../../../utils/types.js').Product, current: boolean, onOpen: (id: string) => void }} props */
+function Product({ product, current, onOpen }) {
   return (
-    <ListRow onPress={() => onOpen(product.id)}>
+    <ListRow current={current} onPress={() => onOpen(product.id)}>
       <ProductSummary product={product} />
     </ListRow>
   );

@@ -27,3 +27,18 @@ export function BasketBar({ lines, total, open, onToggle }) {
     </Tap>
   );
 }
+
+/** The total of a basket that is always in view. @param {{ total: number }} props */
+export function BasketTotal({ total }) {
+  const { t, format } = useWords();
+  return (
+    <Row spread wrap>
+      <Text size="title" strong>
+        {t('common.total')}
+      </Text>
+      <Text strong size="display" aria-live="polite">
+        {format.money(total)}
+      </Text>
+    </Row>
+  );
+}

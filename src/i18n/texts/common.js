@@ -19,6 +19,11 @@ export const en = {
     close: 'Close',
     delete: 'Delete',
   },
+  beside: {
+    orders: { title: 'No order is open', hint: 'Choose one in the list to see it here.' },
+    products: { title: 'No product is open', hint: 'Choose one in the list to change it, or add a new one.' },
+    more: { title: 'Your store’s settings', hint: 'Choose what to change in the menu.' },
+  },
   list: {
     restNotKept: 'The rest will load when the connection is back.',
     failed: 'This could not be loaded',
@@ -53,6 +58,20 @@ export const fr = {
     close: 'Fermer',
     delete: 'Supprimer',
   },
+  beside: {
+    orders: {
+      title: 'Aucune commande ouverte',
+      hint: 'Choisissez-en une dans la liste pour l’afficher ici.',
+    },
+    products: {
+      title: 'Aucun produit ouvert',
+      hint: 'Choisissez-en un dans la liste pour le modifier, ou ajoutez-en un.',
+    },
+    more: {
+      title: 'Les réglages de votre boutique',
+      hint: 'Choisissez dans le menu ce que vous voulez modifier.',
+    },
+  },
   list: {
     restNotKept: 'La suite s’affichera au retour de la connexion.',
     failed: 'Chargement impossible',
@@ -86,6 +105,11 @@ export const ar = {
     moreActions: 'إجراءات أخرى',
     close: 'إغلاق',
     delete: 'حذف',
+  },
+  beside: {
+    orders: { title: 'لا يوجد طلب مفتوح', hint: 'اختر طلبًا من القائمة ليظهر هنا.' },
+    products: { title: 'لا يوجد منتج مفتوح', hint: 'اختر منتجًا من القائمة لتعديله، أو أضف منتجًا جديدًا.' },
+    more: { title: 'إعدادات متجرك', hint: 'اختر من القائمة ما تريد تعديله.' },
   },
   list: {
     restNotKept: 'سيظهر الباقي عند عودة الاتصال.',

@@ -1,6 +1,7 @@
 export const en = {
   sale: {
     title: 'New order',
+    short: 'Sale',
     basket: 'Basket ({{lines}})',
     emptyBasket: 'No product yet. Add at least one.',
     quantity: 'Quantity of {{name}}',
@@ -42,6 +43,7 @@ export const en = {
 export const fr = {
   sale: {
     title: 'Nouvelle commande',
+    short: 'Vente',
     basket: 'Panier ({{lines}})',
     emptyBasket: 'Aucun produit. Ajoutez-en au moins un.',
     quantity: 'Quantité de {{name}}',
@@ -83,6 +85,7 @@ export const fr = {
 export const ar = {
   sale: {
     title: 'طلب جديد',
+    short: 'بيع',
     basket: 'السلة ({{lines}})',
     emptyBasket: 'لا يوجد أي منتج. أضف منتجًا واحدًا على الأقل.',
     quantity: 'كمية {{name}}',

@@ -1,20 +1,23 @@
 import { useState } from 'react';
 import { Button } from '@kit/Button';
 import { Page } from '@kit/frame/Page';
-import { Screen } from '@kit/frame/Screen';
+import { useWide } from '@kit/frame/wide';
 import { Row } from '@kit/Stack';
+import { Text } from '@kit/Text';
 import { OrderFailure } from '@shop/orders/OrderFailure';
-import { BasketBar } from '@shop/sale/BasketBar';
+import { BasketBar, BasketTotal } from '@shop/sale/BasketBar';
 import { PaymentAndNote } from '@shop/sale/PaymentAndNote';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
 import { SaleCatalogue } from './SaleCatalogue';
 import { SaleCustomer, SaleLines } from './SaleParts';
+import { SaleScreen } from './SaleScreen';
 
-/** The tiles first, with the basket behind them. @param {import('./ManualOrderScreen').SaleProps} props */
-export function CounterSale({ sale, header, onAddProduct }) {
+/** The tiles first, with the basket behind them or beside them. @param {import('./ManualOrderScreen').SaleProps} props */
+export function CounterSale({ sale, header, browsing, onAddProduct }) {
   const { t } = useWords();
   const online = useOnline();
+  const wide = useWide();
   const [basketOpen, setBasketOpen] = useState(false);
   const [handingOver, setHandingOver] = useState(false);
   const { form } = sale;
@@ -30,19 +33,26 @@ export function CounterSale({ sale, header, onAddProduct }) {
     },
   });
 
+  function toggleBasket() {
+    browsing.show('');
+    setBasketOpen(!basketOpen);
+  }
+
+  const catalogue = <SaleCatalogue basket={sale.basket} browsing={browsing} onAddProduct={onAddProduct} />;
+  const { total } = sale.quote;
   return (
-    <Screen
+    <SaleScreen
       form={form}
       header={header}
+      catalogue={catalogue}
       footer={
         <>
           <OrderFailure {...sale.refusal} />
-          <BasketBar
-            lines={lines}
-            total={sale.quote.total}
-            open={basketOpen}
-            onToggle={() => setBasketOpen(!basketOpen)}
-          />
+          {wide ? (
+            <BasketTotal total={total} />
+          ) : (
+            <BasketBar lines={lines} total={total} open={basketOpen} onToggle={toggleBasket} />
+          )}
           <Row wrap even>
             <Button grow kind="secondary" label={t('common.save')} {...button(false)} />
             <Button grow label={t('sale.saveAndHandOver')} {...button(true)} />
@@ -50,15 +60,20 @@ export function CounterSale({ sale, header, onAddProduct }) {
         </>
       }
     >
-      {basketOpen ? (
+      {wide || basketOpen ? (
         <Page>
+          {wide && (
+            <Text role="heading" size="title" strong>
+              {t('sale.basket', { lines })}
+            </Text>
+          )}
           <SaleLines sale={sale} />
           <SaleCustomer sale={sale} />
           <PaymentAndNote form={form} />
         </Page>
       ) : (
-        <SaleCatalogue basket={sale.basket} onAddProduct={onAddProduct} />
+        catalogue
       )}
-    </Screen>
+    </SaleScreen>
   );
 }

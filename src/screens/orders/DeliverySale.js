@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@kit/Button';
 import { FullDialog } from '@kit/overlays/FullDialog';
 import { Page } from '@kit/frame/Page';
-import { Screen } from '@kit/frame/Screen';
+import { useWide } from '@kit/frame/wide';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { OrderFailure } from '@shop/orders/OrderFailure';
@@ -17,24 +17,42 @@ import { useOnline } from '../../state/hooks';
 import { useMapSetting } from '../../state/useMapSetting';
 import { SaleCatalogue } from './SaleCatalogue';
 import { SaleCustomer, SaleLines } from './SaleParts';
+import { SaleScreen } from './SaleScreen';
 
 /**
  * The customer first, then the place, and a total that follows both.
  * @param {import('./ManualOrderScreen').SaleProps} props
  */
-export function DeliverySale({ sale, header, onAddProduct }) {
+export function DeliverySale({ sale, header, browsing, onAddProduct }) {
   const { t, format } = useWords();
   const online = useOnline();
   const setting = useMapSetting();
+  const wide = useWide();
   const [picking, setPicking] = useState(false);
   const { form, quote, loading } = sale;
   const { terms } = loading;
 
+  function stopPicking() {
+    browsing.show('');
+    setPicking(false);
+  }
+
+  const catalogue = (
+    <SaleCatalogue
+      basket={sale.basket}
+      browsing={browsing}
+      onAddProduct={() => {
+        stopPicking();
+        onAddProduct();
+      }}
+    />
+  );
+
   if (!terms) {
     return (
-      <Screen header={header}>
+      <SaleScreen header={header} catalogue={catalogue}>
         <Pending failure={loading.failure} onRetry={loading.refetch} />
-      </Screen>
+      </SaleScreen>
     );
   }
 
@@ -42,10 +60,10 @@ export function DeliverySale({ sale, header, onAddProduct }) {
   // Each warning stands beside what mends it. A form that is still empty has earned none.
   const [short, unplaced] = partition(figures.warnings, (warning) => warning === 'below_minimum');
   const isBegun = form.values.address !== '' || form.values.place !== null;
-  const stopPicking = () => setPicking(false);
 
   return (
-    <Screen
+    <SaleScreen
+      catalogue={catalogue}
       form={form}
       header={header}
       footer={
@@ -70,13 +88,15 @@ export function DeliverySale({ sale, header, onAddProduct }) {
             <Text role="heading" strong>
               {t('order.items')}
             </Text>
-            <Button
-              kind="secondary"
-              small
-              icon="grid"
-              label={t('sale.addProducts')}
-              onPress={() => setPicking(true)}
-            />
+            {!wide && (
+              <Button
+                kind="secondary"
+                small
+                icon="grid"
+                label={t('sale.addProducts')}
+                onPress={() => setPicking(true)}
+              />
+            )}
           </Row>
           <SaleLines sale={sale} />
         </Stack>
@@ -84,7 +104,7 @@ export function DeliverySale({ sale, header, onAddProduct }) {
         <OrderTotals figures={figures} paymentMethod={form.values.paymentMethod} />
         <PaymentAndNote form={form} />
       </Page>
-      {picking && (
+      {picking && !wide && (
         <FullDialog
           title={t('order.items')}
           closeLabel={t('common.close')}
@@ -93,15 +113,9 @@ export function DeliverySale({ sale, header, onAddProduct }) {
             <Button label={t('common.done')} figure={format.money(quote.subtotal)} onPress={stopPicking} />
           }
         >
-          <SaleCatalogue
-            basket={sale.basket}
-            onAddProduct={() => {
-              stopPicking();
-              onAddProduct();
-            }}
-          />
+          {catalogue}
         </FullDialog>
       )}
-    </Screen>
+    </SaleScreen>
   );
 }

@@ -5,14 +5,22 @@ import { useWords } from '../../i18n/useWords';
 import { BackHeader } from '../headers';
 import { CounterSale } from './CounterSale';
 import { DeliverySale } from './DeliverySale';
+import { useBrowsing } from './SaleCatalogue';
 import { useSale } from './useSale';
 
-/** @typedef {{ sale: import('./useSale').Sale, header: import('react').ReactNode, onAddProduct: () => void }} SaleProps */
+/**
+ * @typedef {object} SaleProps
+ * @property {import('./useSale').Sale} sale
+ * @property {import('react').ReactNode} header
+ * @property {ReturnType<typeof useBrowsing>} browsing
+ * @property {() => void} onAddProduct
+ */
 
 /** One basket, sold at the counter or delivered. @param {import('../routes').ScreenProps<'ManualOrder'>} props */
 export function ManualOrderScreen({ navigation }) {
   const { t } = useWords();
   const sale = useSale();
+  const browsing = useBrowsing();
   const { form } = sale;
   const { fulfilment } = form.values;
   const Path = fulfilment === 'delivery' ? DeliverySale : CounterSale;
@@ -31,5 +39,12 @@ export function ManualOrderScreen({ navigation }) {
       </FormStateProvider>
     </BackHeader>
   );
-  return <Path sale={sale} header={header} onAddProduct={() => navigation.navigate('ProductEdit')} />;
+  return (
+    <Path
+      sale={sale}
+      header={header}
+      browsing={browsing}
+      onAddProduct={() => navigation.navigate('ProductEdit')}
+    />
+  );
 }

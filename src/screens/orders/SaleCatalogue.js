@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { Chip, Chips } from '@kit/fields/Chips';
-import { Body } from '@kit/frame/Screen';
-import { column, space, themed } from '@kit/theme';
+import { useWide } from '@kit/frame/wide';
+import { column, space, themed, width } from '@kit/theme';
 import { TILE_MARGIN } from '@kit/Tile';
 import { PagedList } from '@shop/PagedList';
 import { CategoryChips } from '@shop/products/CategoryChips';
@@ -14,9 +14,11 @@ import { useCategories } from '../../state/views';
 import { useSearch } from '../useSearch';
 import { useTiles } from './useTiles';
 
-const NARROWEST_TILE = 105;
+const NARROWEST_TILE = { narrow: 105, wide: 124 };
 
 const useStyles = themed((colors) => ({
+  catalogue: { flex: 1 },
+  roomy: { flex: 1, minHeight: 126, padding: 1 },
   grid: {
     flex: 1,
     paddingHorizontal: space.xs + TILE_MARGIN,
@@ -25,31 +27,46 @@ const useStyles = themed((colors) => ({
   },
 }));
 
+/** What the catalogue is showing. The screen holds it, since the catalogue moves when the window changes width. */
+export function useBrowsing() {
+  const search = useSearch();
+  const [chosen, setChosen] = useState('');
+  return {
+    search,
+    chosen,
+    /** A search looks in every category, so choosing one ends it. @param {string} category */
+    show(category) {
+      search.onChange('');
+      setChosen(category);
+    },
+  };
+}
+
 /**
  * The tiles from which a sale's products are picked.
- * @param {{ basket: import('./useBasket').Basket, onAddProduct: () => void }} props
+ * @param {{ basket: import('./useBasket').Basket, browsing: ReturnType<typeof useBrowsing>, onAddProduct: () => void }} props
  */
-export function SaleCatalogue({ basket: { rowOf, freshen }, onAddProduct }) {
+export function SaleCatalogue({
+  basket: { rowOf, freshen },
+  browsing: { search, chosen, show },
+  onAddProduct,
+}) {
   const words = useWords();
   const styles = useStyles();
   const online = useOnline();
-  const { width, fontScale } = useWindowDimensions();
-  const search = useSearch();
+  const wide = useWide();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const across = wide
+    ? (windowWidth - width.rail - width.basket) / NARROWEST_TILE.wide
+    : Math.min(windowWidth, column.maxWidth) / NARROWEST_TILE.narrow;
   const categories = useCategories();
-  const [chosen, setChosen] = useState('');
   const category = categories.find((name) => name === chosen);
   const { list, filter } = useTiles(search.query, category);
 
   useEffect(() => freshen({ products: list.items }), [freshen, list.items]);
 
-  /** A search looks in every category, so choosing one ends it. @param {string} name */
-  function show(name) {
-    search.onChange('');
-    setChosen(name);
-  }
-
   return (
-    <Body>
+    <View style={[styles.catalogue, !wide && column]}>
       <ProductSearch value={search.text} onChange={search.onChange} />
       <Chips>
         <Chip label={words.t('sale.bestSellers')} on={!search.query && !category} onPress={() => show('')} />
@@ -64,10 +81,11 @@ export function SaleCatalogue({ basket: { rowOf, freshen }, onAddProduct }) {
         <PagedList
           list={list}
           filter={filter}
-          columns={Math.max(2, Math.floor(Math.min(width, column.maxWidth) / (NARROWEST_TILE * fontScale)))}
+          columns={Math.max(2, Math.floor(across / fontScale))}
           renderItem={({ item }) => {
             const { product, qty, onStep } = rowOf(item);
-            return <ProductTile product={product} qty={qty} onStep={onStep} />;
+            const tile = <ProductTile product={product} qty={qty} onStep={onStep} />;
+            return wide ? <View style={styles.roomy}>{tile}</View> : tile;
           }}
           empty={noProducts(words, {
             filtered: search.query !== '' || category !== undefined,
@@ -77,6 +95,6 @@ export function SaleCatalogue({ basket: { rowOf, freshen }, onAddProduct }) {
           })}
         />
       </View>
-    </Body>
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Header } from '@kit/frame/Header';
 import { Body, Screen } from '@kit/frame/Screen';
 import { PagedList } from '@shop/PagedList';
@@ -9,7 +9,8 @@ import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
 import { useCategories, useProducts } from '../../state/views';
 import { AddButton } from '../headers';
-import { useSearch } from '../useSearch';
+import { useFilters, useSearchFilter } from '../useFilters';
+import { useOpenId } from '../useOpenId';
 
 /** What is no longer sold needs no restocking. */
 const LOW_STOCK = /** @type {const} */ ({ lowStock: true, active: true });
@@ -19,12 +20,21 @@ export function ProductsScreen({ navigation }) {
   const words = useWords();
   const { t } = words;
   const online = useOnline();
-  const search = useSearch();
+  const search = useSearchFilter();
   const categories = useCategories();
-  const [lowStock, setLowStock] = useState(false);
-  const [chosen, setChosen] = useState('');
+  const openId = useOpenId();
+  const [filters, setFilters] = useFilters();
+  const lowStock = filters.lowStock !== undefined;
+  const setLowStock = useCallback(
+    (/** @type {boolean} */ on) => setFilters({ lowStock: on ? 'yes' : '' }),
+    [setFilters],
+  );
+  const setChosen = useCallback(
+    (/** @type {string} */ inCategory) => setFilters({ inCategory }),
+    [setFilters],
+  );
   // A category goes with its last product, and its filter with it.
-  const category = categories.find((name) => name === chosen);
+  const category = categories.find((name) => name === filters.inCategory);
 
   const filter = useMemo(
     () => ({ q: search.query || undefined, category, ...(lowStock && LOW_STOCK) }),
@@ -41,15 +51,14 @@ export function ProductsScreen({ navigation }) {
   );
   const renderItem = useCallback(
     (/** @type {{ item: import('../../../utils/types.js').Product }} */ { item }) => (
-      <ProductRow product={item} onOpen={open} />
+      <ProductRow product={item} current={item.id === openId} onOpen={open} />
     ),
-    [open],
+    [open, openId],
   );
 
   function clear() {
     search.onChange('');
-    setChosen('');
-    setLowStock(false);
+    setFilters({ inCategory: '', lowStock: '' });
   }
 
   return (

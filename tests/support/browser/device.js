@@ -7,16 +7,17 @@ const LOCALES = { fr: 'fr-MA', ar: 'ar-MA', en: 'en-GB' };
 /** A name for this machine that the browser does not trust as it does localhost. */
 export const SHOP_NETWORK_NAME = 'counter.test';
 
-export const launchChromium = () =>
-  chromium.launch({
-    executablePath: process.env.CHROMIUM ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
-    args: [
-      '--disable-gpu',
-      '--no-proxy-server',
-      '--disable-quic',
-      `--host-resolver-rules=MAP ${SHOP_NETWORK_NAME} 127.0.0.1`,
-    ],
-  });
+export const launchOptions = () => ({
+  executablePath: process.env.CHROMIUM ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
+  args: [
+    '--disable-gpu',
+    '--no-proxy-server',
+    '--disable-quic',
+    `--host-resolver-rules=MAP ${SHOP_NETWORK_NAME} 127.0.0.1`,
+  ],
+});
+
+export const launchChromium = () => chromium.launch(launchOptions());
 
 const API = '**/api/**';
 

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { Screen } from '@kit/frame/Screen';
+import { useWide } from '@kit/frame/wide';
+import { FormStateProvider } from '@kit/FormState';
+import { themed, width } from '@kit/theme';
+
+const useStyles = themed((colors) => ({
+  // The basket comes first for the keyboard, since the tiles have no end.
+  halves: { flex: 1, flexDirection: 'row-reverse', backgroundColor: colors.page },
+  whole: { flex: 1 },
+  basket: { width: width.basket, borderStartWidth: 1, borderColor: colors.line },
+}));
+
+/**
+ * A sale's `Screen`, with the catalogue beside it in the wide layout.
+ * @param {Parameters<typeof Screen>[0] & { catalogue: import('react').ReactNode }} props
+ */
+export function SaleScreen({ catalogue, ...screen }) {
+  const styles = useStyles();
+  const wide = useWide();
+  return (
+    <View style={styles.halves}>
+      <View style={wide ? styles.basket : styles.whole}>
+        <Screen {...screen} />
+      </View>
+      {wide && <FormStateProvider form={screen.form}>{catalogue}</FormStateProvider>}
+    </View>
+  );
+}
