@@ -7,7 +7,7 @@ import { notify } from '../push/outbox.js';
 
 /** @typedef {{ storeId: string, ownerId: string }} ShopIdentity */
 
-const [STORE_SLOT, ID_SLOT] = ['<store>', '<id>'];
+const [STORE_SLOT, VALUE_SLOT] = ['<store>', '<value>'];
 
 /** @param {keyof StoreTables} table */
 const storeColumn = (table) => (table === 'stores' ? 'stores.id' : `${table}.store_id`);
@@ -36,22 +36,35 @@ export class ShopReader {
   }
 
   /**
-   * Builds the SQL of a read by id only once. For a single row, building costs more than running.
+   * Builds the SQL of a frequent read only once, since building it can cost more than running it.
+   * @template Row, Value
+   * @param {(shop: ShopReader, value: Value) => import('kysely').Compilable<Row>} build It may only pass the value on.
+   * @returns {(shop: ShopReader, value: Value) => Promise<Row[]>}
+   */
+  static builtOnce(build) {
+    /** @type {WeakMap<object, import('kysely').CompiledQuery<Row>>} */
+    const compiled = new WeakMap();
+    return async (shop, value) => {
+      const db = /** @type {Db} */ (/** @type {unknown} */ (shop.#db));
+      const query =
+        compiled.get(db) ??
+        build(new ShopReader(db, STORE_SLOT), /** @type {Value} */ (VALUE_SLOT)).compile();
+      compiled.set(db, query);
+      const given = new Map().set(STORE_SLOT, shop.id).set(VALUE_SLOT, value);
+      const parameters = query.parameters.map((slot) => given.get(slot) ?? slot);
+      return (await db.executeQuery({ ...query, parameters })).rows;
+    };
+  }
+
+  /**
+   * The same, for one row.
    * @template Row
    * @param {(shop: ShopReader, id: string) => import('kysely').Compilable<Row>} build
    * @returns {(shop: ShopReader, id: string) => Promise<Row | undefined>}
    */
   static readById(build) {
-    /** @type {WeakMap<object, import('kysely').CompiledQuery<Row>>} */
-    const compiled = new WeakMap();
-    return async (shop, id) => {
-      const db = /** @type {Db} */ (/** @type {unknown} */ (shop.#db));
-      const query = compiled.get(db) ?? build(new ShopReader(db, STORE_SLOT), ID_SLOT).compile();
-      compiled.set(db, query);
-      const given = new Map().set(STORE_SLOT, shop.id).set(ID_SLOT, id);
-      const parameters = query.parameters.map((value) => given.get(value) ?? value);
-      return (await db.executeQuery({ ...query, parameters })).rows[0];
-    };
+    const read = ShopReader.builtOnce(build);
+    return async (shop, id) => (await read(shop, id))[0];
   }
 }
 

@@ -1,22 +1,30 @@
 // A store's list of orders: its filters, its search and its counts.
 import { OPEN_STATUSES, isOpenStatus } from '../../utils/orderStatus.js';
 import { IS_OPEN, isListedAs } from '../db/orderStates.js';
+import { ShopReader } from '../db/shop.js';
 import { readNumberCursor, readPage } from '../http/paging.js';
 import { ORDER_COLUMNS, takenIn, toOrder } from './orders.js';
 import { foundBy } from './search.js';
 
 /** @import { OrderPage, OrderStatus } from '../../utils/types.js' */
-/** @import { ShopReader } from '../db/shop.js' */
 
 /** @typedef {{ status?: OrderStatus, open?: string, customerId?: string, q?: string | null }} Filters */
 
-/** @param {ShopReader} shop */
-async function countOpen(shop) {
-  const rows = await takenIn(shop)
+/** @param {import('./search.js').Listed} listed @param {number} count */
+const newest = (listed, count) => listed.select(ORDER_COLUMNS).orderBy('number', 'desc').limit(count);
+
+const readNewest = ShopReader.builtOnce((shop, /** @type {number} */ count) => newest(takenIn(shop), count));
+
+const readOpenCounts = ShopReader.builtOnce((shop) =>
+  takenIn(shop)
     .select((eb) => ['status', eb.fn.countAll().as('count')])
     .where(IS_OPEN)
-    .groupBy('status')
-    .execute();
+    .groupBy('status'),
+);
+
+/** @param {ShopReader} shop */
+async function countOpen(shop) {
+  const rows = await readOpenCounts(shop, null);
   const counts = Object.fromEntries(OPEN_STATUSES.map((status) => [status, 0]));
   for (const { status, count } of rows) counts[status] = Number(count);
   return /** @type {OrderPage['openCounts']} */ (counts);
@@ -28,7 +36,8 @@ async function countOpen(shop) {
  * @returns {Promise<OrderPage>}
  */
 export async function listOrders(shop, { status, open, customerId, q, cursor, limit }) {
-  let listed = takenIn(shop);
+  const all = takenIn(shop);
+  let listed = all;
   if (status) listed = listed.where(isListedAs(status));
   if (open === 'true') listed = listed.where(IS_OPEN);
   if (customerId) listed = listed.where('customer_id', '=', customerId);
@@ -38,7 +47,7 @@ export async function listOrders(shop, { status, open, customerId, q, cursor, li
   /** @param {number} count */
   async function read(count) {
     const rows = q ? listed.where(await foundBy(shop, q, { listed, isShort, count })) : listed;
-    return rows.select(ORDER_COLUMNS).orderBy('number', 'desc').limit(count).execute();
+    return rows === all ? readNewest(shop, count) : newest(rows, count).execute();
   }
 
   const [page, openCounts] = await Promise.all([
