@@ -6,7 +6,7 @@ import { OperatorError, messageOf } from './errors.js';
 const HELP = `Usage:
   store-owner [serve]               Serve the API and the web app
   store-owner backup FILE           Copy the SQLite store to FILE, also while it is being served
-  store-owner reset-password EMAIL  Give an owner a new password, and sign them out everywhere
+  store-owner reset-password EMAIL  Give a user a new password, and sign them out everywhere
       --stdin                       Read the password from standard input, instead of making one up
   store-owner --help
 
