@@ -3,6 +3,7 @@ import Fastify, { LogController } from 'fastify';
 import { LIMITS } from '../utils/limits.js';
 import { accountRoutes } from './accounts/routes.js';
 import { areaRoutes } from './areas/routes.js';
+import { chatRoutes } from './chat/routes.js';
 import { courierRoutes } from './couriers/routes.js';
 import { customerRoutes } from './customers/routes.js';
 import { deliveryRoutes } from './deliveries/routes.js';
@@ -20,6 +21,7 @@ import { photoRoutes } from './photos/routes.js';
 import { placeRoutes } from './places/routes.js';
 import { productRoutes } from './products/routes.js';
 import { promotionRoutes } from './promotions/routes.js';
+import { reportRoutes } from './reports/routes.js';
 import { stockRoutes } from './stock/routes.js';
 import { storeRoutes } from './stores/routes.js';
 import { webRoutes } from './web/routes.js';
@@ -43,6 +45,8 @@ const SUBJECTS = [
   stockRoutes,
   customerRoutes,
   orderRoutes,
+  chatRoutes,
+  reportRoutes,
   courierRoutes,
   deliveryRoutes,
   eventRoutes,

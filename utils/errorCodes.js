@@ -29,6 +29,7 @@ export const FIELD_CODES = /** @type {const} */ ([
   'too_soon',
   'outside_hours',
   'bad_code',
+  'taken',
   'inactive_courier',
 ]);
 
@@ -50,6 +51,7 @@ export const ERROR_STATUS = /** @type {const} */ ({
   email_taken: 409,
   store_exists: 409,
   role_taken: 409,
+  cannot_chat: 409,
   amount_changed: 409,
   too_large: 413,
   invalid: 422,

@@ -26,6 +26,8 @@ export const LIMITS = /** @type {const} */ ({
   slotMinutesMin: 30,
   slotMinutesMax: 240,
   slotNoticeMinutes: 30,
+  message: 1_000,
+  reportDays: 1_100,
   activeCouriers: 100,
   inviteLength: 6,
   inviteHours: 48,

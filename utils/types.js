@@ -115,12 +115,42 @@
  * @property {string} at
  */
 
-/** @typedef {{ id: string, name: string, phone: string }} Customer */
+/** @typedef {{ id: string, name: string, phone: string | null }} Customer One added by hand need not have a phone. */
 /**
+ * With where their last delivery went, and what their delivered orders come to.
  * @typedef {Customer & {
- *   lastAddress: string | null, lastLat: number | null, lastLng: number | null, lastAreaId: string | null
- * }} CustomerRecord With where their last delivery went.
+ *   lastAddress: string | null, lastLat: number | null, lastLng: number | null, lastAreaId: string | null,
+ *   orderCount: number, totalSpent: number, lastOrderAt: string | null
+ * }} CustomerRecord
  */
+/** @typedef {{ productId: string, name: string, unit: 'piece', qty: number }} Favourite */
+/** @typedef {CustomerRecord & { topProducts: Favourite[], usualHour: number | null, canChat: boolean }} CustomerDetail */
+
+/**
+ * @typedef {object} Message
+ * @property {string} id
+ * @property {number} seq Its place among the store's messages. A later one has a higher number.
+ * @property {string} customerId
+ * @property {'store' | 'customer'} sender
+ * @property {string} text
+ * @property {string} sentAt
+ * @property {string | null} readAt
+ */
+/** @typedef {{ customer: Customer, lastMessage: Message, unreadCount: number }} Conversation */
+
+/** @typedef {{ revenue: number, orderCount: number, averageBasket: number | null, cancelRate: number | null }} Figures */
+/** @typedef {{ revenue: number, orderCount: number }} Sales */
+/**
+ * @typedef {Figures & {
+ *   from: string, to: string, placedCount: number, cancelledCount: number, rejectedCount: number, deliveryFees: number,
+ *   previous: Figures,
+ *   days: (Sales & { day: string })[],
+ *   hours: number[], revenueByHour: number[],
+ *   topProducts: (Favourite & { revenue: number })[]
+ * }} Report `hours` counts the delivered orders by the hour at which they were placed.
+ */
+/** @typedef {{ day: string, revenue: number }} Takings Today's. */
+
 /** @typedef {'outside_area' | 'below_minimum' | 'no_location'} OrderWarning */
 /** @typedef {{ unitPrice: number, qty: number, lineDiscount: number, lineTotal: number }} PricedLine */
 /** @typedef {Pick<Order, 'subtotal' | 'discountTotal' | 'deliveryFee' | 'total'>} Totals */
@@ -189,7 +219,7 @@
  *   | 'paymentMethod' | 'total' | 'failureReason' | 'broughtBack' | 'createdAt' | 'closedAt'
  * > & {
  *   store: StoreCard,
- *   customer: { name: string, phone: string } | null,
+ *   customer: Pick<Customer, 'name' | 'phone'> | null,
  *   items: { nameSnapshot: string, qty: number, unit: 'piece' }[],
  * }} Delivery
  */
@@ -198,9 +228,11 @@
 /** @typedef {{ type: 'products.changed', products: Product[], deletedIds: string[] }} ProductsEvent */
 /** @typedef {{ type: 'store.updated', store: Store }} StoreEvent */
 /** @typedef {{ type: 'areas.changed' | 'promotions.changed' }} TermsEvent */
+/** @typedef {{ type: 'customers.changed', ids: string[] }} CustomersEvent */
+/** @typedef {{ type: 'message.created', message: Message, customer: Customer } | { type: 'message.read', customerId: string }} ChatEvent */
 /** @typedef {{ type: 'couriers.changed' }} CouriersEvent */
 /** @typedef {{ type: 'delivery.updated', delivery: Delivery } | { type: 'delivery.removed', id: string }} DeliveryEvent */
-/** @typedef {OrderEvent | ProductsEvent | StoreEvent | TermsEvent | CouriersEvent | DeliveryEvent} ChangeEvent */
+/** @typedef {OrderEvent | ProductsEvent | StoreEvent | TermsEvent | CouriersEvent | DeliveryEvent | CustomersEvent | ChatEvent} ChangeEvent */
 /** @typedef {ChangeEvent | { type: 'ready' } | { type: 'ping' }} LiveEvent */
 
 /**

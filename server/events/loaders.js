@@ -34,6 +34,7 @@ export const LOADERS = {
     for (const { id } of products) changed.delete(id);
     return [{ type: 'products.changed', products, deletedIds: [...changed] }];
   },
+  'customers.changed': async (_views, ids) => [{ type: 'customers.changed', ids: [...new Set(ids)] }],
   'couriers.changed': async () => [{ type: 'couriers.changed' }],
 
   // A courier's rows are read through their own view, so one that is no longer theirs is never sent.

@@ -45,6 +45,21 @@ export const TABS = {
     load: async () => (await import('./products/ProductsScreen')).ProductsScreen,
   }),
 
+  Customers: /** @type {Tab<'view' | 'sort' | 'q'>} */ ({
+    path: 'customers',
+    icon: 'users',
+    title: 'customers.title',
+    beside: 'customers',
+    load: async () => (await import('./customers')).CustomersScreen,
+  }),
+
+  Reports: /** @type {Tab<'period' | 'from' | 'to'>} */ ({
+    path: 'reports',
+    icon: 'bar-chart-2',
+    title: 'reports.title',
+    load: async () => (await import('./reports/ReportsScreen')).ReportsScreen,
+  }),
+
   More: /** @type {Tab} */ ({
     path: 'more',
     icon: 'menu',
@@ -100,6 +115,24 @@ export const SCREENS = {
     path: 'product/:id/stock',
     under: 'ProductEdit',
     load: async () => (await import('./products/StockAdjustScreen')).StockAdjustScreen,
+  }),
+
+  CustomerDetail: /** @type {Screen<{ id: string }>} */ ({
+    path: 'customers/:id',
+    under: 'Customers',
+    load: async () => (await import('./customers')).CustomerScreen,
+  }),
+
+  CustomerEdit: /** @type {Screen<{ id?: string } | undefined>} */ ({
+    path: 'customer/:id?',
+    under: 'Customers',
+    load: async () => (await import('./customers')).CustomerEditScreen,
+  }),
+
+  Chat: /** @type {Screen<{ id: string }>} */ ({
+    path: 'customers/:id/chat',
+    under: 'Customers',
+    load: async () => (await import('./customers')).ChatScreen,
   }),
 
   StoreEdit: /** @type {Screen<undefined>} */ ({

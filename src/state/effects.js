@@ -3,6 +3,9 @@ import { accountApi } from './requests/accountApi';
 import { TAGS, api } from './requests/api';
 import { fellBehind } from './connection';
 import { sendLanguage } from './language';
+import { customerEffects } from './cache/customerCache';
+import { chatEffects } from './cache/chatCache';
+import { reportEffects } from './cache/reportCache';
 import { courierEffects } from './cache/courierCache';
 import { deliveryEffects } from './cache/deliveryCache';
 import { newer, overReplies } from './cache/listCache';
@@ -46,6 +49,9 @@ export function effects() {
     orderEffects,
     productEffects,
     termsEffects,
+    customerEffects,
+    chatEffects,
+    reportEffects,
     courierEffects,
     deliveryEffects,
   ])

@@ -5,7 +5,9 @@ import { watchNetwork } from '../platform/network';
 import { fellBehind, linkDoubted, synced } from './connection';
 import { listen } from './listen';
 import {
+  chatChanged,
   couriersChanged,
+  customersChanged,
   deliveriesChanged,
   ordersChanged,
   productsChanged,
@@ -48,6 +50,8 @@ export function hearEvents({ dispatch, getState }, token) {
     const round = events.filter(
       (event) => event.type === 'delivery.updated' || event.type === 'delivery.removed',
     );
+    const chat = events.filter((event) => event.type === 'message.created' || event.type === 'message.read');
+    if (chat.length > 0) dispatch(chatChanged(chat));
     if (orders.length > 0) dispatch(ordersChanged(orders));
     if (round.length > 0) dispatch(deliveriesChanged(lastWords(round)));
     if (catalogue.length === 0) return;
@@ -63,6 +67,7 @@ export function hearEvents({ dispatch, getState }, token) {
       if (event.type === 'areas.changed' || event.type === 'promotions.changed')
         return dispatch(termsChanged(event.type));
       if (event.type === 'couriers.changed') return dispatch(couriersChanged());
+      if (event.type === 'customers.changed') return dispatch(customersChanged(event.ids));
       batch.push(event);
       return flush();
     },

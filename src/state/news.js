@@ -13,6 +13,12 @@ export const productsChanged = createAction('news/productsChanged');
 /** @type {Creator<{ changed: Delivery[], removedIds: string[] }>} */
 export const deliveriesChanged = createAction('news/deliveriesChanged');
 
+/** The ids of those that were added or corrected. @type {Creator<string[]>} */
+export const customersChanged = createAction('news/customersChanged');
+
+/** @type {Creator<import('../../utils/types.js').ChatEvent[]>} */
+export const chatChanged = createAction('news/chatChanged');
+
 export const couriersChanged = createAction('news/couriersChanged');
 
 /** @type {Creator<Store>} */

@@ -6,6 +6,8 @@ import { roomToWrite } from './005-room-to-write.js';
 import { outbox } from './006-outbox.js';
 import { placesAndTimes } from './007-places-and-times.js';
 import { couriers } from './008-couriers.js';
+import { salesFigures } from './009-sales-figures.js';
+import { messages } from './010-messages.js';
 import { runAll } from './steps.js';
 
 /**
@@ -21,4 +23,6 @@ export const MIGRATIONS = {
   '006-outbox': outbox,
   '007-places-and-times': placesAndTimes,
   '008-couriers': couriers,
+  '009-sales-figures': salesFigures,
+  '010-messages': messages,
 };

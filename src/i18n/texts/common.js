@@ -22,6 +22,10 @@ export const en = {
   beside: {
     orders: { title: 'No order is open', hint: 'Choose one in the list to see it here.' },
     products: { title: 'No product is open', hint: 'Choose one in the list to change it, or add a new one.' },
+    customers: {
+      title: 'No customer is open',
+      hint: 'Choose one in the list to see their habits, or to write to them.',
+    },
     more: { title: 'Your store’s settings', hint: 'Choose what to change in the menu.' },
   },
   list: {
@@ -67,6 +71,10 @@ export const fr = {
       title: 'Aucun produit ouvert',
       hint: 'Choisissez-en un dans la liste pour le modifier, ou ajoutez-en un.',
     },
+    customers: {
+      title: 'Aucun client ouvert',
+      hint: 'Choisissez-en un dans la liste pour voir ses habitudes ou lui écrire.',
+    },
     more: {
       title: 'Les réglages de votre boutique',
       hint: 'Choisissez dans le menu ce que vous voulez modifier.',
@@ -109,6 +117,7 @@ export const ar = {
   beside: {
     orders: { title: 'لا يوجد طلب مفتوح', hint: 'اختر طلبًا من القائمة ليظهر هنا.' },
     products: { title: 'لا يوجد منتج مفتوح', hint: 'اختر منتجًا من القائمة لتعديله، أو أضف منتجًا جديدًا.' },
+    customers: { title: 'لا يوجد زبون مفتوح', hint: 'اختر زبونًا من القائمة لترى عاداته أو لتراسله.' },
     more: { title: 'إعدادات متجرك', hint: 'اختر من القائمة ما تريد تعديله.' },
   },
   list: {

@@ -30,6 +30,7 @@ export const en = {
     outside_area: 'This place is outside the service area.',
     role_taken: 'This account already has another role. An owner and a courier each need their own account.',
     amount_changed: 'The cash held is now {{amount}}. Check it and save again.',
+    cannot_chat: 'This customer has never ordered or written online, so a message would not reach them.',
   },
   field: {
     required: 'This is required.',
@@ -64,6 +65,7 @@ export const en = {
     outside_hours: 'This is outside the opening hours.',
     bad_code: 'This code is wrong or has ended. Ask the store for its current code.',
     inactive_courier: 'This courier is no longer active. Choose another.',
+    taken: 'Another customer already has this number.',
   },
 };
 
@@ -106,6 +108,7 @@ export const fr = {
     role_taken: 'Ce compte a déjà un autre rôle. Un commerçant et un livreur ont chacun leur propre compte.',
     amount_changed:
       'Les espèces en main sont maintenant de {{amount}}. Vérifiez, puis enregistrez à nouveau.',
+    cannot_chat: 'Ce client n’a jamais commandé ni écrit en ligne\u00a0: un message ne lui parviendrait pas.',
   },
   field: {
     required: 'Ce champ est obligatoire.',
@@ -143,6 +146,7 @@ export const fr = {
     outside_hours: 'C’est en dehors des horaires d’ouverture.',
     bad_code: 'Ce code est faux ou a expiré. Demandez le code actuel à la boutique.',
     inactive_courier: 'Ce livreur n’est plus actif. Choisissez-en un autre.',
+    taken: 'Un autre client a déjà ce numéro.',
   },
 };
 
@@ -182,6 +186,7 @@ export const ar = {
     outside_area: 'هذا المكان خارج منطقة التوصيل.',
     role_taken: 'لهذا الحساب دور آخر. يحتاج كل من صاحب المتجر والموزّع إلى حساب خاص به.',
     amount_changed: 'أصبح المبلغ المحصَّل {{amount}}. تحقق منه ثم احفظ من جديد.',
+    cannot_chat: 'لم يسبق لهذا الزبون أن طلب أو راسل عبر الإنترنت، فلن تصله الرسالة.',
   },
   field: {
     required: 'هذا الحقل إلزامي.',
@@ -224,5 +229,6 @@ export const ar = {
     outside_hours: 'هذا خارج أوقات العمل.',
     bad_code: 'هذا الرمز خاطئ أو انتهت صلاحيته. اطلب الرمز الحالي من المتجر.',
     inactive_courier: 'هذا الموزّع لم يعد نشطًا. اختر غيره.',
+    taken: 'هذا الرقم مسجَّل لزبون آخر.',
   },
 };

@@ -2,9 +2,11 @@
 // Standard Arabic with Moroccan shop words, and French with U+00A0 to keep punctuation with its word.
 import * as account from './account.js';
 import * as areas from './areas.js';
+import * as chat from './chat.js';
 import * as checklist from './checklist.js';
 import * as common from './common.js';
 import * as couriers from './couriers.js';
+import * as customers from './customers.js';
 import * as deliveries from './deliveries.js';
 import * as failures from './failures.js';
 import * as hours from './hours.js';
@@ -14,6 +16,7 @@ import * as orders from './orders.js';
 import * as products from './products.js';
 import * as promotions from './promotions.js';
 import * as queue from './queue.js';
+import * as reports from './reports.js';
 import * as role from './role.js';
 import * as sale from './sale.js';
 import * as saving from './saving.js';
@@ -33,9 +36,11 @@ import * as waiting from './waiting.js';
 const SUBJECTS = /** @type {const} */ ([
   account,
   areas,
+  chat,
   checklist,
   common,
   couriers,
+  customers,
   deliveries,
   failures,
   hours,
@@ -45,6 +50,7 @@ const SUBJECTS = /** @type {const} */ ([
   products,
   promotions,
   queue,
+  reports,
   role,
   sale,
   saving,

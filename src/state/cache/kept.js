@@ -5,6 +5,9 @@ import { PAST, ROUND, deliveriesApi } from '../requests/deliveriesApi';
 import { OPEN_ORDERS, ordersApi } from '../requests/ordersApi';
 import { BEST_SELLERS, productsApi } from '../requests/productsApi';
 import { termsApi } from '../requests/termsApi';
+import { KEPT_CUSTOMERS } from './customerCache';
+import { KEPT_CHAT } from './chatCache';
+import { KEPT_REPORTS } from './reportCache';
 
 /** @typedef {{ endpoint: { name: string, initiate: Function, select: Function }, arg?: object }} Kept */
 
@@ -22,6 +25,9 @@ export const KEPT = {
     promotions: { endpoint: termsApi.endpoints.promotions },
     couriers: { endpoint: couriersApi.endpoints.couriers },
     invite: { endpoint: couriersApi.endpoints.invite },
+    ...KEPT_CUSTOMERS,
+    ...KEPT_CHAT,
+    ...KEPT_REPORTS,
   },
   courier: {
     round: { endpoint: deliveriesApi.endpoints.deliveries, arg: ROUND },

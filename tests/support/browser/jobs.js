@@ -5,6 +5,8 @@ import { addCustomer, startDelivery } from './delivery.js';
 import { AREA_JOBS } from './jobs/areas.js';
 import { COURIER_JOBS } from './jobs/couriers.js';
 import { DELIVERY_JOBS } from './jobs/deliveries.js';
+import { CUSTOMER_JOBS } from './jobs/customers.js';
+import { CHAT_JOBS } from './jobs/chat.js';
 import { HOURS_JOBS } from './jobs/hours.js';
 import { DISPATCH_JOBS } from './jobs/orders.js';
 import { PROMOTION_JOBS } from './jobs/promotions.js';
@@ -91,6 +93,8 @@ export const JOBS = {
   ...STORE_JOBS,
   ...HOURS_JOBS,
   ...AREA_JOBS,
+  ...CHAT_JOBS,
+  ...CUSTOMER_JOBS,
   ...DELIVERY_JOBS,
   ...COURIER_JOBS,
   ...DISPATCH_JOBS,

@@ -1,0 +1,2 @@
+/** @param {import('fastify').FastifyInstance} _api */
+export async function chatRoutes(_api) {}

@@ -1,0 +1,2 @@
+/** @type {import('../migrate.js').Migration} */
+export const messages = async () => {};

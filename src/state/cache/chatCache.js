@@ -1,0 +1,4 @@
+export const KEPT_CHAT = {};
+
+/** @param {import('../effects').On} _on */
+export function chatEffects(_on) {}

@@ -1,0 +1,4 @@
+export const KEPT_REPORTS = {};
+
+/** @param {import('../effects').On} _on */
+export function reportEffects(_on) {}
