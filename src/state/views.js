@@ -6,13 +6,13 @@ import { useMemo } from 'react';
 import { useStoreQuery } from './requests/accountApi';
 import { AS_KEPT, failureIn } from './requests/api';
 import { useCouriersQuery } from './requests/couriersApi';
+import { useCustomerMatchesQuery, useCustomerQuery } from './requests/customersApi';
 import { useAppSelector } from './hooks';
 import { MOST_PAGES } from './cache/listCache';
 import { orderCache, orderRules } from './cache/orderCache';
 import {
   OPEN_ORDERS,
   ordersApi,
-  useCustomersQuery,
   useNewOrdersQuery,
   useOrderQuery,
   useOrdersInfiniteQuery,
@@ -212,11 +212,17 @@ export function useTerms() {
 }
 
 /** The customers whose name or phone holds `search`; none while it is empty. @param {string} search */
-export function useCustomers(search) {
-  const query = useCustomersQuery(search, { skip: search === '' });
+export function useCustomerMatches(search) {
+  const query = useCustomerMatchesQuery(search, { skip: search === '' });
   return {
     failure: failureIn(query),
     searching: query.isFetching,
     found: (search && query.data?.items) || [],
   };
+}
+
+/** @param {string} id */
+export function useCustomer(id) {
+  const query = useCustomerQuery(id);
+  return { ...waitingFor(query), customer: query.currentData };
 }

@@ -5,13 +5,15 @@ import { Text } from '@kit/Text';
 import { CustomerField } from '@shop/sale/CustomerField';
 import { SaleRow } from '@shop/sale/SaleRow';
 import { useWords } from '../../i18n/useWords';
-import { useCustomers } from '../../state/views';
+import { useCustomerMatches } from '../../state/views';
 import { useSearch } from '../useSearch';
 
 /** @param {{ sale: import('./useSale').Sale }} props */
 export function SaleCustomer({ sale: { form, phoneOwner } }) {
   const { query, onChange } = useSearch(form.values.customerSearch);
-  return <CustomerField form={form} search={{ ...useCustomers(query), onChange }} phoneOwner={phoneOwner} />;
+  return (
+    <CustomerField form={form} search={{ ...useCustomerMatches(query), onChange }} phoneOwner={phoneOwner} />
+  );
 }
 
 /** @param {{ sale: import('./useSale').Sale }} props */

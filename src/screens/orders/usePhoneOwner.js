@@ -2,7 +2,7 @@ import { parsePhone } from '../../../utils/phone.js';
 import { fold } from '../../../utils/spelling.js';
 import { failureIn } from '../../state/requests/api';
 import { useAppDispatch } from '../../state/hooks';
-import { ordersApi, useCustomersQuery } from '../../state/requests/ordersApi';
+import { customersApi, useCustomerMatchesQuery } from '../../state/requests/customersApi';
 
 /**
  * One number is one customer, so a "new" one with a known number is saved under the known name.
@@ -11,7 +11,7 @@ import { ordersApi, useCustomersQuery } from '../../state/requests/ordersApi';
 export function usePhoneOwner({ customer }) {
   const dispatch = useAppDispatch();
   const phone = customer && parsePhone(customer.phone);
-  const { currentData } = useCustomersQuery(phone ?? '', { skip: phone === null });
+  const { currentData } = useCustomerMatchesQuery(phone ?? '', { skip: phone === null });
 
   /** @param {typeof currentData} page */
   const otherIn = (page) =>
@@ -25,7 +25,7 @@ export function usePhoneOwner({ customer }) {
     async check() {
       if (phone === null) return {};
       const result = await dispatch(
-        ordersApi.endpoints.customers.initiate(phone, { subscribe: false, forceRefetch: true }),
+        customersApi.endpoints.customerMatches.initiate(phone, { subscribe: false, forceRefetch: true }),
       );
       return { owner: otherIn(result.data), failure: failureIn(result) };
     },

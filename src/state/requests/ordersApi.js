@@ -3,7 +3,7 @@ import { BY_CURSOR, api, tagged } from './api';
 
 /** @import { Failure } from '../../../utils/failure.js' */
 /** @import { OrderChange, OrderInput } from '../../../utils/schemas.js' */
-/** @import { CustomerRecord, Order, OrderAction, OrderPage, OrderStatus, Page, Slot } from '../../../utils/types.js' */
+/** @import { Order, OrderAction, OrderPage, OrderStatus, Slot } from '../../../utils/types.js' */
 /** @import { Keyed, List, Mutation, Query } from './api' */
 
 /** @typedef {{ status?: OrderStatus, open?: true, q?: string, limit?: number }} OrderFilter */
@@ -12,7 +12,6 @@ import { BY_CURSOR, api, tagged } from './api';
 export const OPEN_ORDERS = { open: true, limit: LIMITS.pageMax };
 
 const DAY_SECONDS = 24 * 60 * 60;
-const CUSTOMERS_SHOWN = 5;
 
 /**
  * What each refusal shows to be out of date on this device.
@@ -91,12 +90,6 @@ export const ordersApi = api.injectEndpoints({
       }),
       invalidatesTags: whenOutdated,
     }),
-
-    /** @type {Query<Page<CustomerRecord>, string>} */
-    customers: build.query({
-      query: (q) => ({ url: '/customers', params: { q: q || undefined, limit: CUSTOMERS_SHOWN } }),
-      providesTags: tagged('Customers'),
-    }),
   }),
 });
 
@@ -107,5 +100,4 @@ export const {
   useCreateOrderMutation,
   useChangeOrderMutation,
   useSetSlotMutation,
-  useCustomersQuery,
 } = ordersApi;
