@@ -20,6 +20,7 @@ const MESSAGES = {
   email_taken: 'This email already has an account',
   store_exists: 'This account already has a store',
   role_taken: 'This account already has the other role',
+  cannot_chat: 'The customer has never used the customer channel',
   amount_changed: 'The courier holds another amount',
   too_large: 'The request is over its size limit',
   invalid: 'Some fields are not valid',

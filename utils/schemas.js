@@ -177,3 +177,7 @@ export const rejectionSchema = record({ reason: requiredText(LIMITS.note) });
 /** @typedef {import('yup').InferType<typeof movementSchema>} MovementInput */
 /** @typedef {import('yup').InferType<typeof orderSchema>} OrderInput */
 /** @typedef {import('yup').InferType<typeof orderChangeSchema>} OrderChange */
+
+export const messageSchema = record({ text: requiredText(LIMITS.message) });
+
+export const markReadSchema = record({ upTo: id().defined('required') });

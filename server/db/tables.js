@@ -212,6 +212,34 @@
  */
 
 /**
+ * Until a message is taken in, its columns hold whatever the channel wrote.
+ * @typedef {object} Messages
+ * @property {GeneratedAlways<number>} entry The order in which rows were written.
+ * @property {string} id
+ * @property {string} store_id
+ * @property {string | null} customer_id
+ * @property {number | null} seq Its place among the store's messages. Null until it is taken in.
+ * @property {string | null} sender
+ * @property {string | null} text
+ * @property {Generated<string>} sent_at
+ * @property {string | null} read_at The channel can write this one.
+ * @property {string | null} known_read_at The server's own copy, set once and announced.
+ * @property {string | null} taken_in_at
+ * @property {string | null} set_aside_reason
+ */
+
+/**
+ * @typedef {object} Conversations
+ * @property {string} store_id
+ * @property {string} customer_id
+ * @property {number} last_seq
+ * @property {Generated<number>} read_seq The owner has read the customer's messages this far.
+ * @property {number} unread_count
+ */
+
+/** @typedef {{ store_id: string, last_seq: Generated<number>, unread_count: Generated<number> }} Inboxes */
+
+/**
  * A request that was sent with an idempotency key.
  * @typedef {object} Requests
  * @property {string} profile_id
@@ -251,6 +279,9 @@
  * @property {Invites} invites
  * @property {CourierLinks} courier_links
  * @property {Settlements} settlements
+ * @property {Messages} messages
+ * @property {Conversations} conversations
+ * @property {Inboxes} inboxes
  */
 
 /**

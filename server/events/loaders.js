@@ -1,5 +1,6 @@
 // How each type of signal becomes events. An event carries the row as it is now, which may be newer than its signal.
 import keyBy from 'lodash/keyBy.js';
+import { readMessagesWithCustomers } from '../chat/messages.js';
 import { readDeliveries } from '../deliveries/deliveries.js';
 import { readOrders } from '../orders/orders.js';
 import { readProducts } from '../products/catalogue.js';
@@ -35,6 +36,10 @@ export const LOADERS = {
     return [{ type: 'products.changed', products, deletedIds: [...changed] }];
   },
   'customers.changed': async (_views, ids) => [{ type: 'customers.changed', ids: [...new Set(ids)] }],
+  'message.created': async ({ shop }, ids) =>
+    (await readMessagesWithCustomers(shop, ids)).map((news) => ({ type: 'message.created', ...news })),
+  'message.read': async (_views, ids) =>
+    [...new Set(ids)].map((customerId) => ({ type: 'message.read', customerId })),
   'couriers.changed': async () => [{ type: 'couriers.changed' }],
 
   // A courier's rows are read through their own view, so one that is no longer theirs is never sent.

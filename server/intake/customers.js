@@ -8,7 +8,7 @@ const waitingCustomers = (db) => db.selectFrom('customers').where('name_key', 'i
 export const customersJob = {
   row: 'A customer',
 
-  findStores: (db) => waitingCustomers(db).select('store_id as storeId').distinct().execute(),
+  storesWaiting: (db) => waitingCustomers(db).select('store_id as storeId').distinct(),
 
   findWaiting: (db, storeId, limit) =>
     waitingCustomers(db)

@@ -1,10 +1,13 @@
 // Watches for what the customer channel writes straight into the database. Each store is served by itself.
+import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { repeatForEach } from '../repeat.js';
 import { customersJob } from './customers.js';
+import { messagesJob } from './messages.js';
 import { ordersJob } from './orders.js';
+import { readMarksJob } from './readMarks.js';
 
 /** @import { Database, Transaction } from '../db/database.js' */
 /** @import { Db } from '../db/tables.js' */
@@ -19,13 +22,13 @@ import { ordersJob } from './orders.js';
  * One kind of row that the channel writes.
  * @typedef {object} IntakeJob
  * @property {string} row What the log calls one.
- * @property {(db: Db) => Promise<{ storeId: string }[]>} findStores Those that have rows waiting.
+ * @property {(db: Db) => import('kysely').Expression<{ storeId: string }>} storesWaiting The query for those that have rows waiting.
  * @property {(db: Db, storeId: string, limit: number) => Promise<{ id: string }[]>} findWaiting Oldest first.
  * @property {(tx: Transaction, storeId: string, ids: string[]) => Promise<Outcome>} takeIn
  */
 
 /** A job comes after those whose rows it names, so that an order's customer can be found when the order shows. */
-const JOBS = [customersJob, ordersJob];
+const JOBS = [customersJob, ordersJob, messagesJob, readMarksJob];
 
 const POLL_MS = 100;
 const ROWS_A_LOOK = 2_000;
@@ -38,10 +41,11 @@ const REST_MS = 12;
 export function startIntake(database, log) {
   const oneBacklogAtATime = pLimit(1);
 
-  async function findStores() {
-    const found = await Promise.all(JOBS.map((job) => job.findStores(database.db)));
-    return found.flat().map(({ storeId }) => storeId);
-  }
+  // An idle server runs nothing else, so every job's look is one statement, built once.
+  const looks = JOBS.map((job) => sql`select * from ${job.storesWaiting(database.db)} as stores_waiting`);
+  /** @type {import('kysely').CompiledQuery<{ storeId: string }>} */
+  const look = sql.join(looks, sql` union all `).compile(database.db);
+  const findStores = async () => (await database.db.executeQuery(look)).rows.map(({ storeId }) => storeId);
 
   /** @param {string} storeId @param {() => Promise<boolean>} mayGoOn */
   async function serveStore(storeId, mayGoOn) {

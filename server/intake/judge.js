@@ -3,6 +3,7 @@ import { check, instant, list, record, whole } from '../../utils/fields.js';
 import { LIMITS } from '../../utils/limits.js';
 import { quoteOrder } from '../../utils/quote.js';
 import { orderSchema } from '../../utils/schemas.js';
+import { asIso } from './times.js';
 
 /** @import { FieldError } from '../../utils/errorCodes.js' */
 /** @import { Order } from '../../utils/types.js' */
@@ -45,11 +46,10 @@ const channelSchema = record({
   ),
 });
 
-/** SQLite's own time functions write UTC with a space and no zone. @param {string} time */
-const asIso = (time) => time.replace(/^(\S+) (?=\d)/, '$1T').replace(/(T[\d:.]+)$/, '$1Z');
-
 /** @param {FieldError[]} errors */
-const refused = (errors) => ({ reason: errors.map(({ field, code }) => `${field}: ${code}`).join(', ') });
+export const refused = (errors) => ({
+  reason: errors.map(({ field, code }) => `${field}: ${code}`).join(', '),
+});
 
 /**
  * @param {WrittenOrder} written

@@ -6,15 +6,16 @@ import { LIMITS } from '../../utils/limits.js';
 import { pinIn } from '../../utils/pairs.js';
 import { quoteOrder } from '../../utils/quote.js';
 import { rememberLastPlace } from '../customers/lastPlace.js';
-import { ShopWriter } from '../db/shop.js';
 import { frozenItems, frozenTerms, itemColumns, pinAndSlotColumns, termColumns } from '../orders/placing.js';
 import { readShelf } from '../stock/shelf.js';
 import { takeOrderNumbers } from '../stores/stores.js';
 import { readTerms } from '../stores/terms.js';
 import { timeNow } from '../time.js';
 import { judgeOrder } from './judge.js';
+import { findShop } from './shops.js';
 
 /** @import { Transaction } from '../db/database.js' */
+/** @import { ShopWriter } from '../db/shop.js' */
 /** @import { Db } from '../db/tables.js' */
 
 /** @typedef {import('./judge.js').SoundOrder & { id: string }} SoundOrder */
@@ -144,10 +145,9 @@ async function admit(tx, shop, orders) {
  */
 async function admitSound(tx, storeId, claimed) {
   const { db } = tx;
-  const store = await db.selectFrom('stores').select('owner_id').where('id', '=', storeId).executeTakeFirst();
-  if (!store) return claimed.map(({ id }) => ({ id, reason: 'storeId: not_found' }));
+  const shop = await findShop(tx, storeId);
+  if (!shop) return claimed.map(({ id }) => ({ id, reason: 'storeId: not_found' }));
 
-  const shop = new ShopWriter(tx, { storeId, ownerId: store.owner_id });
   const linesByOrder = await readLines(
     db,
     claimed.map(({ id }) => id),
@@ -170,14 +170,13 @@ export const ordersJob = {
   row: 'An online order',
 
   // Stores are listed before lines are looked for, so that a long backlog costs one look and not one for each order.
-  findStores: (db) =>
+  storesWaiting: (db) =>
     db
       .selectFrom(waitingOrders(db).select('store_id as storeId').distinct().as('waiting'))
       .select('storeId')
       .where((eb) =>
         eb(readyOrders(db).select('id').where('store_id', '=', eb.ref('storeId')).limit(1), 'is not', null),
-      )
-      .execute(),
+      ),
 
   findWaiting: (db, storeId, limit) =>
     readyOrders(db)

@@ -1,4 +1,5 @@
 import { DELIVERY_KINDS } from './deliveries.js';
+import { newMessage } from './newMessage.js';
 import { newOrder } from './newOrder.js';
 
 /** @typedef {import('kysely').Expression<import('kysely').SqlBool>} Condition About a row of the outbox. */
@@ -13,8 +14,8 @@ import { newOrder } from './newOrder.js';
  *   The text names no customer: it passes through the platform's service, and shows on a locked screen.
  */
 
-/** @typedef {{ subjectId: string, count: number, locale: import('../../utils/types.js').Locale }} News `subjectId` is the newest. */
+/** @typedef {{ sessionId: string, subjectId: string, count: number, locale: import('../../utils/types.js').Locale }} News `subjectId` is the newest. */
 
-export const KINDS = { new_order: newOrder, ...DELIVERY_KINDS };
+export const KINDS = { new_order: newOrder, new_message: newMessage, ...DELIVERY_KINDS };
 
 /** @typedef {keyof typeof KINDS} PushKind */

@@ -47,7 +47,7 @@ export function startSending(database, senders, log) {
     const { type = kind, idField, word } = KINDS[kind];
     const attempt = await senders[device.platform]({
       token: device.token,
-      text: await word(database.db, { subjectId, count, locale: device.locale }),
+      text: await word(database.db, { sessionId, subjectId, count, locale: device.locale }),
       data: { type, [idField]: subjectId, ...(count > 1 && { count: String(count) }) },
       tag: subjectId,
       ttlSeconds: Math.max(0, Math.ceil((Date.parse(createdAt) + FRESH_MS - Date.now()) / 1000)),

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import WebSocket from 'ws';
-import { placeOnlineOrder } from '../../scripts/demo/channel.js';
+import { markRead, placeOnlineOrder, readMessages, writeMessage } from '../../scripts/demo/channel.js';
 import { until } from './until.js';
 
 export const PASSWORD = 'a long sample password';
@@ -223,6 +223,10 @@ export class Client {
     });
   }
 
+  get sqliteFile() {
+    return join(this.dataDir, 'store.db');
+  }
+
   /** Writes an order as the customer channel does, on SQLite, and gives its id. */
   writeOrder(items, details) {
     const order = {
@@ -232,11 +236,35 @@ export class Client {
       items,
       ...details,
     };
-    return placeOnlineOrder(join(this.dataDir, 'store.db'), order);
+    return placeOnlineOrder(this.sqliteFile, order);
   }
 
   orderOnline(items, details) {
     return this.takenIn(this.writeOrder(items, details));
+  }
+
+  /**
+   * Writes a customer's message as the channel does, on SQLite, and gives its `id` and `customerId` at once.
+   * `customer` has an `id`, or a `name` and a `phone`. `more` can hold a `sentAt`.
+   */
+  writeMessage(customer, text, more) {
+    return writeMessage(this.sqliteFile, { storeId: this.storeId, customer, text, ...more });
+  }
+
+  /** Waits for a message of the channel's to be taken in, and gives it as the API does. */
+  received({ id, customerId }) {
+    const thread = () => this.all(`/customers/${customerId}/messages`);
+    return until(async () => (await thread()).find((message) => message.id === id));
+  }
+
+  /** The thread as the channel reads it, oldest first. */
+  readMessages(customer) {
+    return readMessages(this.sqliteFile, { storeId: this.storeId, customer });
+  }
+
+  /** The customer reads what the store wrote. */
+  markRead(customer) {
+    return markRead(this.sqliteFile, { storeId: this.storeId, customer });
   }
 
   async listen() {
