@@ -36,6 +36,18 @@ export const parseDay = (text) =>
 /** The date in Morocco, as YYYY-MM-DD. @param {string | number} instant */
 export const dayOf = (instant) => moment.tz(instant, ZONE).format(DAY);
 
+/**
+ * What Morocco's clocks show. Unlike the formats below, it is cheap enough for every row of a report.
+ * @param {string | number} instant
+ * @returns {{ day: string, hour: number, minutes: number }} `minutes` is since midnight, with its fraction.
+ */
+export function clockAt(instant) {
+  const time = new Date(instant).getTime();
+  const shown = new Date(time - ZONE_RULES.utcOffset(time) * MINUTE_MS);
+  const day = shown.toISOString().slice(0, DAY.length);
+  return { day, hour: shown.getUTCHours(), minutes: (shown.getTime() - Date.parse(day)) / MINUTE_MS };
+}
+
 /** @param {string} day @param {number} count */
 export const addDays = (day, count) => moment.utc(day, DAY).add(count, 'days').format(DAY);
 

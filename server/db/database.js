@@ -19,9 +19,16 @@ import { OperatorError, messageOf } from '../errors.js';
  */
 
 /**
+ * Runs long reads, which all see the database as it was at the first of them. They hold up no other request.
+ * Those with one `lane` take turns.
+ * @typedef {<Result>(work: (db: Db) => Promise<Result>, lane: string) => Promise<Result>} Snapshot
+ */
+
+/**
  * @typedef {object} Database
  * @property {Db} db For reads. Inside `write`, use the transaction's own.
  * @property {Write} write
+ * @property {Snapshot} snapshot
  * @property {import('./signals.js').Signals} signals
  * @property {() => Promise<boolean>} isNearlyFull False where the disk cannot be seen.
  * @property {() => Promise<void>} close

@@ -7,6 +7,7 @@ import { migrate } from './migrate.js';
 import { clientConfig, createPool } from './postgresPool.js';
 import { listen, notifications } from './postgresSignals.js';
 import { gatherSignals } from './signals.js';
+import { takingTurns } from './snapshots.js';
 
 /** @import { Database, Transaction } from './database.js' */
 /** @import { Db } from './tables.js' */
@@ -81,6 +82,9 @@ export async function openPostgres(url, tell) {
   return {
     db,
     write: (work, lane = '') => patiently(() => inLane(lane, () => withRoom(() => transact(db, work)))),
+    snapshot: takingTurns((work) =>
+      db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+    ),
     signals: listener.signals,
     isNearlyFull: async () => false,
     close: async () => void (await Promise.all([listener.close(), db.destroy()])),

@@ -5,6 +5,7 @@ import { EventEmitter } from 'node:events';
 import { DatabaseBusy, DatabaseLocked, patiently } from './busy.js';
 import { migrate } from './migrate.js';
 import { gatherSignals } from './signals.js';
+import { takingTurns } from './snapshots.js';
 import { Dialect } from './sqliteDialect.js';
 import { isNearlyFull, keepPrivate } from './sqliteFiles.js';
 
@@ -115,6 +116,7 @@ export async function openSqlite(path, tell) {
         for (const signal of announced()) signals.emit('signal', signal);
         return result;
       }),
+    snapshot: takingTurns((work) => work(db)),
     signals,
     isNearlyFull: () => isNearlyFull(path),
     close: () => db.destroy(),

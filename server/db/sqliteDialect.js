@@ -4,6 +4,7 @@ import { statementCache } from './statements.js';
 
 /** @type {Record<string, string>} */
 const FUNCTIONS = {
+  greatest: 'max',
   json_agg: 'json_group_array',
   json_build_object: 'json_object',
   strpos: 'instr',
@@ -23,7 +24,11 @@ class Compiler extends SqliteQueryCompiler {
 
   /** @param {import('kysely').FunctionNode} node */
   visitFunction(node) {
-    super.visitFunction(renamed(node));
+    if (node.func !== 'date_bin') return super.visitFunction(renamed(node));
+    // Only `hourOf` bins times. They are ISO text here, whose first 13 characters end with the hour.
+    this.append('substr(');
+    this.visitNode(node.arguments[1]);
+    this.append(', 1, 13)');
   }
 
   /** @param {import('kysely').AggregateFunctionNode} node */

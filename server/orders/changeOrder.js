@@ -1,6 +1,7 @@
 import { isOpen } from '../../utils/orderStatus.js';
 import { addToCashHeld } from '../couriers/cash.js';
 import { courierOf, tellCouriers } from '../couriers/news.js';
+import { countPurchase } from '../customers/purchases.js';
 import { countGivenAway } from '../promotions/givenAway.js';
 import { timeNow } from '../time.js';
 import { pinAndSlotColumns, termColumns } from './placing.js';
@@ -38,6 +39,7 @@ export async function changeOrder(shop, order, change) {
   if (change.status === 'delivered') {
     const courierId = courierOf(shop, changed);
     if (courierId && changed.paymentMethod === 'cash') await addToCashHeld(shop, courierId, changed.total);
+    await countPurchase(shop, changed);
     await countGivenAway(shop, changed);
   }
   shop.announce('order.updated', [order.id]);

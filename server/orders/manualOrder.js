@@ -3,6 +3,7 @@ import { pinIn } from '../../utils/pairs.js';
 import { quoteOrder } from '../../utils/quote.js';
 import { findOrAddCustomer, readCustomer } from '../customers/customers.js';
 import { rememberLastPlace } from '../customers/lastPlace.js';
+import { countPurchase } from '../customers/purchases.js';
 import { Refusal, found, invalid } from '../errors.js';
 import { countGivenAway } from '../promotions/givenAway.js';
 import { readShelf, takeStock } from '../stock/shelf.js';
@@ -23,10 +24,15 @@ import { requireBookable } from './slots.js';
 /** @import { Order } from '../../utils/types.js' */
 /** @import { ShopWriter } from '../db/shop.js' */
 
-/** @param {ShopWriter} shop @param {OrderInput} input */
-function customerOf(shop, { customerId, customer }) {
-  if (customerId) return readCustomer(shop, customerId);
-  return customer ? findOrAddCustomer(shop, customer) : null;
+/**
+ * A hand-over changes the customer's figures at its end. Their lock comes before the products', so it is taken now.
+ * @param {ShopWriter} shop
+ * @param {OrderInput} input
+ */
+function customerOf(shop, { customerId, customer, handOver }) {
+  const lock = Boolean(handOver);
+  if (customerId) return readCustomer(shop, customerId, { lock });
+  return customer ? findOrAddCustomer(shop, customer, { lock }) : null;
 }
 
 /**
@@ -126,7 +132,10 @@ export async function createManualOrder(shop, input) {
   };
   await insertOrder(shop, order);
   await takeStock(shop, order, shelf);
-  if (input.handOver) await countGivenAway(shop, order);
+  if (input.handOver) {
+    await countPurchase(shop, order);
+    await countGivenAway(shop, order);
+  }
   shop.announce('order.created', [order.id]);
   return order;
 }

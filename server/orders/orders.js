@@ -108,16 +108,28 @@ export const lockOrder = async (shop, id) =>
 export const readOrders = async (shop, ids) =>
   (await orderRows(shop).where('orders.id', 'in', ids).orderBy('number').execute()).map(toOrder);
 
-/** @param {ShopWriter} shop @param {string} courierId */
-export async function lockOpenOrdersOf(shop, courierId) {
+/**
+ * Open deliveries that have a courier. Lock the roster first, since these are locked in no order.
+ * @param {ShopWriter} shop
+ * @param {'courier_id' | 'customer_id'} column
+ * @param {string} id
+ */
+async function lockCarried(shop, column, id) {
   const rows = await orderRows(shop)
-    .where('courier_id', '=', courierId)
+    .where(column, '=', id)
+    .where('courier_id', 'is not', null)
     .where(IS_CARRIED)
     .where(IS_OPEN)
     .forNoKeyUpdate()
     .execute();
   return rows.map(toOrder);
 }
+
+/** @param {ShopWriter} shop @param {string} courierId */
+export const lockOpenOrdersOf = (shop, courierId) => lockCarried(shop, 'courier_id', courierId);
+
+/** @param {ShopWriter} shop @param {string} customerId */
+export const lockOrdersCarriedTo = (shop, customerId) => lockCarried(shop, 'customer_id', customerId);
 
 /** @param {ShopReader} shop @param {string} productId */
 export async function hasOpenOrders(shop, productId) {

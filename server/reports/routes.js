@@ -1,2 +1,35 @@
-/** @param {import('fastify').FastifyInstance} _api */
-export async function reportRoutes(_api) {}
+import { readPeriod } from '../../utils/periods.js';
+import { readProfile } from '../accounts/profiles.js';
+import { inSnapshot } from '../db/snapshots.js';
+import { invalid } from '../errors.js';
+import { exportOrders, requireExportable } from './export.js';
+import { readReport, readTakings } from './report.js';
+import { XLSX_TYPE } from './sheet.js';
+
+/** @param {unknown} query @param {number} now */
+function validPeriod(query, now) {
+  const { value, errors } = readPeriod(query, now);
+  if (errors) throw invalid(errors);
+  return value;
+}
+
+/** @param {import('fastify').FastifyInstance} api @param {import('../app.js').Services} services */
+export async function reportRoutes(api, { database }) {
+  api.get('/reports', async ({ shop, query }) => {
+    const now = Date.now();
+    const period = validPeriod(query, now);
+    return inSnapshot(database, shop, (still) => readReport(still, period, now));
+  });
+
+  api.get('/reports/today', async ({ shop }) => readTakings(shop, Date.now()));
+
+  api.get('/reports/export', async ({ shop, session, query }, reply) => {
+    const period = validPeriod(query, Date.now());
+    const { locale } = await readProfile(database.db, session.profileId);
+    const lastNumber = await inSnapshot(database, shop, (still) => requireExportable(still, period));
+    return reply
+      .type(XLSX_TYPE)
+      .header('content-disposition', `attachment; filename="orders-${period.from}-${period.to}.xlsx"`)
+      .send(exportOrders(shop, { period, lastNumber, locale }));
+  });
+}

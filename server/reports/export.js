@@ -1,0 +1,110 @@
+// A period's orders as a spreadsheet, oldest first.
+import { sql } from 'kysely';
+import { Readable } from 'node:stream';
+import { setImmediate as giveWay } from 'node:timers/promises';
+import { boundsOf } from '../../utils/periods.js';
+import { MINUTE_MS, clockAt } from '../../utils/time.js';
+import { countOf } from '../db/sums.js';
+import { invalid } from '../errors.js';
+import { createLanes } from '../lanes.js';
+import { ORDER_COLUMNS, takenIn, toOrder } from '../orders/orders.js';
+import { EXPORT_TEXTS } from './exportTexts.js';
+import { placedIn } from './report.js';
+import { MOST_ROWS, writeSheet } from './sheet.js';
+
+/** @import { Bounds, Period } from '../../utils/periods.js' */
+/** @import { Locale, Order } from '../../utils/types.js' */
+/** @import { ShopReader } from '../db/shop.js' */
+/** @import { Cell, Kind } from './sheet.js' */
+
+/** @typedef {(typeof EXPORT_TEXTS)[Locale]} Texts */
+
+/** Few, since every request waits while they are read and zipped. */
+const ORDERS_A_BATCH = 100;
+
+/** @param {number} centimes */
+const dirhams = (centimes) => centimes / 100;
+
+/** A spreadsheet's times have no zone, so this is the time on Morocco's clocks. @param {string} instant */
+function onTheClock(instant) {
+  const { day, minutes } = clockAt(instant);
+  return new Date(Date.parse(day) + Math.round(minutes * MINUTE_MS));
+}
+
+/** @type {[name: keyof Texts['headings'], kind: Kind, width: number, cell: (order: Order, texts: Texts) => Cell][]} */
+const COLUMNS = [
+  ['number', 'whole', 10, (order) => order.number],
+  ['placedAt', 'time', 17, (order) => onTheClock(order.createdAt)],
+  ['status', 'text', 16, (order, texts) => texts.status[order.broughtBack ? 'broughtBack' : order.status]],
+  ['customer', 'text', 24, (order) => order.customer?.name ?? null],
+  ['phone', 'text', 16, (order) => order.customer?.phone ?? null],
+  [
+    'items',
+    'text',
+    48,
+    (order) => order.items.map((item) => `${item.qty} × ${item.nameSnapshot}`).join('; '),
+  ],
+  ['subtotal', 'amount', 20, (order) => dirhams(order.subtotal)],
+  ['saving', 'amount', 17, (order) => dirhams(order.discountTotal)],
+  ['fee', 'amount', 22, (order) => dirhams(order.deliveryFee)],
+  ['total', 'amount', 15, (order) => dirhams(order.total)],
+  ['revenue', 'amount', 22, (order) => (order.status === 'delivered' ? dirhams(order.total) : 0)],
+  ['payment', 'text', 12, (order, texts) => texts.payment[order.paymentMethod]],
+  ['source', 'text', 20, (order, texts) => texts.source[order.source]],
+  ['fulfilment', 'text', 12, (order, texts) => texts.fulfilment[order.fulfilment]],
+  ['area', 'text', 18, (order) => order.areaName],
+  ['address', 'text', 36, (order) => order.address],
+  ['courier', 'text', 18, (order) => order.courierName],
+  ['notes', 'text', 36, (order) => order.notes],
+];
+
+/** A store that downloads several files at once gets no more turns than for one. */
+const inLane = createLanes(1);
+
+/**
+ * Holds no connection between two batches, since a download can be slow.
+ * @param {ShopReader} shop
+ * @param {Bounds} bounds
+ * @param {number} lastNumber
+ */
+async function* ordersIn(shop, { start, end }, lastNumber) {
+  for (let after = { createdAt: start, number: 0 }; ;) {
+    const batch = takenIn(shop)
+      .select(ORDER_COLUMNS)
+      .where(sql`(orders.created_at, number) > (${after.createdAt}, ${after.number})`.$castTo())
+      .where('orders.created_at', '<', end)
+      .orderBy('orders.created_at')
+      .orderBy('number')
+      .limit(ORDERS_A_BATCH);
+    const orders = (await inLane(shop.id, () => giveWay().then(() => batch.execute()))).map(toOrder);
+    yield orders.filter(({ number }) => number <= lastNumber);
+    if (orders.length < ORDERS_A_BATCH) return;
+    after = orders[orders.length - 1];
+  }
+}
+
+/**
+ * Refuses a period that no sheet can hold. Gives the number of its newest order: later ones are left out of the file,
+ * so that what was counted holds.
+ * @param {ShopReader} shop In a snapshot.
+ * @param {Period} period
+ */
+export async function requireExportable(shop, period, limit = MOST_ROWS) {
+  const { count, lastNumber } = await placedIn(shop, boundsOf(period))
+    .select((eb) => [countOf().as('count'), eb.fn.max('number').as('lastNumber')])
+    .executeTakeFirstOrThrow();
+  if (count > limit) throw invalid([{ field: 'to', code: 'too_many', limit }]);
+  return lastNumber ?? 0;
+}
+
+/** @param {ShopReader} shop @param {{ period: Period, lastNumber: number, locale: Locale }} what */
+export function exportOrders(shop, { period, lastNumber, locale }) {
+  const texts = EXPORT_TEXTS[locale];
+  async function* rows() {
+    for await (const orders of ordersIn(shop, boundsOf(period), lastNumber))
+      yield orders.map((order) => COLUMNS.map(([, , , cell]) => cell(order, texts)));
+  }
+  const columns = COLUMNS.map(([name, kind, width]) => ({ heading: texts.headings[name], kind, width }));
+  const layout = { name: texts.sheet, rightToLeft: locale === 'ar', columns };
+  return Readable.from(writeSheet(layout, rows()), { objectMode: false });
+}
