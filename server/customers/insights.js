@@ -32,6 +32,7 @@ async function readUsualHour(shop, id) {
 async function readFavourites(shop, id) {
   const lines = deliveredTo(shop, id)
     .innerJoin('order_items', 'order_items.order_id', 'orders.id')
+    // A line that the channel added late has no store, and is no part of its order.
     .where('order_items.store_id', 'is not', null);
   return (await rankProducts(shop, lines, FAVOURITES)).map(({ revenue: _revenue, ...product }) => product);
 }

@@ -3,7 +3,7 @@ import { createLanes } from '../lanes.js';
 import { ShopReader } from './shop.js';
 
 /** Each takes a connection, and can keep a core busy. */
-const SNAPSHOTS_AT_ONCE = 3;
+export const SNAPSHOTS_AT_ONCE = 3;
 
 /**
  * Gives each lane one snapshot at a time, so that a store which asks for many reports delays only its own.

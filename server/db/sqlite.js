@@ -8,6 +8,7 @@ import { gatherSignals } from './signals.js';
 import { takingTurns } from './snapshots.js';
 import { Dialect } from './sqliteDialect.js';
 import { isNearlyFull, keepPrivate } from './sqliteFiles.js';
+import { createReaders } from './sqliteReaders.js';
 
 /** @import { Database, Tell } from './database.js' */
 
@@ -106,6 +107,7 @@ export async function openSqlite(path, tell) {
   const signals = new EventEmitter();
   // A transaction holds the whole file, so it needs no lane and no other lock.
   const lock = async () => {};
+  const readers = createReaders(path);
 
   return {
     db,
@@ -116,9 +118,10 @@ export async function openSqlite(path, tell) {
         for (const signal of announced()) signals.emit('signal', signal);
         return result;
       }),
-    snapshot: takingTurns((work) => work(db)),
+    snapshot: takingTurns((work) => whenUnlocked(() => readers.snapshot(work))),
     signals,
     isNearlyFull: () => isNearlyFull(path),
-    close: () => db.destroy(),
+    // The last connection to close empties the log, which only one that can write does.
+    close: () => readers.close().then(() => db.destroy()),
   };
 }

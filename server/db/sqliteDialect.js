@@ -1,5 +1,12 @@
 // Queries are written in PostgreSQL's words. This says them in SQLite's.
-import { SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
+import {
+  CompiledQuery,
+  DummyDriver,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from 'kysely';
 import { statementCache } from './statements.js';
 
 /** @type {Record<string, string>} */
@@ -79,4 +86,28 @@ export class Dialect extends SqliteDialect {
   createAdapter() {
     return new Adapter();
   }
+}
+
+/**
+ * For a connection that is somewhere else, and only reads.
+ * @param {(query: CompiledQuery) => Promise<unknown[]>} ask Gives a query's rows.
+ * @returns {import('kysely').Dialect}
+ */
+export function remoteDialect(ask) {
+  /** @param {string} statement */
+  const run = (statement) => async () => void (await ask(CompiledQuery.raw(statement)));
+  const driver = Object.assign(new DummyDriver(), {
+    acquireConnection: async () => ({
+      executeQuery: async (/** @type {CompiledQuery} */ query) => ({ rows: await ask(query) }),
+    }),
+    beginTransaction: run('begin'),
+    commitTransaction: run('commit'),
+    rollbackTransaction: run('rollback'),
+  });
+  return {
+    createDriver: () => driver,
+    createQueryCompiler: () => new Compiler(),
+    createAdapter: () => new Adapter(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
 }

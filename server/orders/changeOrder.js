@@ -9,6 +9,14 @@ import { pinAndSlotColumns, termColumns } from './placing.js';
 /** @import { Order } from '../../utils/types.js' */
 
 /**
+ * A delivered order's lines carry its time, so that a report ranks products without reading each order.
+ * @param {import('../db/shop.js').ShopWriter} shop
+ * @param {Order} order
+ */
+const markSold = (shop, { id, createdAt }) =>
+  shop.updateTable('order_items').set({ sold_at: createdAt }).where('order_id', '=', id).execute();
+
+/**
  * The only code that changes a placed order's row. It raises the version, keeps the figures that follow from the
  * order, and tells the owner and the courier.
  * @param {import('../db/shop.js').ShopWriter} shop
@@ -39,6 +47,7 @@ export async function changeOrder(shop, order, change) {
   if (change.status === 'delivered') {
     const courierId = courierOf(shop, changed);
     if (courierId && changed.paymentMethod === 'cash') await addToCashHeld(shop, courierId, changed.total);
+    await markSold(shop, changed);
     await countPurchase(shop, changed);
     await countGivenAway(shop, changed);
   }

@@ -54,7 +54,7 @@ function linesOnSale(items, shelf) {
 }
 
 /** @param {ShopWriter} shop @param {Order} order */
-async function insertOrder(shop, order) {
+export async function insertOrder(shop, order) {
   const row = {
     id: order.id,
     number: order.number,
@@ -65,6 +65,7 @@ async function insertOrder(shop, order) {
     address: order.address,
     notes: order.notes,
     payment_method: order.paymentMethod,
+    reject_reason: order.rejectReason,
     courier_id: order.courierId,
     closed_at: order.closedAt,
     ...pinAndSlotColumns(order),
@@ -74,7 +75,12 @@ async function insertOrder(shop, order) {
     taken_in_at: order.createdAt,
   };
   await shop.insertInto('orders', [row]).execute();
-  const lines = order.items.map((item) => ({ id: randomUUID(), order_id: order.id, ...itemColumns(item) }));
+  const lines = order.items.map((item) => ({
+    id: randomUUID(),
+    order_id: order.id,
+    ...itemColumns(item),
+    sold_at: order.status === 'delivered' ? order.createdAt : null,
+  }));
   await shop.insertInto('order_items', lines).execute();
 }
 

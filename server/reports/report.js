@@ -76,10 +76,10 @@ async function readSalesInTime(shop, period) {
 export async function readReport(shop, period, now) {
   const bounds = boundsOf(period);
   const totals = await readTotals(shop, bounds);
-  const lines = placedIn(shop, bounds)
-    .where('status', 'like', 'delivered')
-    .innerJoin('order_items', 'order_items.order_id', 'orders.id')
-    .where('order_items.store_id', 'is not', null);
+  const lines = shop
+    .selectFrom('order_items')
+    .where('sold_at', '>=', bounds.start)
+    .where('sold_at', '<', bounds.end);
   return {
     ...period,
     ...totals,

@@ -13,6 +13,13 @@ const BROKEN_RULES = {
     AND subtotal <> (SELECT coalesce(sum(unit_price * qty - line_discount), -1) FROM order_items WHERE order_id = o.id)`,
   "a promotion whose figures are not its delivered orders'": `SELECT id FROM promotions p WHERE (order_count, saved) <>
     (SELECT count(*), coalesce(sum(discount_total), 0) FROM orders WHERE promotion_id = p.id AND status = 'delivered')`,
+  "a customer whose figures are not their delivered orders'": `SELECT id FROM customers c
+    WHERE (order_count, total_spent, last_order_at) <>
+      (SELECT count(*), coalesce(sum(total), 0), coalesce(max(created_at), '1000-01-01T00:00:00.000Z') FROM orders
+        WHERE customer_id = c.id AND store_id = c.store_id AND number IS NOT NULL AND status = 'delivered')`,
+  'a line that is not marked as sold at the time of its delivered order, or is marked with no sale': `SELECT i.id
+    FROM order_items i JOIN orders o ON o.id = order_id WHERE CASE WHEN status = 'delivered' AND i.store_id IS NOT NULL
+      THEN sold_at IS NULL OR sold_at <> created_at ELSE sold_at IS NOT NULL END`,
   'an order whose movements do not match its status': `SELECT id FROM orders o WHERE number IS NOT NULL
     AND (SELECT coalesce(-sum(delta), 0) FROM stock_movements WHERE order_id = o.id) <> CASE
       WHEN status IN ('new', 'rejected', 'cancelled') OR brought_back THEN 0 ELSE (SELECT sum(qty) FROM order_items WHERE order_id = o.id) END`,

@@ -21,6 +21,7 @@ const OPEN = ['new', 'accepted', 'preparing', 'ready'].flatMap((status) => Array
 /** With a courier, the queue is that of a peak. */
 const PEAK = OPEN_STATUSES.flatMap((status) => Array(60).fill(status));
 const LINES = 3;
+const NEVER = '1000-01-01T00:00:00.000Z';
 const ORDERS_A_TRANSACTION = 50_000;
 
 const cycle = (list, index) => list[index % list.length];
@@ -35,7 +36,8 @@ const basket = (products, index) =>
 
 /**
  * Adds `products` products and `orders` three-line orders to a store that has none. The server may be running.
- * Give `dataDir` for SQLite, or `databaseUrl`. One product in 25 is low on stock, and there is a customer for every 20 orders.
+ * Give `dataDir` for SQLite, or `databaseUrl`. One product in 25 is low on stock. Unless told otherwise, there is a
+ * customer for every 20 orders, and an order every two minutes until now.
  * Give a `courierId` of the store's for 300 open orders, and a history that they delivered but for 1% brought back.
  */
 export async function seedLargeShop({
@@ -45,6 +47,8 @@ export async function seedLargeShop({
   courierId,
   products: productCount,
   orders: orderCount,
+  customers: customerCount = Math.ceil(orderCount / 20),
+  secondsApart = 120,
 }) {
   const database = await openDatabase({ dataDir, databaseUrl });
   // Random ids land all over each index, so the indexes have to fit in memory.
@@ -59,7 +63,7 @@ export async function seedLargeShop({
     database.write((tx) => command(new ShopWriter(tx, { storeId, ownerId: store.owner_id })));
   const timeOf = (
     (now) => (index) =>
-      new Date(now - (orderCount - index) * 120_000).toISOString()
+      new Date(now - (orderCount - index) * secondsApart * 1000).toISOString()
   )(Date.now());
   const open = courierId ? PEAK : OPEN;
   const isOpen = (index) => index >= orderCount - open.length;
@@ -88,19 +92,27 @@ export async function seedLargeShop({
       updated_at: timeOf(0),
     };
   });
-  const customers = Array.from({ length: Math.ceil(orderCount / 20) }, (_, index) => {
+  const customers = Array.from({ length: customerCount }, (_, index) => {
     const name = `Client ${index + 1}`;
     return {
       id: randomUUID(),
       name,
       ...nameColumns(name),
       phone: `+212600${String(index).padStart(6, '0')}`,
+      order_count: 0,
+      total_spent: 0,
+      last_order_at: NEVER,
     };
   });
 
   const opening = new Map(products.map(({ id, stock }) => [id, stock]));
   for (let index = 0; index < orderCount; index += 1) {
     if (tookStock(index)) for (const { id } of basket(products, index)) opening.set(id, opening.get(id) + 1);
+    if (statusOf(index) !== 'delivered') continue;
+    const customer = cycle(customers, index);
+    customer.order_count += 1;
+    customer.total_spent += sumBy(basket(products, index), 'price');
+    customer.last_order_at = timeOf(index);
   }
 
   await write(async (shop) => {
@@ -149,7 +161,14 @@ export async function seedLargeShop({
       });
       for (const { id: product_id, name, price } of lines) {
         const line = { id: randomUUID(), order_id: id, product_id };
-        rows.order_items.push({ ...line, qty: 1, name_snapshot: name, unit_price: price, line_discount: 0 });
+        rows.order_items.push({
+          ...line,
+          qty: 1,
+          name_snapshot: name,
+          unit_price: price,
+          line_discount: 0,
+          sold_at: status === 'delivered' ? at : null,
+        });
         if (tookStock(index)) rows.stock_movements.push({ ...line, delta: -1, reason: 'order', at });
       }
     }
