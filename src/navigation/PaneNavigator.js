@@ -42,7 +42,7 @@ const useStyles = themed((colors) => ({
   panes: { flex: 1 },
   list: { height: '100%' },
   divided: { borderEndWidth: 1, borderColor: colors.line },
-  stack: { ...StyleSheet.absoluteFill, overflow: 'hidden', outlineWidth: 0 },
+  stack: { ...StyleSheet.absoluteFill, overflow: 'hidden', outlineStyle: 'solid', outlineWidth: 0 },
   // On a phone the last screen may still be sliding away. In a browser its children would go on taking clicks.
   unused: Platform.select({ web: { zIndex: -1 }, default: { pointerEvents: 'none' } }),
   band: { height: height.header, backgroundColor: colors.header },

@@ -95,12 +95,11 @@ function follow(navigation, linking) {
   }
 
   function onMoved() {
-    // An entry of someone else's is one from before signing in, and leads to the first screen.
-    const reached = storedEntry() ?? {
-      stack: { routes: current().routes.slice(0, 1) },
-      position: entry.position - 1,
-      steps: 0,
-    };
+    const stored = storedEntry();
+    const [first] = current().routes;
+    // Any other entry is from before signing in, and leads to the first screen.
+    const isOurs = stored && stored.stack.routes[0].key === first.key;
+    const reached = isOurs ? stored : { stack: { routes: [first] }, position: entry.position - 1, steps: 0 };
     if (travelling) {
       travelling = false;
       entry = reached;

@@ -125,6 +125,21 @@ test('a link opens after signing in, and its Back leads to its list', async (t) 
   await app.button(/Thé vert/).waitFor();
 });
 
+test('Back does not bring up the screens of the account before', async (t) => {
+  const [first, next] = await Promise.all([newShop(t), newShop(t)]);
+  const app = await first.start({ path: '/products?q=secret' });
+  await app.tab('More');
+  await app.tap('Sign out');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await app.fill({ Email: next.owner.email, Password: PASSWORD });
+  await app.tap('Sign in');
+  await reach(app, '/orders');
+  await app.page.goBack();
+  await reach(app, '/orders');
+  await app.tab('Products');
+  assert.equal(await app.field('Search products').inputValue(), '');
+});
+
 test('an address that makes no sense opens a list', async (t) => {
   const { owner, start } = await newShop(t);
   await owner.sell([line(await owner.addProduct())]);

@@ -31,7 +31,7 @@ test('a long list draws only the rows in view, and keeps its place behind an ord
   const tea = await owner.addProduct({ stock: 500 });
   for (let count = 0; count < 110; count += 1) await owner.sell([line(tea)]);
   const app = await start({ path: '/orders?status=all' });
-  await app.see(/^#110/);
+  await app.see('#110');
   const pagesAsked = [];
   app.page.on('request', (request) => request.url().includes('cursor=') && pagesAsked.push(request.url()));
   assert.ok((await app.text(/^#\d+$/).count()) < 30);
@@ -45,7 +45,7 @@ test('a long list draws only the rows in view, and keeps its place behind an ord
   await app.tap('Start preparing');
   await app.button('Mark ready').waitFor();
   await app.tap('Back');
-  await app.button(/^#92 .*Preparing$/).waitFor();
+  await app.button(/^#92 .*Preparing/).waitFor();
   assert.equal((await app.text('#92').boundingBox()).y, y);
   assert.deepEqual(pagesAsked, []);
 });

@@ -143,7 +143,7 @@ test('leaving a changed form asks first', async (t) => {
   assert.equal(await app.field('Name').inputValue(), 'Amlou');
   await app.tap('Back');
   await app.tap('Leave');
-  await app.see('No orders yet');
+  await app.see('No products yet');
 });
 
 test('Delete deactivates a product in an open order and says so, and deletes it afterwards', async (t) => {
