@@ -17,6 +17,7 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.group,
   },
+  current: { backgroundColor: colors.secondGround },
   words: { flexGrow: 1, flexShrink: 1 },
   half: { flexGrow: 1, flexShrink: 1 },
 }));
@@ -29,14 +30,19 @@ const useStyles = themed((colors) => ({
  * @param {string} props.label
  * @param {string | undefined} props.state Nothing, until it has loaded.
  * @param {boolean} [props.half] It shares its line.
+ * @param {boolean} [props.current] Its screen lies beside the menu.
  * @param {() => void} props.onPress
  */
-export function MenuTile({ icon, tone, label, state = '\u00a0', half, onPress }) {
+export function MenuTile({ icon, tone, label, state = '\u00a0', half, current, onPress }) {
   const styles = useStyles();
   // Larger text gives each tile a line of its own.
   const flexBasis = textUnit(HALF_WIDTH * useWindowDimensions().fontScale);
   return (
-    <Tap onPress={onPress} style={[styles.tile, half && [styles.half, { flexBasis }]]}>
+    <Tap
+      onPress={onPress}
+      aria-current={current}
+      style={[styles.tile, current && styles.current, half && [styles.half, { flexBasis }]]}
+    >
       <Row>
         <Emblem icon={icon} tone={tone} />
         <Stack style={styles.words}>

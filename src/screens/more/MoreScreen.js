@@ -13,6 +13,7 @@ import { openingText } from '../../i18n/hours';
 import { useWords } from '../../i18n/useWords';
 import { useAreas, useCouriers, usePromotions, useStore } from '../../state/views';
 import { AccountGroup, LanguageRow } from '../SettingsRows';
+import { useOpenScreen } from '../useOpenId';
 
 const SIGN = (
   <StarShape size={28} color="onHeader">
@@ -29,6 +30,10 @@ export function MoreScreen({ navigation }) {
   const { areas } = useAreas();
   const { couriers } = useCouriers();
   const standings = useStandings(usePromotions().promotions, areas);
+  const open = useOpenScreen();
+
+  /** @param {'StoreEdit' | 'Hours' | 'Areas' | 'Couriers' | 'Promotions'} name */
+  const leadingTo = (name) => ({ current: name === open, onPress: () => navigation.navigate(name) });
 
   return (
     <Screen inTabs header={<Header mark={SIGN} title={store?.name ?? t('more.title')} />}>
@@ -41,7 +46,7 @@ export function MoreScreen({ navigation }) {
               tone="mint"
               label={t('more.details')}
               state={t(store?.lat === null ? 'more.noPin' : 'more.detailsHint')}
-              onPress={() => navigation.navigate('StoreEdit')}
+              {...leadingTo('StoreEdit')}
             />
             <MenuTile
               half
@@ -49,7 +54,7 @@ export function MoreScreen({ navigation }) {
               tone="saffron"
               label={t('more.hours')}
               state={store && openingText(words, store, now)}
-              onPress={() => navigation.navigate('Hours')}
+              {...leadingTo('Hours')}
             />
           </Row>
         </MenuGroup>
@@ -62,7 +67,7 @@ export function MoreScreen({ navigation }) {
               tone="teal"
               label={t('more.areas')}
               state={areas && areasText(words, areas)}
-              onPress={() => navigation.navigate('Areas')}
+              {...leadingTo('Areas')}
             />
             <MenuTile
               half
@@ -70,7 +75,7 @@ export function MoreScreen({ navigation }) {
               tone="plum"
               label={t('couriers.title')}
               state={couriers && couriersText(words, couriers)}
-              onPress={() => navigation.navigate('Couriers')}
+              {...leadingTo('Couriers')}
             />
           </Row>
           <MenuTile
@@ -78,7 +83,7 @@ export function MoreScreen({ navigation }) {
             tone="clay"
             label={t('promotions.title')}
             state={standings && runningText(words, standings)}
-            onPress={() => navigation.navigate('Promotions')}
+            {...leadingTo('Promotions')}
           />
         </MenuGroup>
         <MenuGroup rows title={t('more.settings')}>
