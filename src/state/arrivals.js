@@ -1,4 +1,4 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { isOpen } from '../../utils/orderStatus.js';
 import { ordersChanged } from './news';
 import { ordersApi } from './requests/ordersApi';
@@ -54,6 +54,10 @@ export const arrivals = createSlice({
       if (state.order?.id === id) state.order = null;
       forgetUndelivered(state, id);
     },
+    /** The pill was tapped, and the queue shows what the banner would say. */
+    queueSummoned(state) {
+      state.order = null;
+    },
     lookedAt(state, /** @type {PayloadAction<number>} */ { payload: newest }) {
       state.lookedUpTo = newest;
     },
@@ -71,10 +75,7 @@ export const arrivals = createSlice({
       }),
 });
 
-export const { startedOffline, failuresHeard, bannerEnded } = arrivals.actions;
-
-/** The pill was tapped. */
-export const queueSummoned = createAction('arrivals/queueSummoned');
+export const { startedOffline, failuresHeard, bannerEnded, queueSummoned } = arrivals.actions;
 
 const selectNewOrders = ordersApi.endpoints.newOrders.select();
 

@@ -40,7 +40,7 @@ export function MenuTile({ icon, tone, label, state = '\u00a0', half, current, o
   return (
     <Tap
       onPress={onPress}
-      aria-current={current}
+      aria-current={current || undefined}
       style={[styles.tile, current && styles.current, half && [styles.half, { flexBasis }]]}
     >
       <Row>

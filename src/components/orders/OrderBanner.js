@@ -44,7 +44,7 @@ export function OrderBanner({
     >
       <Tap onPress={onOpen} disabled={disabled} disabledStyle={styles.opaque} style={styles.open}>
         {/* In a browser, what a disabled control holds would still catch a tap. */}
-        <Row pointerEvents="none">
+        <Row pointerEvents={disabled ? 'none' : 'auto'}>
           {!narrow && <Icon name={failureReason ? 'alert-triangle' : 'bell'} size={20} color={tone} />}
           <Stack grow>
             <Text size="small" strong color={tone} numberOfLines={narrow ? 2 : 1}>
