@@ -19,9 +19,10 @@ export const fr = {
 /** @type {import('./index.js').Translation<typeof en>} */
 export const ar = {
   waiting: {
+    // Each form has the digits that the pill shows, for those who name a button aloud.
     pill_zero: '{{count}} طلب في الانتظار',
-    pill_one: 'طلب في الانتظار ({{count}})',
-    pill_two: 'طلبان في الانتظار ({{count}})',
+    pill_one: 'الطلبات في الانتظار: {{count}}',
+    pill_two: 'الطلبات في الانتظار: {{count}}',
     pill_few: '{{count}} طلبات في الانتظار',
     pill_many: '{{count}} طلبًا في الانتظار',
     pill_other: '{{count}} طلب في الانتظار',
