@@ -9,7 +9,7 @@ import { LIMITS } from '../../../utils/limits.js';
 import { failureText } from '../../i18n/failures';
 import { useWords } from '../../i18n/useWords';
 import { hasShareSheet, share } from '../../platform/share';
-import { useServerClock } from '../slots/useServerClock';
+import { useServerClock } from '../useServerClock';
 import { inviteMessage, timeLeftText } from './inviteText';
 
 const useStyles = themed((colors) => ({

@@ -49,7 +49,7 @@ export function PlaceChoice({ setting, areas, place: { pin, areaId }, onChange }
           <Text size="caption" color="muted" style={styles.caption}>
             {t('place.orArea')}
           </Text>
-          <Chips>
+          <Chips ground="group">
             {served.map(({ id, name }) => (
               <Chip
                 key={id}

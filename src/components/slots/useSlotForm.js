@@ -4,7 +4,7 @@ import { readSlot, slotValues, troubleWith, typedSpan } from '../../../utils/for
 import { spanOf } from '../../../utils/hours/slots.js';
 import { dayOf } from '../../../utils/time.js';
 import { useForm } from '../forms/useForm';
-import { useServerClock } from './useServerClock';
+import { useServerClock } from '../useServerClock';
 
 /** @import { SlotValues } from '../../../utils/forms/slotForm.js' */
 /** @import { Slot } from '../../../utils/types.js' */

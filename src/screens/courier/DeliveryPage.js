@@ -11,7 +11,7 @@ import { PaymentMark } from '@shop/deliveries/DeliverySummary';
 import { CallButton, DirectionsButton } from '@shop/deliveries/ReachButtons';
 import { OrderCustomer } from '@shop/orders/OrderCustomer';
 import { PinPreview } from '@shop/places/PinPreview';
-import { useServerClock } from '@shop/slots/useServerClock';
+import { useServerClock } from '@shop/useServerClock';
 import { isOpen } from '../../../utils/orderStatus.js';
 import { pinIn } from '../../../utils/pairs.js';
 import { distanceKm } from '../../../utils/places/geometry.js';

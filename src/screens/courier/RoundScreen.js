@@ -8,7 +8,7 @@ import { Text } from '@kit/Text';
 import { themed } from '@kit/theme';
 import { RoundStrip } from '@shop/deliveries/RoundStrip';
 import { PagedList } from '@shop/PagedList';
-import { useServerClock } from '@shop/slots/useServerClock';
+import { useServerClock } from '@shop/useServerClock';
 import { bySoonest } from '../../../utils/couriers/deliveries.js';
 import { dayOf } from '../../../utils/time.js';
 import { useWords } from '../../i18n/useWords';

@@ -9,7 +9,7 @@ import { Text } from '@kit/Text';
 import { useEditForm } from '@shop/forms/useEditForm';
 import { SpecialRuns } from '@shop/hours/SpecialRuns';
 import { WeekEditor } from '@shop/hours/WeekEditor';
-import { useServerClock } from '@shop/slots/useServerClock';
+import { useServerClock } from '@shop/useServerClock';
 import { fieldErrorsOf } from '../../../utils/failure.js';
 import {
   hoursValues,

@@ -8,7 +8,7 @@ import { MenuGroup } from '@shop/more/MenuGroup';
 import { areasText, couriersText, runningText } from '@shop/more/menuText';
 import { MenuTile } from '@shop/more/MenuTile';
 import { useStandings } from '@shop/promotions/useStandings';
-import { useServerClock } from '@shop/slots/useServerClock';
+import { useServerClock } from '@shop/useServerClock';
 import { openingText } from '../../i18n/hours';
 import { useWords } from '../../i18n/useWords';
 import { useAreas, useCouriers, usePromotions, useStore } from '../../state/views';

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { Body, Screen } from '@kit/frame/Screen';
 import { Stack } from '@kit/Stack';
 import { CHOICES, StatusChips } from '@shop/orders/StatusChips';
-import { useServerClock } from '@shop/slots/useServerClock';
+import { useServerClock } from '@shop/useServerClock';
 import { useWords } from '../../i18n/useWords';
 import { useHasNoOrders } from '../../state/views';
 import { useFilters, useSearchFilter } from '../useFilters';

@@ -47,7 +47,8 @@ export async function openDevice(
   page.on('pageerror', (error) => faults.push(error.stack));
   page.on(
     'console',
-    (message) => /Content Security Policy/.test(message.text()) && faults.push(message.text()),
+    (message) =>
+      /Content Security Policy|listenerMiddleware\/error/.test(message.text()) && faults.push(message.text()),
   );
 
   const link = { cut: false, routed: false };

@@ -1,10 +1,11 @@
 import { line } from '../../client.js';
 import { switchOf } from '../jobs/couriers.js';
 
-/** The checklist, Couriers with its dialogs, and both banners. `shop` is a new one, and `options` open its device. */
-export async function tourFleet({ shop: { owner, start }, options, words, inspect }) {
+/** The checklist, Couriers with its dialogs, and both banners. */
+export async function fleetTour({ t, newShop, inspect, words, locale, options }) {
+  const { owner, start } = await newShop(t, { locale });
   const tea = await owner.addProduct({ price: 1_234_550, stock: 100 });
-  const app = await start(options);
+  const app = await start({ locale, ...options });
   await app.see(words.checklist.steps.courier);
   await inspect(app, 'checklist');
   await app.tap(words.checklist.steps.courier);

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { serverNow, watchClock } from '../../platform/clock';
+import { serverNow, watchClock } from '../platform/clock';
 
 const TICK_MS = 10_000;
 
