@@ -19,7 +19,7 @@ const ITEMS_NAMED = 6;
 
 const styles = StyleSheet.create({
   // In large text the total drops to a line of its own, rather than squeeze the name.
-  who: { flexGrow: 1, flexBasis: '60%' },
+  who: { flexGrow: 1, flexBasis: '55%' },
   summary: { flex: 1, marginVertical: -space.sm, paddingVertical: space.xs },
   warning: { flexGrow: 1 },
   courier: { maxWidth: '45%' },

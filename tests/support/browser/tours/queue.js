@@ -4,7 +4,7 @@ import { line } from '../../client.js';
 export async function queueTour({ t, newShop, inspect, words, locale, options }) {
   const { owner, start } = await newShop(t, { locale });
   const items = [line(await owner.addProduct({ price: 1_234_550, stock: 100 }), 12)];
-  const customer = { name: 'Association des résidents du quartier administratif', phone: '+212600000001' };
+  const customer = { name: 'Association des résidents du quartier administratif', phone: '+212600000007' };
   const courier = await owner.hireCourier({ displayName: 'Abderrahmane El Idrissi Bennani' });
   await owner.orderOnline(items, { customer, notes: 'Sonner' });
   await owner.dispatch(items, courier, { upTo: 'ready' });
