@@ -27,6 +27,10 @@ const standingOf = ({ id, number, status, slotStart, slotEnd, store }) => ({
   storeName: store.name,
 });
 
+/** @param {RootState} state */
+const openIn = (state) =>
+  new Map([...deliveryCache.newest(state).values()].filter(isOpen).map((row) => [row.id, standingOf(row)]));
+
 /** @param {Standing | undefined} before @param {Delivery | undefined} now @returns {NewsKind | undefined} */
 function kindOf(before, now) {
   if (!now) return 'unassigned';
@@ -37,7 +41,8 @@ function kindOf(before, now) {
 }
 
 /**
- * Dispatched, it gives the function that stops it. What the app finds as it opens is no news.
+ * Dispatched, it gives the function that stops it. News is whatever differs from the first whole list that the
+ * device had, be that the offline copy.
  * @param {(news: News[]) => void} onNews
  */
 export const watchRound =
@@ -45,16 +50,17 @@ export const watchRound =
     /** The open deliveries, as the courier last heard of them. @type {Map<string, Standing> | undefined} */
     let told;
 
+    function begin() {
+      const { data, hasNextPage } = LISTS[0](getState());
+      if (data && !hasNextPage) told ??= openIn(getState());
+    }
+
     function look() {
       const state = getState();
       // Between the two lists' replies, one that was cancelled would seem to have been taken away.
-      if (LISTS.some((select) => select(state).isLoading) || !LISTS[0](state).data) return;
-      const known = deliveryCache.newest(state);
-      const before = told;
-      const open = new Map([...known.values()].filter(isOpen).map((row) => [row.id, standingOf(row)]));
+      if (!told || LISTS.some((select) => select(state).isLoading)) return;
+      const [before, open, known] = [told, openIn(state), deliveryCache.newest(state)];
       told = open;
-      if (!before) return;
-
       const news = [...new Map([...before, ...open]).values()].flatMap((standing) => {
         const kind = kindOf(before.get(standing.id), known.get(standing.id));
         return kind ? [{ ...standing, kind }] : [];
@@ -62,10 +68,16 @@ export const watchRound =
       if (news.length > 0) onNews(news);
     }
 
-    look();
+    begin();
     const lookSoon = debounce(look, SETTLE_MS, { maxWait: 10 * SETTLE_MS });
     const stopListening = dispatch(
-      listen({ predicate: changes((state) => state.api.queries), effect: () => void lookSoon() }),
+      listen({
+        predicate: changes((state) => state.api.queries),
+        effect() {
+          begin();
+          lookSoon();
+        },
+      }),
     );
     return () => {
       lookSoon.cancel();
