@@ -60,13 +60,14 @@ function Card({ id, number, storeName, today, late, attempt, onStep, onOpen }) {
     );
   }
 
-  const justPickedUp = !attempt && delivery.status === 'out_for_delivery' && (
-    <Stack style={styles.centred}>
-      <Mark icon="check" color="success">
-        {t('deliveries.steps.pick-up')}
-      </Mark>
-    </Stack>
-  );
+  const justPickedUp = (!attempt || attempt.action === 'pick-up') &&
+    delivery.status === 'out_for_delivery' && (
+      <Stack style={styles.centred}>
+        <Mark icon="check" color="success">
+          {t('deliveries.steps.pick-up')}
+        </Mark>
+      </Stack>
+    );
   return (
     <Ticket ended={false}>
       <Tap onPress={() => onOpen(id)}>
