@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Loading } from '@kit/EmptyState';
 import { Scroll } from '@kit/frame/keyboard';
+import { ListCell } from '@kit/ListCell';
 import { Text } from '@kit/Text';
 import { height, space, themed } from '@kit/theme';
 import { useWords } from '../i18n/useWords';
@@ -104,6 +105,7 @@ export function PagedList({ list, filter, renderItem, empty, header, columns, ki
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         renderScrollComponent={Scroll}
         // At the top, a new row comes into view. Further down, the rows being read stay still.
         maintainVisibleContentPosition={{ disabled: atTop }}
