@@ -97,8 +97,9 @@ export const SCREENS = {
     load: async () => (await import('./orders/OrderPlaceScreen')).OrderPlaceScreen,
   }),
 
-  ManualOrder: /** @type {Screen<undefined>} */ ({
-    path: 'new-order',
+  // `id` is the customer whom it starts with.
+  ManualOrder: /** @type {Screen<{ id?: string } | undefined>} */ ({
+    path: 'new-order/:id?',
     under: 'Orders',
     whole: true,
     load: async () => (await import('./orders/ManualOrderScreen')).ManualOrderScreen,
@@ -123,7 +124,8 @@ export const SCREENS = {
     load: async () => (await import('./customers')).CustomerScreen,
   }),
 
-  CustomerEdit: /** @type {Screen<{ id?: string } | undefined>} */ ({
+  // `q` is the search that a new one starts from.
+  CustomerEdit: /** @type {Screen<{ id?: string, q?: string } | undefined>} */ ({
     path: 'customer/:id?',
     under: 'Customers',
     load: async () => (await import('./customers')).CustomerEditScreen,

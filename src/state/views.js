@@ -6,8 +6,14 @@ import { useMemo } from 'react';
 import { useStoreQuery } from './requests/accountApi';
 import { AS_KEPT, failureIn } from './requests/api';
 import { useCouriersQuery } from './requests/couriersApi';
-import { useCustomerMatchesQuery, useCustomerQuery } from './requests/customersApi';
+import {
+  customersApi,
+  useCustomerMatchesQuery,
+  useCustomerQuery,
+  useCustomersInfiniteQuery,
+} from './requests/customersApi';
 import { useAppSelector } from './hooks';
+import { customerRules, listedCustomers } from './cache/customerCache';
 import { MOST_PAGES } from './cache/listCache';
 import { orderCache, orderRules } from './cache/orderCache';
 import {
@@ -89,6 +95,7 @@ function useList(query, selectWhole, rules) {
 const selectAllOrders = ordersApi.endpoints.orders.select({});
 const selectOpenOrders = ordersApi.endpoints.orders.select(OPEN_ORDERS);
 const selectAllProducts = productsApi.endpoints.products.select({});
+const selectAllCustomers = customersApi.endpoints.customers.select({});
 const selectBestSellers = productsApi.endpoints.products.select(BEST_SELLERS);
 
 /** Every order that the device keeps: the newest, and all that are open. */
@@ -102,10 +109,10 @@ const selectKeptOrders = createSelector(
   },
 );
 
-/** @param {{ status?: OrderStatus, q?: string }} filter @param {{ skip: boolean }} options */
-export function useOrders({ status, q }, options) {
-  const rules = useMemo(() => orderRules({ status, q }), [status, q]);
-  return useList(useOrdersInfiniteQuery({ status, q }, options), selectKeptOrders, rules);
+/** @param {{ status?: OrderStatus, customerId?: string, q?: string }} filter @param {{ skip: boolean }} [options] */
+export function useOrders({ status, customerId, q }, options) {
+  const rules = useMemo(() => orderRules({ status, customerId, q }), [status, customerId, q]);
+  return useList(useOrdersInfiniteQuery({ status, customerId, q }, options), selectKeptOrders, rules);
 }
 
 export const useHasNoOrders = () =>
@@ -221,8 +228,16 @@ export function useCustomerMatches(search) {
   };
 }
 
-/** @param {string} id */
+/** @param {import('./requests/customersApi').CustomerFilter} filter Keep it the same object while it means the same. */
+export function useCustomers(filter) {
+  const rules = useMemo(() => customerRules(filter), [filter]);
+  return useList(useCustomersInfiniteQuery(filter), selectAllCustomers, rules);
+}
+
+/** `record` is as much of the `customer` as a list holds, which is there sooner, and offline. @param {string | undefined} id */
 export function useCustomer(id) {
-  const query = useCustomerQuery(id);
-  return { ...waitingFor(query), customer: query.currentData };
+  const query = useCustomerQuery(id ?? '', { skip: !id });
+  const customer = query.currentData;
+  const listed = useAppSelector((state) => (id && !customer ? listedCustomers(state).get(id) : undefined));
+  return { ...waitingFor(query), customer, record: customer ?? listed };
 }

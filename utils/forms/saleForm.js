@@ -3,7 +3,7 @@ import { slotIn } from '../pairs.js';
 import { quoteOrder } from '../quote.js';
 import { orderSchema } from '../schemas.js';
 import { wanted } from './basket.js';
-import { placeFields, placeOf } from './destination.js';
+import { placeFields, placeOf, withCustomer } from './destination.js';
 import { readForm, withErrors } from './readForm.js';
 
 /** @import { Area, Fulfilment, PaymentMethod, Promotion } from '../types.js' */
@@ -36,6 +36,14 @@ export const WALK_IN = {
   slotEnd: null,
   notes: '',
 };
+
+/**
+ * The sale that a customer starts with: a delivery to where the last one went, or else a pickup.
+ * @param {import('../types.js').CustomerRecord} customer
+ * @returns {SaleValues}
+ */
+export const saleFor = (customer) =>
+  withCustomer({ ...WALK_IN, fulfilment: customer.lastAddress === null ? 'pickup' : 'delivery' }, customer);
 
 /** @param {SaleValues} values @param {{ areas: Area[], promotions: Promotion[], at: number }} terms */
 export const quoteSale = (values, terms) =>

@@ -10,10 +10,11 @@ import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { TextField } from '@kit/fields/TextField';
 import { space } from '@kit/theme';
+import { searchedCustomer } from '../../../utils/forms/customerForm.js';
 import { withCustomer } from '../../../utils/forms/destination.js';
 import { LIMITS } from '../../../utils/limits.js';
-import { phoneSearchDigits } from '../../../utils/phone.js';
 import { useWords } from '../../i18n/useWords';
+import { PhoneText } from '../customers/PhoneText';
 import { FailureNotice } from '../forms/FailureNotice';
 import { PhoneField } from '../forms/fields';
 
@@ -26,6 +27,7 @@ import { PhoneField } from '../forms/fields';
 /**
  * @typedef {object} Props
  * @property {SaleForm} form
+ * @property {Customer | null} chosen
  * @property {{ found: CustomerRecord[], searching: boolean, failure: Failure | undefined, onChange: (text: string) => void }} search
  * @property {CustomerRecord | undefined} phoneOwner Who already has the number typed for a new customer.
  */
@@ -38,15 +40,12 @@ const choose = (form, customer) =>
 
 /** @param {{ customer: Customer }} props */
 function NameAndPhone({ customer }) {
-  const { format } = useWords();
   return (
     <Row wrap>
       <Text typed strong>
         {customer.name}
       </Text>
-      <Text size="small" color="muted">
-        {format.phone(customer.phone)}
-      </Text>
+      <PhoneText phone={customer.phone} />
     </Row>
   );
 }
@@ -56,11 +55,8 @@ function Finder({ form, search: { found, searching, failure, onChange } }) {
   const { t } = useWords();
   const typed = form.values.customerSearch.trim();
 
-  function addNew() {
-    const customer =
-      phoneSearchDigits(typed).length > 0 ? { name: '', phone: typed } : { name: typed, phone: '' };
-    form.update((sale) => ({ ...sale, customerSearch: '', customer }));
-  }
+  const addNew = () =>
+    form.update((sale) => ({ ...sale, customerSearch: '', customer: searchedCustomer(typed) }));
 
   return (
     <Stack gap="xs">
@@ -128,15 +124,14 @@ function NewCustomer({ form, phoneOwner }) {
 /** One field that finds a customer by name or phone, or starts a new one. @param {Props} props */
 export function CustomerField(props) {
   const { t } = useWords();
-  const { chosenCustomer, customer } = props.form.values;
-  if (customer) return <NewCustomer {...props} />;
-  if (!chosenCustomer) return <Finder {...props} />;
+  if (props.form.values.customer) return <NewCustomer {...props} />;
+  if (!props.chosen) return <Finder {...props} />;
   return (
     <Field label={t('order.customer')}>
       <Box padded>
         <Icon name="user-check" size={18} color="primary" />
         <Stack grow style={styles.chosen}>
-          <NameAndPhone customer={chosenCustomer} />
+          <NameAndPhone customer={props.chosen} />
         </Stack>
         <IconButton icon="x" label={t('sale.changeCustomer')} onPress={() => choose(props.form, null)} />
       </Box>

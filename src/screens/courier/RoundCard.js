@@ -79,7 +79,9 @@ function Card({ id, number, storeName, today, late, attempt, onStep, onOpen }) {
       <TearLine />
       <Stack gap="sm" style={styles.stub}>
         <Row even wrap style={styles.buttons}>
-          {delivery.customer && <CallButton {...delivery.customer} />}
+          {delivery.customer?.phone && (
+            <CallButton name={delivery.customer.name} phone={delivery.customer.phone} />
+          )}
           <DirectionsButton to={delivery} />
           <RowAction id={id} afterwards={justPickedUp} style={styles.step}>
             <StepButton

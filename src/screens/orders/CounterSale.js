@@ -48,6 +48,11 @@ export function CounterSale({ sale, header, browsing, onAddProduct }) {
       footer={
         <>
           <OrderFailure {...sale.refusal} />
+          {sale.chosen && !wide && !basketOpen && (
+            <Text size="small" strong numberOfLines={1}>
+              {t('sale.for', { name: sale.chosen.name })}
+            </Text>
+          )}
           {wide ? (
             <BasketTotal total={total} />
           ) : (

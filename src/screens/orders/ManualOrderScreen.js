@@ -2,7 +2,10 @@ import { Choice } from '@kit/fields/Choice';
 import { FormStateProvider } from '@kit/FormState';
 import { FULFILMENTS } from '../../../utils/choices.js';
 import { useWords } from '../../i18n/useWords';
+import { useCustomer } from '../../state/views';
 import { BackHeader } from '../headers';
+import { useLastCopy } from '../useEditor';
+import { Waiting } from '../Waiting';
 import { CounterSale } from './CounterSale';
 import { DeliverySale } from './DeliverySale';
 import { useBrowsing } from './SaleCatalogue';
@@ -16,10 +19,13 @@ import { useSale } from './useSale';
  * @property {() => void} onAddProduct
  */
 
-/** One basket, sold at the counter or delivered. @param {import('../routes').ScreenProps<'ManualOrder'>} props */
-export function ManualOrderScreen({ navigation }) {
+/**
+ * One basket, sold at the counter or delivered.
+ * @param {{ customer: import('../../../utils/types.js').CustomerRecord | undefined } & import('../routes').TabProps} props
+ */
+function ManualOrder({ customer, navigation }) {
   const { t } = useWords();
-  const sale = useSale();
+  const sale = useSale(customer);
   const browsing = useBrowsing();
   const { form } = sale;
   const { fulfilment } = form.values;
@@ -47,4 +53,13 @@ export function ManualOrderScreen({ navigation }) {
       onAddProduct={() => navigation.navigate('ProductEdit')}
     />
   );
+}
+
+/** @param {import('../routes').ScreenProps<'ManualOrder'>} props */
+export function ManualOrderScreen({ route: { params }, navigation }) {
+  const { t } = useWords();
+  const { record, failure, refetch } = useCustomer(params?.id);
+  const customer = useLastCopy(record);
+  if (params?.id && !customer) return <Waiting title={t('sale.title')} failure={failure} onRetry={refetch} />;
+  return <ManualOrder customer={customer} navigation={navigation} />;
 }

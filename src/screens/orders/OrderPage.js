@@ -11,6 +11,7 @@ import { OrderWarnings } from '@shop/orders/OrderWarnings';
 import { useWords } from '../../i18n/useWords';
 import { useMapSetting } from '../../state/useMapSetting';
 import { useProductsById, useStore } from '../../state/views';
+import { OR_RETURN } from '../orReturn';
 
 /**
  * What an order's detail says: who, what to watch for, where and when, and what it holds.
@@ -26,14 +27,22 @@ export function OrderPage({ order, hasCouriers, canAct, onStep }) {
   const { store } = useStore();
   const setting = useMapSetting();
   const products = useProductsById(order.items.map(({ productId }) => productId));
-  const { id, notes, rejectReason, failureReason } = order;
+  const { id, customer, notes, rejectReason, failureReason } = order;
   const open = isOpen(order);
   const canAssign = hasCouriers && canTakeAction(order, 'assign', 'owner');
   const slot = slotIn(order);
 
+  /** @param {'CustomerDetail' | 'Chat'} screen */
+  const toCustomer = (screen) =>
+    customer ? () => navigation.navigate(screen, { id: customer.id }, OR_RETURN) : undefined;
+
   return (
     <Page>
-      <OrderCustomer customer={order.customer} />
+      <OrderCustomer
+        customer={customer}
+        onOpen={toCustomer('CustomerDetail')}
+        onMessage={toCustomer('Chat')}
+      />
       {rejectReason !== null && (
         <Notice tone="neutral" icon="slash" text={t('order.rejectReason')} detail={rejectReason} typed />
       )}

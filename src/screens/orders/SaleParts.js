@@ -9,10 +9,15 @@ import { useCustomerMatches } from '../../state/views';
 import { useSearch } from '../useSearch';
 
 /** @param {{ sale: import('./useSale').Sale }} props */
-export function SaleCustomer({ sale: { form, phoneOwner } }) {
+export function SaleCustomer({ sale: { form, chosen, phoneOwner } }) {
   const { query, onChange } = useSearch(form.values.customerSearch);
   return (
-    <CustomerField form={form} search={{ ...useCustomerMatches(query), onChange }} phoneOwner={phoneOwner} />
+    <CustomerField
+      form={form}
+      chosen={chosen}
+      search={{ ...useCustomerMatches(query), onChange }}
+      phoneOwner={phoneOwner}
+    />
   );
 }
 

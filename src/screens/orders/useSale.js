@@ -1,14 +1,15 @@
 import isEqual from 'lodash/isEqual';
+import { useState } from 'react';
 import { useConfirm } from '@kit/overlays/Confirm';
 import { useToast } from '@kit/overlays/Toast';
-import { WALK_IN, quoteSale, readSale } from '../../../utils/forms/saleForm.js';
+import { WALK_IN, quoteSale, readSale, saleFor } from '../../../utils/forms/saleForm.js';
 import { useForm } from '@shop/forms/useForm';
 import { handOverQuestion } from '@shop/orders/handOverQuestion';
 import { usePriceClock } from '@shop/products/usePriceClock';
 import { useWords } from '../../i18n/useWords';
 import { useCreateOrderMutation } from '../../state/requests/ordersApi';
 import { useWrite } from '../../state/useWrite';
-import { useTerms } from '../../state/views';
+import { useCustomer, useTerms } from '../../state/views';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useBasket } from './useBasket';
 import { usePhoneOwner } from './usePhoneOwner';
@@ -17,8 +18,11 @@ import { useShortages } from './useShortages';
 /** After these refusals, the basket's prices or products are out of date. */
 const STALE_BASKET = ['price_changed', 'not_found', 'invalid', 'insufficient_stock'];
 
-/** A manual order being entered: its form, what it comes to, and the way to save it. */
-export function useSale() {
+/**
+ * A manual order being entered: its form, what it comes to, and the way to save it.
+ * @param {import('../../../utils/types.js').CustomerRecord} [customer] Whom it starts with.
+ */
+export function useSale(customer) {
   const words = useWords();
   const { t, format } = words;
   const confirm = useConfirm();
@@ -28,12 +32,14 @@ export function useSale() {
   // A counter sale needs neither, and does not wait for them.
   const { areas = [], promotions = [] } = loading.terms ?? {};
 
-  const form = useForm(WALK_IN, (values) => readSale(values, areas));
-  const { items, fulfilment, paymentMethod } = form.values;
+  const [start] = useState(customer ? saleFor(customer) : WALK_IN);
+  const form = useForm(start, (values) => readSale(values, areas));
+  const { items, fulfilment, paymentMethod, chosenCustomer } = form.values;
+  const chosen = useCustomer(chosenCustomer?.id).customer ?? chosenCustomer;
   const basket = useBasket(form);
   const phoneOwner = usePhoneOwner(form.values);
   // Looking at the other kind of sale is no change worth a question.
-  const leave = useLeaveGuard({ ...form, dirty: !isEqual(form.values, { ...WALK_IN, fulfilment }) });
+  const leave = useLeaveGuard({ ...form, dirty: !isEqual(form.values, { ...start, fulfilment }) });
   const write = useWrite((id) => id && leave.replace('OrderDetail', { id }));
   const at = usePriceClock([...items.flatMap(({ product }) => product.discounts), ...promotions]);
   const quote = quoteSale(form.values, { areas, promotions, at });
@@ -84,6 +90,8 @@ export function useSale() {
     basket,
     quote,
     loading,
+    /** The chosen customer, with any correction made since. */
+    chosen,
     phoneOwner: phoneOwner.known,
     refusal: useShortages(form.failure),
 

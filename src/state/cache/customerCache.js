@@ -1,4 +1,170 @@
-export const KEPT_CUSTOMERS = {};
+// No event carries a customer. Whoever may have changed is read again alone, and placed in the cached lists.
+import { createSelector } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
+import { phoneSearchDigits } from '../../../utils/phone.js';
+import { listOrder, nameMatcher } from '../../../utils/search.js';
+import { compareKeys } from '../../../utils/text.js';
+import { chatChanged, customersChanged, ordersChanged } from '../news';
+import { api } from '../requests/api';
+import { MATCHES, customersApi } from '../requests/customersApi';
+import { signedOut } from '../session';
+import { overReplies, placeRows } from './listCache';
+import { correctInOrders, orderCache } from './orderCache';
+import { itemsOf } from './pages';
 
-/** @param {import('../effects').On} _on */
-export function customerEffects(_on) {}
+/** @import { CustomerDetail, CustomerRecord, Order } from '../../../utils/types.js' */
+/** @import { ApiState, Thunk } from '../requests/api' */
+/** @import { AppDispatch } from '../store' */
+
+/** In a rush of orders, their customers are read at this pace. */
+const REREAD_MS = 500;
+/** With more to read at once, the lists cost less. */
+const MOST_REREADS = 8;
+
+const { customers, customer, createCustomer, changeCustomer } = customersApi.endpoints;
+const { selectCachedArgsForQuery, updateQueryData, getRunningQueryThunk } = customersApi.util;
+
+export const KEPT_CUSTOMERS = { customers: { endpoint: customers, arg: {} } };
+
+/** @type {Record<'recent' | 'spent', (a: CustomerRecord, b: CustomerRecord) => number>} */
+const LARGEST_FIRST = {
+  recent: (a, b) => compareKeys(b.lastOrderAt ?? '', a.lastOrderAt ?? ''),
+  spent: (a, b) => b.totalSpent - a.totalSpent,
+};
+
+/** @param {import('../requests/customersApi').CustomerFilter} filter @returns {import('./listCache').ListRules<CustomerRecord>} */
+export function customerRules({ q = '', sort }) {
+  const isNamed = nameMatcher(q);
+  const runs = phoneSearchDigits(q);
+  const byName = listOrder(sort ? '' : q);
+  return {
+    passes: ({ name, phone }) => isNamed(name) || runs.some((digits) => phone?.includes(digits)),
+    compare: (a, b) => (sort && LARGEST_FIRST[sort](a, b)) || byName(a, b),
+  };
+}
+
+/** @param {ApiState} state */
+const listsIn = (state) =>
+  selectCachedArgsForQuery(state, 'customers').flatMap((filter) => {
+    const { data } = customers.select(filter)(state);
+    return data ? [{ filter, data }] : [];
+  });
+
+/** Every customer in a cached list, by id. */
+export const listedCustomers = createSelector(
+  [(/** @type {ApiState} */ state) => state.api],
+  (cache) =>
+    new Map(listsIn({ api: cache }).flatMap(({ data }) => itemsOf(data).map((row) => [row.id, row]))),
+);
+
+/** @param {CustomerDetail} detail @returns {Thunk} */
+const placeInLists =
+  ({ topProducts: _products, usualHour: _hour, canChat: _canChat, ...record }) =>
+  (dispatch, getState) => {
+    for (const { filter, data } of listsIn(getState())) {
+      if (itemsOf(data).some((row) => row.id === record.id && isEqual(row, record))) continue;
+      const placed = placeRows(data, customerRules(filter), new Map([[record.id, record]]));
+      if (placed !== data) dispatch(updateQueryData('customers', filter, () => placed));
+    }
+  };
+
+/** @param {CustomerDetail} detail @returns {Thunk} */
+const show = (detail) => (dispatch) => {
+  dispatch(overReplies(['customers'], placeInLists(detail)));
+  dispatch(correctInOrders(detail));
+};
+
+/** Gives whether it worked. @param {AppDispatch} dispatch @param {string} id */
+async function reread(dispatch, id) {
+  // A reply on its way may have been read before the change, and no other request can start beside it.
+  await dispatch(getRunningQueryThunk('customer', id));
+  return !(await dispatch(customer.initiate(id, { subscribe: false, forceRefetch: true }))).isError;
+}
+
+/**
+ * A step in the shop or on the road changes nothing of the customer.
+ * @param {Order} order
+ * @param {Order | undefined} known
+ */
+function tellsOfCustomer(order, known) {
+  const about = (/** @type {Order} */ { customer, lat, lng, areaId }) => [customer, lat, lng, areaId];
+  return (
+    !known || ['new', 'accepted', 'delivered'].includes(order.status) || !isEqual(about(order), about(known))
+  );
+}
+
+/** @param {import('../effects').On} on */
+export function customerEffects(on) {
+  /** Who is to be read again, and whether they were corrected, which their orders must show too. @type {Map<string, boolean>} */
+  const waiting = new Map();
+  let reading = false;
+
+  /** @param {AppDispatch} dispatch @param {string[]} ids @param {boolean} [corrected] */
+  async function catchUp(dispatch, ids, corrected = false) {
+    for (const id of ids) waiting.set(id, corrected || waiting.get(id) === true);
+    if (reading) return;
+    reading = true;
+    while (waiting.size > 0) {
+      const batch = [...waiting];
+      waiting.clear();
+      dispatch(api.util.invalidateTags([MATCHES]));
+      const read =
+        batch.length <= MOST_REREADS && (await Promise.all(batch.map(([id]) => reread(dispatch, id))));
+      if (!read || read.includes(false))
+        dispatch(
+          api.util.invalidateTags(batch.some(([, was]) => was) ? ['Customers', 'Orders'] : ['Customers']),
+        );
+      await new Promise((resolve) => setTimeout(resolve, REREAD_MS));
+    }
+    reading = false;
+  }
+
+  on({ actionCreator: signedOut, effect: () => waiting.clear() });
+  on({
+    actionCreator: customersChanged,
+    effect: ({ payload: ids }, { dispatch }) => catchUp(dispatch, ids, true),
+  });
+  on({
+    actionCreator: ordersChanged,
+    effect({ payload: orders }, { dispatch, getOriginalState }) {
+      const known = orderCache.newest(getOriginalState());
+      const telling = orders.filter((order) => tellsOfCustomer(order, known.get(order.id)));
+      return catchUp(
+        dispatch,
+        telling.flatMap((order) => order.customer?.id ?? []),
+      );
+    },
+  });
+  // A message can come from a new customer, or from one who could not chat until now.
+  on({
+    actionCreator: chatChanged,
+    effect({ payload: events }, { dispatch, getState }) {
+      const writers = events.flatMap((event) =>
+        'message' in event && event.message.sender === 'customer' ? [event.customer.id] : [],
+      );
+      return catchUp(
+        dispatch,
+        writers.filter((id) => !customer.select(id)(getState()).data?.canChat),
+      );
+    },
+  });
+
+  /** @param {AppDispatch} dispatch @param {CustomerDetail} detail */
+  function takeReply(dispatch, detail) {
+    dispatch(
+      customersApi.util.upsertQueryEntries([{ endpointName: 'customer', arg: detail.id, value: detail }]),
+    );
+    dispatch(show(detail));
+    dispatch(customersChanged([detail.id]));
+  }
+
+  on({ matcher: customer.matchFulfilled, effect: ({ payload }, { dispatch }) => dispatch(show(payload)) });
+  for (const { matchFulfilled } of [createCustomer, changeCustomer])
+    on({ matcher: matchFulfilled, effect: ({ payload }, { dispatch }) => takeReply(dispatch, payload) });
+  on({
+    matcher: changeCustomer.matchRejected,
+    effect({ payload: failure }, { dispatch }) {
+      if (failure?.code === 'changed_meanwhile') takeReply(dispatch, failure.details.current);
+    },
+  });
+}

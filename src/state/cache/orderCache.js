@@ -4,7 +4,8 @@ import { isOpen, listedStatus } from '../../../utils/orderStatus.js';
 import { nameMatcher } from '../../../utils/search.js';
 import { api } from '../requests/api';
 import { startedOffline } from '../arrivals';
-import { fetchWholeList, listCache } from './listCache';
+import { fetchWholeList, listCache, overReplies } from './listCache';
+import { itemsOf } from './pages';
 import { ordersChanged } from '../news';
 import { OPEN_ORDERS, ordersApi } from '../requests/ordersApi';
 
@@ -22,17 +23,20 @@ function orderMatcher(query) {
     Boolean(
       wanted &&
       customer &&
-      (isNamed(customer.name) || wanted.phoneDigits.some((digits) => customer.phone.includes(digits))),
+      (isNamed(customer.name) || wanted.phoneDigits.some((digits) => customer.phone?.includes(digits))),
     );
   return (order) => order.number === number || isTheirs(order.customer);
 }
 
 /** @param {import('../requests/ordersApi').OrderFilter} filter @returns {import('./listCache').ListRules<Order>} */
-export function orderRules({ status, open, q }) {
+export function orderRules({ status, open, customerId, q }) {
   const isFound = q ? orderMatcher(q) : () => true;
   return {
     passes: (order) =>
-      (!status || listedStatus(order) === status) && (!open || isOpen(order)) && isFound(order),
+      (!status || listedStatus(order) === status) &&
+      (!open || isOpen(order)) &&
+      (!customerId || order.customer?.id === customerId) &&
+      isFound(order),
     compare: (a, b) => b.number - a.number,
   };
 }
@@ -41,6 +45,30 @@ const { orders, newOrders, order, createOrder, actOnOrder, assignCourier, change
   ordersApi.endpoints;
 
 export const orderCache = listCache({ list: orders, detail: order, rulesOf: orderRules });
+
+/**
+ * A correction raises no order's version, so it is written into each cached copy.
+ * @param {import('../../../utils/types.js').Customer} corrected
+ */
+export function correctInOrders({ id, name, phone }) {
+  const { selectCachedArgsForQuery, updateQueryData } = ordersApi.util;
+  /** @param {Order} order */
+  const isOutdated = ({ customer }) =>
+    customer?.id === id && (customer.name !== name || customer.phone !== phone);
+  /** @param {Order[]} drafts */
+  function correct(drafts) {
+    for (const draft of drafts.filter(isOutdated)) draft.customer = { id, name, phone };
+  }
+
+  return overReplies(['orders', 'order'], (dispatch, getState) => {
+    for (const filter of selectCachedArgsForQuery(getState(), 'orders')) {
+      if (itemsOf(orders.select(filter)(getState()).data).some(isOutdated))
+        dispatch(updateQueryData('orders', filter, (list) => correct(itemsOf(list))));
+    }
+    for (const orderId of selectCachedArgsForQuery(getState(), 'order'))
+      dispatch(updateQueryData('order', orderId, (draft) => correct([draft])));
+  });
+}
 
 /** The stages are then counted by the server. @param {import('../requests/api').ApiState} state */
 const isOpenListPartial = (state) => orders.select(OPEN_ORDERS)(state).hasNextPage;
@@ -55,8 +83,6 @@ export function orderEffects(on) {
       dispatch(orderCache.write(changed));
       if (changed.some(({ source }) => source === 'online') || isOpenListPartial(getState()))
         recount(dispatch);
-      // An order may have brought a new customer.
-      if (changed.some(({ customer }) => customer)) dispatch(api.util.invalidateTags(['Customers']));
     },
   });
 

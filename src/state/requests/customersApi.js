@@ -1,12 +1,22 @@
 import { BY_CURSOR, api, tagged } from './api';
 
-/** @import { Customer, CustomerDetail, CustomerRecord, Page } from '../../../utils/types.js' */
+/** @import { CustomerChange, CustomerInput } from '../../../utils/customers/schemas.js' */
+/** @import { CustomerDetail, CustomerRecord, Page } from '../../../utils/types.js' */
 /** @import { Keyed, List, Mutation, Query } from './api' */
 
 /** With no `sort`, by name. @typedef {{ q?: string, sort?: 'recent' | 'spent' }} CustomerFilter */
-/** @typedef {Pick<Customer, 'name' | 'phone'>} Identity */
 
 const MATCHES_SHOWN = 5;
+
+/** The tag of the matches alone, which are read again whole. */
+export const MATCHES = /** @type {const} */ ({ type: 'Customers', id: 'matches' });
+
+/**
+ * A number may be taken by someone of whom this device has not heard.
+ * @param {CustomerDetail | undefined} _saved
+ * @param {import('../../../utils/failure.js').Failure | undefined} failure
+ */
+const whenRefused = (_saved, failure) => (failure?.code === 'invalid' ? [MATCHES] : []);
 
 /** @param {string} id */
 const urlOf = (id) => `/customers/${encodeURIComponent(id)}`;
@@ -26,7 +36,7 @@ export const customersApi = api.injectEndpoints({
      */
     customerMatches: build.query({
       query: (q) => ({ url: '/customers', params: { q, limit: MATCHES_SHOWN } }),
-      providesTags: tagged('Customers'),
+      providesTags: (page, failure) => tagged('Customers')(page, failure, MATCHES.id),
     }),
 
     /** @type {Query<CustomerDetail, string>} */
@@ -35,14 +45,16 @@ export const customersApi = api.injectEndpoints({
       providesTags: tagged('Customers'),
     }),
 
-    /** @type {Mutation<CustomerDetail, Keyed<Identity>>} */
+    /** @type {Mutation<CustomerDetail, Keyed<CustomerInput>>} */
     createCustomer: build.mutation({
       query: (write) => ({ method: 'POST', url: '/customers', ...write }),
+      invalidatesTags: whenRefused,
     }),
 
-    /** @type {Mutation<CustomerDetail, { id: string } & Keyed<Partial<Identity> & { seen: Partial<Identity> }>>} */
+    /** @type {Mutation<CustomerDetail, { id: string } & Keyed<CustomerChange>>} */
     changeCustomer: build.mutation({
       query: ({ id, ...write }) => ({ method: 'PATCH', url: urlOf(id), ...write }),
+      invalidatesTags: whenRefused,
     }),
   }),
 });

@@ -6,7 +6,7 @@ import { BY_CURSOR, api, tagged } from './api';
 /** @import { Order, OrderAction, OrderPage, OrderStatus, Slot } from '../../../utils/types.js' */
 /** @import { Keyed, List, Mutation, Query } from './api' */
 
-/** @typedef {{ status?: OrderStatus, open?: true, q?: string, limit?: number }} OrderFilter */
+/** @typedef {{ status?: OrderStatus, open?: true, customerId?: string, q?: string, limit?: number }} OrderFilter */
 
 /** @type {OrderFilter} */
 export const OPEN_ORDERS = { open: true, limit: LIMITS.pageMax };

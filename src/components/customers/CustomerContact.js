@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { Row, Stack } from '@kit/Stack';
+import { Text } from '@kit/Text';
+import { space } from '@kit/theme';
+import { ContactButtons } from './ContactButtons';
+import { PhoneText } from './PhoneText';
+
+/** A longer address gets a line of its own. */
+const ADDRESS_BESIDE_BUTTONS = 22;
+
+const styles = StyleSheet.create({
+  contact: { padding: space.md },
+  where: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+});
+
+/** @param {{ customer: import('../../../utils/types.js').CustomerRecord, onMessage: () => void }} props */
+export function CustomerContact({ customer: { phone, lastAddress }, onMessage }) {
+  const isLong = (lastAddress ?? '').length > ADDRESS_BESIDE_BUTTONS;
+  const address = lastAddress !== null && (
+    <Text size="caption" color="muted" typed selectable>
+      {lastAddress}
+    </Text>
+  );
+  return (
+    <Stack gap="xs" style={styles.contact}>
+      <Row wrap>
+        <Stack style={styles.where}>
+          <PhoneText phone={phone} selectable {...(phone !== null && { strong: true, color: 'ink' })} />
+          {!isLong && address}
+        </Stack>
+        <ContactButtons phone={phone} onMessage={onMessage} />
+      </Row>
+      {isLong && address}
+    </Stack>
+  );
+}

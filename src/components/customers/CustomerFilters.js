@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { Chip, Chips } from '@kit/fields/Chips';
+import { SearchField } from '@kit/fields/SearchField';
+import { space } from '@kit/theme';
+import { CUSTOMER_SORTS } from '../../../utils/customers/schemas.js';
+import { LIMITS } from '../../../utils/limits.js';
+import { useWords } from '../../i18n/useWords';
+
+/** @import { CustomerSort } from '../../../utils/customers/schemas.js' */
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.md, paddingTop: space.sm } });
+
+/** @param {{ text: string, sort: CustomerSort, onSearch: (text: string) => void, onSort: (sort: CustomerSort) => void }} props */
+export function CustomerFilters({ text, sort, onSearch, onSort }) {
+  const { t } = useWords();
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label={t('customers.search')}
+          clearLabel={t('common.clearSearch')}
+          maxLength={LIMITS.name}
+          value={text}
+          onChange={onSearch}
+        />
+      </View>
+      <View role="radiogroup" aria-label={t('customers.sortBy')}>
+        <Chips>
+          {CUSTOMER_SORTS.map((one) => (
+            <Chip
+              key={one}
+              label={t(`customers.sorts.${one}`)}
+              on={one === sort}
+              onPress={() => onSort(one)}
+            />
+          ))}
+        </Chips>
+      </View>
+    </>
+  );
+}
