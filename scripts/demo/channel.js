@@ -90,15 +90,17 @@ export const readMessages = (sqliteFile, thread) =>
       .all(thread.storeId, findOrAddCustomer(db, thread)),
   );
 
-/** Marks what the store wrote to a customer as read, and gives how many messages that was. @param {string} sqliteFile @param {Thread} thread */
-export const markRead = (sqliteFile, thread) =>
-  inTransaction(
-    sqliteFile,
-    (db) =>
-      db
-        .prepare(
-          `UPDATE messages SET read_at = CURRENT_TIMESTAMP
-           WHERE store_id = ? AND customer_id = ? AND sender = 'store' AND read_at IS NULL`,
-        )
-        .run(thread.storeId, findOrAddCustomer(db, thread)).changes,
-  );
+/**
+ * Marks what the store wrote to a customer, or to all of them, as read.
+ * @param {string} sqliteFile
+ * @param {{ storeId: string, customer?: Thread['customer'] }} reader
+ */
+export const markRead = (sqliteFile, { storeId, customer }) =>
+  inTransaction(sqliteFile, (db) => {
+    const customerId = customer ? findOrAddCustomer(db, { storeId, customer }) : null;
+    db.prepare(
+      `UPDATE messages SET read_at = CURRENT_TIMESTAMP
+       WHERE store_id = ? AND customer_id = coalesce(?, customer_id)
+         AND sender = 'store' AND seq IS NOT NULL AND read_at IS NULL`,
+    ).run(storeId, customerId);
+  });

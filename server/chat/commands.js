@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, invalid } from '../errors.js';
+import { Refusal } from '../errors.js';
 import { timeNow } from '../time.js';
 import { canChat } from './canChat.js';
 import { countNew, countRead, lockInbox } from './inbox.js';
@@ -39,10 +39,7 @@ export async function markRead(shop, { customerId, upTo }) {
     .where('id', '=', upTo)
     .where('customer_id', '=', customerId)
     .executeTakeFirst();
-  if (!last?.seq) {
-    await requireCustomer(shop, customerId);
-    throw invalid([{ field: 'upTo', code: 'not_found' }]);
-  }
+  if (!last?.seq) throw new Refusal('not_found');
 
   await lockInbox(shop);
   const { read_seq } = await shop

@@ -44,7 +44,7 @@ const claim = (db, storeId, ids) =>
 function judge({ id, customerId, sender, text, sent_at }) {
   const { value, errors } = check(writtenSchema, { sender, text });
   if (errors) return refused(errors);
-  if (customerId === null) return refused([{ field: 'customerId', code: 'not_found' }]);
+  if (customerId === null) return { reason: 'customerId: not_found' };
   const sentAt = pastChannelTime(sent_at);
   if (sentAt === null) return refused([{ field: 'sentAt', code: 'bad_date' }]);
   return { message: { id, customerId, text: value.text, sentAt } };
