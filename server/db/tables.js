@@ -128,13 +128,16 @@
  * @property {string | null} name_key Null until intake has seen a customer that the channel wrote.
  * @property {string | null} name_words
  * @property {string | null} name_joined
- * @property {string} phone
+ * @property {string | null} phone
  * @property {string | null} last_address
  * @property {number | null} last_lat
  * @property {number | null} last_lng
  * @property {string | null} last_area_id
  * @property {string | null} last_delivery_id The order that those come from.
  * @property {string | null} last_delivery_at
+ * @property {Generated<number>} order_count Their delivered orders.
+ * @property {Generated<number>} total_spent What those come to.
+ * @property {Generated<string>} last_order_at When the latest of those was placed. It is in the year 1000 while there is none.
  * @property {Generated<string>} created_at
  */
 
@@ -188,6 +191,7 @@
  * @property {number | null} unit_price
  * @property {number | null} line_discount
  * @property {number} promotion_share The line's part of the order's `discount_total`.
+ * @property {string | null} sold_at When its order was placed. Null until that is delivered.
  */
 
 /** @typedef {{ store_id: string, code: string, expires_at: string }} Invites */

@@ -17,7 +17,7 @@ import {
   signUp,
 } from '../support/client.js';
 import { uploadPhoto } from '../support/photos.js';
-import { callerOf, furnishStore, getReadyFor, routesOf } from '../support/routes.js';
+import { callerOf, furnishStore, getReadyFor, routesOf, withParameter } from '../support/routes.js';
 import { until } from '../support/until.js';
 
 const backend = await startBackend();
@@ -106,6 +106,7 @@ test("another store's ids in a body are not found", async () => {
       ['PATCH', `/products/${product.id}`, { imageIds }],
       ['POST', '/orders', delivery([line(product)], { areaId: victim.area.id })],
       ['PATCH', `/orders/${order.id}`, { areaId: victim.area.id }],
+      ['POST', `/customers/${order.customer.id}/messages/read`, { upTo: victim.message.id }],
       ['PUT', '/areas/order', { ids: areaIds }],
       ...[{ areaIds }, { productIds }].flatMap((ids) => [
         ['POST', '/promotions', { ...promotion, ...ids }],
@@ -126,6 +127,7 @@ test("whatever another owner calls, they see none of this store's rows and chang
     product.id,
     order.id,
     order.customer.id,
+    victim.message.id,
     photo.id,
     area.id,
     promotion.id,
@@ -148,7 +150,7 @@ test("whatever another owner calls, they see none of this store's rows and chang
     const body = route.body?.constructor === Object ? { ...route.body, ...claims } : route.body;
     const reply = await call(await other.signInAgain(), {
       ...route,
-      path: `${route.path}?storeId=${owner.storeId}`,
+      path: withParameter(route.path, 'storeId', owner.storeId),
       body,
     });
     assert.deepEqual(
@@ -175,6 +177,14 @@ test('filters, cursors and counts stay inside the store', async () => {
     assert.deepEqual((await other.get('/products', query)).items, []);
   }
   assert.deepEqual(await other.all('/customers', { q: victim.order.customer.phone }), []);
+  for (const sort of ['recent', 'spent']) assert.deepEqual(await other.all('/customers', { sort }), []);
+  assert.deepEqual(await other.get('/conversations', { cursor: 99 }), {
+    items: [],
+    nextCursor: null,
+    unreadCount: 0,
+  });
+  const { placedCount, topProducts } = await other.get('/reports', { period: '7d' });
+  assert.deepEqual([placedCount, topProducts, (await other.get('/reports/today')).revenue], [0, [], 0]);
   assert.deepEqual(await other.get('/categories'), { items: [] });
   const openCounts = { new: 0, accepted: 0, preparing: 0, ready: 0, out_for_delivery: 0 };
   for (const query of [{ cursor: 99 }, { q: victim.order.number }, { customerId: victim.order.customer.id }])

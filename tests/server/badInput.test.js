@@ -7,9 +7,10 @@ import { test } from 'node:test';
 import { ERROR_STATUS, FIELD_CODES } from '../../utils/errorCodes.js';
 import { startBackend } from '../support/backend.js';
 import { assertBooksBalance } from '../support/books.js';
+import { assertChatAddsUp } from '../support/chat.js';
 import { assertRefused } from '../support/client.js';
 import { photoForm } from '../support/photos.js';
-import { callerOf, furnishStore, routesOf } from '../support/routes.js';
+import { callerOf, furnishStore, routesOf, withParameter } from '../support/routes.js';
 
 const SEED = 20270105;
 
@@ -36,6 +37,8 @@ const AWKWARD = [
     '0000-01-01T00:00:00Z',
     '9999-12-31T23:59:59-23:00',
     '2027-02-30T00:00:00Z',
+    '2027-02-30',
+    '9999-12-31',
     '00000000-0000-0000-0000-000000000000',
   ],
 ];
@@ -88,10 +91,10 @@ for (const route of routes) {
     ];
     const encoded = [...texts.map((text) => encodeURIComponent(text.toWellFormed())), '%', '%ff', '%00'];
 
-    const requests = [[`${path}?__proto__=1&constructor=1&toString=1&%ff`, body]];
+    const requests = [[withParameter(path, '__proto__', '1&constructor=1&toString=1&%ff'), body]];
     if (pattern.includes(':'))
       requests.push(...encoded.map((id) => [pattern.replace(/:\w+/, () => id), body]));
-    requests.push(...query.flatMap((name) => encoded.map((value) => [`${path}?${name}=${value}`])));
+    requests.push(...query.flatMap((name) => encoded.map((value) => [withParameter(path, name, value)])));
     if (body instanceof FormData)
       requests.push(...sample(fc.uint8Array(), 10).map((bytes) => [path, photoForm(bytes)]));
     if (method !== 'GET') {
@@ -122,6 +125,7 @@ for (const route of routes) {
 
 test('after all that, the books balance and nothing was logged', async () => {
   await assertBooksBalance(outside);
+  await assertChatAddsUp(outside);
   assert.equal(server.log(), '');
 });
 

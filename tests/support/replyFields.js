@@ -36,12 +36,32 @@ export const PRODUCT = [
   ...within('discounts', fields('id kind value startsAt endsAt')),
 ];
 export const MOVEMENT = fields('id productId delta reason orderId orderNumber at');
-export const CUSTOMER = fields('id name phone lastAddress lastLat lastLng lastAreaId');
+export const CONTACT = fields('id name phone');
+export const CUSTOMER = [
+  ...CONTACT,
+  ...fields('lastAddress lastLat lastLng lastAreaId orderCount totalSpent lastOrderAt'),
+];
+const FAVOURITE = fields('productId name unit qty');
+export const CUSTOMER_DETAIL = [...CUSTOMER, ...within('topProducts', FAVOURITE), 'usualHour', 'canChat'];
+export const MESSAGE = fields('id seq customerId sender text sentAt readAt');
+export const CONVERSATION = [
+  ...within('customer', CONTACT),
+  ...within('lastMessage', MESSAGE),
+  'unreadCount',
+];
+const FIGURES = fields('revenue orderCount averageBasket cancelRate');
+export const REPORT = [
+  ...FIGURES,
+  ...fields('from to placedCount cancelledCount rejectedCount deliveryFees hours revenueByHour'),
+  ...within('previous', FIGURES),
+  ...within('days', fields('day revenue orderCount')),
+  ...within('topProducts', [...FAVOURITE, 'revenue']),
+];
 export const ORDER = [
   ...fields(`id version number status source fulfilment address lat lng areaId areaName areaMinOrder promotionId
     promotionTitle warnings slotStart slotEnd notes paymentMethod rejectReason courierId courierName failureReason
     broughtBack closedAt subtotal discountTotal deliveryFee total createdAt updatedAt`),
-  ...within('customer', fields('id name phone')),
+  ...within('customer', CONTACT),
   ...within('items', fields('productId nameSnapshot unitPrice qty lineDiscount lineTotal promotionShare')),
 ];
 export const ORDER_PAGE = [

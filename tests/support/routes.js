@@ -16,7 +16,7 @@ import { addCourier } from './couriers.js';
 import { photoForm, plainImage, uploadPhoto } from './photos.js';
 
 /** A store with one of everything. `carried` is ready, and waits for its courier. */
-export async function furnishStore({ newOwner, orderOnline }) {
+export async function furnishStore({ newOwner, orderOnline, outside }) {
   const owner = await newOwner();
   const photo = await uploadPhoto(owner);
   const key = randomUUID();
@@ -30,7 +30,11 @@ export async function furnishStore({ newOwner, orderOnline }) {
   const product = await owner.post('/products', fields, { 'idempotency-key': key });
   const area = await owner.addArea();
   const promotion = await owner.addPromotion({ areaIds: [area.id] });
+  const customerId = await outside.writeCustomer(owner.storeId);
+  // These two are written together, so that one look of the intake's finds both.
+  const written = await outside.writeMessage(owner.storeId, customerId, 'Code 4512');
   const order = await orderOnline(owner, [line(product)]);
+  const message = await owner.received(written);
   const courier = await addCourier(owner);
   const customer = { name: 'Cliente livrée', phone: '+212600000003' };
   const { total: cash } = await owner.dispatch([line(product)], courier, { upTo: 'delivered' });
@@ -40,7 +44,7 @@ export async function furnishStore({ newOwner, orderOnline }) {
     address: '9 rue du Port',
   });
   const invite = await owner.get('/invite');
-  return { owner, photo, product, key, area, promotion, order, courier, carried, cash, invite };
+  return { owner, photo, product, key, area, promotion, order, message, courier, carried, cash, invite };
 }
 
 /** Does what has to come before a route's request. */
@@ -55,6 +59,12 @@ export async function getReadyFor({ after = [] }, { owner, order, courier, carri
 export const callerOf = ({ access, pattern }, { owner, courier }) =>
   access === 'courier' || pattern === '/courier/join' ? courier : owner;
 
+/** Adds to a path's query, or replaces the parameter of that name. The value goes as it is, unencoded. */
+export function withParameter(path, name, value) {
+  const [base, ...parameters] = path.split(/[?&]/);
+  return `${base}?${[...parameters.filter((one) => !one.startsWith(`${name}=`)), `${name}=${value}`].join('&')}`;
+}
+
 /** `after` is what has to be done to an order before the request can succeed. */
 export async function routesOf(store) {
   const { owner, photo, product, key, area, promotion, order, courier, carried, cash, invite } = store;
@@ -64,6 +74,7 @@ export async function routesOf(store) {
     images: photo.id,
     products: product.id,
     orders: order.id,
+    customers: order.customer.id,
     requests: key,
     couriers: courier.id,
     deliveries: carried.id,
@@ -117,6 +128,11 @@ export async function routesOf(store) {
     active: true,
   };
 
+  const period = {
+    search: `?from=${inDays(-2).slice(0, 10)}&to=${inDays(2).slice(0, 10)}`,
+    query: ['period', 'from', 'to'],
+  };
+
   const atTheDoor = { after: ['pick-up'], body: { paymentMethod: 'card_on_delivery' } };
 
   const byAccess = {
@@ -168,7 +184,19 @@ export async function routesOf(store) {
       'PATCH /products/:id': { body: { ...productFields, stockSeen: 5, seen: { id: product.id } } },
       'GET /products/:id/stock-movements': { query: ['cursor', 'limit'] },
       'POST /products/:id/stock-movements': { body: { delta: 1, reason: 'restock' } },
-      'GET /customers': { query: ['q', 'cursor', 'limit'] },
+      'GET /customers': { search: '?sort=recent', query: ['q', 'sort', 'cursor', 'limit'] },
+      'POST /customers': { body: { name: 'Voisine', phone: '0600000004' } },
+      'GET /customers/:id': {},
+      'PATCH /customers/:id': {
+        body: { name: 'Voisin', phone: '0600000005', seen: { id: order.customer.id } },
+      },
+      'GET /conversations': { query: ['cursor', 'limit'] },
+      'GET /customers/:id/messages': { query: ['cursor', 'limit'] },
+      'POST /customers/:id/messages': { body: { text: 'Bonjour' } },
+      'POST /customers/:id/messages/read': { body: { upTo: store.message.id } },
+      'GET /reports': period,
+      'GET /reports/today': {},
+      'GET /reports/export': period,
       'GET /orders': { query: ['status', 'open', 'customerId', 'q', 'cursor', 'limit'] },
       'POST /orders': { body: delivery([line(product)], orderFields) },
       'GET /orders/:id': {},
@@ -208,13 +236,13 @@ export async function routesOf(store) {
   };
 
   return Object.entries(byAccess).flatMap(([access, routes]) =>
-    Object.entries(routes).map(([name, { id, ...request }]) => {
+    Object.entries(routes).map(([name, { id, search = '', ...request }]) => {
       const [method, pattern] = name.split(' ');
       return {
         access,
         method,
         pattern,
-        path: pattern.replace(/:\w+/, id ?? ids[pattern.split('/')[1]]),
+        path: pattern.replace(/:\w+/, id ?? ids[pattern.split('/')[1]]) + search,
         ...request,
       };
     }),

@@ -1,4 +1,5 @@
 // Every route, event and push, against every role.
+import { strFromU8, unzipSync } from 'fflate';
 import difference from 'lodash/difference.js';
 import mapValues from 'lodash/mapValues.js';
 import assert from 'node:assert/strict';
@@ -97,6 +98,11 @@ const MATRIX = {
     'GET /products': pageOf(shapes.PRODUCT),
     'GET /categories': ['items'],
     'GET /customers': pageOf(shapes.CUSTOMER),
+    'POST /customers': shapes.CUSTOMER_DETAIL,
+    'GET /conversations': [...pageOf(shapes.CONVERSATION), 'unreadCount'],
+    'GET /reports': shapes.REPORT,
+    'GET /reports/today': ['day', 'revenue'],
+    'GET /reports/export': [],
     'GET /orders': shapes.ORDER_PAGE,
     'GET /invite': shapes.INVITE,
     'POST /invite': shapes.INVITE,
@@ -117,6 +123,11 @@ const MATRIX = {
     'DELETE /products/:id': ['outcome'],
     'GET /products/:id/stock-movements': pageOf(shapes.MOVEMENT),
     'POST /products/:id/stock-movements': [...shapes.MOVEMENT, 'stock'],
+    'GET /customers/:id': shapes.CUSTOMER_DETAIL,
+    'PATCH /customers/:id': shapes.CUSTOMER_DETAIL,
+    'GET /customers/:id/messages': pageOf(shapes.MESSAGE),
+    'POST /customers/:id/messages': shapes.MESSAGE,
+    'POST /customers/:id/messages/read': [],
     'POST /orders': ORDER,
     'GET /orders/:id': ORDER,
     'PATCH /orders/:id': ORDER,
@@ -145,7 +156,7 @@ const WITH_A_SECRET = ['POST /auth/sign-in', 'POST /courier/join'];
 const nameOf = ({ method, pattern }) => `${method} ${pattern}`;
 
 /** What of the store a role must never be given. */
-function secretsFrom(role, { owner, product, area, promotion, order, carried, stranded, invite }) {
+function secretsFrom(role, { owner, product, area, promotion, order, message, carried, stranded, invite }) {
   if (role === 'owner') return [];
   const fromEveryone = [
     owner.id,
@@ -156,7 +167,7 @@ function secretsFrom(role, { owner, product, area, promotion, order, carried, st
     promotion.title,
     invite.code,
   ];
-  const ofOthers = [order.id, order.customer.id, carried.customer.id, stranded.id];
+  const ofOthers = [order.id, order.customer.id, message.id, carried.customer.id, stranded.id];
   const ofTheDelivery = [carried.id, carried.address, carried.customer.name, carried.customer.phone];
   const isOutsider = ['noToken', 'noRole', 'otherOwner', 'stranger'].includes(role);
   return [
@@ -205,7 +216,11 @@ for (const [row, routes] of Object.entries(MATRIX)) {
         else assert.equal(reply.body.details, null, role);
         if (before) assert.deepEqual(await ownRows(store), before, role);
         const isLetIn = expected === OK && WITH_A_SECRET.includes(name);
-        if (!isLetIn && !Buffer.isBuffer(reply.body)) assertKeepsSecrets(role, store, reply.body);
+        const isSheet = reply.headers.get('content-type')?.includes('spreadsheet');
+        const given = isSheet
+          ? Object.values(unzipSync(reply.body)).map((file) => strFromU8(file))
+          : reply.body;
+        if (!isLetIn && !Buffer.isBuffer(given)) assertKeepsSecrets(role, store, given);
       }
     });
   }
@@ -221,8 +236,11 @@ async function ownRows({ owner: { storeId } }) {
     'courier_links',
     'settlements',
     'invites',
+    'customers',
+    'messages',
+    'conversations',
   ])
-    rows.push(await outside.query(`SELECT * FROM ${table} WHERE store_id = ? ORDER BY 1`, [storeId]));
+    rows.push(await outside.query(`SELECT * FROM ${table} WHERE store_id = ? ORDER BY 1, 2`, [storeId]));
   return rows;
 }
 
@@ -241,6 +259,9 @@ const EVENT_FIELDS = {
   'areas.changed': [],
   'promotions.changed': [],
   'couriers.changed': [],
+  'customers.changed': ['ids'],
+  'message.created': [...within('message', shapes.MESSAGE), ...within('customer', shapes.CONTACT)],
+  'message.read': ['customerId'],
   'order.created': within('order', ORDER),
   'order.updated': within('order', ORDER),
   'products.changed': [...within('products', shapes.PRODUCT), 'deletedIds'],
@@ -254,7 +275,7 @@ const HEARS = {
   assigned: ['delivery.updated', 'delivery.removed'],
 };
 const IS_PUSHED = {
-  owner: ['new_order', 'delivery_failed'],
+  owner: ['new_order', 'new_message', 'delivery_failed'],
   assigned: ['courier_assigned', 'courier_unassigned', 'delivery_changed'],
 };
 
@@ -274,6 +295,13 @@ test('through a whole day of the store, each role hears and is pushed only its o
   for (const [role, user] of Object.entries(users)) sockets[role] = await user.listen();
 
   await orderOnline(owner, [line(product)]);
+  const { customer } = carried;
+  const thread = `/customers/${customer.id}/messages`;
+  await owner.received(await outside.writeMessage(owner.storeId, customer.id, 'Code 4512'));
+  await owner.post(thread, { text: 'Bonjour' });
+  await outside.query(`UPDATE messages SET read_at = CURRENT_TIMESTAMP WHERE sender = 'store'`);
+  await until(() => sockets.owner.ofType('message.read').length > 0);
+  await owner.patch(`/customers/${customer.id}`, { phone: '+212600000006' });
   await owner.patch('/store', { name: 'Renamed' });
   await owner.patch(`/areas/${area.id}`, { deliveryFee: 1 });
   await owner.must('PUT', `/orders/${stranded.id}/slot`, slotBetween(10, 11));
@@ -305,7 +333,7 @@ test('through a whole day of the store, each role hears and is pushed only its o
       assert.deepEqual(difference(fieldsIn(event), EVENT_FIELDS[type]), [], type);
     assertKeepsSecrets(role, store, [heard[role], pushed[role].map(({ token: _token, ...push }) => push)]);
     for (const push of pushed[role]) {
-      assert.deepEqual(difference(Object.keys(push.data), ['type', 'orderId', 'count']), []);
+      assert.deepEqual(difference(Object.keys(push.data), ['type', 'orderId', 'customerId', 'count']), []);
       assert.doesNotMatch(JSON.stringify(push), /Client|\+212|Rue 2|Code 4512/);
     }
   }

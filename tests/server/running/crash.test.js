@@ -6,6 +6,7 @@ import { openDatabase } from '../../../server/db/database.js';
 import { readSettings } from '../../../server/settings.js';
 import { ON_POSTGRES, createStorage } from '../../support/backend.js';
 import { assertBooksBalance } from '../../support/books.js';
+import { assertChatAddsUp, intakeDone, textsOf } from '../../support/chat.js';
 import { delivery, line, openStore, pickup } from '../../support/client.js';
 import { addCourier } from '../../support/couriers.js';
 import { times } from '../../support/races.js';
@@ -13,6 +14,19 @@ import { until } from '../../support/until.js';
 
 const ROUNDS = 6;
 const WRITERS = 8;
+
+/** Gives a function that sends a request again under its key, until some server answers. */
+const persistingAt = (currentServer) => async (client, method, path, body) => {
+  const headers = { 'idempotency-key': randomUUID() };
+  const { status, body: reply } = await until(() =>
+    client
+      .at(currentServer())
+      .send(method, path, body, headers)
+      .catch(() => false),
+  );
+  assert.ok(status < 300, JSON.stringify(reply));
+  return reply;
+};
 
 test('after kill -9 in mid-write, again and again, every acknowledged order is there, whole and once', async (t) => {
   const storage = await createStorage({ t });
@@ -78,18 +92,7 @@ test('after kill -9 among deliveries and settlements, no cash is lost or counted
   const couriers = await Promise.all(times(WRITERS, () => addCourier(owner)));
   let [settled, isOver] = [0, false];
 
-  /** Sends a request again under its key, until some server answers. */
-  async function persist(client, method, path, body) {
-    const headers = { 'idempotency-key': randomUUID() };
-    const { status, body: reply } = await until(() =>
-      client
-        .at(server)
-        .send(method, path, body, headers)
-        .catch(() => false),
-    );
-    assert.ok(status < 300, JSON.stringify(reply));
-    return reply;
-  }
+  const persist = persistingAt(() => server);
 
   /** Each round leaves the courier 2.00 short. */
   async function keepDelivering(courier) {
@@ -121,6 +124,77 @@ test('after kill -9 among deliveries and settlements, no cash is lost or counted
   const listed = await owner.at(server).all('/couriers');
   assert.deepEqual(new Map(listed.map(({ id, cashHeld }) => [id, cashHeld])), new Map(held));
   assert.equal((await outside.query('SELECT 1 FROM settlements')).length, settled);
+  await assertBooksBalance(outside);
+});
+
+test("after kill -9 among messages and sales, each is there once, and in its customer's counts", async (t) => {
+  const storage = await createStorage({ t });
+  let server = await storage.spawn();
+  const outside = await storage.connect();
+  const owner = await openStore(server.url);
+  const items = [line(await owner.addProduct({ price: 700, stock: 1_000_000 }))];
+  const persist = persistingAt(() => server).bind(null, owner);
+  let [visits, isOver] = [0, false];
+
+  /** On each visit a new customer is added, buys, is renamed, writes three times, and is answered. */
+  async function keepServing(writer) {
+    const served = [];
+    while (!isOver) {
+      const phone = `+21266${writer}${String(served.length).padStart(6, '0')}`;
+      const { id } = await persist('POST', '/customers', { name: 'New', phone });
+      const thread = `/customers/${id}/messages`;
+      for (const text of ['One', 'Two', 'Three']) await outside.writeMessage(owner.storeId, id, text);
+      await persist('POST', '/orders', pickup(items, { customerId: id, handOver: true }));
+      await persist('PATCH', `/customers/${id}`, { name: 'Regular', seen: { name: 'New' } });
+      const [, second] = await until(async () => {
+        const { items: messages } = await persist('GET', thread);
+        return messages.length === 3 && messages;
+      });
+      await persist('POST', `${thread}/read`, { upTo: second.id });
+      const reply = await persist('POST', thread, { text: 'Reply' });
+      await outside.query('UPDATE messages SET read_at = CURRENT_TIMESTAMP WHERE id = ?', [reply.id]);
+      served.push(id);
+      visits += 1;
+    }
+    return served;
+  }
+
+  async function keepKilling() {
+    for (let round = 0; round < ROUNDS; round += 1) {
+      const enough = visits + 1 + round;
+      await until(() => visits >= enough);
+      await server.stop('SIGKILL');
+      server = await storage.spawn();
+    }
+    isOver = true;
+  }
+
+  const [, ...served] = await Promise.all([keepKilling(), ...times(WRITERS, keepServing)]);
+  await intakeDone(outside);
+  const back = owner.at(server);
+  assert.deepEqual(
+    (await back.all('/customers')).map(({ id, name, orderCount, totalSpent }) => [
+      id,
+      name,
+      orderCount,
+      totalSpent,
+    ]),
+    served
+      .flat()
+      .sort()
+      .map((id) => [id, 'Regular', 1, 700]),
+  );
+  for (const id of served.flat()) {
+    const messages = (await back.all(`/customers/${id}/messages`)).toReversed();
+    assert.deepEqual(textsOf(messages), ['One', 'Two', 'Three', 'Reply']);
+    assert.deepEqual(textsOf(messages.filter(({ readAt }) => !readAt)), ['Three']);
+  }
+  const { revenue, topProducts } = await back.get('/reports', { period: '7d' });
+  assert.deepEqual(
+    [(await back.get('/conversations')).unreadCount, revenue, topProducts[0].qty],
+    [visits, 700 * visits, visits],
+  );
+  await assertChatAddsUp(outside);
   await assertBooksBalance(outside);
 });
 
