@@ -15,7 +15,7 @@ import {
 import { addCourier } from './couriers.js';
 import { photoForm, plainImage, uploadPhoto } from './photos.js';
 
-/** A store with one of everything. `carried` is ready, and waits for its courier. */
+/** A store with one of everything. `carried` is ready, and waits for its courier. On SQLite, `outside` is optional. */
 export async function furnishStore({ newOwner, orderOnline, outside }) {
   const owner = await newOwner();
   const photo = await uploadPhoto(owner);
@@ -30,11 +30,10 @@ export async function furnishStore({ newOwner, orderOnline, outside }) {
   const product = await owner.post('/products', fields, { 'idempotency-key': key });
   const area = await owner.addArea();
   const promotion = await owner.addPromotion({ areaIds: [area.id] });
-  const customerId = await outside.writeCustomer(owner.storeId);
-  // These two are written together, so that one look of the intake's finds both.
-  const written = await outside.writeMessage(owner.storeId, customerId, 'Code 4512');
   const order = await orderOnline(owner, [line(product)]);
-  const message = await owner.received(written);
+  const written = outside
+    ? await outside.writeMessage(owner.storeId, order.customer.id, 'Salam')
+    : owner.writeMessage(order.customer, 'Salam');
   const courier = await addCourier(owner);
   const customer = { name: 'Cliente livrée', phone: '+212600000003' };
   const { total: cash } = await owner.dispatch([line(product)], courier, { upTo: 'delivered' });
@@ -43,7 +42,7 @@ export async function furnishStore({ newOwner, orderOnline, outside }) {
     customer,
     address: '9 rue du Port',
   });
-  const invite = await owner.get('/invite');
+  const [invite, message] = [await owner.get('/invite'), await owner.received(written)];
   return { owner, photo, product, key, area, promotion, order, message, courier, carried, cash, invite };
 }
 
