@@ -1,9 +1,18 @@
-import { useEffect } from 'react';
+import throttle from 'lodash/throttle';
+import { useEffect, useState } from 'react';
 import { HeaderSlotsProvider } from '@kit/frame/Header';
 import { isOpen } from '../../utils/orderStatus.js';
 import { useWords } from '../i18n/useWords';
 import { chime } from '../platform/chime';
-import { bannerEnded, failuresHeard, lookAtQueue, selectUnseen, selectWaitingCount } from '../state/arrivals';
+import {
+  bannerEnded,
+  failuresHeard,
+  lookAtQueue,
+  selectAnnounced,
+  selectUnseen,
+  selectWaitingCount,
+} from '../state/arrivals';
+import { messageBannerEnded } from '../state/chat/messageNews';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { listen } from '../state/listen';
 import { SessionFrame } from './SessionFrame';
@@ -13,6 +22,8 @@ import { WAITING_SLOTS } from './WaitingHeader';
 
 const BANNER_MS = 8_000;
 const REMINDER_MS = 60_000;
+/** People write a sentence as several messages, which ring as one. */
+const BURST_MS = 3_000;
 
 /** A device that will not play a sound still shows the banner and the pill. */
 const ring = () => void chime().catch(() => {});
@@ -49,6 +60,24 @@ function useRinging() {
   }, [unseen, highest]);
 }
 
+/** A message rings as it comes. Its banner's time starts once no order's is in the way. */
+function useMessageRinging() {
+  const dispatch = useAppDispatch();
+  const arrived = useAppSelector(({ messageNews }) => messageNews.arrival?.message.id);
+  const behindOrder = useAppSelector((state) => selectAnnounced(state) !== undefined);
+  const [ringOnce] = useState(() => throttle(ring, BURST_MS, { trailing: false }));
+
+  useEffect(() => {
+    if (arrived) ringOnce();
+  }, [arrived, ringOnce]);
+
+  useEffect(() => {
+    if (!arrived || behindOrder) return undefined;
+    const timer = setTimeout(() => dispatch(messageBannerEnded(arrived)), BANNER_MS);
+    return () => clearTimeout(timer);
+  }, [arrived, behindOrder, dispatch]);
+}
+
 /**
  * Someone who comes to the queue from another screen is looking at it.
  * @param {import('@react-navigation/native').NavigationContainerRef<Routes>} navigation
@@ -70,13 +99,14 @@ function useComingToQueue(navigation) {
 }
 
 /**
- * The owner's frame, which makes sure that they hear of each order on whichever screen is open.
+ * The owner's frame, which makes sure that they hear of each order and message on whichever screen is open.
  * @param {Omit<Parameters<typeof SessionFrame<Routes>>[0], 'title'>} props
  */
 export function WaitingFrame(props) {
   const name = useWords().t('app.name');
   const count = useAppSelector(selectWaitingCount);
   useRinging();
+  useMessageRinging();
   useComingToQueue(props.navigation);
   return (
     <HeaderSlotsProvider value={WAITING_SLOTS}>

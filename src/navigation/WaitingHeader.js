@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from '@kit/Stack';
 import { column, height, space, themed } from '@kit/theme';
+import { MessageBanner } from '@shop/chat/MessageBanner';
 import { OrderBanner } from '@shop/orders/OrderBanner';
 import { WaitingPill } from '@shop/orders/WaitingPill';
 import { TABS } from '../screens/routes';
@@ -14,6 +15,7 @@ import {
   selectAnnounced,
   selectWaitingCount,
 } from '../state/arrivals';
+import { messageBannerEnded } from '../state/chat/messageNews';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 
 /** @typedef {import('../screens/routes').ScreenProps<'Tabs'>['navigation']} Navigation */
@@ -55,13 +57,13 @@ function Pill({ shown }) {
 
 /**
  * It floats, so that nothing moves for it.
- * @param {{ order: import('../../utils/types.js').Order, within: boolean, hasBack: boolean }} props
+ * @param {Omit<ReturnType<typeof useAnnouncement>, 'focused'> & { hasBack: boolean }} props
  */
-function Banner({ order, within, hasBack }) {
+function Banner({ order, arrival, within, hasBack }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = /** @type {Navigation} */ (useNavigation());
-  const anyWaiting = useAppSelector((state) => selectWaitingCount(state) > 0) || order.status === 'new';
+  const anyWaiting = useAppSelector((state) => selectWaitingCount(state) > 0) || order?.status === 'new';
   const [seen, setSeen] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSeen(true), UNSEEN_MS);
@@ -73,13 +75,23 @@ function Banner({ order, within, hasBack }) {
       <Row even pointerEvents="box-none" style={[styles.line, hasBack && styles.afterBack]}>
         <Row grow gap="xs" pointerEvents={seen ? 'auto' : 'none'} style={within && styles.cover}>
           <Stack grow>
-            <OrderBanner
-              order={order}
-              narrow={within}
-              disabled={!seen}
-              onOpen={() => navigation.navigate('OrderDetail', { id: order.id })}
-              onDismiss={() => dispatch(bannerEnded(order.id))}
-            />
+            {order && (
+              <OrderBanner
+                order={order}
+                narrow={within}
+                disabled={!seen}
+                onOpen={() => navigation.navigate('OrderDetail', { id: order.id })}
+                onDismiss={() => dispatch(bannerEnded(order.id))}
+              />
+            )}
+            {arrival && (
+              <MessageBanner
+                {...arrival}
+                disabled={!seen}
+                onOpen={() => navigation.navigate('Chat', { id: arrival.customer.id })}
+                onDismiss={() => dispatch(messageBannerEnded(arrival.message.id))}
+              />
+            )}
           </Stack>
           {within && anyWaiting && <Pill shown />}
         </Row>
@@ -97,25 +109,30 @@ function useAnnouncement(hasBack) {
   const { name } = useRoute();
   const focused = useIsFocused();
   const order = useAppSelector((state) => (focused ? selectAnnounced(state) : undefined));
-  return { focused, order, within: hasBack || !(name in TABS) };
+  // An order's banner comes first.
+  const arrival = useAppSelector((state) => (focused && !order ? state.messageNews.arrival : null));
+  return { focused, order, arrival, within: hasBack || !(name in TABS) };
 }
 
 /** @type {import('@kit/frame/Header').HeaderSlots} */
 export const WAITING_SLOTS = {
   Signal({ hasBack }) {
-    const { focused, order, within } = useAnnouncement(hasBack);
+    const { focused, order, arrival, within } = useAnnouncement(hasBack);
     // A banner within the header has the pill beside it.
-    return <Pill shown={focused && !(order && within)} />;
+    return <Pill shown={focused && !((order || arrival) && within)} />;
   },
 
   Floating({ hasBack }) {
     const dispatch = useAppDispatch();
     const { name, params = {} } = useRoute();
-    const { order, within } = useAnnouncement(hasBack);
+    const { order, arrival, within } = useAnnouncement(hasBack);
     const isOnScreen = name === 'OrderDetail' && 'id' in params && params.id === order?.id;
     useEffect(() => {
       if (order && isOnScreen) dispatch(bannerEnded(order.id));
     }, [order, isOnScreen, dispatch]);
-    return order && !isOnScreen && <Banner order={order} within={within} hasBack={hasBack} />;
+    if (isOnScreen || !(order || arrival)) return null;
+    // One that leads elsewhere is another banner, which a tap on its way was not meant for.
+    const key = arrival?.customer.id;
+    return <Banner key={key} order={order} arrival={arrival} within={within} hasBack={hasBack} />;
   },
 };

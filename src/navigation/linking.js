@@ -23,13 +23,17 @@ const pathTo = (name, params) => getPathFromState({ routes: [{ name, params }] }
  * @param {string[]} paths.types The pushes that it follows.
  * @param {(id: string) => string} paths.one Where a push about one order leads.
  * @param {string} paths.several Where a push about a burst of them leads.
+ * @param {{ one: (customerId: string) => string, several: string }} [paths.messages] The same, for customers who wrote.
  * @param {() => Promise<string | null | undefined>} [paths.otherwise] Where to start without a push.
  */
-export function followingPushes({ types, one, several, otherwise }) {
+export function followingPushes({ types, one, several, messages, otherwise }) {
   /** @param {import('../platform/push').PushData | undefined} push */
   function pathOf(push) {
+    const isBurst = Number(push?.count) > 1;
+    if (push?.type === 'new_message' && typeof push.customerId === 'string')
+      return isBurst ? messages?.several : messages?.one(push.customerId);
     if (!types.includes(String(push?.type)) || typeof push?.orderId !== 'string') return null;
-    return Number(push.count) > 1 ? several : one(push.orderId);
+    return isBurst ? several : one(push.orderId);
   }
 
   return {
@@ -57,6 +61,7 @@ export const linking = {
     types: ['new_order', 'delivery_failed'],
     one: (id) => pathTo('OrderDetail', { id }),
     several: TABS.Orders.path,
+    messages: { one: (id) => pathTo('Chat', { id }), several: `${TABS.Customers.path}?view=messages` },
     async otherwise() {
       const draft = await interruptedDraft();
       return draft && pathTo('ProductEdit', draft.product && { id: draft.product.id });

@@ -9,6 +9,15 @@ import { byId } from './screenComponents';
 /** @typedef {StackNavigationState<ParamListBase>} State */
 /** @typedef {{ name: string, params?: { id?: string } }} Named */
 
+/**
+ * The screens that a banner or a push opens, and the list that each belongs with.
+ * @type {Partial<Record<string, { screen: keyof typeof TABS, params?: object }>>}
+ */
+const ANNOUNCED = {
+  OrderDetail: { screen: 'Orders' },
+  Chat: { screen: 'Customers', params: { view: 'messages' } },
+};
+
 /** @param {string} name @returns {Screen<unknown>} */
 export const screenNamed = (name) => SCREENS[/** @type {keyof typeof SCREENS} */ (name)];
 
@@ -20,8 +29,8 @@ export function tabOf({ routes: [{ state: tabs }] }) {
 /** The screens that lead to one, from the tabs up. @param {Named} route @returns {Named[]} */
 function wayTo(route) {
   const { under } = screenNamed(route.name);
-  if (under in TABS)
-    return [/** @type {Named} */ ({ name: 'Tabs', state: { routes: [{ name: under }] } }), route];
+  const tab = { name: under, params: ANNOUNCED[route.name]?.params };
+  if (under in TABS) return [/** @type {Named} */ ({ name: 'Tabs', state: { routes: [tab] } }), route];
   const sharesId = screenNamed(under).path.includes(':id');
   return [...wayTo({ name: under, params: sharesId ? { id: route.params?.id } : undefined }), route];
 }
@@ -42,9 +51,10 @@ export function getStackFromPath(path, config) {
 function clearedFor(state, wanted) {
   const [tabs, open] = state.routes;
   const staysOpen = open?.name === wanted.name && byId(open) === byId(wanted);
-  // An order that is announced over another list brings the queue with it.
-  const bringsQueue = isWide() && wanted.name === 'OrderDetail' && tabOf(state) !== 'Orders';
-  const list = bringsQueue ? { ...tabs, params: { screen: 'Orders', merge: true } } : tabs;
+  // What is announced over another list brings its own with it.
+  const own = ANNOUNCED[wanted.name];
+  const bringsOwn = isWide() && own && tabOf(state) !== own.screen;
+  const list = bringsOwn ? { ...tabs, params: { ...own, merge: true } } : tabs;
   const routes = staysOpen ? [list, open] : [list];
   return { ...state, routes, index: routes.length - 1 };
 }

@@ -2,7 +2,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
 /** @import { ActionCreatorWithPayload as Creator } from '@reduxjs/toolkit' */
-/** @import { Delivery, Order, Product, Store } from '../../utils/types.js' */
+/** @import { Customer, Delivery, Message, Order, Product, Store } from '../../utils/types.js' */
 
 /** @type {Creator<Order[]>} */
 export const ordersChanged = createAction('news/ordersChanged');
@@ -18,6 +18,9 @@ export const customersChanged = createAction('news/customersChanged');
 
 /** @type {Creator<import('../../utils/types.js').ChatEvent[]>} */
 export const chatChanged = createAction('news/chatChanged');
+
+/** The server has the message that this device sent under `key`. @type {Creator<{ key: string, message: Message, customer: Customer }>} */
+export const messageStored = createAction('news/messageStored');
 
 export const couriersChanged = createAction('news/couriersChanged');
 

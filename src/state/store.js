@@ -1,13 +1,26 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from './requests/api';
 import { arrivals } from './arrivals';
+import { messageNews } from './chat/messageNews';
+import { outbox } from './chat/outbox';
+import { threads } from './chat/threads';
 import { connection } from './connection';
 import { effects } from './effects';
 import { deletedProducts } from './cache/productCache';
 import { session } from './session';
 import { writes } from './writes';
 
-const reducer = combineSlices(api, session, connection, arrivals, writes, deletedProducts);
+const reducer = combineSlices(
+  api,
+  session,
+  connection,
+  arrivals,
+  writes,
+  deletedProducts,
+  threads,
+  outbox,
+  messageNews,
+);
 
 export const createStore = () =>
   configureStore({

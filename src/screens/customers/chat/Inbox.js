@@ -1,1 +1,61 @@
-export const Inbox = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { RowAction, SteadyRows, useSteadyRows } from '@kit/SteadyRows';
+import { ConversationRow } from '@shop/chat/ConversationRow';
+import { PagedList } from '@shop/PagedList';
+import { useWords } from '../../../i18n/useWords';
+import { itemsOf } from '../../../state/cache/pages';
+import { useAppSelector } from '../../../state/hooks';
+import { AS_KEPT, failureIn } from '../../../state/requests/api';
+import { useConversationsInfiniteQuery } from '../../../state/requests/chatApi';
+import { useOpenId } from '../../useOpenId';
+import { useToday } from './useToday';
+
+/** @param {Omit<Parameters<typeof ConversationRow>[0], 'outgoing' | 'draft' | 'current'>} props */
+function InboxRow(props) {
+  const { id } = props.conversation.customer;
+  const draft = useAppSelector(({ outbox }) => outbox.drafts[id]);
+  const last = useAppSelector(({ outbox }) => outbox.outgoing.findLast(({ customer }) => customer.id === id));
+  return (
+    <RowAction id={id}>
+      <ConversationRow
+        {...props}
+        current={useOpenId() === id}
+        draft={draft}
+        outgoing={last && { text: last.text, progress: last.status === 'unsent' ? 'unsent' : 'sending' }}
+      />
+    </RowAction>
+  );
+}
+
+/** The store's conversations, latest first. */
+export function Inbox() {
+  const { t } = useWords();
+  const today = useToday();
+  const { navigate } = /** @type {import('../../routes').TabProps['navigation']} */ (useNavigation());
+  const open = useCallback((/** @type {string} */ id) => navigate('Chat', { id }), [navigate]);
+
+  const query = useConversationsInfiniteQuery(undefined, AS_KEPT);
+  const { data, hasNextPage } = query;
+  const latest = useMemo(() => itemsOf(data).map((row) => ({ ...row, id: row.customer.id })), [data]);
+  const { rows, frame } = useSteadyRows(latest);
+
+  return (
+    <SteadyRows {...frame}>
+      <PagedList
+        list={{
+          items: rows,
+          outdated: false,
+          complete: data !== undefined && !hasNextPage,
+          hasMore: hasNextPage,
+          fetching: query.isFetching,
+          failure: failureIn(query),
+          fetchMore: query.fetchNextPage,
+          refetch: query.refetch,
+        }}
+        renderItem={({ item }) => <InboxRow conversation={item} today={today} onOpen={open} />}
+        empty={{ icon: 'message-square', title: t('chat.inbox.empty'), hint: t('chat.inbox.emptyHint') }}
+      />
+    </SteadyRows>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '@kit/Button';
+import { Icon } from '@kit/Icon';
+import { Row, Stack } from '@kit/Stack';
+import { Tap } from '@kit/Tap';
+import { Text } from '@kit/Text';
+import { height, radius, space, useColors } from '@kit/theme';
+import { onOneLine } from '../../../utils/bidi.js';
+import { useWords } from '../../i18n/useWords';
+
+const styles = StyleSheet.create({
+  banner: { gap: 0, borderRadius: radius.card, boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)' },
+  open: { flex: 1, paddingStart: 10 },
+  opaque: { opacity: 1 },
+});
+
+/**
+ * A message that has arrived.
+ * @param {object} props
+ * @param {import('../../../utils/types.js').Message} props.message
+ * @param {import('../../../utils/types.js').Customer} props.customer
+ * @param {boolean} props.disabled
+ * @param {() => void} props.onOpen
+ * @param {() => void} props.onDismiss
+ */
+export function MessageBanner({ message, customer: { name }, disabled, onOpen, onDismiss }) {
+  const { t } = useWords();
+  // Large text leaves out the second line: a higher banner would reach what it must not cover.
+  const [hasRoom, setHasRoom] = useState(true);
+  return (
+    <Row
+      role="alert"
+      aria-live="polite"
+      onLayout={({ nativeEvent }) => nativeEvent.layout.height > height.touch + space.xs && setHasRoom(false)}
+      style={[styles.banner, { backgroundColor: useColors().successGround }]}
+    >
+      <Tap
+        aria-label={`${t('chat.from', { name })}: ${message.text}`}
+        onPress={onOpen}
+        disabled={disabled}
+        disabledStyle={styles.opaque}
+        style={styles.open}
+      >
+        {/* In a browser, what a disabled control holds would still catch a tap. */}
+        <Row pointerEvents="none">
+          <Icon name="message-square" size={20} color="success" />
+          <Stack grow>
+            <Text size="small" strong color="success" typed numberOfLines={1}>
+              {name}
+            </Text>
+            {hasRoom && (
+              <Text size="caption" color="success" typed numberOfLines={1}>
+                {onOneLine(message.text)}
+              </Text>
+            )}
+          </Stack>
+        </Row>
+      </Tap>
+      <IconButton icon="x" color="success" label={t('common.dismiss')} onPress={onDismiss} />
+    </Row>
+  );
+}
