@@ -5,6 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { keychain } from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { PUSH_CHANNEL } from '../../utils/choices.js';
+import { FATIMA, KARIM } from '../support/browser/chat.js';
 import { line } from '../support/client.js';
 import { launch, see, signedInOwner, tap } from '../support/app/phone.js';
 
@@ -86,6 +87,31 @@ test('a tap on a failed delivery opens its order', async () => {
   );
   launch();
   expect(await see('Order #1')).toHaveLength(1);
+});
+
+test('a tap on a message opens its thread, from a cold start too, and one on a burst opens the inbox', async () => {
+  const owner = await signedInOwner();
+  const fatima = await owner.received(owner.writeMessage(FATIMA, 'Salam'));
+  const karim = await owner.received(owner.writeMessage(KARIM, 'Bonjour'));
+  const tapOnMessage = ({ id, customerId }, more) => ({
+    notification: {
+      request: { identifier: id, content: { data: { type: 'new_message', customerId, ...more } } },
+    },
+  });
+  const tapPush = (...push) =>
+    act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](tapOnMessage(...push)));
+
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOnMessage(fatima));
+  launch();
+  await screen.findByLabelText(/^Fatima, Salam/);
+  await tap('Back');
+  await see('Bonjour');
+
+  await tapPush(karim);
+  await screen.findByLabelText(/^Karim, Bonjour/);
+  await tapPush({ ...karim, id: 'a burst' }, { count: '4' });
+  await see('Salam');
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
 });
 
 test("a courier's phone is registered, and each of their pushes opens its delivery", async () => {

@@ -24,6 +24,7 @@ test('every route that writes has its job', async (t) => {
     'PATCH /profile',
     'PUT /device',
     'POST /images',
+    'POST /customers/:id/messages/read',
   ];
   assert.deepEqual(
     new Set([...Object.values(JOBS).map(({ route }) => route), ...harmless]),
@@ -34,12 +35,12 @@ test('every route that writes has its job', async (t) => {
 describe('with each of its taps doubled', { concurrency: 2 }, () => {
   for (const [name, job] of Object.entries(JOBS)) {
     test(name, async (t) => {
-      const { app, state, writes } = await startJob(await newShop(t), job);
+      const { app, state, writes, seeSaved } = await startJob(await newShop(t), job);
       for (const label of job.taps) {
         assert.equal(writes.length, 0, 'nothing is sent before the last tap');
         await app.doubleTap(app.button(label).last());
       }
-      await app.see(job.saved);
+      await seeSaved();
       assert.deepEqual([await state(), writes.length], [job.states[1], 1]);
       assert.equal(await app.page.getByRole('dialog').count(), 0);
       assert.equal(await app.text(/^Check the fields|already changed/).count(), 0);

@@ -5,9 +5,12 @@ import { Icon } from '@kit/Icon';
 import { Row, Stack } from '@kit/Stack';
 import { Tap } from '@kit/Tap';
 import { Text } from '@kit/Text';
-import { height, radius, space, useColors } from '@kit/theme';
+import { height, radius, space, useColors, useDark } from '@kit/theme';
 import { onOneLine } from '../../../utils/bidi.js';
 import { useWords } from '../../i18n/useWords';
+
+const IN_LIGHT = /** @type {const} */ (['success', 'successGround']);
+const IN_DARK = /** @type {const} */ (['onChosen', 'chosen']);
 
 const styles = StyleSheet.create({
   banner: { gap: 0, borderRadius: radius.card, boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)' },
@@ -26,6 +29,8 @@ const styles = StyleSheet.create({
  */
 export function MessageBanner({ message, customer: { name }, disabled, onOpen, onDismiss }) {
   const { t } = useWords();
+  // It is pale in the dark too, or it would melt into the header.
+  const [ink, ground] = useDark() ? IN_DARK : IN_LIGHT;
   // Large text leaves out the second line: a higher banner would reach what it must not cover.
   const [hasRoom, setHasRoom] = useState(true);
   return (
@@ -33,7 +38,7 @@ export function MessageBanner({ message, customer: { name }, disabled, onOpen, o
       role="alert"
       aria-live="polite"
       onLayout={({ nativeEvent }) => nativeEvent.layout.height > height.touch + space.xs && setHasRoom(false)}
-      style={[styles.banner, { backgroundColor: useColors().successGround }]}
+      style={[styles.banner, { backgroundColor: useColors()[ground] }]}
     >
       <Tap
         aria-label={`${t('chat.from', { name })}: ${message.text}`}
@@ -44,20 +49,20 @@ export function MessageBanner({ message, customer: { name }, disabled, onOpen, o
       >
         {/* In a browser, what a disabled control holds would still catch a tap. */}
         <Row pointerEvents="none">
-          <Icon name="message-square" size={20} color="success" />
+          <Icon name="message-square" size={20} color={ink} />
           <Stack grow>
-            <Text size="small" strong color="success" typed numberOfLines={1}>
+            <Text size="small" strong color={ink} typed numberOfLines={1}>
               {name}
             </Text>
             {hasRoom && (
-              <Text size="caption" color="success" typed numberOfLines={1}>
+              <Text size="caption" color={ink} typed numberOfLines={1}>
                 {onOneLine(message.text)}
               </Text>
             )}
           </Stack>
         </Row>
       </Tap>
-      <IconButton icon="x" color="success" label={t('common.dismiss')} onPress={onDismiss} />
+      <IconButton icon="x" color={ink} label={t('common.dismiss')} onPress={onDismiss} />
     </Row>
   );
 }

@@ -18,10 +18,11 @@ import { STORE_JOBS } from './jobs/store.js';
  * fillIn     What is typed or chosen before the taps.
  * taps       The buttons to press. The last one sends the request.
  * states     The state before the job, and after it has been done once.
- * saved      What the screen says once it is done.
+ * saved      What the screen says once it is done, or a function that finds its mark.
  * elsewhere  A change by another device, and what this screen then shows.
  * creates    The job makes something new, which no other device can have changed.
  * once       It can be done only once, so it never replaces another device's change.
+ * queued     It joins a queue, so nothing is locked and its own row tells its fate. Its feature's tests follow that.
  * entry      The job comes before the day's work: its screen has no Back.
  * next       Opens another screen after Back, and gives a field of it. An owner's jobs need none.
  */
@@ -247,5 +248,6 @@ export async function startJob({ start, owner }, job, options) {
   async function tapAll() {
     for (const name of job.taps) await app.tap(name);
   }
-  return { app, owner, scene, state, writes, tapAll };
+  const seeSaved = () => (typeof job.saved === 'function' ? job.saved(app).waitFor() : app.see(job.saved));
+  return { app, owner, scene, state, writes, tapAll, seeSaved };
 }
