@@ -248,6 +248,31 @@ export const CUSTOMERS = [
   },
 ];
 
+/** They buy at the counter, the first most often. Every fifth has given no phone. */
+export const NEIGHBOURS = [
+  'Fatima',
+  'Youssef',
+  'خديجة',
+  'Mehdi',
+  'Hajja Zohra',
+  'Salma',
+  'عبد الله',
+  'Nadia',
+  'Karim',
+  'Si Brahim',
+  'Imane',
+  'مريم',
+  'Omar',
+  'Sanaa',
+  'Hicham',
+  'Loubna',
+  'رشيد',
+  'Aïcha',
+].map((name, index) => ({
+  name: `${name} ${/[a-z]/.test(name) ? '(démo)' : '(تجريبي)'}`,
+  phone: index % 5 === 4 ? null : `+2126000000${20 + index}`,
+}));
+
 /** Outside every area. */
 export const FAR_CUSTOMER = {
   name: 'Client démo 5',

@@ -16,6 +16,7 @@ import {
   PROMOTION,
   STORE,
 } from './grocery.js';
+import { writeHistory } from './history.js';
 import { drawPicture } from './pictures.js';
 
 /** @import { OrderAction, Product } from '../../utils/types.js' */
@@ -24,7 +25,7 @@ import { drawPicture } from './pictures.js';
 const TO_THE_ROAD = ['accept', 'assign', 'prepare', 'ready', 'pick-up'];
 
 /** What has happened to each of the first online orders. @type {OrderAction[][]} */
-const HISTORY = [
+const FIRST_ORDERS = [
   ['accept', 'hand-over'],
   ['reject'],
   ['accept', 'cancel'],
@@ -93,6 +94,7 @@ function connect(url) {
 }
 
 /**
+ * Its stock comes with the shop's history.
  * @param {ReturnType<typeof connect>} api
  * @param {import('./grocery.js').SampleProduct} sample
  * @returns {Promise<Product>}
@@ -102,7 +104,7 @@ async function addProduct(api, { picture, discount, ...fields }) {
   form.set('file', new Blob([new Uint8Array(await drawPicture(picture))]), 'picture.png');
   const photo = await api.post('/images', form);
   const discounts = discount ? [{ ...discount, ...fromToday(7) }] : [];
-  return api.post('/products', { ...fields, imageIds: [photo.id], discounts });
+  return api.post('/products', { ...fields, stock: 0, imageIds: [photo.id], discounts });
 }
 
 /** Signs the courier up, and has them join by the store's code. @param {string} url @param {ReturnType<typeof connect>} owner */
@@ -121,19 +123,21 @@ async function hireCourier(url, owner) {
  */
 export async function seedDemo(url, sqliteFile) {
   const api = connect(url);
-  api.session.token = (await api.post('/auth/sign-up', OWNER)).token;
+  const { token, profile } = await api.post('/auth/sign-up', OWNER);
+  api.session.token = token;
   /** @type {string} */
   const storeId = (await api.post('/store', STORE)).id;
   const products = await Promise.all(PRODUCTS.map((sample) => addProduct(api, sample)));
-  const plentiful = products.filter(({ stock }) => stock >= 20);
+  const plentiful = products.filter((_, index) => PRODUCTS[index].stock >= 20);
   const areaIds = [];
   for (const area of AREAS) areaIds.push((await api.post('/areas', area)).id);
   await api.post('/promotions', { ...PROMOTION, ...fromToday(14), areaIds: [areaIds[0]] });
+  await writeHistory(sqliteFile, { storeId, ownerId: profile.id }, products);
 
   let placed = 0;
   function placeOrder() {
     const turn = placed++;
-    // In the history, the far customer's order is the one that was rejected.
+    // Among the first orders, the far customer's order is the one that was rejected.
     const { name, phone, ...place } = turn % 20 === 1 ? FAR_CUSTOMER : CUSTOMERS[turn % CUSTOMERS.length];
     const items = Array.from({ length: 2 + (turn % 3) }, (_, line) => ({
       productId: plentiful[(turn * 5 + line * 3) % plentiful.length].id,
@@ -164,7 +168,7 @@ export async function seedDemo(url, sqliteFile) {
       ? courier.post(`/deliveries/${id}/${action}`, body)
       : api.post(`/orders/${id}/${action}`, body);
   }
-  for (const [id, actions] of HISTORY.map((steps) => /** @type {const} */ ([placeOrder(), steps]))) {
+  for (const [id, actions] of FIRST_ORDERS.map((steps) => /** @type {const} */ ([placeOrder(), steps]))) {
     await api.untilTakenIn(id);
     for (const action of actions) await act(id, action);
   }
@@ -173,7 +177,7 @@ export async function seedDemo(url, sqliteFile) {
     email: OWNER.email,
     password: OWNER.password,
     courier: COURIER,
-    token: api.session.token,
+    token,
     storeId,
     products,
     placeOrder,

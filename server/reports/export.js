@@ -25,10 +25,16 @@ const ORDERS_A_BATCH = 100;
 /** @param {number} centimes */
 const dirhams = (centimes) => centimes / 100;
 
-/** A spreadsheet's times have no zone, so this is the time on Morocco's clocks. @param {string} instant */
+/**
+ * A spreadsheet's times have no zone, so this is the time on Morocco's clocks. It is cut to the second, or Excel would
+ * round the last moment of a day into the next.
+ * @param {string} instant
+ */
 function onTheClock(instant) {
   const { day, minutes } = clockAt(instant);
-  return new Date(Date.parse(day) + Math.round(minutes * MINUTE_MS));
+  const time = new Date(Date.parse(day) + Math.round(minutes * MINUTE_MS));
+  time.setUTCMilliseconds(0);
+  return time;
 }
 
 /** @type {[name: keyof Texts['headings'], kind: Kind, width: number, cell: (order: Order, texts: Texts) => Cell][]} */

@@ -6,7 +6,9 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { fitsHours } from '../../../utils/hours/slots.js';
 import { createStorage } from '../../support/backend.js';
+import { assertBooksBalance } from '../../support/books.js';
 import { Client } from '../../support/client.js';
+import { connectOutside } from '../../support/outside.js';
 import { CLEAN_ENV, ROOT } from '../../support/serverProcess.js';
 import { until } from '../../support/until.js';
 
@@ -64,6 +66,20 @@ test('the demo opens a stocked shop under the sign-ins that it prints, touches n
   );
   assert.ok(deliveries.some(({ failureReason }) => failureReason));
   assert.ok((await courier.all('/courier/stores'))[0].cashHeld > 0);
+
+  const report = await owner.get('/reports?period=30d');
+  assert.ok(report.days.every(({ revenue }) => revenue > 0) && report.previous.orderCount > 300);
+  assert.ok(report.cancelRate > 0 && report.cancelRate < 0.1);
+  assert.ok(report.hours[19] > 2 * report.hours[15]);
+  const [cafe] = await owner.all('/customers', { q: 'café' });
+  const regular = await owner.get(`/customers/${cafe.id}`);
+  assert.deepEqual([regular.usualHour, regular.topProducts.length, regular.canChat], [9, 3, true]);
+  for (const product of products) {
+    let stock = product.stock;
+    for (const { delta } of await owner.movementsOf(product)) assert.ok((stock -= delta) >= 0, product.name);
+  }
+  const outside = await connectOutside({ DATA_DIR: join(storage.folder, readdirSync(storage.folder)[0]) });
+  await assertBooksBalance(outside).finally(outside.close);
 
   demo.kill('SIGINT');
   assert.deepEqual([(await ended)[0], readdirSync(storage.folder)], [0, []]);

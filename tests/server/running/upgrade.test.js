@@ -177,6 +177,48 @@ test("each customer of release 0.1 gets their last delivery's address", async (t
   await untilEqual(addresses, ['Actuelle', null]);
 });
 
+test('the sales of release 0.1 are in its reports, and in the figures of its customers', async (t) => {
+  const { storage, outside } = await storeOf01(t);
+  const [{ id: storeId }] = await outside.query('SELECT id FROM stores');
+  const [tea] = await outside.query(`SELECT id FROM products WHERE name = 'Thé vert'`);
+  const customer = { name: 'Habitué', phone: '+212600000050' };
+  const sold = {
+    ...line(tea, 2),
+    store_id: storeId,
+    name_snapshot: 'Thé',
+    unit_price: 1000,
+    line_discount: 1,
+  };
+  const lateLine = { ...line(tea, 50), unit_price: 1000, line_discount: 0 };
+  for (const [index, status] of ['delivered', 'delivered', 'cancelled'].entries()) {
+    const at = `2026-07-0${index + 1}T18:30:00.000Z`;
+    const columns = { customer, status, number: 100 + index, total: 1999, created_at: at, taken_in_at: at };
+    await outside.placeOrder(storeId, [sold, lateLine], columns);
+  }
+
+  const owner = await signIn(await storage.serve());
+  const [{ id }] = await until(async () => {
+    const found = await owner.all('/customers', { sort: 'spent' });
+    return found[0].name === customer.name && found;
+  });
+  const favourite = { productId: tea.id, name: 'Thé vert', unit: 'piece', qty: 4 };
+  assertHas(await owner.get(`/customers/${id}`), {
+    orderCount: 2,
+    totalSpent: 3998,
+    lastOrderAt: '2026-07-02T18:30:00.000Z',
+    usualHour: 19,
+    topProducts: [favourite],
+  });
+  assertHas(await owner.get('/reports?from=2026-07-01&to=2026-07-31'), {
+    revenue: 3998,
+    cancelRate: 1 / 3,
+    topProducts: [{ ...favourite, revenue: 3998 }],
+  });
+
+  for (const name of ['Sans numéro', 'Sans numéro non plus']) await owner.post('/customers', { name });
+  await assert.rejects(outside.query(`UPDATE customers SET phone = '0600' WHERE id = ?`, [id]), /check/i);
+});
+
 test('a key that release 0.1 stored still gives its first reply', async (t) => {
   const { storage, outside } = await storeOf01(t);
   const first = JSON.parse((await outside.query('SELECT reply FROM idempotency_keys'))[0].reply);
