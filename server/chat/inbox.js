@@ -28,8 +28,9 @@ export async function lockInbox(shop) {
 export async function countNew(shop, messages) {
   const unread = messages.filter(({ sender }) => sender === 'customer');
   const unreadCounts = countBy(unread, 'customerId');
-  const conversations = Object.values(keyBy(messages, 'customerId')).map(({ customerId, seq }) => ({
+  const conversations = Object.values(keyBy(messages, 'customerId')).map(({ id, customerId, seq }) => ({
     customer_id: customerId,
+    last_message_id: id,
     last_seq: seq,
     unread_count: unreadCounts[customerId] ?? 0,
   }));
@@ -37,6 +38,7 @@ export async function countNew(shop, messages) {
     .insertInto('conversations', conversations)
     .onConflict((conflict) =>
       conflict.columns(['customer_id', 'store_id']).doUpdateSet({
+        last_message_id: sql`excluded.last_message_id`,
         last_seq: sql`excluded.last_seq`,
         unread_count: sql`conversations.unread_count + excluded.unread_count`,
       }),

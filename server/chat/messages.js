@@ -99,9 +99,8 @@ export async function listConversations(shop, { cursor, limit }) {
   // The total is read by the page's own statement, so the two always agree.
   const rows = await shop
     .selectFrom('conversations')
-    .innerJoin('messages', (join) =>
-      join.onRef('messages.store_id', '=', 'conversations.store_id').onRef('seq', '=', 'last_seq'),
-    )
+    // Joined by `seq`, PostgreSQL would walk through every later message on its way to a deep page.
+    .innerJoin('messages', 'messages.id', 'last_message_id')
     .innerJoin('customers', (join) =>
       join
         .onRef('customers.id', '=', 'conversations.customer_id')

@@ -236,7 +236,8 @@
  * @typedef {object} Conversations
  * @property {string} store_id
  * @property {string} customer_id
- * @property {number} last_seq
+ * @property {string} last_message_id
+ * @property {number} last_seq That message's.
  * @property {Generated<number>} read_seq The owner has read the customer's messages this far.
  * @property {number} unread_count
  */

@@ -30,7 +30,7 @@ import { readMarksJob } from './readMarks.js';
 /** A job comes after those whose rows it names, so that an order's customer can be found when the order shows. */
 const JOBS = [customersJob, ordersJob, messagesJob, readMarksJob];
 
-const POLL_MS = 100;
+const POLL_MS = 50;
 const ROWS_A_LOOK = 2_000;
 /** Few, since on SQLite every request waits while a transaction runs. */
 const ROWS_A_TRANSACTION = 25;

@@ -20,7 +20,11 @@ const waitingMessages = (db) =>
 
 /** @param {Db} db @param {string} storeId @param {string[]} ids */
 const claim = (db, storeId, ids) =>
-  waitingMessages(db)
+  db
+    .selectFrom('messages')
+    // In the words of the index of waiting rows, this would read the whole backlog for each few of them.
+    .where('taken_in_at', 'is', null)
+    .where('set_aside_reason', 'is', null)
     .select(['id', 'sender', 'text', 'sent_at'])
     .select((eb) =>
       eb

@@ -21,8 +21,10 @@ export const readMarksJob = {
     newlyRead(db).select('id').where('store_id', '=', storeId).orderBy('entry').limit(limit).execute(),
 
   async takeIn(tx, storeId, ids) {
-    const marked = await newlyRead(tx.db)
+    const marked = await tx.db
+      .selectFrom('messages')
       .select(['id', 'customer_id', 'sent_at', 'read_at'])
+      .where('known_read_at', 'is', null)
       .where('store_id', '=', storeId)
       .where('id', 'in', ids)
       .forNoKeyUpdate()

@@ -7,6 +7,7 @@ const UNREAD = `FROM messages m WHERE seq IS NOT NULL AND sender = 'customer' AN
 const BROKEN_RULES = {
   "a conversation whose counts are not its messages'": `SELECT customer_id FROM conversations c
     WHERE unread_count <> (SELECT count(*) ${UNREAD} AND m.store_id = c.store_id AND m.customer_id = c.customer_id)
+    OR last_seq <> (SELECT seq FROM messages WHERE id = c.last_message_id)
     OR last_seq <> (SELECT coalesce(max(seq), 0) FROM messages WHERE store_id = c.store_id AND customer_id = c.customer_id)`,
   "an inbox whose count is not its messages'": `SELECT store_id FROM inboxes i
     WHERE unread_count <> (SELECT count(*) ${UNREAD} AND m.store_id = i.store_id)`,

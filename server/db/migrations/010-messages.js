@@ -31,6 +31,7 @@ export const messages = (db, { types: { id, time, whole }, serialKey, now, check
     `create table conversations (
       store_id ${id} not null,
       customer_id ${id} not null,
+      last_message_id ${id} not null,
       last_seq ${whole} not null,
       read_seq ${whole} not null default 0,
       unread_count ${whole} not null check (unread_count >= 0),
@@ -45,5 +46,7 @@ export const messages = (db, { types: { id, time, whole }, serialKey, now, check
       unread_count ${whole} not null default 0 check (unread_count >= 0)
     ) ${tableOptions}`,
 
-    `create index orders_online on orders (customer_id, store_id) where source = 'online' and number is not null`,
+    // Without `source` in its key, SQLite would prefer the index of all of a customer's orders.
+    `create index orders_online on orders (customer_id, store_id, source, number)
+      where source = 'online' and number is not null`,
   ]);
