@@ -20,7 +20,7 @@ import { MOST_ROWS, writeSheet } from './sheet.js';
 /** @typedef {(typeof EXPORT_TEXTS)[Locale]} Texts */
 
 /** Few, since every request waits while they are read and zipped. */
-const ORDERS_A_BATCH = 100;
+const ORDERS_A_BATCH = 25;
 
 /** @param {number} centimes */
 const dirhams = (centimes) => centimes / 100;

@@ -2,9 +2,9 @@ import { readPeriod } from '../../utils/periods.js';
 import { readProfile } from '../accounts/profiles.js';
 import { inSnapshot } from '../db/snapshots.js';
 import { invalid } from '../errors.js';
-import { exportOrders, requireExportable } from './export.js';
 import { readReport, readTakings } from './report.js';
-import { XLSX_TYPE } from './sheet.js';
+
+const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 /** @param {unknown} query @param {number} now */
 function validPeriod(query, now) {
@@ -25,6 +25,8 @@ export async function reportRoutes(api, { database }) {
 
   api.get('/reports/export', async ({ shop, session, query }, reply) => {
     const period = validPeriod(query, Date.now());
+    // Its libraries take memory that a server with no exports can spare.
+    const { exportOrders, requireExportable } = await import('./export.js');
     const { locale } = await readProfile(database.db, session.profileId);
     const lastNumber = await inSnapshot(database, shop, (still) => requireExportable(still, period));
     return reply

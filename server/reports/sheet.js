@@ -7,7 +7,6 @@ import { convertDateToSerialNumber, getCellAddress, sanitizeTextContent } from '
 /** @typedef {{ heading: string, kind: Kind, width: number }} Column */
 /** A time's UTC fields are the ones shown. @typedef {string | number | Date | null} Cell */
 
-export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 /** Excel's limit, less the headings. */
 export const MOST_ROWS = 1_048_575;
 const MOST_CHARACTERS = 32_767;

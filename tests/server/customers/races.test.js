@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { ON_POSTGRES, startBackend } from '../../support/backend.js';
 import { assertBooksBalance } from '../../support/books.js';
@@ -89,5 +90,27 @@ test(
       });
       assert.equal((await selling).status, 'delivered');
     }
+  },
+);
+
+test(
+  'a channel that locks the customer it finds keeps them through a correction',
+  { skip: !ON_POSTGRES && 'needs row locks' },
+  async () => {
+    const owner = await newOwner();
+    const { id } = await owner.post('/customers', CUSTOMER);
+    const [found, correcting] = await outside.transaction(async () => {
+      await outside.query(
+        `INSERT INTO customers (id, store_id, name, phone) VALUES (?, ?, 'Pseudo', ?)
+        ON CONFLICT (store_id, phone) DO UPDATE SET name = customers.name`,
+        [randomUUID(), owner.storeId, CUSTOMER.phone],
+      );
+      const correction = owner.patch(`/customers/${id}`, { phone: '0600000008' });
+      await outside.untilWaiting(1);
+      const byPhone = 'SELECT id FROM customers WHERE store_id = ? AND phone = ?';
+      return [await outside.query(byPhone, [owner.storeId, CUSTOMER.phone]), correction];
+    });
+    assert.deepEqual(found, [{ id }]);
+    assertHas(await correcting, { name: CUSTOMER.name, phone: '+212600000008' });
   },
 );
