@@ -22,6 +22,9 @@ const useStyles = themed((colors) => ({
   band: { backgroundColor: colors.header, zIndex: 1 },
   line: { ...column, minHeight: height.header, padding: space.xs, paddingEnd: space.sm },
   inset: { paddingStart: space.lg },
+  full: { maxWidth: '100%', paddingStart: space.xl, paddingEnd: space.xl },
+  // VoiceOver skips what is transparent, but not what is too small to see.
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 }));
 
 /**
@@ -31,23 +34,33 @@ const useStyles = themed((colors) => ({
  * @param {{ label: string, onPress: () => void, icon?: import('../Icon').IconName }} [props.back]
  * @param {ReactNode} [props.mark] Stands before the title.
  * @param {ReactNode} [props.actions]
- * @param {ReactNode} [props.children] Takes the title's place.
+ * @param {ReactNode} [props.children] Takes the title's place. Screen readers still read a `title`.
+ * @param {boolean} [props.full] Over a body as wide as the window.
  */
-export function Header({ title, back, mark, actions, children }) {
+export function Header({ title, back, mark, actions, children, full }) {
   const styles = useStyles();
   const slots = useContext(Slots);
   const hasBack = back !== undefined;
   return (
     <View style={styles.band}>
-      <Row gap={mark ? 'sm' : 'xs'} style={[styles.line, !back && styles.inset]}>
+      <Row gap={mark ? 'sm' : 'xs'} style={[styles.line, !back && styles.inset, full && styles.full]}>
         {back && <IconButton icon="arrow-left" color="onHeader" {...back} />}
         {mark}
         <Stack grow>
-          {children ?? (
-            <Text role="heading" size="title" strong typed numberOfLines={2} color="onHeader">
+          {(title !== undefined || !children) && (
+            <Text
+              role="heading"
+              size="title"
+              strong
+              typed
+              numberOfLines={2}
+              color="onHeader"
+              style={Boolean(children) && styles.unseen}
+            >
               {title}
             </Text>
           )}
+          {children}
         </Stack>
         {slots && <slots.Signal hasBack={hasBack} />}
         {actions}

@@ -7,6 +7,7 @@ import { Text } from '@kit/Text';
 import { textUnit } from '@kit/textUnit';
 import { height, radius, space, themed, width } from '@kit/theme';
 import { useWords } from '../i18n/useWords';
+import { TodaysRevenue } from '../screens/reports/TodaysRevenue';
 import { TABS } from '../screens/routes';
 import { useOnline } from '../state/hooks';
 import { TabBadge } from './TabBadge';
@@ -14,7 +15,7 @@ import { TabBadge } from './TabBadge';
 const useStyles = themed((colors) => ({
   // It grows with the text, since a tab's name is one word.
   rail: { width: textUnit(width.rail), flexGrow: 0, flexShrink: 0, backgroundColor: colors.header },
-  content: { paddingHorizontal: space.xs, gap: space.md },
+  content: { flexGrow: 1, paddingHorizontal: space.xs, gap: space.md },
   mark: { height: height.header, alignItems: 'center', justifyContent: 'flex-end' },
   tabs: { gap: space.xs },
   item: {
@@ -25,6 +26,7 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.card,
   },
   sale: { marginHorizontal: space.xs, backgroundColor: colors.card },
+  foot: { marginTop: 'auto', marginBottom: space.sm },
   current: { backgroundColor: colors.headerWell },
 }));
 
@@ -76,6 +78,9 @@ export function Rail({ navigation, current }) {
             <TabBadge tab={name} />
           </Tap>
         ))}
+      </View>
+      <View style={styles.foot}>
+        <TodaysRevenue inRail navigation={navigation} />
       </View>
     </ScrollView>
   );

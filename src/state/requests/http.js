@@ -1,4 +1,5 @@
 import axios from 'axios';
+import attempt from 'lodash/attempt';
 import debounce from 'lodash/debounce';
 import pLimit from 'p-limit';
 import { failureOf } from '../../../utils/failure.js';
@@ -16,7 +17,10 @@ import { serverUrl } from '../../platform/serverUrl';
  * @property {object} [data]
  * @property {string} [idempotencyKey]
  * @property {{ uri: string, onProgress: (fraction: number) => void }} [photo]
+ * @property {Download} [download] The reply is a file, given as an ArrayBuffer.
  */
+
+/** @typedef {{ type: string, signal: AbortSignal, onProgress: (fraction: number) => void }} Download */
 
 /**
  * @template Data
@@ -24,7 +28,11 @@ import { serverUrl } from '../../platform/serverUrl';
  */
 
 const TIMEOUT_MS = 12_000;
-const UPLOAD_STALL_MS = 30_000;
+const STALL_MS = 30_000;
+/** The server may write a whole file before it sends any of it. */
+const FIRST_BYTE_MS = 5 * 60_000;
+
+const NO_REPLY = { status: 0, data: null };
 
 /** Photos that share a weak link would each seem to have stalled. */
 const oneAtATime = pLimit(1);
@@ -37,7 +45,7 @@ const oneAtATime = pLimit(1);
  */
 function upload(url, headers, { uri, onProgress }) {
   const stalled = new AbortController();
-  const watchdog = debounce(() => stalled.abort(), UPLOAD_STALL_MS);
+  const watchdog = debounce(() => stalled.abort(), STALL_MS);
   watchdog();
   return uploadPhoto(uri, {
     url,
@@ -53,22 +61,42 @@ function upload(url, headers, { uri, onProgress }) {
 }
 
 /**
+ * A download too times out only when it stops moving, once it has begun.
+ * @param {import('axios').AxiosRequestConfig} config
+ * @param {Download} download
+ */
+async function fetchFile(config, { type, signal, onProgress }) {
+  const ended = new AbortController();
+  const end = () => ended.abort();
+  signal.addEventListener('abort', end);
+  let watchdog = setTimeout(end, FIRST_BYTE_MS);
+  const reply = await axios({
+    ...config,
+    responseType: 'arraybuffer',
+    signal: ended.signal,
+    onDownloadProgress({ progress = 0 }) {
+      clearTimeout(watchdog);
+      watchdog = setTimeout(end, STALL_MS);
+      onProgress(progress);
+    },
+  }).finally(() => clearTimeout(watchdog));
+  if (String(reply.headers['content-type']).startsWith(type)) return reply;
+  // A Wi-Fi portal's page comes as a success, and must not be saved as the file.
+  if (reply.status < 300) return NO_REPLY;
+  return { ...reply, data: attempt(() => JSON.parse(new TextDecoder().decode(reply.data))) };
+}
+
+/**
  * @param {Request} request
  * @param {Record<string, string>} headers
  * @returns {Promise<Parameters<typeof failureOf>[0]>}
  */
-async function exchange({ url: path, method, params, data, photo }, headers) {
+async function exchange({ url: path, method, params, data, photo, download }, headers) {
   const url = `${serverUrl}/api${path}`;
   if (photo) return oneAtATime(upload, url, headers, photo);
-  const reply = await axios({
-    url,
-    method,
-    params,
-    data,
-    headers,
-    timeout: TIMEOUT_MS,
-    validateStatus: null,
-  });
+  const config = { url, method, params, data, headers, validateStatus: null };
+  if (download) return fetchFile(config, download);
+  const reply = await axios({ ...config, timeout: TIMEOUT_MS });
   correctClock(reply.headers.date);
   return reply;
 }
@@ -84,7 +112,7 @@ export async function send(request, token) {
     ...(token && { Authorization: `Bearer ${token}` }),
     ...(request.idempotencyKey && { 'Idempotency-Key': request.idempotencyKey }),
   };
-  const reply = await exchange(request, headers).catch(() => ({ status: 0, data: null }));
+  const reply = await exchange(request, headers).catch(() => NO_REPLY);
   const { status, data } = reply;
   if (status === 204) return { data: null };
   if (status >= 200 && status < 300 && typeof data === 'object') return { data };

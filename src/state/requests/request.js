@@ -19,8 +19,9 @@ export const ask =
     /** @type {() => SessionState} */ getState,
   ) => {
     const token = getState().session.account?.token;
-    // A photo is slow on a good link too.
-    const slow = request.photo ? undefined : setTimeout(() => dispatch(linkDoubted()), SLOW_MS);
+    // A photo or a file is slow on a good link too.
+    const slow =
+      request.photo || request.download ? undefined : setTimeout(() => dispatch(linkDoubted()), SLOW_MS);
     const result = await send(request, token);
     clearTimeout(slow);
 

@@ -6,6 +6,7 @@ import { useWide } from '@kit/frame/wide';
 import { LIMITS } from '../../../../utils/limits.js';
 import { useWords } from '../../../i18n/useWords';
 import { AddButton, BackHeader } from '../../headers';
+import { TodaysRevenue } from '../../reports/TodaysRevenue';
 
 /**
  * @param {object} props
@@ -17,7 +18,7 @@ import { AddButton, BackHeader } from '../../headers';
 export function OrdersHeader({ inTabs, search, onSearch, onEndSearch }) {
   const { t } = useWords();
   const navigation = /** @type {import('../../routes').TabProps['navigation']} */ (useNavigation());
-  // The rail has its own button for a sale.
+  // The rail has its own button for a sale, and today's revenue.
   const hasRail = useWide();
 
   if (search) {
@@ -47,6 +48,8 @@ export function OrdersHeader({ inTabs, search, onSearch, onEndSearch }) {
           )}
         </>
       }
-    />
+    >
+      {inTabs && !hasRail && <TodaysRevenue navigation={navigation} />}
+    </Title>
   );
 }
