@@ -73,7 +73,7 @@ export function ReportsScreen() {
       {job && (
         <ExportNotice
           dates={datesText(words, job.period, today)}
-          fraction={job.fraction}
+          received={job.received}
           problem={job.problem}
           onRetry={() => start(job.period)}
           onClose={stop}

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useToast } from '@kit/overlays/Toast';
+import { fieldErrorsOf } from '../../../utils/failure.js';
 import { failureText } from '../../i18n/failures';
 import { useWords } from '../../i18n/useWords';
 import { SAVES_AT_ONCE, saveFile } from '../../platform/saveFile';
@@ -10,6 +11,12 @@ import { ask } from '../../state/requests/request';
 
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
+/** @param {import('../../i18n/useWords').Words} words @param {import('../../../utils/failure.js').Failure} failure */
+const problemText = (words, failure) =>
+  fieldErrorsOf(failure).some(({ code }) => code === 'too_many')
+    ? words.t('reports.export.tooMany')
+    : failureText(words, failure);
+
 /** Fetches a period's orders as a spreadsheet, and hands it to the device. */
 export function useExport() {
   const words = useWords();
@@ -17,7 +24,7 @@ export function useExport() {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [job, setJob] = useState(
-    /** @type {{ period: Period, fraction?: number, problem?: string } | null} */ (null),
+    /** @type {{ period: Period, received?: number, problem?: string } | null} */ (null),
   );
   const running = useRef(/** @type {AbortController | null} */ (null));
   useEffect(() => () => running.current?.abort(), []);
@@ -30,14 +37,14 @@ export function useExport() {
     const { signal } = running.current;
     setJob({ period });
 
-    const onProgress = (/** @type {number} */ fraction) => signal.aborted || setJob({ period, fraction });
+    const onProgress = (/** @type {number} */ received) => signal.aborted || setJob({ period, received });
     const { data: bytes, error } = await dispatch(
       ask({ url: '/reports/export', params: period, download: { type: XLSX, signal, onProgress } }),
     );
     if (signal.aborted) return;
     // A last report of progress may still be on its way.
     running.current.abort();
-    setJob(error ? { period, problem: failureText(words, error) } : null);
+    setJob(error ? { period, problem: problemText(words, error) } : null);
     if (error) return;
 
     const name = `${t('reports.export.fileName')}-${from === to ? from : `${from}-${to}`}.xlsx`;

@@ -20,7 +20,7 @@ import { serverUrl } from '../../platform/serverUrl';
  * @property {Download} [download] The reply is a file, given as an ArrayBuffer.
  */
 
-/** @typedef {{ type: string, signal: AbortSignal, onProgress: (fraction: number) => void }} Download */
+/** @typedef {{ type: string, signal: AbortSignal, onProgress: (bytes: number) => void }} Download */
 
 /**
  * @template Data
@@ -29,7 +29,7 @@ import { serverUrl } from '../../platform/serverUrl';
 
 const TIMEOUT_MS = 12_000;
 const STALL_MS = 30_000;
-/** The server may write a whole file before it sends any of it. */
+/** A proxy may gather a whole file before it passes any of it on. */
 const FIRST_BYTE_MS = 5 * 60_000;
 
 const NO_REPLY = { status: 0, data: null };
@@ -74,10 +74,10 @@ async function fetchFile(config, { type, signal, onProgress }) {
     ...config,
     responseType: 'arraybuffer',
     signal: ended.signal,
-    onDownloadProgress({ progress = 0 }) {
+    onDownloadProgress({ loaded }) {
       clearTimeout(watchdog);
       watchdog = setTimeout(end, STALL_MS);
-      onProgress(progress);
+      onProgress(loaded);
     },
   }).finally(() => clearTimeout(watchdog));
   if (String(reply.headers['content-type']).startsWith(type)) return reply;
