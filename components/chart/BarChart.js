@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { IconButton } from '../Button';
 import { useDirection } from '../Direction';
+import { OneLine } from '../OneLine';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { radius, space, useColors } from '../theme';
@@ -37,6 +38,7 @@ const ON_HEADER = /** @type {const} */ ({
 });
 
 const styles = StyleSheet.create({
+  reading: { marginBottom: space.xs, borderRadius: radius.card },
   ticks: { marginTop: space.xs },
   label: { position: 'absolute' },
 });
@@ -102,16 +104,21 @@ export function BarChart({ label, bars, height, stepLabels, anchor = 'first', on
 
   return (
     <View>
-      <Row gap="xs">
-        <Stack grow aria-live="polite" accessible>
-          <Text size="caption" color={look.muted}>
-            {bars[chosen].name}
-          </Text>
-          <Text size="small" strong color={look.ink}>
-            {bars[chosen].reading}
-          </Text>
-        </Stack>
+      <Row gap="xs" style={[styles.reading, { backgroundColor: colors[look.ground] }]}>
         {step(-1, 'chevron-left', stepLabels.previous)}
+        {/* It never wraps, so the bars stay under the finger from one reading to the next. */}
+        <Stack grow aria-live="polite" accessible>
+          <OneLine center>
+            <Text size="caption" color={look.muted}>
+              {bars[chosen].name}
+            </Text>
+          </OneLine>
+          <OneLine center>
+            <Text size="small" strong color={look.ink}>
+              {bars[chosen].reading}
+            </Text>
+          </OneLine>
+        </Stack>
         {step(1, 'chevron-right', stepLabels.next)}
       </Row>
       <View onLayout={measure}>

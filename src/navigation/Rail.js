@@ -14,7 +14,14 @@ import { TabBadge } from './TabBadge';
 
 const useStyles = themed((colors) => ({
   // It grows with the text, since a tab's name is one word.
-  rail: { width: textUnit(width.rail), flexGrow: 0, flexShrink: 0, backgroundColor: colors.header },
+  rail: {
+    width: textUnit(width.rail),
+    flexGrow: 0,
+    flexShrink: 0,
+    borderEndWidth: 1,
+    borderColor: colors.headerWell,
+    backgroundColor: colors.header,
+  },
   content: { flexGrow: 1, paddingHorizontal: space.xs, gap: space.md },
   mark: { height: height.header, alignItems: 'center', justifyContent: 'flex-end' },
   tabs: { gap: space.xs },

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@kit/Icon';
 import { OneLine } from '@kit/OneLine';
 import { Row, Stack } from '@kit/Stack';
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   pill: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.round },
   // A long amount sends the pill to the next line before it shrinks.
   amount: { flexGrow: 1, flexShrink: 1 },
-  caption: { rowGap: 0 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
 });
 
 /** About the width of the large figure, for each of its characters and for its currency. */
@@ -54,7 +54,7 @@ export function Revenue({ report, today }) {
   const change = changeOf(words, revenue, previous.revenue);
   const amount = format.amount(revenue);
   return (
-    <Stack>
+    <Stack gap="xs">
       <Row wrap>
         <Stack
           role="img"
@@ -73,14 +73,14 @@ export function Revenue({ report, today }) {
         </Stack>
         {change && <Change change={change} />}
       </Row>
-      <Row spread wrap style={styles.caption}>
+      <View style={styles.caption}>
         <Text size="caption" color="mutedOnHeader">
           {t('reports.revenueOf', { dates: datesText(words, report, today) })}
         </Text>
         <Text size="caption" color="mutedOnHeader">
           {t('reports.against', { figure: format.money(previous.revenue) })}
         </Text>
-      </Row>
+      </View>
     </Stack>
   );
 }

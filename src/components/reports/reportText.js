@@ -1,5 +1,5 @@
 import { formatWhole } from '../../../utils/numbers.js';
-import { formatDay } from '../../../utils/time.js';
+import { daysBetween, formatDay } from '../../../utils/time.js';
 import { isolate } from '../../i18n/index';
 
 /** @import { Words } from '../../i18n/useWords' */
@@ -7,17 +7,20 @@ import { isolate } from '../../i18n/index';
 /** Stands for a figure with nothing to divide by. */
 export const DASH = '–';
 
+/** A date this recent goes without its year. */
+const RECENT_DAYS = 300;
+
 /**
  * "6–12 May", with the months and the years as far as they are needed.
  * @param {Words} words @param {{ from: string, to: string }} days @param {string} today
  */
 export function datesText({ format: { locale } }, { from, to }, today) {
-  const sharesYear = (/** @type {string} */ day) => day.startsWith(to.slice(0, 4));
   const month = 'D\u00a0MMM';
-  const last = formatDay(to, locale, sharesYear(today) && sharesYear(from) ? month : `${month}\u00a0YYYY`);
+  const whole = daysBetween(from, today) <= RECENT_DAYS ? month : `${month}\u00a0YYYY`;
+  const last = formatDay(to, locale, whole);
   if (from === to) return last;
   if (from.startsWith(to.slice(0, 7))) return `${formatDay(from, locale, 'D')}–${last}`;
-  return `${formatDay(from, locale, sharesYear(from) ? month : `${month}\u00a0YYYY`)} – ${last}`;
+  return `${formatDay(from, locale, from.startsWith(to.slice(0, 4)) ? month : whole)} – ${last}`;
 }
 
 /** To a tenth of a percent, with no sign. @param {Words} words @param {number} fraction */

@@ -1,7 +1,7 @@
 export const en = {
   reports: {
     title: 'Reports',
-    takings: 'Today’s revenue: {{amount}}',
+    takings: 'Revenue today: {{amount}}',
     unknown: 'not known yet',
     period: 'Period',
     periods: { today: 'Today', '7d': '7 days', '30d': '30 days', custom: 'Dates' },
@@ -63,7 +63,7 @@ export const en = {
 export const fr = {
   reports: {
     title: 'Rapports',
-    takings: 'Chiffre d’affaires du jour\u00a0: {{amount}}',
+    takings: 'Chiffre d’affaires aujourd’hui\u00a0: {{amount}}',
     unknown: 'pas encore connu',
     period: 'Période',
     periods: { today: 'Auj.', '7d': '7 jours', '30d': '30 jours', custom: 'Dates' },

@@ -7,7 +7,7 @@ import { column, space, themed } from '@kit/theme';
 import { ExportNotice } from '@shop/reports/ExportNotice';
 import { PeriodChoice, PeriodDates } from '@shop/reports/PeriodFields';
 import { datesText } from '@shop/reports/reportText';
-import { useServerClock } from '@shop/slots/useServerClock';
+import { useServerClock } from '@shop/useServerClock';
 import { dayOf } from '../../../utils/time.js';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';

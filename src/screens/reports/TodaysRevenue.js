@@ -5,7 +5,7 @@ import { OneLine } from '@kit/OneLine';
 import { Row } from '@kit/Stack';
 import { Tap } from '@kit/Tap';
 import { Text } from '@kit/Text';
-import { useServerClock } from '@shop/slots/useServerClock';
+import { useServerClock } from '@shop/useServerClock';
 import { dayOf } from '../../../utils/time.js';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
