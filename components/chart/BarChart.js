@@ -38,7 +38,7 @@ const ON_HEADER = /** @type {const} */ ({
 });
 
 const styles = StyleSheet.create({
-  reading: { marginBottom: space.xs, borderRadius: radius.card },
+  reading: { marginBottom: space.xs, paddingVertical: 2, borderRadius: radius.card },
   ticks: { marginTop: space.xs },
   label: { position: 'absolute' },
 });

@@ -1,7 +1,7 @@
 export const en = {
   reports: {
     title: 'Reports',
-    takings: 'Revenue today: {{amount}}',
+    takings: 'Revenue today',
     unknown: 'not known yet',
     period: 'Period',
     periods: { today: 'Today', '7d': '7 days', '30d': '30 days', custom: 'Dates' },
@@ -63,7 +63,7 @@ export const en = {
 export const fr = {
   reports: {
     title: 'Rapports',
-    takings: 'Chiffre d’affaires aujourd’hui\u00a0: {{amount}}',
+    takings: 'Chiffre d’affaires aujourd’hui',
     unknown: 'pas encore connu',
     period: 'Période',
     periods: { today: 'Auj.', '7d': '7 jours', '30d': '30 jours', custom: 'Dates' },
@@ -128,7 +128,7 @@ export const fr = {
 export const ar = {
   reports: {
     title: 'التقارير',
-    takings: 'مداخيل اليوم: {{amount}}',
+    takings: 'مداخيل اليوم',
     unknown: 'غير معروفة بعد',
     period: 'الفترة',
     periods: { today: 'اليوم', '7d': '7 أيام', '30d': '30 يومًا', custom: 'تواريخ' },

@@ -36,20 +36,24 @@ export function TodaysRevenue({ navigation, inRail }) {
   const known = revenue !== undefined;
   return (
     <Tap
-      aria-label={t('reports.takings', { amount: known ? format.money(revenue) : t('reports.unknown') })}
       onPress={() =>
         navigation.navigate('Tabs', { screen: 'Reports', params: { period: 'today' } }, { pop: true })
       }
       style={inRail && styles.centred}
     >
       <Row style={styles.caption}>
-        <Text size="caption" color="mutedOnHeader">
+        <Text role="img" aria-label={t('reports.takings')} size="caption" color="mutedOnHeader">
           {t('slots.days.today')}
         </Text>
         {!inRail && <Icon name="chevron-right" size={14} color="mutedOnHeader" />}
       </Row>
       <OneLine center={inRail}>
-        <Text size={inRail ? 'small' : 'body'} strong color="onHeader">
+        <Text
+          size={inRail ? 'small' : 'body'}
+          strong
+          color="onHeader"
+          {...(!known && { role: 'img', 'aria-label': t('reports.unknown') })}
+        >
           {known ? format.amount(revenue) : '–'}
         </Text>
         {known && (

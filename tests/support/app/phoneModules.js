@@ -146,12 +146,48 @@ jest.mock('expo-image-manipulator', () => {
   return { unreleased, SaveFormat: { JPEG: 'jpeg', PNG: 'png' }, ImageManipulator: { manipulate } };
 });
 
-// An upload really sends a picture, and resolves on any reply, as the phone's does.
+const mockFiles = new Map();
+const mockUriOf = (parts) => parts.map((part) => part.uri ?? part).join('/');
+
+// A file is made only in a folder that exists and where there is none, unless the options say otherwise. An upload
+// really sends a picture, and resolves on any reply, as the phone's does.
 jest.mock('expo-file-system', () => ({
+  files: mockFiles,
   Paths: { cache: 'file:///cache' },
   UploadType: { MULTIPART: 1 },
-  Directory: class {},
+  Directory: class {
+    constructor(...parts) {
+      this.uri = mockUriOf(parts);
+    }
+
+    get held() {
+      return [...mockFiles.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    }
+
+    get exists() {
+      return this.held.length > 0;
+    }
+
+    delete() {
+      for (const uri of this.held) mockFiles.delete(uri);
+    }
+  },
   File: class {
+    constructor(...parts) {
+      this.uri = mockUriOf(parts);
+      this.folder = parts[0];
+    }
+
+    create({ intermediates, overwrite } = {}) {
+      if (this.folder.exists === false && !intermediates) throw new Error('The folder does not exist');
+      if (mockFiles.has(this.uri) && !overwrite) throw new Error('The file already exists');
+      mockFiles.set(this.uri, new Uint8Array());
+    }
+
+    write(content) {
+      mockFiles.set(this.uri, content);
+    }
+
     async upload(url, { headers, fieldName }) {
       const picture = require('node:fs').createReadStream('assets/icon.png');
 
@@ -167,6 +203,13 @@ jest.mock('expo-file-system', () => ({
       return { status, body: data };
     }
   },
+}));
+
+// The sheet takes a local file, and resolves when it closes, whether or not the file was sent anywhere.
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(async (uri) => {
+    if (!mockFiles.has(uri)) throw new Error('Only local file URLs are supported');
+  }),
 }));
 
 // The real server answers when it will, so updates cannot all fall inside `act`. The other notice is React Navigation's.
