@@ -40,14 +40,17 @@ async function shopWithAPast(t) {
 
 const chartOf = (app, name) => app.page.getByRole('radiogroup', { name, exact: true });
 const seeRevenue = (app, amount) => app.page.getByRole('img', { name: `Revenue: ${amount} DH` }).waitFor();
-const figuresOf = async (app) => (await app.page.getByRole('listitem').allInnerTexts()).slice(0, 3).map(plain);
+const figuresOf = async (app) =>
+  (await app.page.getByRole('listitem').allInnerTexts()).slice(0, 3).map(plain);
 
 /** Each bar's name for a screen reader, and the drawn bar that lies under its target. */
 async function barsOf(app, name) {
   const chart = chartOf(app, name);
   await chart.locator('..').locator('path').first().waitFor();
   const bars = await chart.evaluate((group) => {
-    const drawn = [...group.parentElement.querySelectorAll('path')].map((path) => path.getBoundingClientRect());
+    const drawn = [...group.parentElement.querySelectorAll('path')].map((path) =>
+      path.getBoundingClientRect(),
+    );
     return [...group.children].map((target) => {
       const { left, right } = target.getBoundingClientRect();
       const { height } = drawn.find((box) => box.left >= left && box.right <= right);
@@ -234,7 +237,10 @@ test('reports read offline with their time, and yesterday’s figures are never 
   await app.cut();
   await app.page.reload();
   await seeRevenue(app, '20.00');
-  await app.page.getByRole('alert').filter({ hasText: /Figures as of \d+ \w+ \d\d:\d\d/ }).waitFor();
+  await app.page
+    .getByRole('alert')
+    .filter({ hasText: /Figures as of \d+ \w+ \d\d:\d\d/ })
+    .waitFor();
   await until(() => app.button('Export to Excel').isDisabled());
   await app.tab('Orders');
   await app.button('Revenue today 20.00 DH').waitFor();
@@ -266,7 +272,10 @@ test('an export downloads over plain HTTP, however long it takes, and a failure 
 
   for (const [reply, reason] of [
     [{ contentType: 'text/html', body: '<h1>Wi-Fi</h1>' }, /cannot be reached/],
-    [{ status: 422, json: { code: 'invalid', details: [{ field: 'to', code: 'too_many' }] } }, /Choose a shorter one/],
+    [
+      { status: 422, json: { code: 'invalid', details: [{ field: 'to', code: 'too_many' }] } },
+      /Choose a shorter one/,
+    ],
   ]) {
     await app.page.route(EXPORT, (route) => route.fulfill(reply), { times: 1 });
     await app.tap('Export to Excel');
@@ -285,7 +294,10 @@ test('an export downloads over plain HTTP, however long it takes, and a failure 
   await slow.pass();
   await app.see('The file is ready. Look in your downloads.');
 
-  await untilEqual(() => downloads.map((file) => file.suggestedFilename()), [`orders-${daysAgo(6)}-${daysAgo(0)}.xlsx`]);
+  await untilEqual(
+    () => downloads.map((file) => file.suggestedFilename()),
+    [`orders-${daysAgo(6)}-${daysAgo(0)}.xlsx`],
+  );
   const [headings, ...rows] = await readSheet(await downloads[0].path());
   assert.deepEqual(
     rows.map(([number]) => number),
