@@ -21,7 +21,8 @@ const useStyles = themed((colors) => ({
   },
   waiting: { backgroundColor: colors.waitingGround },
   primary: { backgroundColor: colors.primary },
-  onRail: { backgroundColor: colors.onHeader },
+  // The ring parts it from the icon, which is as white.
+  onRail: { backgroundColor: colors.onHeader, boxShadow: `0 0 0 2px ${colors.header}` },
 }));
 
 /** @param {{ count: number, label: string, ground: keyof typeof INK }} props */

@@ -1,17 +1,28 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useWide } from '@kit/frame/wide';
 import { Icon } from '@kit/Icon';
 import { Tap } from '@kit/Tap';
 import { Text } from '@kit/Text';
-import { column, height, radius, space, themed } from '@kit/theme';
+import { textUnit } from '@kit/textUnit';
+import { column, height, radius, space, themed, type } from '@kit/theme';
 import { useWords } from '../i18n/useWords';
 import { TABS } from '../screens/routes';
 import { TabBadge } from './TabBadge';
 
+/** Five names share one line, so large text grows them only this far, as in the systems' own tab bars. */
+const MOST_SCALE = 1.15;
+
 const useStyles = themed((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
   tabs: { ...column, flexDirection: 'row' },
-  tab: { flex: 1, minHeight: height.tabs, alignItems: 'center', paddingVertical: space.xs },
+  // A long name takes more than its fifth of a small phone.
+  tab: { flexGrow: 1, minHeight: height.tabs, alignItems: 'center', padding: space.xs },
+  name: Platform.select({
+    web: /** @type {object} */ ({
+      fontSize: `min(${textUnit(type.caption)}, ${type.caption * MOST_SCALE}px)`,
+    }),
+    default: {},
+  }),
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.round },
   current: { backgroundColor: colors.successGround },
 }));
@@ -39,7 +50,14 @@ export function TabBar({ state, navigation, insets }) {
               <View style={[styles.pill, current && styles.current]}>
                 <Icon name={icon} size={20} color={current ? 'success' : 'muted'} />
               </View>
-              <Text size="caption" center strong={current} color={current ? 'success' : 'muted'}>
+              <Text
+                size="caption"
+                center
+                strong={current}
+                color={current ? 'success' : 'muted'}
+                maxFontSizeMultiplier={MOST_SCALE}
+                style={styles.name}
+              >
                 {t(title)}
               </Text>
               <TabBadge tab={name} />

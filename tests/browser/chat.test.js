@@ -25,6 +25,7 @@ const seeBubbles = (app, expected) => untilEqual(() => bubbles(app), expected);
 const threadOf = (app) => app.page.getByRole('region');
 const tabBadge = (app) => app.page.getByRole('tab', { name: /Customers/ }).getByRole('img');
 const topOf = async (locator) => Math.round((await locator.boundingBox()).y);
+const unsentOnDisk = async (app) => JSON.parse(JSON.parse(await app.stored())['account.outbox']).outgoing;
 const chimes = ({ page }) => page.evaluate(() => window.chimes);
 
 /** Counts sounds, and puts the page's timers in the test's hands. */
@@ -64,10 +65,10 @@ test('a conversation goes both ways, and a second device follows it', async (t) 
   await phone.page.waitForLoadState('networkidle');
 
   const fatima = await customerWrites(owner, FATIMA, ['Salam', 'Vous avez du <b>lait</b> ?']);
-  const row = counter.button(/^Fatima/);
+  const row = counter.button(/^Fatima \d/);
   await row.getByRole('img', { name: '2 unread messages' }).waitFor();
   assert.equal(await tabBadge(counter).textContent(), '2');
-  await phone.tap('Message from Fatima: Vous avez du <b>lait</b> ?');
+  await phone.tap('Message from Fatima Vous avez du <b>lait</b> ?');
   await phone.see('New messages');
   await tabBadge(counter).waitFor({ state: 'detached' });
   assert.ok(owner.readMessages(fatima).every(({ readAt }) => readAt));
@@ -128,7 +129,7 @@ test('a long thread opens at its newest, never jumps, and marks as read only wha
 
   await setVisibility(app, 'hidden');
   await customerWrites(owner, FATIMA, ['While hidden']);
-  await app.button('Message from Fatima: While hidden').waitFor();
+  await app.button('Message from Fatima While hidden').waitFor();
   await app.seeInView('While hidden');
   assert.equal(await unreadCount(owner), 1);
   await setVisibility(app, 'visible');
@@ -136,7 +137,7 @@ test('a long thread opens at its newest, never jumps, and marks as read only wha
 
   await app.tap('Fatima: see this customer');
   await customerWrites(owner, FATIMA, ['While covered']);
-  await app.button('Message from Fatima: While covered').click({ trial: true });
+  await app.button('Message from Fatima While covered').click({ trial: true });
   assert.equal(await unreadCount(owner), 1);
   await app.tap('Back');
   await untilEqual(() => unreadCount(owner), 0);
@@ -195,7 +196,7 @@ test('a message that arrives after it was called unsent, or as the app closes, e
   await app.page.reload();
   await seeBubbles(app, ['Fatima, Salam', 'You, Ok, Sent', 'You, Ok, Sent', 'You, À demain, Sent']);
   await app.page.unroute(ASKING);
-  await until(async () => JSON.parse(JSON.parse(await app.stored())['account.outbox']).outgoing.length === 0);
+  await until(async () => (await unsentOnDisk(app)).length === 0);
   assert.deepEqual([replies(), sent.length], [['Ok', 'Ok', 'À demain'], 2]);
 });
 
@@ -216,13 +217,29 @@ test('offline, the inbox and an opened thread can be read, nothing leaves, and w
 
   await customerWrites(owner, KARIM, ['Bonjour', 'Vous êtes ouverts ?']);
   app.mend();
-  await app.button('Message from Karim: Vous êtes ouverts ?').waitFor();
+  await app.button('Message from Karim Vous êtes ouverts ?').waitFor();
   await app.page.clock.fastForward(9_000);
   await app.button(/^Message from/).waitFor({ state: 'detached' });
   const refetched = app.page.waitForResponse('**/api/conversations');
   await setVisibility(app, 'visible');
   await (await refetched).finished();
   assert.deepEqual([await tabBadge(app).textContent(), await chimes(app), sent.length], ['2', 1, 1]);
+});
+
+test('a message that waits behind another when the link goes is not sent once the link is back', async (t) => {
+  const { app, sent, replies } = await openThread(t);
+  const slow = await app.holdNext(SEND, () => write(app, 'Un'));
+  await write(app, 'Deux');
+  await app.tap('Back');
+  await app.cut();
+  await slow.loseReply();
+  await app.see('Message to Fatima');
+  app.mend();
+  await app.lose(/^Offline/);
+  await app.tap(/^Fatima/);
+  await seeBubbles(app, ['Fatima, Salam', 'You, Un, Sent', 'You, Deux, Not sent']);
+  await until(async () => (await unsentOnDisk(app)).length === 1);
+  assert.deepEqual([replies(), sent.length], [['Un'], 1]);
 });
 
 test("a message's banner waits for an order's, and opening it keeps the basket", async (t) => {

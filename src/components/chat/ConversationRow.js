@@ -3,10 +3,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '@kit/ListRow';
 import { Row, Stack } from '@kit/Stack';
+import { StarShape } from '@kit/Star';
 import { Text } from '@kit/Text';
 import { radius, themed } from '@kit/theme';
+import { Line } from '@kit/thread/Line';
 import { onOneLine } from '../../../utils/bidi.js';
 import { useWords } from '../../i18n/useWords';
+import { hueOf } from '../products/ProductPicture';
 import { rowTime } from './days';
 import { Ticks, progressOf } from './Ticks';
 
@@ -23,6 +26,18 @@ export function UnreadCount({ count }) {
         {count}
       </Text>
     </View>
+  );
+}
+
+/** Its hue is the customer's own, so a row is known before it is read. @param {{ customer: import('../../../utils/types.js').Customer }} props */
+function Initial({ customer: { id, name } }) {
+  const hue = hueOf(id);
+  return (
+    <StarShape size={48} color={`${hue}Ground`}>
+      <Text strong center color={hue}>
+        {/[\p{Letter}\d]/u.exec(name)?.[0].toUpperCase()}
+      </Text>
+    </StarShape>
   );
 }
 
@@ -46,11 +61,12 @@ export const ConversationRow = memo(
     return (
       <ListRow current={current} onPress={() => onOpen(customer.id)}>
         <Row gap="md">
+          <Initial customer={customer} />
           <Stack grow>
             <Row>
-              <Text size="row" strong typed flex="grow" numberOfLines={1}>
+              <Line size="row" strong flex="grow">
                 {customer.name}
-              </Text>
+              </Line>
               <Text size="caption" strong={unread} color={unread ? 'primary' : 'muted'} flex="fixed">
                 {rowTime(words, lastMessage.sentAt, today)}
               </Text>
@@ -62,9 +78,9 @@ export const ConversationRow = memo(
                   {words.t('chat.draft')}
                 </Text>
               )}
-              <Text size="small" typed flex="grow" color={unread ? 'ink' : 'muted'} numberOfLines={1}>
+              <Line size="small" flex="grow" color={unread ? 'ink' : 'muted'}>
                 {onOneLine(showsDraft ? draft : (outgoing ?? lastMessage).text)}
-              </Text>
+              </Line>
               {unread && <UnreadCount count={unreadCount} />}
             </Row>
           </Stack>

@@ -4,8 +4,8 @@ import { IconButton } from '@kit/Button';
 import { Icon } from '@kit/Icon';
 import { Row, Stack } from '@kit/Stack';
 import { Tap } from '@kit/Tap';
-import { Text } from '@kit/Text';
 import { height, radius, space, useColors, useDark } from '@kit/theme';
+import { Line } from '@kit/thread/Line';
 import { onOneLine } from '../../../utils/bidi.js';
 import { useWords } from '../../i18n/useWords';
 
@@ -40,24 +40,20 @@ export function MessageBanner({ message, customer: { name }, disabled, onOpen, o
       onLayout={({ nativeEvent }) => nativeEvent.layout.height > height.touch + space.xs && setHasRoom(false)}
       style={[styles.banner, { backgroundColor: useColors()[ground] }]}
     >
-      <Tap
-        aria-label={`${t('chat.from', { name })}: ${message.text}`}
-        onPress={onOpen}
-        disabled={disabled}
-        disabledStyle={styles.opaque}
-        style={styles.open}
-      >
+      <Tap onPress={onOpen} disabled={disabled} disabledStyle={styles.opaque} style={styles.open}>
         {/* In a browser, what a disabled control holds would still catch a tap. */}
         <Row pointerEvents="none">
-          <Icon name="message-square" size={20} color={ink} />
+          <Stack role="img" aria-label={t('chat.from')}>
+            <Icon name="message-square" size={20} color={ink} />
+          </Stack>
           <Stack grow>
-            <Text size="small" strong color={ink} typed numberOfLines={1}>
+            <Line size="small" strong color={ink}>
               {name}
-            </Text>
+            </Line>
             {hasRoom && (
-              <Text size="caption" color={ink} typed numberOfLines={1}>
+              <Line size="caption" color={ink}>
                 {onOneLine(message.text)}
-              </Text>
+              </Line>
             )}
           </Stack>
         </Row>

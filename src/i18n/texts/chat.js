@@ -1,7 +1,7 @@
 export const en = {
   chat: {
     title: 'Messages',
-    from: 'Message from {{name}}',
+    from: 'Message from',
     to: 'Message to {{name}}',
     you: 'You',
     unread_one: '{{count}} unread message',
@@ -46,7 +46,7 @@ export const en = {
 export const fr = {
   chat: {
     title: 'Messages',
-    from: 'Message de {{name}}',
+    from: 'Message de',
     to: 'Message à {{name}}',
     you: 'Vous',
     unread_one: '{{count}} message non lu',
@@ -93,7 +93,7 @@ export const fr = {
 export const ar = {
   chat: {
     title: 'الرسائل',
-    from: 'رسالة من {{name}}',
+    from: 'رسالة من',
     to: 'رسالة إلى {{name}}',
     you: 'أنت',
     unread_zero: '{{count}} رسالة غير مقروءة',

@@ -1,7 +1,9 @@
 // Sends each customer's messages one at a time, and finds out what became of those that got no reply.
+import { isAnyOf } from '@reduxjs/toolkit';
+import uniqBy from 'lodash/uniqBy';
 import { isUnanswered } from '../../../utils/failure.js';
 import { i18n } from '../../i18n';
-import { fellBehind } from '../connection';
+import { fellBehind, unanswered } from '../connection';
 import { pause } from '../findOut';
 import { changes } from '../listen';
 import { messageStored } from '../news';
@@ -62,6 +64,17 @@ const send = (outgoing) => async (dispatch, getState) => {
 const doubtful = ({ outbox }) =>
   outbox.outgoing.filter(({ status, after }) => status === 'unsent' && after !== undefined);
 
+/** @param {Outgoing} outgoing @returns {import('../writes').Write} */
+const unsavedWrite = ({ key, customer, failure = { code: 'offline' } }) => ({
+  key,
+  about: i18n.t('chat.to', { name: customer.name }),
+  subjectId: threadUrl(customer.id),
+  sentAt: Date.now(),
+  outcome: 'unsaved',
+  refusal: failure,
+  left: true,
+});
+
 /** @param {import('../effects').On} on */
 export function sendingEffects(on) {
   on({
@@ -102,21 +115,14 @@ export function sendingEffects(on) {
 
   // Away from its thread, a failure is told as any other change's is.
   on({
-    actionCreator: sendingFailed,
-    effect({ payload: { key, failure } }, { dispatch, getState }) {
-      const failed = outgoingOf(getState(), key);
-      if (!failed || failed.customer.id === getState().messageNews.inView) return;
-      dispatch(
-        writeNoted({
-          key,
-          about: i18n.t('chat.to', { name: failed.customer.name }),
-          subjectId: threadUrl(failed.customer.id),
-          sentAt: Date.now(),
-          outcome: 'unsaved',
-          refusal: failure,
-          left: true,
-        }),
+    matcher: isAnyOf(sendingFailed, unanswered),
+    effect(_action, { dispatch, getState, getOriginalState }) {
+      const [before, { outbox, messageNews }] = [getOriginalState(), getState()];
+      const failed = outbox.outgoing.filter(
+        ({ key, status }) => status === 'unsent' && outgoingOf(before, key)?.status !== 'unsent',
       );
+      for (const one of uniqBy(failed, 'customer.id'))
+        if (one.customer.id !== messageNews.inView) dispatch(writeNoted(unsavedWrite(one)));
     },
   });
   on({

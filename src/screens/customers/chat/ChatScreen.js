@@ -5,7 +5,7 @@ import { IconButton } from '@kit/Button';
 import { ClearOfKeyboard } from '@kit/frame/keyboard';
 import { Screen } from '@kit/frame/Screen';
 import { Tap } from '@kit/Tap';
-import { Text } from '@kit/Text';
+import { Line } from '@kit/thread/Line';
 import { CannotChat } from '@shop/chat/CannotChat';
 import { Composer } from '@shop/chat/Composer';
 import { Pending } from '@shop/Pending';
@@ -19,6 +19,7 @@ import { failureIn } from '../../../state/requests/api';
 import { chatApi, useNewestMessagesQuery } from '../../../state/requests/chatApi';
 import { useCustomer } from '../../../state/views';
 import { BackHeader } from '../../headers';
+import { OR_RETURN } from '../../orReturn';
 import { Waiting } from '../../Waiting';
 import { Thread } from './Thread';
 
@@ -70,9 +71,10 @@ export function ChatScreen({ navigation, route }) {
   const canChat = inInbox !== undefined || Boolean(thread?.messages.length) || detail.customer?.canChat;
 
   function openDetail() {
+    // Further down, a basket may lie between the two, and returning would close it.
     const beneath = navigation.getState().routes.at(-2);
     const cameFromIt = beneath?.name === 'CustomerDetail' && Object(beneath.params).id === id;
-    navigation.navigate('CustomerDetail', { id }, { pop: cameFromIt });
+    navigation.navigate('CustomerDetail', { id }, cameFromIt ? OR_RETURN : undefined);
   }
 
   function body() {
@@ -107,9 +109,9 @@ export function ChatScreen({ navigation, route }) {
       header={
         <BackHeader actions={callButton}>
           <Tap aria-label={t('chat.openDetail', { name })} onPress={openDetail}>
-            <Text role="heading" size="title" strong typed numberOfLines={1} color="onHeader">
+            <Line role="heading" size="title" strong color="onHeader">
               {name}
-            </Text>
+            </Line>
           </Tap>
         </BackHeader>
       }

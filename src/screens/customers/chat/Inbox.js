@@ -3,13 +3,14 @@ import { useCallback, useMemo } from 'react';
 import { RowAction, SteadyRows, useSteadyRows } from '@kit/SteadyRows';
 import { ConversationRow } from '@shop/chat/ConversationRow';
 import { PagedList } from '@shop/PagedList';
+import { useServerClock } from '@shop/useServerClock';
+import { dayOf } from '../../../../utils/time.js';
 import { useWords } from '../../../i18n/useWords';
 import { itemsOf } from '../../../state/cache/pages';
 import { useAppSelector } from '../../../state/hooks';
 import { AS_KEPT, failureIn } from '../../../state/requests/api';
 import { useConversationsInfiniteQuery } from '../../../state/requests/chatApi';
 import { useOpenId } from '../../useOpenId';
-import { useToday } from './useToday';
 
 /** @param {Omit<Parameters<typeof ConversationRow>[0], 'outgoing' | 'draft' | 'current'>} props */
 function InboxRow(props) {
@@ -31,7 +32,7 @@ function InboxRow(props) {
 /** The store's conversations, latest first. */
 export function Inbox() {
   const { t } = useWords();
-  const today = useToday();
+  const today = dayOf(useServerClock());
   const { navigate } = /** @type {import('../../routes').TabProps['navigation']} */ (useNavigation());
   const open = useCallback((/** @type {string} */ id) => navigate('Chat', { id }), [navigate]);
 

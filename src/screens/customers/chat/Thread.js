@@ -14,13 +14,14 @@ import { Bubble } from '@shop/chat/Bubble';
 import { UnreadCount } from '@shop/chat/ConversationRow';
 import { dayMark } from '@shop/chat/days';
 import { Mark, UnsentChoices } from '@shop/chat/marks';
+import { useServerClock } from '@shop/useServerClock';
+import { dayOf } from '../../../../utils/time.js';
 import { useWords } from '../../../i18n/useWords';
 import { messageDiscarded, outgoingChanged } from '../../../state/chat/outbox';
 import { useAppDispatch, useAppSelector, useOnline } from '../../../state/hooks';
 import { useOlderMessagesQuery } from '../../../state/requests/chatApi';
 import { threadRows } from './threadRows';
 import { useReading } from './useReading';
-import { useToday } from './useToday';
 
 /** @import { Customer, Message } from '../../../../utils/types.js' */
 
@@ -96,7 +97,7 @@ export function Thread({ customer: { id, name }, thread: { messages, nextCursor 
   const words = useWords();
   const { t } = words;
   const styles = useStyles();
-  const today = useToday();
+  const today = dayOf(useServerClock());
   const outgoing = useAppSelector(
     ({ outbox }) => outbox.outgoing.filter(({ customer }) => customer.id === id),
     shallowEqual,
