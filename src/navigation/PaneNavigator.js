@@ -58,7 +58,7 @@ function NothingOpen({ tab: { icon, beside } }) {
     <>
       <View style={styles.band} />
       <View style={styles.nothing}>
-        <EmptyState icon={icon} title={t(`beside.${beside}.title`)} hint={t(`beside.${beside}.hint`)} />
+        <EmptyState icon={icon} title={t(`beside.titles.${beside}`)} hint={t(`beside.hints.${beside}`)} />
       </View>
     </>
   );

@@ -67,7 +67,7 @@ for (const [name, locale, { textSize = '100%', ...look }] of [
       faults.push(...(await faultsOn(app.page)).map((fault) => `${screen}: ${fault}`));
     }
 
-    await inspect('1-orders', app.text(/Samira/), app.text(words.beside.orders.hint));
+    await inspect('1-orders', app.text(/Samira/), app.text(words.beside.hints.orders));
     await app
       .text(/Samira/)
       .first()
@@ -83,7 +83,7 @@ for (const [name, locale, { textSize = '100%', ...look }] of [
     await app.tap(words.common.close);
 
     await app.tab(words.more.title);
-    await app.see(words.beside.more.hint);
+    await app.see(words.beside.hints.more);
     await app.tap(new RegExp(words.hours.title));
     await inspect('5-hours', app.button(new RegExp(words.hours.title)), app.button(words.common.save));
 

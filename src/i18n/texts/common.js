@@ -20,9 +20,16 @@ export const en = {
     delete: 'Delete',
   },
   beside: {
-    orders: { title: 'No order is open', hint: 'Choose one in the list to see it here.' },
-    products: { title: 'No product is open', hint: 'Choose one in the list to change it, or add a new one.' },
-    more: { title: 'Your store’s settings', hint: 'Choose what to change in the menu.' },
+    titles: {
+      orders: 'No order is open',
+      products: 'No product is open',
+      more: 'Your store’s settings',
+    },
+    hints: {
+      orders: 'Choose one in the list to see it here.',
+      products: 'Choose one in the list to change it, or add a new one.',
+      more: 'Choose what to change in the menu.',
+    },
   },
   list: {
     restNotKept: 'The rest will load when the connection is back.',
@@ -59,17 +66,15 @@ export const fr = {
     delete: 'Supprimer',
   },
   beside: {
-    orders: {
-      title: 'Aucune commande ouverte',
-      hint: 'Choisissez-en une dans la liste pour l’afficher ici.',
+    titles: {
+      orders: 'Aucune commande ouverte',
+      products: 'Aucun produit ouvert',
+      more: 'Les réglages de votre boutique',
     },
-    products: {
-      title: 'Aucun produit ouvert',
-      hint: 'Choisissez-en un dans la liste pour le modifier, ou ajoutez-en un.',
-    },
-    more: {
-      title: 'Les réglages de votre boutique',
-      hint: 'Choisissez dans le menu ce que vous voulez modifier.',
+    hints: {
+      orders: 'Choisissez-en une dans la liste pour l’afficher ici.',
+      products: 'Choisissez-en un dans la liste pour le modifier, ou ajoutez-en un.',
+      more: 'Choisissez dans le menu ce que vous voulez modifier.',
     },
   },
   list: {
@@ -107,9 +112,16 @@ export const ar = {
     delete: 'حذف',
   },
   beside: {
-    orders: { title: 'لا يوجد طلب مفتوح', hint: 'اختر طلبًا من القائمة ليظهر هنا.' },
-    products: { title: 'لا يوجد منتج مفتوح', hint: 'اختر منتجًا من القائمة لتعديله، أو أضف منتجًا جديدًا.' },
-    more: { title: 'إعدادات متجرك', hint: 'اختر من القائمة ما تريد تعديله.' },
+    titles: {
+      orders: 'لا يوجد طلب مفتوح',
+      products: 'لا يوجد منتج مفتوح',
+      more: 'إعدادات متجرك',
+    },
+    hints: {
+      orders: 'اختر طلبًا من القائمة ليظهر هنا.',
+      products: 'اختر منتجًا من القائمة لتعديله، أو أضف منتجًا جديدًا.',
+      more: 'اختر من القائمة ما تريد تعديله.',
+    },
   },
   list: {
     restNotKept: 'سيظهر الباقي عند عودة الاتصال.',
