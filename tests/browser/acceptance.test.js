@@ -220,7 +220,7 @@ test('check 10: a courier joins by code, is assigned a Ready order, picks it up 
   const { id } = await owner.deliver([line(await owner.addProduct())]);
   for (const step of ['prepare', 'ready']) await owner.post(`/orders/${id}/${step}`);
   const shop = await start({ path: '/more/couriers' });
-  await shop.tap(/invite code/i);
+  await shop.tap('Make a code');
   const code = await shop.text(/^[A-Z0-9]{6}$/).innerText();
 
   const courier = await signUp(shared.server.url, { displayName: 'Youssef', locale: 'en' });

@@ -47,7 +47,7 @@ test('the app recovers by itself, and orders that came meanwhile appear once eac
   await app.see('New order #2');
   assert.equal((await owner.all('/products')).length, 1, 'nothing was queued');
   await app.tap('Save');
-  await app.page.getByRole('tab', { name: 'Orders 2 new' }).waitFor();
+  await app.page.getByRole('tab', { name: 'Orders 2 new' }).click();
   await untilEqual(async () => (await app.text(/^#\d+$/).allTextContents()).sort(), ['#1', '#2']);
   assert.equal((await owner.all('/products'))[0].name, 'Amlou');
 });
