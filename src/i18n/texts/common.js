@@ -20,13 +20,18 @@ export const en = {
     delete: 'Delete',
   },
   beside: {
-    orders: { title: 'No order is open', hint: 'Choose one in the list to see it here.' },
-    products: { title: 'No product is open', hint: 'Choose one in the list to change it, or add a new one.' },
-    customers: {
-      title: 'No customer is open',
-      hint: 'Choose one in the list to see their habits, or to write to them.',
+    titles: {
+      orders: 'No order is open',
+      products: 'No product is open',
+      customers: 'No customer is open',
+      more: 'Your store’s settings',
     },
-    more: { title: 'Your store’s settings', hint: 'Choose what to change in the menu.' },
+    hints: {
+      orders: 'Choose one in the list to see it here.',
+      products: 'Choose one in the list to change it, or add a new one.',
+      customers: 'Choose one in the list to see their habits, or to write to them.',
+      more: 'Choose what to change in the menu.',
+    },
   },
   list: {
     restNotKept: 'The rest will load when the connection is back.',
@@ -63,21 +68,17 @@ export const fr = {
     delete: 'Supprimer',
   },
   beside: {
-    orders: {
-      title: 'Aucune commande ouverte',
-      hint: 'Choisissez-en une dans la liste pour l’afficher ici.',
+    titles: {
+      orders: 'Aucune commande ouverte',
+      products: 'Aucun produit ouvert',
+      customers: 'Aucun client ouvert',
+      more: 'Les réglages de votre boutique',
     },
-    products: {
-      title: 'Aucun produit ouvert',
-      hint: 'Choisissez-en un dans la liste pour le modifier, ou ajoutez-en un.',
-    },
-    customers: {
-      title: 'Aucun client ouvert',
-      hint: 'Choisissez-en un dans la liste pour voir ses habitudes ou lui écrire.',
-    },
-    more: {
-      title: 'Les réglages de votre boutique',
-      hint: 'Choisissez dans le menu ce que vous voulez modifier.',
+    hints: {
+      orders: 'Choisissez-en une dans la liste pour l’afficher ici.',
+      products: 'Choisissez-en un dans la liste pour le modifier, ou ajoutez-en un.',
+      customers: 'Choisissez-en un dans la liste pour voir ses habitudes ou lui écrire.',
+      more: 'Choisissez dans le menu ce que vous voulez modifier.',
     },
   },
   list: {
@@ -115,10 +116,18 @@ export const ar = {
     delete: 'حذف',
   },
   beside: {
-    orders: { title: 'لا يوجد طلب مفتوح', hint: 'اختر طلبًا من القائمة ليظهر هنا.' },
-    products: { title: 'لا يوجد منتج مفتوح', hint: 'اختر منتجًا من القائمة لتعديله، أو أضف منتجًا جديدًا.' },
-    customers: { title: 'لا يوجد زبون مفتوح', hint: 'اختر زبونًا من القائمة لترى عاداته أو لتراسله.' },
-    more: { title: 'إعدادات متجرك', hint: 'اختر من القائمة ما تريد تعديله.' },
+    titles: {
+      orders: 'لا يوجد طلب مفتوح',
+      products: 'لا يوجد منتج مفتوح',
+      customers: 'لا يوجد زبون مفتوح',
+      more: 'إعدادات متجرك',
+    },
+    hints: {
+      orders: 'اختر طلبًا من القائمة ليظهر هنا.',
+      products: 'اختر منتجًا من القائمة لتعديله، أو أضف منتجًا جديدًا.',
+      customers: 'اختر زبونًا من القائمة لترى عاداته أو لتراسله.',
+      more: 'اختر من القائمة ما تريد تعديله.',
+    },
   },
   list: {
     restNotKept: 'سيظهر الباقي عند عودة الاتصال.',

@@ -33,8 +33,8 @@ function newestById(rows) {
 
 /**
  * The comparator that leaves a list's rows where they are, and puts newcomers last.
- * @param {Pages<Row>} list
- * @returns {(a: Row, b: Row) => number}
+ * @param {Pages<{ id: string }>} list
+ * @returns {(a: { id: string }, b: { id: string }) => number}
  */
 function asListed(list) {
   const places = new Map(itemsOf(list).map(({ id }, index) => [id, index]));
@@ -45,7 +45,7 @@ function asListed(list) {
 /**
  * Puts each changed row where a fresh list would have it, once. One that lies beyond the
  * pages loaded so far is left for its page to bring.
- * @template {Row} Item
+ * @template {{ id: string }} Item
  * @param {Pages<Item>} list
  * @param {ListRules<Item>} rules
  * @param {Map<string, Item | null>} changed Null for a deleted row.
