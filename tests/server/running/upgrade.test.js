@@ -99,6 +99,8 @@ test('a store from release 0.1 opens with everything in it, and goes on working'
     ],
   );
   assert.deepEqual(await owner.names('/customers', { q: 'demo' }), ['Cliente démo', 'Zoé démo']);
+  const canChat = async ({ customer }) => (await owner.get(`/customers/${customer.id}`)).canChat;
+  assert.deepEqual([await canChat(orders[1]), await canChat(orders[3])], [true, false]);
 
   await owner.post(`/orders/${orders[1].id}/accept`);
   assert.equal((await owner.sell([line(tea)])).number, 6);
