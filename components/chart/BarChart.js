@@ -141,7 +141,7 @@ export function BarChart({ label, bars, height, stepLabels, anchor = 'first', on
                     key={bars[index].key}
                     d={outlineOf(box)}
                     fill={colors[index === chosen ? look.chosen : look.bar]}
-                    opacity={values[index] > 0 || index === chosen ? 1 : 0.5}
+                    opacity={values[index] > 0 || index === chosen ? 1 : 0.7}
                   />
                 ))}
               </Svg>

@@ -172,7 +172,12 @@ test('dates are kept in the address, say why they do not fit, and never show ano
     assert.equal(await app.page.getByRole('img', { name: /^Revenue:/ }).count(), 0);
     assert.ok(await app.button('Export to Excel').isDisabled());
   }
-  assert.equal(await app.field('From').inputValue(), '0002-01-01');
+
+  // A year that is typed passes through 0002, 0020 and 0202.
+  const lastYear = daysAgo(366).slice(0, 4);
+  await app.field('From').focus();
+  await app.page.keyboard.type(`1111${lastYear}`);
+  await app.see(`11/11/${lastYear}`);
 
   await app.fill({ From: daysAgo(365) });
   await chartOf(app, 'Revenue by month').waitFor();
@@ -255,6 +260,18 @@ test('reports read offline with their time, and yesterday’s figures are never 
   await app.choose('Today');
   await app.see('No sales in this period');
   await app.see(`Revenue, ${formatDay(daysAgo(-1), 'en', 'D MMM')}`);
+
+  // The server's own midnight comes later, and no event tells of it.
+  await app.tab('Orders');
+  await app.button('Revenue today not known yet').waitFor();
+  await app.page.route('**/api/reports/today', (route) =>
+    route.fulfill({
+      json: { day: daysAgo(-1), revenue: 0 },
+      headers: { date: new Date(at(-1, 0, 2)).toUTCString() },
+    }),
+  );
+  await app.page.clock.runFor(10_000);
+  await app.button('Revenue today 0.00 DH').waitFor();
 });
 
 test('an export downloads over plain HTTP, however long it takes, and a failure is told', async (t) => {
