@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import countBy from 'lodash/countBy';
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
+import { customerRules } from '../../utils/customers/listRules.js';
 import { useStoreQuery } from './requests/accountApi';
 import { AS_KEPT, failureIn } from './requests/api';
 import { useCouriersQuery } from './requests/couriersApi';
@@ -13,7 +14,7 @@ import {
   useCustomersInfiniteQuery,
 } from './requests/customersApi';
 import { useAppSelector } from './hooks';
-import { customerRules, listedCustomers } from './cache/customerCache';
+import { listedCustomers } from './cache/customerCache';
 import { MOST_PAGES } from './cache/listCache';
 import { orderCache, orderRules } from './cache/orderCache';
 import {
@@ -228,7 +229,7 @@ export function useCustomerMatches(search) {
   };
 }
 
-/** @param {import('./requests/customersApi').CustomerFilter} filter Keep it the same object while it means the same. */
+/** @param {import('../../utils/customers/listRules.js').CustomerFilter} filter Keep it the same object while it means the same. */
 export function useCustomers(filter) {
   const rules = useMemo(() => customerRules(filter), [filter]);
   return useList(useCustomersInfiniteQuery(filter), selectAllCustomers, rules);

@@ -1,9 +1,7 @@
 // No event carries a customer. Whoever may have changed is read again alone, and placed in the cached lists.
 import { createSelector } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
-import { phoneSearchDigits } from '../../../utils/phone.js';
-import { listOrder, nameMatcher } from '../../../utils/search.js';
-import { compareKeys } from '../../../utils/text.js';
+import { customerRules } from '../../../utils/customers/listRules.js';
 import { chatChanged, customersChanged, ordersChanged } from '../news';
 import { api } from '../requests/api';
 import { MATCHES, customersApi } from '../requests/customersApi';
@@ -12,7 +10,7 @@ import { overReplies, placeRows } from './listCache';
 import { correctInOrders, orderCache } from './orderCache';
 import { itemsOf } from './pages';
 
-/** @import { CustomerDetail, CustomerRecord, Order } from '../../../utils/types.js' */
+/** @import { CustomerDetail, Order } from '../../../utils/types.js' */
 /** @import { ApiState, Thunk } from '../requests/api' */
 /** @import { AppDispatch } from '../store' */
 
@@ -25,23 +23,6 @@ const { customers, customer, createCustomer, changeCustomer } = customersApi.end
 const { selectCachedArgsForQuery, updateQueryData, getRunningQueryThunk } = customersApi.util;
 
 export const KEPT_CUSTOMERS = { customers: { endpoint: customers, arg: {} } };
-
-/** @type {Record<'recent' | 'spent', (a: CustomerRecord, b: CustomerRecord) => number>} */
-const LARGEST_FIRST = {
-  recent: (a, b) => compareKeys(b.lastOrderAt ?? '', a.lastOrderAt ?? ''),
-  spent: (a, b) => b.totalSpent - a.totalSpent,
-};
-
-/** @param {import('../requests/customersApi').CustomerFilter} filter @returns {import('./listCache').ListRules<CustomerRecord>} */
-export function customerRules({ q = '', sort }) {
-  const isNamed = nameMatcher(q);
-  const runs = phoneSearchDigits(q);
-  const byName = listOrder(sort ? '' : q);
-  return {
-    passes: ({ name, phone }) => isNamed(name) || runs.some((digits) => phone?.includes(digits)),
-    compare: (a, b) => (sort && LARGEST_FIRST[sort](a, b)) || byName(a, b),
-  };
-}
 
 /** @param {ApiState} state */
 const listsIn = (state) =>

@@ -1,10 +1,10 @@
 import { BY_CURSOR, api, tagged } from './api';
 
+/** @import { CustomerFilter } from '../../../utils/customers/listRules.js' */
 /** @import { CustomerChange, CustomerInput } from '../../../utils/customers/schemas.js' */
 /** @import { CustomerDetail, CustomerRecord, Page } from '../../../utils/types.js' */
 /** @import { Keyed, List, Mutation, Query } from './api' */
 
-/** With no `sort`, by name. @typedef {{ q?: string, sort?: 'recent' | 'spent' }} CustomerFilter */
 
 const MATCHES_SHOWN = 5;
 

@@ -1,0 +1,29 @@
+// Searching and sorting customers on the device, with the same results as the server's list.
+import { phoneSearchDigits } from '../phone.js';
+import { listOrder, nameMatcher } from '../search.js';
+import { compareKeys } from '../text.js';
+
+/** @import { CustomerRecord } from '../types.js' */
+
+/** With no `sort`, by name. @typedef {{ q?: string, sort?: 'recent' | 'spent' }} CustomerFilter */
+
+/** @type {Record<'recent' | 'spent', (a: CustomerRecord, b: CustomerRecord) => number>} */
+const LARGEST_FIRST = {
+  recent: (a, b) => compareKeys(b.lastOrderAt ?? '', a.lastOrderAt ?? ''),
+  spent: (a, b) => b.totalSpent - a.totalSpent,
+};
+
+/**
+ * @param {CustomerFilter} filter
+ * @returns {{ passes: (customer: CustomerRecord) => boolean, compare: (a: CustomerRecord, b: CustomerRecord) => number }}
+ */
+export function customerRules({ q = '', sort }) {
+  const isNamed = nameMatcher(q);
+  const runs = phoneSearchDigits(q);
+  const byName = listOrder(sort ? '' : q);
+  return {
+    passes: ({ name, phone }) => isNamed(name) || runs.some((digits) => phone?.includes(digits)),
+    compare: (a, b) => (sort && LARGEST_FIRST[sort](a, b)) || byName(a, b),
+  };
+}
+
