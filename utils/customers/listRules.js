@@ -26,4 +26,3 @@ export function customerRules({ q = '', sort }) {
     compare: (a, b) => (sort && LARGEST_FIRST[sort](a, b)) || byName(a, b),
   };
 }
-

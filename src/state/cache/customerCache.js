@@ -103,7 +103,10 @@ export function customerEffects(on) {
   on({ actionCreator: signedOut, effect: () => waiting.clear() });
   on({
     actionCreator: customersChanged,
-    effect: ({ payload: ids }, { dispatch }) => catchUp(dispatch, ids, true),
+    effect({ payload: ids }, { dispatch }) {
+      dispatch(api.util.invalidateTags(['Conversations']));
+      return catchUp(dispatch, ids, true);
+    },
   });
   on({
     actionCreator: ordersChanged,

@@ -5,7 +5,6 @@ import { BY_CURSOR, api, tagged } from './api';
 /** @import { CustomerDetail, CustomerRecord, Page } from '../../../utils/types.js' */
 /** @import { Keyed, List, Mutation, Query } from './api' */
 
-
 const MATCHES_SHOWN = 5;
 
 /** The tag of the matches alone, which are read again whole. */
