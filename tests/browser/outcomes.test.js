@@ -19,6 +19,9 @@ const openInputs = () =>
     .map((node) => node.ariaLabel ?? node.textContent);
 
 async function openStoreDetails(app) {
+  await app.see(CHECKING);
+  // A screen that was opened by its address lies over its list.
+  if (await app.button('Back').count()) await app.tap('Back');
   await app.tab('More');
   await app.tap(/^Details/);
   return 'Store name';

@@ -4,14 +4,25 @@ import { describe, test } from 'node:test';
 import { textsIn } from '../../src/i18n/texts/index.js';
 import { faultsOn } from '../support/browser/faults.js';
 import { setUpShops } from '../support/browser/shop.js';
+import { chatTour } from '../support/browser/tours/chat.js';
 import { courierTour } from '../support/browser/tours/courier.js';
+import { customersTour } from '../support/browser/tours/customers.js';
 import { fleetTour } from '../support/browser/tours/fleet.js';
 import { queueTour } from '../support/browser/tours/queue.js';
+import { reportsTour } from '../support/browser/tours/reports.js';
 import { shopTour } from '../support/browser/tours/shop.js';
 
 const { open, newShop } = setUpShops();
 
-const TOURS = { shop: shopTour, queue: queueTour, fleet: fleetTour, courier: courierTour };
+const TOURS = {
+  shop: shopTour,
+  queue: queueTour,
+  fleet: fleetTour,
+  courier: courierTour,
+  customers: customersTour,
+  chat: chatTour,
+  reports: reportsTour,
+};
 
 const LOOKS = {
   French: { locale: 'fr' },

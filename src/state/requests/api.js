@@ -16,7 +16,6 @@ export const TAGS = /** @type {const} */ ([
   'Promotions',
   'Conversations',
   'Messages',
-  'Reports',
   'Takings',
   'Couriers',
   'Invite',
