@@ -25,7 +25,7 @@ test('a message is announced, read and answered, and an event redraws only what 
   launch();
   await screen.findByLabelText('1 unread message');
   const fatima = await customerWrites(owner, FATIMA, ['واش كاين الحليب؟']);
-  await tap(/^Message from Fatima/);
+  await tap(/^Message from/);
   await screen.findByLabelText(/^Fatima, واش كاين الحليب؟/);
   await layOutThread();
   await waitFor(async () => expect(await unreadCount(owner)).toBe(1));

@@ -262,6 +262,16 @@ test("a message's banner waits for an order's, and opening it keeps the basket",
   assert.equal(await app.field('Quantity of Thé vert').inputValue(), '1');
 });
 
+test('on a wide screen, a message announced over the queue opens beside the inbox', async (t) => {
+  const { owner, start } = await newShop(t);
+  const app = await start({ viewport: { width: 1280, height: 800 } });
+  await app.page.waitForLoadState('networkidle');
+  await customerWrites(owner, FATIMA, ['Salam']);
+  await app.tap(/^Message from Fatima/);
+  await seeBubbles(app, ['Fatima, Salam']);
+  assert.equal(await app.button(/^Fatima \d/).getAttribute('aria-current'), 'true');
+});
+
 test('the inbox keeps its rows still under a finger, and then puts the latest first', async (t) => {
   const { owner, start } = await newShop(t);
   await customerWrites(owner, FATIMA, ['Salam']);
