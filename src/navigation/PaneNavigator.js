@@ -93,7 +93,7 @@ function PaneNavigator({ children }) {
   const split = divided && !whole;
   const covered = opened.length > 0 && !split;
   const open = split
-    ? (opened.findLast(({ name }) => screenNamed(name).under in TABS) ?? opened[0])
+    ? (opened.findLast(({ name }) => screenNamed(name).under === tab) ?? opened[0])
     : undefined;
   const stackPane = usePaneFocus(opened.at(-1)?.key);
 

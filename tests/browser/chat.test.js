@@ -26,6 +26,8 @@ const threadOf = (app) => app.page.getByRole('region');
 const tabBadge = (app) => app.page.getByRole('tab', { name: /Customers/ }).getByRole('img');
 const topOf = async (locator) => Math.round((await locator.boundingBox()).y);
 const unsentOnDisk = async (app) => JSON.parse(JSON.parse(await app.stored())['account.outbox']).outgoing;
+/** What the app finds at its first look is no news. */
+const hasLooked = (app) => until(async () => (await app.kept('conversations')) && app.kept('newOrders'));
 const chimes = ({ page }) => page.evaluate(() => window.chimes);
 
 /** Counts sounds, and puts the page's timers in the test's hands. */
@@ -62,7 +64,7 @@ test('a conversation goes both ways, and a second device follows it', async (t) 
   const phone = await start({ prepare: withEars });
   const counter = await start({ path: INBOX, viewport: { width: 1280, height: 800 } });
   await counter.see('No messages yet');
-  await phone.page.waitForLoadState('networkidle');
+  await hasLooked(phone);
 
   const fatima = await customerWrites(owner, FATIMA, ['Salam', 'Vous avez du <b>lait</b> ?']);
   const row = counter.button(/^Fatima \d/);
@@ -247,7 +249,7 @@ test("a message's banner waits for an order's, and opening it keeps the basket",
   const tea = await owner.addProduct();
   const app = await start({ path: '/new-order', prepare: withEars });
   await app.tap(/^Thé vert/);
-  await app.page.waitForLoadState('networkidle');
+  await hasLooked(app);
   await owner.orderOnline([line(tea)]);
   await app.see('New order #1');
   await customerWrites(owner, FATIMA, ['Salam']);
@@ -265,7 +267,7 @@ test("a message's banner waits for an order's, and opening it keeps the basket",
 test('on a wide screen, a message announced over the queue opens beside the inbox', async (t) => {
   const { owner, start } = await newShop(t);
   const app = await start({ viewport: { width: 1280, height: 800 } });
-  await app.page.waitForLoadState('networkidle');
+  await hasLooked(app);
   await customerWrites(owner, FATIMA, ['Salam']);
   await app.tap(/^Message from Fatima/);
   await seeBubbles(app, ['Fatima, Salam']);
