@@ -123,6 +123,9 @@ test('a customer is found by any spelling or part of their phone', async () => {
     'lastLat',
     'lastLng',
     'lastAreaId',
+    'orderCount',
+    'totalSpent',
+    'lastOrderAt',
   ]);
 });
 
