@@ -54,7 +54,16 @@ test('an order from the channel is numbered and priced, and reserves nothing', a
   });
   assert.equal(await owner.stockOf(product), 10);
   assert.deepEqual(await owner.all('/customers', { q: 'zoe' }), [
-    { ...order.customer, lastAddress: order.address, lastLat: null, lastLng: null, lastAreaId: null },
+    {
+      ...order.customer,
+      lastAddress: order.address,
+      lastLat: null,
+      lastLng: null,
+      lastAreaId: null,
+      orderCount: 0,
+      totalSpent: 0,
+      lastOrderAt: null,
+    },
   ]);
   const byHand = await owner.sell([line(product)], { customer: { name: 'Other', phone: '06 00 00 00 07' } });
   assert.deepEqual(byHand.customer, order.customer);

@@ -138,12 +138,13 @@ test("after kill -9 among messages and sales, each is there once, and in its cus
 
   /** On each visit a new customer is added, buys, is renamed, writes three times, and is answered. */
   async function keepServing(writer) {
+    const channel = await storage.connect();
     const served = [];
     while (!isOver) {
       const phone = `+21266${writer}${String(served.length).padStart(6, '0')}`;
       const { id } = await persist('POST', '/customers', { name: 'New', phone });
       const thread = `/customers/${id}/messages`;
-      for (const text of ['One', 'Two', 'Three']) await outside.writeMessage(owner.storeId, id, text);
+      for (const text of ['One', 'Two', 'Three']) await channel.writeMessage(owner.storeId, id, text);
       await persist('POST', '/orders', pickup(items, { customerId: id, handOver: true }));
       await persist('PATCH', `/customers/${id}`, { name: 'Regular', seen: { name: 'New' } });
       const [, second] = await until(async () => {
@@ -152,7 +153,7 @@ test("after kill -9 among messages and sales, each is there once, and in its cus
       });
       await persist('POST', `${thread}/read`, { upTo: second.id });
       const reply = await persist('POST', thread, { text: 'Reply' });
-      await outside.query('UPDATE messages SET read_at = CURRENT_TIMESTAMP WHERE id = ?', [reply.id]);
+      await channel.query('UPDATE messages SET read_at = CURRENT_TIMESTAMP WHERE id = ?', [reply.id]);
       served.push(id);
       visits += 1;
     }
