@@ -32,7 +32,7 @@ test('with permission denied, the token is still registered and the banner still
   await waitFor(() => expect(registered).toEqual([[204, { token: 'this-phone', platform: 'android' }]]));
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
     PUSH_CHANNEL,
-    expect.objectContaining({ name: 'New orders', enableVibrate: true }),
+    expect.objectContaining({ name: 'Orders and messages', enableVibrate: true }),
   );
 
   Notifications.addPushTokenListener.mock.lastCall[0]({ data: 'a-new-token' });

@@ -10,7 +10,7 @@ export const en = {
     noMatchHint: 'Choose another status to see the others.',
     showAll: 'Show all orders',
     arrived: 'New order #{{number}}',
-    pushChannel: 'New orders',
+    pushChannel: 'Orders and messages',
   },
   status: {
     new: 'New',
@@ -125,7 +125,7 @@ export const fr = {
     noMatchHint: 'Choisissez un autre statut pour voir les autres.',
     showAll: 'Voir toutes les commandes',
     arrived: 'Nouvelle commande n°\u00a0{{number}}',
-    pushChannel: 'Nouvelles commandes',
+    pushChannel: 'Commandes et messages',
   },
   status: {
     new: 'Nouvelle',
@@ -243,7 +243,7 @@ export const ar = {
     noMatchHint: 'اختر حالة أخرى لعرض باقي الطلبات.',
     showAll: 'عرض كل الطلبات',
     arrived: 'طلب جديد رقم {{number}}',
-    pushChannel: 'الطلبات الجديدة',
+    pushChannel: 'الطلبات والرسائل',
   },
   status: {
     new: 'جديد',

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { memo, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@kit/Icon';
 import { OneLine } from '@kit/OneLine';
@@ -30,7 +30,7 @@ function useTodaysRevenue() {
  * Opens Reports on today.
  * @param {{ navigation: import('../routes').TabProps['navigation'], inRail?: boolean }} props
  */
-export function TodaysRevenue({ navigation, inRail }) {
+function Revenue({ navigation, inRail }) {
   const { t, format } = useWords();
   const revenue = useTodaysRevenue();
   const known = revenue !== undefined;
@@ -65,3 +65,5 @@ export function TodaysRevenue({ navigation, inRail }) {
     </Tap>
   );
 }
+
+export const TodaysRevenue = memo(Revenue);
