@@ -1,4 +1,5 @@
-// The words of an export. Statuses and the like are worded as in the app.
+import { ORDER_WORDS } from '../../utils/orderWords.js';
+
 const en = {
   sheet: 'Orders',
   headings: {
@@ -21,20 +22,7 @@ const en = {
     courier: 'Courier',
     notes: 'Note',
   },
-  status: {
-    new: 'New',
-    accepted: 'Accepted',
-    preparing: 'Preparing',
-    ready: 'Ready',
-    out_for_delivery: 'Out for delivery',
-    delivered: 'Delivered',
-    rejected: 'Rejected',
-    cancelled: 'Cancelled',
-    broughtBack: 'Not delivered',
-  },
-  source: { online: 'Online order', manual: 'Entered at the store' },
-  fulfilment: { pickup: 'Pickup', delivery: 'Delivery' },
-  payment: { cash: 'Cash', card_on_delivery: 'Card' },
+  ...ORDER_WORDS.en,
 };
 
 /** @type {typeof en} */
@@ -60,20 +48,7 @@ const fr = {
     courier: 'Livreur',
     notes: 'Note',
   },
-  status: {
-    new: 'Nouvelle',
-    accepted: 'Acceptée',
-    preparing: 'En préparation',
-    ready: 'Prête',
-    out_for_delivery: 'En livraison',
-    delivered: 'Livrée',
-    rejected: 'Refusée',
-    cancelled: 'Annulée',
-    broughtBack: 'Non livrée',
-  },
-  source: { online: 'Commande en ligne', manual: 'Saisie en boutique' },
-  fulfilment: { pickup: 'À emporter', delivery: 'Livraison' },
-  payment: { cash: 'Espèces', card_on_delivery: 'Carte' },
+  ...ORDER_WORDS.fr,
 };
 
 /** @type {typeof en} */
@@ -99,20 +74,7 @@ const ar = {
     courier: 'الموزّع',
     notes: 'ملاحظة',
   },
-  status: {
-    new: 'جديد',
-    accepted: 'مقبول',
-    preparing: 'قيد التحضير',
-    ready: 'جاهز',
-    out_for_delivery: 'في الطريق',
-    delivered: 'تم التسليم',
-    rejected: 'مرفوض',
-    cancelled: 'ملغى',
-    broughtBack: 'لم يُسلَّم',
-  },
-  source: { online: 'طلب عبر الإنترنت', manual: 'مسجَّل في المتجر' },
-  fulfilment: { pickup: 'استلام', delivery: 'توصيل' },
-  payment: { cash: 'نقدًا', card_on_delivery: 'بالبطاقة' },
+  ...ORDER_WORDS.ar,
 };
 
 export const EXPORT_TEXTS = { en, fr, ar };

@@ -1,8 +1,6 @@
 // What a courier's screens read.
 import sumBy from 'lodash/sumBy';
-import { useMemo } from 'react';
 import { deliveryCache } from './cache/deliveryCache';
-import { itemsOf } from './cache/pages';
 import { useAppSelector } from './hooks';
 import { AS_KEPT, failureIn } from './requests/api';
 import {
@@ -10,22 +8,10 @@ import {
   useDeliveriesInfiniteQuery,
   useDeliveryQuery,
 } from './requests/deliveriesApi';
+import { useList } from './views/list';
 
 /** @param {import('./requests/deliveriesApi').DeliveryFilter} filter One that is kept. */
-export function useDeliveries(filter) {
-  const query = useDeliveriesInfiniteQuery(filter, AS_KEPT);
-  const { data, hasNextPage } = query;
-  return {
-    items: useMemo(() => itemsOf(data), [data]),
-    outdated: false,
-    complete: data !== undefined && !hasNextPage,
-    hasMore: hasNextPage,
-    fetching: query.isFetching,
-    failure: failureIn(query),
-    fetchMore: query.fetchNextPage,
-    refetch: query.refetch,
-  };
-}
+export const useDeliveries = (filter) => useList(useDeliveriesInfiniteQuery(filter, AS_KEPT));
 
 /** Nothing once it has been taken away. The caller draws again only when this delivery changes. @param {string} id */
 export const useKnownDelivery = (id) => useAppSelector((state) => deliveryCache.newest(state).get(id));

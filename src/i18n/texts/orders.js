@@ -1,3 +1,5 @@
+import { ORDER_WORDS } from '../../../utils/orderWords.js';
+
 export const en = {
   orders: {
     title: 'Orders',
@@ -12,17 +14,7 @@ export const en = {
     arrived: 'New order #{{number}}',
     pushChannel: 'Orders and messages',
   },
-  status: {
-    new: 'New',
-    accepted: 'Accepted',
-    preparing: 'Preparing',
-    ready: 'Ready',
-    out_for_delivery: 'Out for delivery',
-    delivered: 'Delivered',
-    rejected: 'Rejected',
-    cancelled: 'Cancelled',
-    broughtBack: 'Not delivered',
-  },
+  status: ORDER_WORDS.en.status,
   order: {
     untitled: 'Order',
     title: 'Order #{{number}}',
@@ -36,9 +28,9 @@ export const en = {
     customer: 'Customer',
     call: 'Call {{phone}}',
     notes: 'Notes',
-    source: { online: 'Online order', manual: 'Entered at the store' },
-    fulfilment: { pickup: 'Pickup', delivery: 'Delivery' },
-    payment: { cash: 'Cash', card_on_delivery: 'Card' },
+    source: ORDER_WORDS.en.source,
+    fulfilment: ORDER_WORDS.en.fulfilment,
+    payment: ORDER_WORDS.en.payment,
     actions: {
       accept: 'Accept',
       reject: 'Reject',
@@ -127,17 +119,7 @@ export const fr = {
     arrived: 'Nouvelle commande n°\u00a0{{number}}',
     pushChannel: 'Commandes et messages',
   },
-  status: {
-    new: 'Nouvelle',
-    accepted: 'Acceptée',
-    preparing: 'En préparation',
-    ready: 'Prête',
-    out_for_delivery: 'En livraison',
-    delivered: 'Livrée',
-    rejected: 'Refusée',
-    cancelled: 'Annulée',
-    broughtBack: 'Non livrée',
-  },
+  status: ORDER_WORDS.fr.status,
   order: {
     untitled: 'Commande',
     title: 'Commande n°\u00a0{{number}}',
@@ -151,9 +133,9 @@ export const fr = {
     customer: 'Client',
     call: 'Appeler le {{phone}}',
     notes: 'Notes',
-    source: { online: 'Commande en ligne', manual: 'Saisie en boutique' },
-    fulfilment: { pickup: 'À emporter', delivery: 'Livraison' },
-    payment: { cash: 'Espèces', card_on_delivery: 'Carte' },
+    source: ORDER_WORDS.fr.source,
+    fulfilment: ORDER_WORDS.fr.fulfilment,
+    payment: ORDER_WORDS.fr.payment,
     actions: {
       accept: 'Accepter',
       reject: 'Refuser',
@@ -245,17 +227,7 @@ export const ar = {
     arrived: 'طلب جديد رقم {{number}}',
     pushChannel: 'الطلبات والرسائل',
   },
-  status: {
-    new: 'جديد',
-    accepted: 'مقبول',
-    preparing: 'قيد التحضير',
-    ready: 'جاهز',
-    out_for_delivery: 'في الطريق',
-    delivered: 'تم التسليم',
-    rejected: 'مرفوض',
-    cancelled: 'ملغى',
-    broughtBack: 'لم يُسلَّم',
-  },
+  status: ORDER_WORDS.ar.status,
   order: {
     untitled: 'الطلب',
     title: 'الطلب رقم {{number}}',
@@ -269,9 +241,9 @@ export const ar = {
     customer: 'الزبون',
     call: 'اتصل بـ {{phone}}',
     notes: 'ملاحظات',
-    source: { online: 'طلب عبر الإنترنت', manual: 'مسجَّل في المتجر' },
-    fulfilment: { pickup: 'استلام', delivery: 'توصيل' },
-    payment: { cash: 'نقدًا', card_on_delivery: 'بالبطاقة' },
+    source: ORDER_WORDS.ar.source,
+    fulfilment: ORDER_WORDS.ar.fulfilment,
+    payment: ORDER_WORDS.ar.payment,
     actions: {
       accept: 'قبول',
       reject: 'رفض',

@@ -15,7 +15,7 @@ import {
   useCustomerMatchesQuery,
 } from '../../state/requests/customersApi';
 import { useWrite } from '../../state/useWrite';
-import { useCustomer } from '../../state/views';
+import { useCustomer } from '../../state/views/customers';
 import { BackHeader } from '../headers';
 import { OR_RETURN } from '../orReturn';
 import { SaveFooter } from '../SaveFooter';

@@ -6,7 +6,7 @@ import { PagedList } from '@shop/PagedList';
 import { CUSTOMER_SORTS } from '../../../utils/customers/schemas.js';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
-import { useCustomers } from '../../state/views';
+import { useCustomers } from '../../state/views/customers';
 import { useFilters, useSearchFilter } from '../useFilters';
 import { useOpenId } from '../useOpenId';
 

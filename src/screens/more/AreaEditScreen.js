@@ -16,7 +16,7 @@ import {
   useDeleteAreaMutation,
 } from '../../state/requests/termsApi';
 import { useMapSetting } from '../../state/useMapSetting';
-import { useAreas, usePromotions, useStore } from '../../state/views';
+import { useAreas, usePromotions, useStore } from '../../state/views/store';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';
 import { useEditor, useLastCopy } from '../useEditor';

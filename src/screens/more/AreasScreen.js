@@ -17,7 +17,7 @@ import { useOnline } from '../../state/hooks';
 import { useOrderAreasMutation } from '../../state/requests/termsApi';
 import { useMapSetting } from '../../state/useMapSetting';
 import { useWrite } from '../../state/useWrite';
-import { useAreas } from '../../state/views';
+import { useAreas } from '../../state/views/store';
 import { AddButton, BackHeader } from '../headers';
 import { useAttempt } from '../useAttempt';
 import { Waiting } from '../Waiting';

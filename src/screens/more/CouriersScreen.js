@@ -17,7 +17,7 @@ import { orderCache } from '../../state/cache/orderCache';
 import { useAppSelector, useOnline } from '../../state/hooks';
 import { failureIn } from '../../state/requests/api';
 import { useInviteQuery } from '../../state/requests/couriersApi';
-import { useCouriers, useStore } from '../../state/views';
+import { useCouriers, useStore } from '../../state/views/store';
 import { BackHeader } from '../headers';
 import { Waiting } from '../Waiting';
 import { useCourierWrites } from './useCourierWrites';

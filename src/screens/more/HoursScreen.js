@@ -23,7 +23,7 @@ import { usualHours } from '../../../utils/hours/usual.js';
 import { dayOf } from '../../../utils/time.js';
 import { runLines, weekLines } from '../../i18n/hours';
 import { useWords } from '../../i18n/useWords';
-import { useStore } from '../../state/views';
+import { useStore } from '../../state/views/store';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';
 import { Waiting } from '../Waiting';

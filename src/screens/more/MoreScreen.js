@@ -11,7 +11,7 @@ import { useStandings } from '@shop/promotions/useStandings';
 import { useServerClock } from '@shop/useServerClock';
 import { openingText } from '../../i18n/hours';
 import { useWords } from '../../i18n/useWords';
-import { useAreas, useCouriers, usePromotions, useStore } from '../../state/views';
+import { useAreas, useCouriers, usePromotions, useStore } from '../../state/views/store';
 import { AccountGroup, LanguageRow } from '../SettingsRows';
 import { useOpenScreen } from '../useOpenId';
 

@@ -13,7 +13,7 @@ import {
   useCreatePromotionMutation,
   useDeletePromotionMutation,
 } from '../../state/requests/termsApi';
-import { useTerms } from '../../state/views';
+import { useTerms } from '../../state/views/store';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';
 import { useEditor, useLastCopy } from '../useEditor';

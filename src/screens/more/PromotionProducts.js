@@ -20,7 +20,7 @@ import { useWords } from '../../i18n/useWords';
 import { failureIn } from '../../state/requests/api';
 import { productRules } from '../../state/cache/productCache';
 import { useLazyProductIdsQuery } from '../../state/requests/productIdsApi';
-import { useCategories, useProducts, useProductsById } from '../../state/views';
+import { useCategories, useProducts, useProductsById } from '../../state/views/products';
 import { useAttempt } from '../useAttempt';
 import { useSearch } from '../useSearch';
 

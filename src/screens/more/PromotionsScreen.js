@@ -6,7 +6,7 @@ import { useStandings } from '@shop/promotions/useStandings';
 import { LIMITS } from '../../../utils/limits.js';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
-import { useTerms } from '../../state/views';
+import { useTerms } from '../../state/views/store';
 import { AddButton, BackHeader } from '../headers';
 import { Waiting } from '../Waiting';
 

@@ -6,7 +6,7 @@ import { STORE_LINKS, readStore, storeValues } from '../../../utils/forms/storeF
 import { formatPin } from '../../../utils/places/typedPlace.js';
 import { useWords } from '../../i18n/useWords';
 import { useMapSetting } from '../../state/useMapSetting';
-import { useStore } from '../../state/views';
+import { useStore } from '../../state/views/store';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';
 import { Waiting } from '../Waiting';

@@ -2,7 +2,7 @@ import { Choice } from '@kit/fields/Choice';
 import { FormStateProvider } from '@kit/FormState';
 import { FULFILMENTS } from '../../../utils/choices.js';
 import { useWords } from '../../i18n/useWords';
-import { useCustomer } from '../../state/views';
+import { useCustomer } from '../../state/views/customers';
 import { BackHeader } from '../headers';
 import { useLastCopy } from '../useEditor';
 import { Waiting } from '../Waiting';

@@ -7,7 +7,7 @@ import { canBeGivenPlace } from '../../../utils/orderStatus.js';
 import { canTakeStep, nextStep } from '../../../utils/queue.js';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
-import { useOrder } from '../../state/views';
+import { useOrder } from '../../state/views/orders';
 import { BackHeader } from '../headers';
 import { Waiting } from '../Waiting';
 import { OrderPage } from './OrderPage';

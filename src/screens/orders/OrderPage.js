@@ -10,7 +10,8 @@ import { OrderTicket } from '@shop/orders/OrderTicket';
 import { OrderWarnings } from '@shop/orders/OrderWarnings';
 import { useWords } from '../../i18n/useWords';
 import { useMapSetting } from '../../state/useMapSetting';
-import { useProductsById, useStore } from '../../state/views';
+import { useProductsById } from '../../state/views/products';
+import { useStore } from '../../state/views/store';
 import { OR_RETURN } from '../orReturn';
 
 /**

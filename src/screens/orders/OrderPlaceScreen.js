@@ -17,7 +17,8 @@ import { useWords } from '../../i18n/useWords';
 import { useChangeOrderMutation } from '../../state/requests/ordersApi';
 import { useMapSetting } from '../../state/useMapSetting';
 import { useWrite } from '../../state/useWrite';
-import { useOrder, useTerms } from '../../state/views';
+import { useOrder } from '../../state/views/orders';
+import { useTerms } from '../../state/views/store';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';
 import { useLeaveGuard } from '../useLeaveGuard';
@@ -25,7 +26,7 @@ import { Waiting } from '../Waiting';
 
 /** @import { Place } from '../../../utils/forms/destination.js' */
 
-/** @param {{ order: import('../../../utils/types.js').Order, terms: import('../../state/views').Terms }} props */
+/** @param {{ order: import('../../../utils/types.js').Order, terms: import('../../state/views/store').Terms }} props */
 function OrderPlace({ order, terms: { areas, promotions } }) {
   const { t } = useWords();
   const toast = useToast();

@@ -4,7 +4,7 @@ import { Stack } from '@kit/Stack';
 import { CHOICES, StatusChips } from '@shop/orders/StatusChips';
 import { useServerClock } from '@shop/useServerClock';
 import { useWords } from '../../i18n/useWords';
-import { useHasNoOrders } from '../../state/views';
+import { useHasNoOrders } from '../../state/views/orders';
 import { useFilters, useSearchFilter } from '../useFilters';
 import { Checklist } from './Checklist';
 import { Backlog } from './queue/Backlog';

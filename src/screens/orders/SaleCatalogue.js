@@ -10,7 +10,7 @@ import { ProductSearch, noProducts } from '@shop/products/ProductSearch';
 import { ProductTile } from '@shop/sale/ProductTile';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
-import { useCategories } from '../../state/views';
+import { useCategories } from '../../state/views/products';
 import { useSearch } from '../useSearch';
 import { useTiles } from './useTiles';
 

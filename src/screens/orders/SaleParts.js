@@ -5,7 +5,7 @@ import { Text } from '@kit/Text';
 import { CustomerField } from '@shop/sale/CustomerField';
 import { SaleRow } from '@shop/sale/SaleRow';
 import { useWords } from '../../i18n/useWords';
-import { useCustomerMatches } from '../../state/views';
+import { useCustomerMatches } from '../../state/views/customers';
 import { useSearch } from '../useSearch';
 
 /** @param {{ sale: import('./useSale').Sale }} props */

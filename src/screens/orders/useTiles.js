@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 import { BEST_SELLERS } from '../../state/requests/productsApi';
-import { useProducts } from '../../state/views';
+import { useProducts } from '../../state/views/products';
 
 /** @import { Product } from '../../../utils/types.js' */
 

@@ -12,7 +12,7 @@ import {
   useCreateProductMutation,
   useDeleteProductMutation,
 } from '../../state/requests/productsApi';
-import { useCategories } from '../../state/views';
+import { useCategories } from '../../state/views/products';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';
 import { useEditor } from '../useEditor';

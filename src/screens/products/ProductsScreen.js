@@ -7,7 +7,7 @@ import { ProductRow } from '@shop/products/ProductRow';
 import { ProductSearch, noProducts } from '@shop/products/ProductSearch';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
-import { useCategories, useProducts } from '../../state/views';
+import { useCategories, useProducts } from '../../state/views/products';
 import { AddButton } from '../headers';
 import { useFilters, useSearchFilter } from '../useFilters';
 import { useOpenId } from '../useOpenId';

@@ -13,7 +13,7 @@ import { MovementRow } from '@shop/products/MovementRow';
 import { useWords } from '../../i18n/useWords';
 import { useAdjustStockMutation } from '../../state/requests/productsApi';
 import { useWrite } from '../../state/useWrite';
-import { useMovements } from '../../state/views';
+import { useMovements } from '../../state/views/products';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';
 import { useLeaveGuard } from '../useLeaveGuard';

@@ -1,4 +1,4 @@
-import { useProduct } from '../../state/views';
+import { useProduct } from '../../state/views/products';
 import { useLastCopy } from '../useEditor';
 import { Waiting } from '../Waiting';
 

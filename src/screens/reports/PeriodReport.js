@@ -8,7 +8,8 @@ import { datesText } from '@shop/reports/reportText';
 import { ReportView } from '@shop/reports/ReportView';
 import { failureText } from '../../i18n/failures';
 import { useWords } from '../../i18n/useWords';
-import { useOrders, useProductsById } from '../../state/views';
+import { useOrders } from '../../state/views/orders';
+import { useProductsById } from '../../state/views/products';
 import { useReport } from './useReport';
 
 /** @import { Period } from '../../../utils/periods.js' */

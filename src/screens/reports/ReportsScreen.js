@@ -11,7 +11,7 @@ import { useServerClock } from '@shop/useServerClock';
 import { dayOf } from '../../../utils/time.js';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
-import { useHasNoOrders } from '../../state/views';
+import { useHasNoOrders } from '../../state/views/orders';
 import { PeriodReport } from './PeriodReport';
 import { useExport } from './useExport';
 import { usePeriod } from './usePeriod';

@@ -17,7 +17,7 @@ import { draftChanged, messageWritten } from '../../../state/chat/outbox';
 import { useAppDispatch, useAppSelector, useOnline } from '../../../state/hooks';
 import { failureIn } from '../../../state/requests/api';
 import { chatApi, useNewestMessagesQuery } from '../../../state/requests/chatApi';
-import { useCustomer } from '../../../state/views';
+import { useCustomer } from '../../../state/views/customers';
 import { BackHeader } from '../../headers';
 import { OR_RETURN } from '../../orReturn';
 import { Waiting } from '../../Waiting';

@@ -6,10 +6,10 @@ import { PagedList } from '@shop/PagedList';
 import { useServerClock } from '@shop/useServerClock';
 import { dayOf } from '../../../../utils/time.js';
 import { useWords } from '../../../i18n/useWords';
-import { itemsOf } from '../../../state/cache/pages';
 import { useAppSelector } from '../../../state/hooks';
-import { AS_KEPT, failureIn } from '../../../state/requests/api';
+import { AS_KEPT } from '../../../state/requests/api';
 import { useConversationsInfiniteQuery } from '../../../state/requests/chatApi';
+import { useList } from '../../../state/views/list';
 import { useOpenId } from '../../useOpenId';
 
 /** @param {Omit<Parameters<typeof ConversationRow>[0], 'outgoing' | 'draft' | 'current'>} props */
@@ -36,24 +36,14 @@ export function Inbox() {
   const { navigate } = /** @type {import('../../routes').TabProps['navigation']} */ (useNavigation());
   const open = useCallback((/** @type {string} */ id) => navigate('Chat', { id }), [navigate]);
 
-  const query = useConversationsInfiniteQuery(undefined, AS_KEPT);
-  const { data, hasNextPage } = query;
-  const latest = useMemo(() => itemsOf(data).map((row) => ({ ...row, id: row.customer.id })), [data]);
+  const list = useList(useConversationsInfiniteQuery(undefined, AS_KEPT));
+  const latest = useMemo(() => list.items.map((row) => ({ ...row, id: row.customer.id })), [list.items]);
   const { rows, frame } = useSteadyRows(latest);
 
   return (
     <SteadyRows {...frame}>
       <PagedList
-        list={{
-          items: rows,
-          outdated: false,
-          complete: data !== undefined && !hasNextPage,
-          hasMore: hasNextPage,
-          fetching: query.isFetching,
-          failure: failureIn(query),
-          fetchMore: query.fetchNextPage,
-          refetch: query.refetch,
-        }}
+        list={{ ...list, items: rows }}
         renderItem={({ item }) => <InboxRow conversation={item} today={today} onOpen={open} />}
         empty={{ icon: 'message-square', title: t('chat.inbox.empty'), hint: t('chat.inbox.emptyHint') }}
       />

@@ -1,7 +1,7 @@
 import sum from 'lodash/sum';
 import { Notice } from '@kit/Notice';
 import { useWords } from '../../../i18n/useWords';
-import { useOpenOrders } from '../../../state/views';
+import { useOpenOrders } from '../../../state/views/orders';
 
 /** Open orders load newest first. Past what loads by itself, the queue must say that the longest waits are missing. */
 export function Backlog() {

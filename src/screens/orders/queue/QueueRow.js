@@ -9,7 +9,7 @@ import { STATUS_TONES } from '@shop/orders/StatusBadge';
 import { listedStatus } from '../../../../utils/orderStatus.js';
 import { useWords } from '../../../i18n/useWords';
 import { useIsShort } from '../../../state/useIsShort';
-import { useCachedOrder } from '../../../state/views';
+import { useCachedOrder } from '../../../state/views/orders';
 
 /** @import { Step } from '../../../../utils/queue.js' */
 /** @import { Order } from '../../../../utils/types.js' */

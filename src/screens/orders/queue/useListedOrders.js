@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { isOpenStatus } from '../../../../utils/orderStatus.js';
 import { byUrgency, queueOf } from '../../../../utils/queue.js';
-import { useOpenOrders, useOrders } from '../../../state/views';
+import { useOpenOrders, useOrders } from '../../../state/views/orders';
 
 /** @import { Order } from '../../../../utils/types.js' */
 /** @typedef {{ id: string, stage: import('../../../../utils/queue.js').Stage, count: number }} Heading */

@@ -5,7 +5,7 @@ import { ReasonDialog } from '@shop/orders/ReasonDialog';
 import { canTakeStep } from '../../../../utils/queue.js';
 import { useWords } from '../../../i18n/useWords';
 import { useOnline } from '../../../state/hooks';
-import { useCachedOrder } from '../../../state/views';
+import { useCachedOrder } from '../../../state/views/orders';
 
 const COMMON_REASONS = /** @type {const} */ (['stock', 'closed', 'far']);
 

@@ -5,7 +5,7 @@ import { space, themed } from '@kit/theme';
 import { OrderFailure } from '@shop/orders/OrderFailure';
 import { useWords } from '../../../i18n/useWords';
 import { useAppDispatch } from '../../../state/hooks';
-import { useCachedOrder } from '../../../state/views';
+import { useCachedOrder } from '../../../state/views/orders';
 import { unsavedDismissed } from '../../../state/writes';
 import { useShortages } from '../useShortages';
 import { standingFailure } from './useOrderSteps';

@@ -8,7 +8,7 @@ import { call } from '../../../platform/dial';
 import { useAppDispatch } from '../../../state/hooks';
 import { ordersApi } from '../../../state/requests/ordersApi';
 import { useWrite } from '../../../state/useWrite';
-import { useCouriers } from '../../../state/views';
+import { useCouriers } from '../../../state/views/store';
 import { useAttempts } from '../../useAttempt';
 
 /** @import { Failure } from '../../../../utils/failure.js' */

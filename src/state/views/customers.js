@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { customerRules } from '../../../utils/customers/listRules.js';
+import { listedCustomers } from '../cache/customerCache';
+import { useAppSelector } from '../hooks';
+import { failureIn } from '../requests/api';
+import { customersApi, useCustomerMatchesQuery, useCustomerQuery, useCustomersInfiniteQuery } from '../requests/customersApi';
+import { useList, waitingFor } from './list';
+
+const selectAllCustomers = customersApi.endpoints.customers.select({});
+
+/** The customers whose name or phone holds `search`; none while it is empty. @param {string} search */
+export function useCustomerMatches(search) {
+  const query = useCustomerMatchesQuery(search, { skip: search === '' });
+  return {
+    failure: failureIn(query),
+    searching: query.isFetching,
+    found: (search && query.data?.items) || [],
+  };
+}
+
+/** @param {import('../../../utils/customers/listRules.js').CustomerFilter} filter Keep it the same object while it means the same. */
+export function useCustomers(filter) {
+  const rules = useMemo(() => customerRules(filter), [filter]);
+  return useList(useCustomersInfiniteQuery(filter), selectAllCustomers, rules);
+}
+
+/** `record` is as much of the `customer` as a list holds, which is there sooner, and offline. @param {string | undefined} id */
+export function useCustomer(id) {
+  const query = useCustomerQuery(id ?? '', { skip: !id });
+  const customer = query.currentData;
+  const listed = useAppSelector((state) => (id && !customer ? listedCustomers(state).get(id) : undefined));
+  return { ...waitingFor(query), customer, record: customer ?? listed };
+}

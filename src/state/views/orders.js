@@ -1,0 +1,61 @@
+import { createSelector } from '@reduxjs/toolkit';
+import countBy from 'lodash/countBy';
+import uniqBy from 'lodash/uniqBy';
+import { useMemo } from 'react';
+import { MOST_PAGES } from '../cache/listCache';
+import { orderCache, orderRules } from '../cache/orderCache';
+import { itemsOf } from '../cache/pages';
+import { useAppSelector } from '../hooks';
+import { AS_KEPT } from '../requests/api';
+import { OPEN_ORDERS, ordersApi, useNewOrdersQuery, useOrderQuery, useOrdersInfiniteQuery } from '../requests/ordersApi';
+import { useList, waitingFor } from './list';
+
+/** @import { OrderStatus } from '../../../utils/types.js' */
+/** @import { RootState } from '../store' */
+
+const selectAllOrders = ordersApi.endpoints.orders.select({});
+const selectOpenOrders = ordersApi.endpoints.orders.select(OPEN_ORDERS);
+
+/** Every order that the device keeps: the newest, and all that are open. */
+const selectKeptOrders = createSelector(
+  [(/** @type {RootState} */ state) => selectAllOrders(state).data, (state) => selectOpenOrders(state).data],
+  (newest, open) => {
+    const items = uniqBy([...itemsOf(newest), ...itemsOf(open)], 'id');
+    return {
+      data: newest && { ...newest, pages: [{ items, nextCursor: newest.pages.at(-1)?.nextCursor ?? null }] },
+    };
+  },
+);
+
+/** @param {{ status?: OrderStatus, customerId?: string, q?: string }} filter @param {{ skip: boolean }} [options] */
+export function useOrders({ status, customerId, q }, options) {
+  const rules = useMemo(() => orderRules({ status, customerId, q }), [status, customerId, q]);
+  return useList(useOrdersInfiniteQuery({ status, customerId, q }, options), selectKeptOrders, rules);
+}
+
+export const useHasNoOrders = () =>
+  useAppSelector((state) => selectAllOrders(state).data?.pages[0].items.length === 0);
+
+const OPEN_RULES = orderRules(OPEN_ORDERS);
+
+/** The open orders, and how many there are in each stage. */
+export function useOpenOrders() {
+  const query = useOrdersInfiniteQuery(OPEN_ORDERS, AS_KEPT);
+  const list = useList(query, selectKeptOrders, OPEN_RULES);
+  const { items, complete } = list;
+  const counted = useMemo(() => countBy(items, 'status'), [items]);
+  const told = useNewOrdersQuery(undefined, { ...AS_KEPT, skip: complete }).data?.openCounts;
+  return {
+    ...list,
+    isCutShort: list.hasMore && (query.data?.pages.length ?? 0) >= MOST_PAGES,
+    counts: /** @type {Partial<Record<OrderStatus, number>> | undefined} */ (complete ? counted : told),
+  };
+}
+
+/** @param {string | undefined} id */
+export const useCachedOrder = (id) =>
+  useAppSelector((state) => (id ? orderCache.newest(state).get(id) : undefined));
+
+/** @param {string} id */
+export const useOrder = (id) => ({ ...waitingFor(useOrderQuery(id)), order: useCachedOrder(id) });
+

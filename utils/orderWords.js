@@ -1,0 +1,56 @@
+// What an order's states are called, in the app and in an export.
+
+const en = {
+  status: {
+    new: 'New',
+    accepted: 'Accepted',
+    preparing: 'Preparing',
+    ready: 'Ready',
+    out_for_delivery: 'Out for delivery',
+    delivered: 'Delivered',
+    rejected: 'Rejected',
+    cancelled: 'Cancelled',
+    broughtBack: 'Not delivered',
+  },
+    source: { online: 'Online order', manual: 'Entered at the store' },
+    fulfilment: { pickup: 'Pickup', delivery: 'Delivery' },
+    payment: { cash: 'Cash', card_on_delivery: 'Card' },
+};
+
+/** @type {typeof en} */
+const fr = {
+  status: {
+    new: 'Nouvelle',
+    accepted: 'Acceptée',
+    preparing: 'En préparation',
+    ready: 'Prête',
+    out_for_delivery: 'En livraison',
+    delivered: 'Livrée',
+    rejected: 'Refusée',
+    cancelled: 'Annulée',
+    broughtBack: 'Non livrée',
+  },
+    source: { online: 'Commande en ligne', manual: 'Saisie en boutique' },
+    fulfilment: { pickup: 'À emporter', delivery: 'Livraison' },
+    payment: { cash: 'Espèces', card_on_delivery: 'Carte' },
+};
+
+/** @type {typeof en} */
+const ar = {
+  status: {
+    new: 'جديد',
+    accepted: 'مقبول',
+    preparing: 'قيد التحضير',
+    ready: 'جاهز',
+    out_for_delivery: 'في الطريق',
+    delivered: 'تم التسليم',
+    rejected: 'مرفوض',
+    cancelled: 'ملغى',
+    broughtBack: 'لم يُسلَّم',
+  },
+    source: { online: 'طلب عبر الإنترنت', manual: 'مسجَّل في المتجر' },
+    fulfilment: { pickup: 'استلام', delivery: 'توصيل' },
+    payment: { cash: 'نقدًا', card_on_delivery: 'بالبطاقة' },
+};
+
+export const ORDER_WORDS = { en, fr, ar };
