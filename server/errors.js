@@ -48,7 +48,7 @@ export class Refusal extends Error {
 /** @param {FieldError[]} errors */
 export const invalid = (errors) => new Refusal('invalid', errors);
 
-/** An order's state forbids what was asked. @param {import('../utils/orderStatus.js').Standing} order */
+/** An order's state forbids what was asked. @param {import('../utils/orders/orderStatus.js').Standing} order */
 export const wrongState = ({ status, broughtBack }) =>
   new Refusal('invalid_transition', { status, ...(broughtBack && { broughtBack }) });
 

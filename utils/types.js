@@ -6,10 +6,10 @@
 /** @typedef {(typeof import('./choices.js').FULFILMENTS)[number]} Fulfilment */
 /** @typedef {(typeof import('./choices.js').PAYMENT_METHODS)[number]} PaymentMethod */
 /** @typedef {(typeof import('./choices.js').ADJUSTMENT_REASONS)[number]} AdjustmentReason */
-/** @typedef {(typeof import('./orderStatus.js').ORDER_STATUSES)[number]} OrderStatus */
-/** @typedef {(typeof import('./orderStatus.js').OPEN_STATUSES)[number]} OpenStatus */
+/** @typedef {(typeof import('./orders/orderStatus.js').ORDER_STATUSES)[number]} OrderStatus */
+/** @typedef {(typeof import('./orders/orderStatus.js').OPEN_STATUSES)[number]} OpenStatus */
 /** @typedef {'owner' | 'courier'} Role */
-/** @typedef {typeof import('./orderStatus.js').ORDER_ACTIONS} Actions */
+/** @typedef {typeof import('./orders/orderStatus.js').ORDER_ACTIONS} Actions */
 /** @typedef {keyof Actions} OrderAction */
 /**
  * @template {Role} Who

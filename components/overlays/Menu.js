@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Button, IconButton } from '../Button';
 import { Dialog } from './Dialog';
-import { MenuRow } from '../ListRow';
+import { MenuRow } from '../list/ListRow';
 import { Stack } from '../Stack';
 
-/** @typedef {import('../ListRow').MenuRowProps & { onPress: () => void }} MenuItem */
+/** @typedef {import('../list/ListRow').MenuRowProps & { onPress: () => void }} MenuItem */
 
 /**
  * A header's ⋯, which keeps rare and destructive actions away from the thumb.

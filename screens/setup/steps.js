@@ -2,7 +2,7 @@ import { Text } from '@kit/Text';
 import { WeekEditor } from '@shop/hours/WeekEditor';
 import { IdentityFields, PlaceFields } from '@shop/StoreForm';
 import { useWords } from '../../src/i18n/useWords';
-import { useMapSetting } from '../../src/state/useMapSetting';
+import { useMapSetting } from '../../src/state/views/useMapSetting';
 import { fieldErrorsOf } from '../../utils/failure.js';
 import { weekOf } from '../../utils/forms/setupForm.js';
 

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { slotError, slotOf } from '../../utils/hours/slots.js';
-import { ORDER_ACTIONS } from '../../utils/orderStatus.js';
+import { ORDER_ACTIONS } from '../../utils/orders/orderStatus.js';
 import { MINUTE_MS, addDays, dayOf, endOfDay, startOfDay } from '../../utils/time.js';
 import { placeOnlineOrder } from './channel.js';
 import {

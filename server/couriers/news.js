@@ -1,5 +1,5 @@
 // What a change to an order means for the couriers that it names, or named.
-import { isOpen } from '../../utils/orderStatus.js';
+import { isOpen } from '../../utils/orders/orderStatus.js';
 
 /** @import { Order } from '../../utils/types.js' */
 /** @import { ShopWriter } from '../db/shop.js' */

@@ -1,5 +1,5 @@
 // Who delivers for a store, and what. Each of these holds the roster's lock, so none of them overlap.
-import { IN_THE_SHOP } from '../../utils/orderStatus.js';
+import { IN_THE_SHOP } from '../../utils/orders/orderStatus.js';
 import { announceCourier, lockRole, readProfile } from '../accounts/profiles.js';
 import { CourierReader } from '../db/courier.js';
 import { ShopWriter } from '../db/shop.js';

@@ -1,7 +1,7 @@
 // Lists that are sorted and searched by name: products and customers.
 import { expressionBuilder, sql } from 'kysely';
-import { nameKeys } from '../../utils/nameKeys.js';
-import { searchPlan } from '../../utils/searchPlan.js';
+import { nameKeys } from '../../utils/search/nameKeys.js';
+import { searchPlan } from '../../utils/search/searchPlan.js';
 
 /** @import { Expression, SelectQueryBuilder, SqlBool } from 'kysely' */
 
@@ -18,14 +18,14 @@ export function nameColumns(name) {
 /** Unlike LIKE, this has no wildcards to escape. @param {string} column @param {string} text */
 export const holds = (column, text) => eb(eb.fn('strpos', [sql.ref(column), eb.val(text)]), '>', eb.lit(0));
 
-/** @param {import('../../utils/searchPlan.js').NameTest} test */
+/** @param {import('../../utils/search/searchPlan.js').NameTest} test */
 const passes = (test) =>
   eb.and(test.map((needles) => eb.or(needles.map(({ key, text }) => holds(`name_${key}`, text)))));
 
 /** What a search finds, in no order. @param {string} q */
 export const isFoundBy = (q) => passes(searchPlan(q).match);
 
-/** @param {import('../../utils/searchPlan.js').NameTest[]} ranks */
+/** @param {import('../../utils/search/searchPlan.js').NameTest[]} ranks */
 function rankOf(ranks) {
   const cases = ranks.map((test, rank) => sql`when ${passes(test)} then ${sql.lit(rank)}`);
   return sql`case ${sql.join(cases, sql` `)} else ${sql.lit(ranks.length)} end`;

@@ -1,6 +1,6 @@
 // The conditions of the partial indexes on orders. Their values are written into the SQL, or no index would be used.
 import { sql } from 'kysely';
-import { OPEN_STATUSES } from '../../utils/orderStatus.js';
+import { OPEN_STATUSES } from '../../utils/orders/orderStatus.js';
 
 /** @typedef {import('kysely').RawBuilder<import('kysely').SqlBool>} Condition */
 

@@ -1,6 +1,6 @@
 // What a courier reads. Each reply is built from the columns named here, and never from an order.
 import { expressionBuilder, sql } from 'kysely';
-import { isOpen } from '../../utils/orderStatus.js';
+import { isOpen } from '../../utils/orders/orderStatus.js';
 import { jsonObject } from '../db/json.js';
 import { IS_OPEN } from '../db/orderStates.js';
 import { keyCursor, readKeyCursor, readNumberCursor, readPage } from '../http/paging.js';

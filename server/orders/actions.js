@@ -1,13 +1,13 @@
 // The steps of an order, for its owner and for its courier.
 import { doorstepSchema } from '../../utils/couriers/schemas.js';
-import { ORDER_ACTIONS, canTakeAction } from '../../utils/orderStatus.js';
+import { ORDER_ACTIONS, canTakeAction } from '../../utils/orders/orderStatus.js';
 import { rejectionSchema } from '../../utils/schemas.js';
 import { wrongState } from '../errors.js';
 import { validBody } from '../http/input.js';
 import { readShelf, returnStock, takeStock } from '../stock/shelf.js';
 import { changeOrder } from './changeOrder.js';
 
-/** @import { ActionRule } from '../../utils/orderStatus.js' */
+/** @import { ActionRule } from '../../utils/orders/orderStatus.js' */
 /** @import { Order, OrderAction, PaymentMethod, Role } from '../../utils/types.js' */
 
 /** @typedef {{ reason?: string, paymentMethod?: PaymentMethod | null }} ActionInput */

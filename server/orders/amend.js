@@ -1,5 +1,5 @@
 // Changes to an open order, other than its status and its slot.
-import { canBeGivenPlace, isOpen } from '../../utils/orderStatus.js';
+import { canBeGivenPlace, isOpen } from '../../utils/orders/orderStatus.js';
 import { pinIn } from '../../utils/pairs.js';
 import { quoteDelivery } from '../../utils/quote.js';
 import { correctLastPlace } from '../customers/lastPlace.js';

@@ -1,4 +1,4 @@
-import { isOpen } from '../../utils/orderStatus.js';
+import { isOpen } from '../../utils/orders/orderStatus.js';
 import { addToCashHeld } from '../couriers/cash.js';
 import { courierOf, tellCouriers } from '../couriers/news.js';
 import { countPurchase } from '../customers/purchases.js';

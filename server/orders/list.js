@@ -1,5 +1,5 @@
 // A store's list of orders: its filters, its search and its counts.
-import { OPEN_STATUSES, isOpenStatus } from '../../utils/orderStatus.js';
+import { OPEN_STATUSES, isOpenStatus } from '../../utils/orders/orderStatus.js';
 import { IS_OPEN, isListedAs } from '../db/orderStates.js';
 import { ShopReader } from '../db/shop.js';
 import { readNumberCursor, readPage } from '../http/paging.js';

@@ -1,6 +1,6 @@
 import { choice, id, optionalText } from '../../utils/fields.js';
 import { LIMITS } from '../../utils/limits.js';
-import { ORDER_STATUSES } from '../../utils/orderStatus.js';
+import { ORDER_STATUSES } from '../../utils/orders/orderStatus.js';
 import { orderChangeSchema, orderSchema, slotSchema } from '../../utils/schemas.js';
 import { writeShopOnce } from '../http/idempotency.js';
 import { pathId, valid, validBody } from '../http/input.js';

@@ -1,6 +1,6 @@
 // Finding orders by their number, or by their customer's name or phone.
 import { expressionBuilder, sql } from 'kysely';
-import { readOrderSearch } from '../../utils/orderSearch.js';
+import { readOrderSearch } from '../../utils/orders/orderSearch.js';
 import { parsePhone } from '../../utils/phone.js';
 import { holds, isFoundBy } from '../db/names.js';
 

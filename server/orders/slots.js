@@ -1,5 +1,5 @@
 import { slotError } from '../../utils/hours/slots.js';
-import { isOpen } from '../../utils/orderStatus.js';
+import { isOpen } from '../../utils/orders/orderStatus.js';
 import { invalid, wrongState } from '../errors.js';
 import { readStore } from '../stores/stores.js';
 import { changeOrder } from './changeOrder.js';

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { randomUUID } from 'node:crypto';
-import { nameKeys } from '../../utils/nameKeys.js';
-import { categoryKey } from '../../utils/spelling.js';
+import { nameKeys } from '../../utils/search/nameKeys.js';
+import { categoryKey } from '../../utils/search/spelling.js';
 
 /** @import { ShopReader, ShopWriter } from '../db/shop.js' */
 

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Loading } from '@kit/EmptyState';
 import { Scroll } from '@kit/frame/keyboard';
-import { ListCell } from '@kit/ListCell';
+import { ListCell } from '@kit/list/ListCell';
 import { Text } from '@kit/Text';
 import { height, space, themed } from '@kit/theme';
 import { useWords } from '../i18n/useWords';

@@ -37,7 +37,7 @@ export function IdentityFields({ form }) {
   );
 }
 
-/** @param {{ form: StoreForm, setting: import('../state/useMapSetting').MapSetting }} props */
+/** @param {{ form: StoreForm, setting: import('../state/views/useMapSetting').MapSetting }} props */
 export function PlaceFields({ form, setting }) {
   const { t, format } = useWords();
   const { postalCode, lat } = form.values;

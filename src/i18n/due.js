@@ -1,4 +1,4 @@
-import { isOpen } from '../../utils/orderStatus.js';
+import { isOpen } from '../../utils/orders/orderStatus.js';
 import { MINUTE_MS, dayOf } from '../../utils/time.js';
 import { slotText, timesText } from './slots';
 

@@ -1,7 +1,7 @@
 import throttle from 'lodash/throttle';
 import { useEffect, useState } from 'react';
 import { HeaderSlotsProvider } from '@kit/frame/Header';
-import { isOpen } from '../../utils/orderStatus.js';
+import { isOpen } from '../../utils/orders/orderStatus.js';
 import { useWords } from '../i18n/useWords';
 import { chime } from '../platform/chime';
 import {

@@ -1,6 +1,6 @@
 import { getPathFromState } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues';
-import { interruptedDraft } from '../platform/pickPhotos';
+import { interruptedDraft } from '../platform/photos/pickPhotos';
 import { takeLaunchPush, watchPushTaps } from '../platform/push';
 import { SCREENS, TABS } from '../screens/routes';
 

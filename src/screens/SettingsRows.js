@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { Button } from '@kit/Button';
 import { Divider } from '@kit/Card';
-import { MenuRow } from '@kit/ListRow';
+import { MenuRow } from '@kit/list/ListRow';
 import { useConfirm } from '@kit/overlays/Confirm';
 import { Dialog } from '@kit/overlays/Dialog';
 import { LanguageChoice } from '@shop/LanguageChoice';

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { isOpen } from '../../utils/orderStatus.js';
+import { isOpen } from '../../utils/orders/orderStatus.js';
 import { ordersChanged } from './news';
 import { ordersApi } from './requests/ordersApi';
 import { signedOut } from './session';

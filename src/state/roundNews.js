@@ -1,6 +1,6 @@
 // Tells a courier what has changed in their round, whether it came live or while the link was down.
 import debounce from 'lodash/debounce';
-import { isOpen } from '../../utils/orderStatus.js';
+import { isOpen } from '../../utils/orders/orderStatus.js';
 import { deliveryCache } from './cache/deliveryCache';
 import { changes, listen } from './listen';
 import { PAST, ROUND, deliveriesApi } from './requests/deliveriesApi';

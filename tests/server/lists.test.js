@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listOrder, nameMatcher } from '../../utils/search.js';
+import { listOrder, nameMatcher } from '../../utils/search/search.js';
 import { startBackend } from '../support/backend.js';
 import { assertInvalid, line } from '../support/client.js';
 import { anyName, anyQuery } from '../support/names.js';

@@ -7,7 +7,7 @@ import {
   canTakeAction,
   isOpen,
   listedStatus,
-} from '../../utils/orderStatus.js';
+} from '../../utils/orders/orderStatus.js';
 
 const DELIVERY = { fulfilment: 'delivery', courierId: null, broughtBack: false };
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { OPEN_STATUSES, ORDER_STATUSES, isOpen } from '../../utils/orderStatus.js';
-import { canTakeStep, nextStep, queueOf } from '../../utils/queue.js';
+import { OPEN_STATUSES, ORDER_STATUSES, isOpen } from '../../utils/orders/orderStatus.js';
+import { canTakeStep, nextStep, queueOf } from '../../utils/orders/queue.js';
 import { forAll } from './property.js';
 
 const order = (number, status, createdAt, slotStart = null) => ({ number, status, createdAt, slotStart });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { categoryKey, listOrder, nameMatcher } from '../../utils/search.js';
-import { fold } from '../../utils/spelling.js';
+import { categoryKey, listOrder, nameMatcher } from '../../utils/search/search.js';
+import { fold } from '../../utils/search/spelling.js';
 import { anyName } from '../support/names.js';
 import { forAll } from './property.js';
 

@@ -1,6 +1,6 @@
 // Searching and sorting customers on the device, with the same results as the server's list.
 import { phoneSearchDigits } from '../phone.js';
-import { listOrder, nameMatcher } from '../search.js';
+import { listOrder, nameMatcher } from '../search/search.js';
 import { compareKeys } from '../text.js';
 
 /** @import { CustomerRecord } from '../types.js' */

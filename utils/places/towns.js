@@ -1,5 +1,5 @@
 // The towns that ship with the app: they name the map when it has no tiles, and answer searches without GeoNames.
-import { fold } from '../spelling.js';
+import { fold } from '../search/spelling.js';
 import { singleSpaced } from '../text.js';
 import { TOWN_TABLE } from './townTable.js';
 import { postalDigits } from './typedPlace.js';

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
-import { categoryKey } from '../../../utils/spelling.js';
+import { categoryKey } from '../../../utils/search/spelling.js';
 import { nameColumns } from '../names.js';
 import { backfill, runAll } from './steps.js';
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@kit/Badge';
 import { IconButton } from '@kit/Button';
 import { Emblem } from '@kit/Emblem';
-import { ListRow } from '@kit/ListRow';
+import { ListRow } from '@kit/list/ListRow';
 import { Notice } from '@kit/Notice';
 import { Row, Stack } from '@kit/Stack';
 import { Tap } from '@kit/Tap';

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
  * An area's circle or polygon, drawn on the map or typed.
  * @param {object} props
  * @param {import('./useAreaForm').AreaForm} props.form
- * @param {import('../../state/useMapSetting').MapSetting} props.setting
+ * @param {import('../../state/views/useMapSetting').MapSetting} props.setting
  * @param {Area[]} props.others
  */
 export function OutlineField({ form, setting, others }) {

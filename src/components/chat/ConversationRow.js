@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { ListRow } from '@kit/ListRow';
+import { ListRow } from '@kit/list/ListRow';
 import { Row, Stack } from '@kit/Stack';
 import { StarShape } from '@kit/Star';
 import { Text } from '@kit/Text';

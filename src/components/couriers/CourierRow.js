@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Button, IconButton } from '@kit/Button';
 import { Toggle } from '@kit/fields/Toggle';
 import { FormStateProvider, useLocked } from '@kit/FormState';
-import { ListRow } from '@kit/ListRow';
+import { ListRow } from '@kit/list/ListRow';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { height, radius, space, themed } from '@kit/theme';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { Row } from '@kit/Stack';
-import { RowAction } from '@kit/SteadyRows';
+import { RowAction } from '@kit/list/SteadyRows';
 import { Tap } from '@kit/Tap';
 import { Text } from '@kit/Text';
 import { height, space, themed } from '@kit/theme';
-import { isOpen, listedStatus } from '../../../utils/orderStatus.js';
+import { isOpen, listedStatus } from '../../../utils/orders/orderStatus.js';
 import { formatTime } from '../../../utils/time.js';
 import { slotText } from '../../i18n/slots';
 import { useWords } from '../../i18n/useWords';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListRow } from '@kit/ListRow';
+import { ListRow } from '@kit/list/ListRow';
 import { Row } from '@kit/Stack';
-import { RowAction } from '@kit/SteadyRows';
+import { RowAction } from '@kit/list/SteadyRows';
 import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';
 import { shortDayText } from './habitText';

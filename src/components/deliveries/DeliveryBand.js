@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Row } from '@kit/Stack';
 import { Text } from '@kit/Text';
-import { listedStatus } from '../../../utils/orderStatus.js';
+import { listedStatus } from '../../../utils/orders/orderStatus.js';
 import { statusText } from '../../i18n/status';
 import { useWords } from '../../i18n/useWords';
 import { StageBand } from '../orders/StageBand';

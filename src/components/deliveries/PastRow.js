@@ -1,8 +1,8 @@
 import { Badge } from '@kit/Badge';
-import { ListRow } from '@kit/ListRow';
+import { ListRow } from '@kit/list/ListRow';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
-import { listedStatus } from '../../../utils/orderStatus.js';
+import { listedStatus } from '../../../utils/orders/orderStatus.js';
 import { statusText } from '../../i18n/status';
 import { useWords } from '../../i18n/useWords';
 import { serverNow } from '../../platform/clock';

@@ -1,5 +1,5 @@
 import { Button } from '@kit/Button';
-import { canTakeAction } from '../../../utils/orderStatus.js';
+import { canTakeAction } from '../../../utils/orders/orderStatus.js';
 import { useWords } from '../../i18n/useWords';
 
 /** @import { ActionOf, Delivery } from '../../../utils/types.js' */

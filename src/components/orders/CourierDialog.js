@@ -1,6 +1,6 @@
 import { Button, IconButton } from '@kit/Button';
 import { Divider } from '@kit/Card';
-import { MenuRow } from '@kit/ListRow';
+import { MenuRow } from '@kit/list/ListRow';
 import { Dialog } from '@kit/overlays/Dialog';
 import { Row, Stack } from '@kit/Stack';
 import { useWords } from '../../i18n/useWords';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider } from '@kit/Card';
-import { MenuRow } from '@kit/ListRow';
+import { MenuRow } from '@kit/list/ListRow';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { space } from '@kit/theme';

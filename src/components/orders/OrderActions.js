@@ -3,7 +3,7 @@ import { Row } from '@kit/Stack';
 import { useWords } from '../../i18n/useWords';
 import { STEP_ICONS, stepText } from './stepText';
 
-/** @import { Step } from '../../../utils/queue.js' */
+/** @import { Step } from '../../../utils/orders/queue.js' */
 
 /** A step that takes the order no further does not call for the thumb. @param {import('../../../utils/types.js').Order} order @param {Step} step */
 function kindOf({ courierId }, step) {

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Icon } from '@kit/Icon';
-import { ListRow } from '@kit/ListRow';
+import { ListRow } from '@kit/list/ListRow';
 import { Row, Stack } from '@kit/Stack';
 import { Tap } from '@kit/Tap';
 import { Text } from '@kit/Text';
 import { space } from '@kit/theme';
-import { isOpen, listedStatus } from '../../../utils/orderStatus.js';
+import { isOpen, listedStatus } from '../../../utils/orders/orderStatus.js';
 import { isolate } from '../../i18n';
 import { statusText } from '../../i18n/status';
 import { useWords } from '../../i18n/useWords';

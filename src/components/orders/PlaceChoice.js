@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@kit/Button';
 import { Chip, Chips } from '@kit/fields/Chips';
-import { MenuRow } from '@kit/ListRow';
+import { MenuRow } from '@kit/list/ListRow';
 import { Text } from '@kit/Text';
 import { space } from '@kit/theme';
 import { areaAt } from '../../../utils/places/areas.js';

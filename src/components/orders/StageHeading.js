@@ -4,7 +4,7 @@ import { useWords } from '../../i18n/useWords';
 import { StageBand } from './StageBand';
 import { STATUS_TONES } from './StatusBadge';
 
-/** @param {{ stage: import('../../../utils/queue.js').Stage, count: number }} props */
+/** @param {{ stage: import('../../../utils/orders/queue.js').Stage, count: number }} props */
 function Heading({ stage, count }) {
   const { t } = useWords();
   const tone = stage === 'later' ? 'neutral' : STATUS_TONES[stage];

@@ -1,5 +1,5 @@
 import { Badge } from '@kit/Badge';
-import { listedStatus } from '../../../utils/orderStatus.js';
+import { listedStatus } from '../../../utils/orders/orderStatus.js';
 import { statusText } from '../../i18n/status';
 import { useWords } from '../../i18n/useWords';
 
@@ -17,7 +17,7 @@ export const STATUS_TONES = {
   cancelled: 'neutral',
 };
 
-/** @param {{ order: import('../../../utils/orderStatus.js').Standing }} props */
+/** @param {{ order: import('../../../utils/orders/orderStatus.js').Standing }} props */
 export function StatusBadge({ order }) {
   return <Badge tone={STATUS_TONES[listedStatus(order)]} label={statusText(useWords(), order)} />;
 }

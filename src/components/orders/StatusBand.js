@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { column, radius, useColors } from '@kit/theme';
-import { OPEN_STATUSES, listedStatus } from '../../../utils/orderStatus.js';
+import { OPEN_STATUSES, listedStatus } from '../../../utils/orders/orderStatus.js';
 import { statusText } from '../../i18n/status';
 import { useWords } from '../../i18n/useWords';
 import { serverNow } from '../../platform/clock';

@@ -1,6 +1,6 @@
 import sum from 'lodash/sum';
 import { Chip, Chips } from '@kit/fields/Chips';
-import { ORDER_STATUSES, isOpenStatus } from '../../../utils/orderStatus.js';
+import { ORDER_STATUSES, isOpenStatus } from '../../../utils/orders/orderStatus.js';
 import { useWords } from '../../i18n/useWords';
 
 /** @import { OrderStatus } from '../../../utils/types.js' */

@@ -1,4 +1,4 @@
-/** @import { Step } from '../../../utils/queue.js' */
+/** @import { Step } from '../../../utils/orders/queue.js' */
 /** @import { Order } from '../../../utils/types.js' */
 
 export const STEP_ICONS = /** @type {const} */ ({

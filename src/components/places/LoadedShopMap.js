@@ -33,7 +33,7 @@ const figureOf = ({ centerLat, centerLng, radiusKm, points }) =>
 
 /**
  * @typedef {object} ShopMapOptions
- * @property {import('../../state/useMapSetting').MapSetting} setting
+ * @property {import('../../state/views/useMapSetting').MapSetting} setting
  * @property {string} label
  * @property {Area[]} [areas] Faint behind a drawing, and where they are inactive.
  * @property {Drawing} [drawing]

@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
 /**
  * A whole screen for placing a pin: by a tap or a drag, or from a town, coordinates or a pasted link.
  * @param {object} props
- * @param {import('../../state/useMapSetting').MapSetting} props.setting
+ * @param {import('../../state/views/useMapSetting').MapSetting} props.setting
  * @param {Pin | null} props.pin
  * @param {Area[]} [props.areas]
  * @param {Pin | null} [props.around] Where it opens while there is no pin. Otherwise that is the store.

@@ -18,7 +18,7 @@ const keyOf = (pin) => pin && `${pin.lat} ${pin.lng}`;
 /**
  * A form's field for the store's pin: tapped, dragged or typed.
  * @param {object} props
- * @param {import('../../state/useMapSetting').MapSetting} props.setting
+ * @param {import('../../state/views/useMapSetting').MapSetting} props.setting
  * @param {Pin | null} props.value
  * @param {(pin: Pin | null) => void} props.onChange
  * @param {string} [props.error]

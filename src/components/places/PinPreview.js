@@ -7,7 +7,7 @@ const styles = StyleSheet.create({ filling: { flex: 1 } });
 /**
  * A small still map of a pin and the store. It fills its box, and taps go through to whatever holds it.
  * @param {object} props
- * @param {import('../../state/useMapSetting').MapSetting} props.setting
+ * @param {import('../../state/views/useMapSetting').MapSetting} props.setting
  * @param {import('../../../utils/types.js').Pin} props.pin
  * @param {import('react-native').ViewProps['style']} [props.style] In place of filling its box.
  */

@@ -1,7 +1,7 @@
 // One field for a town, a postal code, coordinates or a pasted link.
 import { useState } from 'react';
 import { IconButton } from '@kit/Button';
-import { MenuRow } from '@kit/ListRow';
+import { MenuRow } from '@kit/list/ListRow';
 import { Stack } from '@kit/Stack';
 import { TextField } from '@kit/fields/TextField';
 import { LIMITS } from '../../../utils/limits.js';
@@ -15,7 +15,7 @@ import { regionName, townName } from './townName';
 import { useTowns } from './useTowns';
 
 /** @import { Pin } from '../../../utils/types.js' */
-/** @import { MapSetting } from '../../state/useMapSetting' */
+/** @import { MapSetting } from '../../state/views/useMapSetting' */
 
 const MOST_SHOWN = 4;
 

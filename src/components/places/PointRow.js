@@ -12,7 +12,7 @@ import { PlaceSearch, usePlaceSearch } from './PlaceSearch';
 
 /**
  * @typedef {object} PointRowProps
- * @property {import('../../state/useMapSetting').MapSetting} setting
+ * @property {import('../../state/views/useMapSetting').MapSetting} setting
  * @property {string} name
  * @property {Pin | null} point
  * @property {string} hint What to do while there is no point.

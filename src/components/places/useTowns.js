@@ -5,7 +5,7 @@ const PAUSE_MS = 350;
 
 /**
  * The towns for a name or a postal code. Until it is `settled`, they are those of the query before.
- * @param {import('../../state/useMapSetting').MapSetting['findTowns']} findTowns
+ * @param {import('../../state/views/useMapSetting').MapSetting['findTowns']} findTowns
  * @param {string} query Empty for none.
  */
 export function useTowns(findTowns, query) {

@@ -1,4 +1,4 @@
-import { ListRow } from '@kit/ListRow';
+import { ListRow } from '@kit/list/ListRow';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { StarShape } from '@kit/Star';
 import { Text } from '@kit/Text';
 import { HUES, radius, useColors, useDark } from '@kit/theme';
-import { categoryKey } from '../../../utils/spelling.js';
+import { categoryKey } from '../../../utils/search/spelling.js';
 import { Photo } from './Photo';
 
 /** @typedef {Pick<import('../../../utils/types.js').Product, 'name'> & Partial<Pick<import('../../../utils/types.js').Product, 'category' | 'images'>>} Pictured */

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { ListRow } from '@kit/ListRow';
+import { ListRow } from '@kit/list/ListRow';
 import { ProductSummary } from './ProductSummary';
 
 /** @param {{ product: import('../../../utils/types.js').Product, current: boolean, onOpen: (id: string) => void }} props */

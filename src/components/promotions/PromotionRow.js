@@ -1,6 +1,6 @@
 import { Badge } from '@kit/Badge';
 import { Icon } from '@kit/Icon';
-import { ListRow } from '@kit/ListRow';
+import { ListRow } from '@kit/list/ListRow';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
 import { useWords } from '../../i18n/useWords';

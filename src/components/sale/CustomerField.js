@@ -4,7 +4,7 @@ import { Button, IconButton } from '@kit/Button';
 import { Card, Divider } from '@kit/Card';
 import { Field } from '@kit/fields/Field';
 import { Icon } from '@kit/Icon';
-import { ListRow, MenuRow } from '@kit/ListRow';
+import { ListRow, MenuRow } from '@kit/list/ListRow';
 import { Notice } from '@kit/Notice';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Divider } from '@kit/Card';
 import { FieldError } from '@kit/fields/Field';
-import { MenuRow } from '@kit/ListRow';
+import { MenuRow } from '@kit/list/ListRow';
 import { Notice } from '@kit/Notice';
 import { Stack } from '@kit/Stack';
 import { TextField } from '@kit/fields/TextField';

@@ -1,4 +1,4 @@
-import { ORDER_WORDS } from '../../../utils/orderWords.js';
+import { ORDER_WORDS } from '../../../utils/orders/orderWords.js';
 
 export const en = {
   orders: {

@@ -6,7 +6,7 @@ import { MenuGroup } from '@shop/more/MenuGroup';
 import { MenuTile } from '@shop/more/MenuTile';
 import { Pending } from '@shop/Pending';
 import { useWords } from '../../i18n/useWords';
-import { useCourierStores } from '../../state/round';
+import { useCourierStores } from '../../state/views/round';
 import { BackHeader } from '../headers';
 import { AccountGroup, LanguageRow } from '../SettingsRows';
 

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Divider } from '@kit/Card';
 import { Page } from '@kit/frame/Page';
-import { MenuRow } from '@kit/ListRow';
+import { MenuRow } from '@kit/list/ListRow';
 import { Notice } from '@kit/Notice';
 import { Row, Stack } from '@kit/Stack';
 import { Text } from '@kit/Text';
@@ -12,13 +12,13 @@ import { CallButton, DirectionsButton } from '@shop/deliveries/ReachButtons';
 import { OrderCustomer } from '@shop/orders/OrderCustomer';
 import { PinPreview } from '@shop/places/PinPreview';
 import { useServerClock } from '@shop/useServerClock';
-import { isOpen } from '../../../utils/orderStatus.js';
+import { isOpen } from '../../../utils/orders/orderStatus.js';
 import { pinIn } from '../../../utils/pairs.js';
 import { distanceKm } from '../../../utils/places/geometry.js';
 import { slotText } from '../../i18n/slots';
 import { useWords } from '../../i18n/useWords';
 import { serverNow } from '../../platform/clock';
-import { useMapSetting } from '../../state/useMapSetting';
+import { useMapSetting } from '../../state/views/useMapSetting';
 
 /** @import { Delivery, Pin, StoreCard } from '../../../utils/types.js' */
 

@@ -3,7 +3,7 @@ import { PastRow } from '@shop/deliveries/PastRow';
 import { PagedList } from '@shop/PagedList';
 import { useWords } from '../../i18n/useWords';
 import { PAST } from '../../state/requests/deliveriesApi';
-import { useDeliveries } from '../../state/round';
+import { useDeliveries } from '../../state/views/round';
 import { BackHeader } from '../headers';
 
 /** @param {import('./routes').CourierProps<'PastDeliveries'>} props */

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Stack } from '@kit/Stack';
 import { Star } from '@kit/Star';
-import { RowAction } from '@kit/SteadyRows';
+import { RowAction } from '@kit/list/SteadyRows';
 import { Tap } from '@kit/Tap';
 import { height, space } from '@kit/theme';
 import { DeliveryBand } from '@shop/deliveries/DeliveryBand';
@@ -11,10 +11,10 @@ import { CallButton, DirectionsButton } from '@shop/deliveries/ReachButtons';
 import { StepButton } from '@shop/deliveries/StepButton';
 import { TearLine, Ticket } from '@shop/deliveries/Ticket';
 import { FailureNotice } from '@shop/forms/FailureNotice';
-import { isOpen } from '../../../utils/orderStatus.js';
+import { isOpen } from '../../../utils/orders/orderStatus.js';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
-import { useKnownDelivery } from '../../state/round';
+import { useKnownDelivery } from '../../state/views/round';
 import { failureToTell } from './useSteps';
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { IconButton } from '@kit/Button';
 import { Header } from '@kit/frame/Header';
 import { Body, Screen } from '@kit/frame/Screen';
-import { SteadyRows, useSteadyRows } from '@kit/SteadyRows';
+import { SteadyRows, useSteadyRows } from '@kit/list/SteadyRows';
 import { Text } from '@kit/Text';
 import { themed } from '@kit/theme';
 import { RoundStrip } from '@shop/deliveries/RoundStrip';
@@ -14,7 +14,7 @@ import { dayOf } from '../../../utils/time.js';
 import { useWords } from '../../i18n/useWords';
 import { useProfile } from '../../state/hooks';
 import { ROUND } from '../../state/requests/deliveriesApi';
-import { useCourierStores, useDeliveries } from '../../state/round';
+import { useCourierStores, useDeliveries } from '../../state/views/round';
 import { RoundCard } from './RoundCard';
 import { useSteps } from './useSteps';
 

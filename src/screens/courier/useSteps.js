@@ -2,11 +2,11 @@ import { useCallback, useEffect, useState } from 'react';
 import { useToast } from '@kit/overlays/Toast';
 import { PaidDialog } from '@shop/orders/PaidDialog';
 import { ReasonDialog } from '@shop/orders/ReasonDialog';
-import { canTakeAction } from '../../../utils/orderStatus.js';
+import { canTakeAction } from '../../../utils/orders/orderStatus.js';
 import { useWords } from '../../i18n/useWords';
 import { useAppDispatch, useOnline } from '../../state/hooks';
 import { deliveriesApi } from '../../state/requests/deliveriesApi';
-import { useKnownDelivery } from '../../state/round';
+import { useKnownDelivery } from '../../state/views/round';
 import { useWrite } from '../../state/useWrite';
 import { useAttempts } from '../useAttempt';
 
@@ -83,7 +83,7 @@ function StepDialog({ id, step, send, onClose }) {
 
 /**
  * A courier's steps, for one delivery or a list of them. Draw `dialog`, which holds the question of a step that asks.
- * @param {ReturnType<typeof import('@kit/SteadyRows').useSteadyRows>['keep']} [keep] Holds a list still meanwhile.
+ * @param {ReturnType<typeof import('@kit/list/SteadyRows').useSteadyRows>['keep']} [keep] Holds a list still meanwhile.
  */
 export function useSteps(keep) {
   const { t, format } = useWords();

@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { SteadyRows, useSteadyRows } from '@kit/SteadyRows';
+import { SteadyRows, useSteadyRows } from '@kit/list/SteadyRows';
 import { CustomerFilters } from '@shop/customers/CustomerFilters';
 import { CustomerRow } from '@shop/customers/CustomerRow';
 import { PagedList } from '@shop/PagedList';

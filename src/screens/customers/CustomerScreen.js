@@ -5,7 +5,7 @@ import { Divider } from '@kit/Card';
 import { Body, Screen } from '@kit/frame/Screen';
 import { Notice } from '@kit/Notice';
 import { Stack } from '@kit/Stack';
-import { SteadyRows, useSteadyRows } from '@kit/SteadyRows';
+import { SteadyRows, useSteadyRows } from '@kit/list/SteadyRows';
 import { Text } from '@kit/Text';
 import { space } from '@kit/theme';
 import { CustomerContact } from '@shop/customers/CustomerContact';

@@ -15,7 +15,7 @@ import {
   useCreateAreaMutation,
   useDeleteAreaMutation,
 } from '../../state/requests/termsApi';
-import { useMapSetting } from '../../state/useMapSetting';
+import { useMapSetting } from '../../state/views/useMapSetting';
 import { useAreas, usePromotions, useStore } from '../../state/views/store';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';

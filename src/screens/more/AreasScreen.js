@@ -15,7 +15,7 @@ import { hiddenBy } from '../../../utils/places/overlaps.js';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
 import { useOrderAreasMutation } from '../../state/requests/termsApi';
-import { useMapSetting } from '../../state/useMapSetting';
+import { useMapSetting } from '../../state/views/useMapSetting';
 import { useWrite } from '../../state/useWrite';
 import { useAreas } from '../../state/views/store';
 import { AddButton, BackHeader } from '../headers';

@@ -5,7 +5,7 @@ import { IdentityFields, PlaceFields } from '@shop/StoreForm';
 import { STORE_LINKS, readStore, storeValues } from '../../../utils/forms/storeForm.js';
 import { formatPin } from '../../../utils/places/typedPlace.js';
 import { useWords } from '../../i18n/useWords';
-import { useMapSetting } from '../../state/useMapSetting';
+import { useMapSetting } from '../../state/views/useMapSetting';
 import { useStore } from '../../state/views/store';
 import { BackHeader } from '../headers';
 import { SaveFooter } from '../SaveFooter';

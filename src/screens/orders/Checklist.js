@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation, useNavigationState } from '@react-navigati
 import { useEffect, useState } from 'react';
 import { useWide } from '@kit/frame/wide';
 import { SetupSteps } from '@shop/more/SetupSteps';
-import { useChecklist } from '../../state/useChecklist';
+import { useChecklist } from '../../state/views/useChecklist';
 
 /** Nobody has aimed at a row this soon after it was drawn. */
 const UNAIMED_MS = 300;

@@ -14,7 +14,7 @@ import { DestinationCard } from '@shop/sale/DestinationCard';
 import { PaymentAndNote } from '@shop/sale/PaymentAndNote';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
-import { useMapSetting } from '../../state/useMapSetting';
+import { useMapSetting } from '../../state/views/useMapSetting';
 import { SaleCatalogue } from './SaleCatalogue';
 import { SaleCustomer, SaleLines } from './SaleParts';
 import { SaleScreen } from './SaleScreen';

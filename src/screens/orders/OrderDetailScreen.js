@@ -3,8 +3,8 @@ import { OrderActions } from '@shop/orders/OrderActions';
 import { OrderFailure } from '@shop/orders/OrderFailure';
 import { StatusBand } from '@shop/orders/StatusBand';
 import { STEP_ICONS, stepText } from '@shop/orders/stepText';
-import { canBeGivenPlace } from '../../../utils/orderStatus.js';
-import { canTakeStep, nextStep } from '../../../utils/queue.js';
+import { canBeGivenPlace } from '../../../utils/orders/orderStatus.js';
+import { canTakeStep, nextStep } from '../../../utils/orders/queue.js';
 import { useWords } from '../../i18n/useWords';
 import { useOnline } from '../../state/hooks';
 import { useOrder } from '../../state/views/orders';
@@ -15,7 +15,7 @@ import { StepDialog } from './steps/StepDialog';
 import { standingFailure, useOrderSteps } from './steps/useOrderSteps';
 import { useShortages } from './useShortages';
 
-/** @import { Step } from '../../../utils/queue.js' */
+/** @import { Step } from '../../../utils/orders/queue.js' */
 
 /** These stay under ⋯, unless one is the next step. */
 const RARE_STEPS = /** @type {const} */ (['hand-over', 'deliver', 'change-payment', 'bring-back', 'cancel']);

@@ -8,7 +8,7 @@ import { OrderLine } from '@shop/slots/OrderLine';
 import { SlotPicker } from '@shop/slots/SlotPicker';
 import { SlotVerdict } from '@shop/slots/SlotVerdict';
 import { useSlotForm } from '@shop/slots/useSlotForm';
-import { isOpen } from '../../../utils/orderStatus.js';
+import { isOpen } from '../../../utils/orders/orderStatus.js';
 import { slotIn } from '../../../utils/pairs.js';
 import { slotText } from '../../i18n/slots';
 import { useWords } from '../../i18n/useWords';

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { withNews, withQuantity, withStep } from '../../../utils/forms/basket.js';
-import { useProductNews } from '../../state/useProductNews';
+import { useProductNews } from '../../state/views/useProductNews';
 
 /** @import { Product } from '../../../utils/types.js' */
 

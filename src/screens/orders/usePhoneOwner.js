@@ -1,5 +1,5 @@
 import { parsePhone } from '../../../utils/phone.js';
-import { fold } from '../../../utils/spelling.js';
+import { fold } from '../../../utils/search/spelling.js';
 import { failureIn } from '../../state/requests/api';
 import { useAppDispatch } from '../../state/hooks';
 import { customersApi, useCustomerMatchesQuery } from '../../state/requests/customersApi';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useProductNews } from '../../state/useProductNews';
+import { useProductNews } from '../../state/views/useProductNews';
 
 /** @import { Failure } from '../../../utils/failure.js' */
 /** @import { Shortage } from '../../../utils/types.js' */

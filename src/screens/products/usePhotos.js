@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { LIMITS } from '../../../utils/limits.js';
 import { useWords } from '../../i18n/useWords';
-import { shrinkPhoto } from '../../platform/photoFiles';
-import { interruptedDraft, pickPhotos, resumePicking } from '../../platform/pickPhotos';
+import { shrinkPhoto } from '../../platform/photos/photoFiles';
+import { interruptedDraft, pickPhotos, resumePicking } from '../../platform/photos/pickPhotos';
 import { useAppDispatch } from '../../state/hooks';
 import { ask } from '../../state/requests/request';
 
-/** @import { PickedPhoto } from '../../platform/pickPhotos' */
+/** @import { PickedPhoto } from '../../platform/photos/pickPhotos' */
 /** @import { PhotoValue } from '../../../utils/forms/productForm.js' */
 /** @import { UploadState } from '@shop/products/PhotosCard' */
 
@@ -67,7 +67,7 @@ export function usePhotos(form) {
   }
 
   const resume = useEffectEvent(
-    async (/** @type {import('../../platform/pickPhotos').Draft | null} */ draft) => {
+    async (/** @type {import('../../platform/photos/pickPhotos').Draft | null} */ draft) => {
       if (!draft || draft.product?.id !== form.base?.id) return;
       form.resume(draft.product, draft.values);
       for (const photo of draft.values.images) if (photo.key === photo.uri) send(photo);

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { isOpen } from '../../../utils/orderStatus.js';
+import { isOpen } from '../../../utils/orders/orderStatus.js';
 import { lengthOf, periodBefore } from '../../../utils/periods.js';
 import { dayOf } from '../../../utils/time.js';
 import { fellBehind } from '../../state/connection';

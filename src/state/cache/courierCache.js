@@ -1,4 +1,4 @@
-import { isOpen } from '../../../utils/orderStatus.js';
+import { isOpen } from '../../../utils/orders/orderStatus.js';
 import { failuresHeard } from '../arrivals';
 import { couriersChanged, ordersChanged } from '../news';
 import { api } from '../requests/api';

@@ -1,5 +1,5 @@
 import { bySoonest } from '../../../utils/couriers/deliveries.js';
-import { isOpen } from '../../../utils/orderStatus.js';
+import { isOpen } from '../../../utils/orders/orderStatus.js';
 import { serverNow } from '../../platform/clock';
 import { deliveriesChanged } from '../news';
 import { api } from '../requests/api';

@@ -1,7 +1,7 @@
 import throttle from 'lodash/throttle';
-import { readOrderSearch } from '../../../utils/orderSearch.js';
-import { isOpen, listedStatus } from '../../../utils/orderStatus.js';
-import { nameMatcher } from '../../../utils/search.js';
+import { readOrderSearch } from '../../../utils/orders/orderSearch.js';
+import { isOpen, listedStatus } from '../../../utils/orders/orderStatus.js';
+import { nameMatcher } from '../../../utils/search/search.js';
 import { api } from '../requests/api';
 import { startedOffline } from '../arrivals';
 import { fetchWholeList, listCache, overReplies } from './listCache';

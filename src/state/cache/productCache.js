@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import throttle from 'lodash/throttle';
-import { categoryKey, listOrder, nameMatcher } from '../../../utils/search.js';
+import { categoryKey, listOrder, nameMatcher } from '../../../utils/search/search.js';
 import { isLowStock } from '../../../utils/stock.js';
 import { api } from '../requests/api';
 import { listCache, newer, overReplies } from './listCache';

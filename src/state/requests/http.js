@@ -4,7 +4,7 @@ import debounce from 'lodash/debounce';
 import pLimit from 'p-limit';
 import { failureOf } from '../../../utils/failure.js';
 import { correctClock } from '../../platform/clock';
-import { uploadPhoto } from '../../platform/photoFiles';
+import { uploadPhoto } from '../../platform/photos/photoFiles';
 import { serverUrl } from '../../platform/serverUrl';
 
 /** @import { Failure } from '../../../utils/failure.js' */

@@ -3,7 +3,12 @@ import { customerRules } from '../../../utils/customers/listRules.js';
 import { listedCustomers } from '../cache/customerCache';
 import { useAppSelector } from '../hooks';
 import { failureIn } from '../requests/api';
-import { customersApi, useCustomerMatchesQuery, useCustomerQuery, useCustomersInfiniteQuery } from '../requests/customersApi';
+import {
+  customersApi,
+  useCustomerMatchesQuery,
+  useCustomerQuery,
+  useCustomersInfiniteQuery,
+} from '../requests/customersApi';
 import { useList, waitingFor } from './list';
 
 const selectAllCustomers = customersApi.endpoints.customers.select({});

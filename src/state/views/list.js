@@ -57,4 +57,3 @@ export function useList(query, selectWhole, rules) {
     refetch,
   };
 }
-

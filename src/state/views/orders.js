@@ -7,7 +7,13 @@ import { orderCache, orderRules } from '../cache/orderCache';
 import { itemsOf } from '../cache/pages';
 import { useAppSelector } from '../hooks';
 import { AS_KEPT } from '../requests/api';
-import { OPEN_ORDERS, ordersApi, useNewOrdersQuery, useOrderQuery, useOrdersInfiniteQuery } from '../requests/ordersApi';
+import {
+  OPEN_ORDERS,
+  ordersApi,
+  useNewOrdersQuery,
+  useOrderQuery,
+  useOrdersInfiniteQuery,
+} from '../requests/ordersApi';
 import { useList, waitingFor } from './list';
 
 /** @import { OrderStatus } from '../../../utils/types.js' */
@@ -58,4 +64,3 @@ export const useCachedOrder = (id) =>
 
 /** @param {string} id */
 export const useOrder = (id) => ({ ...waitingFor(useOrderQuery(id)), order: useCachedOrder(id) });
-

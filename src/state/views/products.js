@@ -1,7 +1,15 @@
 import { useMemo } from 'react';
 import { productCache, productRules } from '../cache/productCache';
 import { useAppSelector } from '../hooks';
-import { BEST_SELLERS, productsApi, useCategoriesQuery, useMovementsInfiniteQuery, useProductQuery, useProductsByIdQuery, useProductsInfiniteQuery } from '../requests/productsApi';
+import {
+  BEST_SELLERS,
+  productsApi,
+  useCategoriesQuery,
+  useMovementsInfiniteQuery,
+  useProductQuery,
+  useProductsByIdQuery,
+  useProductsInfiniteQuery,
+} from '../requests/productsApi';
 import { useList, waitingFor } from './list';
 
 /** @import { ProductFilter } from '../requests/productsApi' */
@@ -52,4 +60,3 @@ export function useProductsById(ids) {
   );
   return { ...waitingFor(query), byId, complete: missing.length === 0 || query.currentData !== undefined };
 }
-

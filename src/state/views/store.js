@@ -38,4 +38,3 @@ export function useTerms() {
     refetch: () => Promise.all(parts.map(({ refetch }) => refetch())),
   };
 }
-

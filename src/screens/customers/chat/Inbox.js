@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
-import { RowAction, SteadyRows, useSteadyRows } from '@kit/SteadyRows';
+import { RowAction, SteadyRows, useSteadyRows } from '@kit/list/SteadyRows';
 import { ConversationRow } from '@shop/chat/ConversationRow';
 import { PagedList } from '@shop/PagedList';
 import { useServerClock } from '@shop/useServerClock';

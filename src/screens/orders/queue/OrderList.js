@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { SteadyRows, useSteadyRows } from '@kit/SteadyRows';
+import { SteadyRows, useSteadyRows } from '@kit/list/SteadyRows';
 import { StageHeading } from '@shop/orders/StageHeading';
 import { PagedList } from '@shop/PagedList';
-import { isLate, nextStep } from '../../../../utils/queue.js';
+import { isLate, nextStep } from '../../../../utils/orders/queue.js';
 import { dueText } from '../../../i18n/due';
 import { useWords } from '../../../i18n/useWords';
 import { useOnline } from '../../../state/hooks';

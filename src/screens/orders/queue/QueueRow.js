@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@kit/Button';
 import { Stack } from '@kit/Stack';
 import { Star } from '@kit/Star';
-import { RowAction } from '@kit/SteadyRows';
+import { RowAction } from '@kit/list/SteadyRows';
 import { OrderRow } from '@shop/orders/OrderRow';
 import { STATUS_TONES } from '@shop/orders/StatusBadge';
-import { listedStatus } from '../../../../utils/orderStatus.js';
+import { listedStatus } from '../../../../utils/orders/orderStatus.js';
 import { useWords } from '../../../i18n/useWords';
-import { useIsShort } from '../../../state/useIsShort';
+import { useIsShort } from '../../../state/views/useIsShort';
 import { useCachedOrder } from '../../../state/views/orders';
 
-/** @import { Step } from '../../../../utils/queue.js' */
+/** @import { Step } from '../../../../utils/orders/queue.js' */
 /** @import { Order } from '../../../../utils/types.js' */
 /** @typedef {Exclude<Step, 'reject' | 'cancel' | 'bring-back' | 'change-payment'>} RowStep */
 

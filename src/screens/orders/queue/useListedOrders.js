@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { isOpenStatus } from '../../../../utils/orderStatus.js';
-import { byUrgency, queueOf } from '../../../../utils/queue.js';
+import { isOpenStatus } from '../../../../utils/orders/orderStatus.js';
+import { byUrgency, queueOf } from '../../../../utils/orders/queue.js';
 import { useOpenOrders, useOrders } from '../../../state/views/orders';
 
 /** @import { Order } from '../../../../utils/types.js' */
-/** @typedef {{ id: string, stage: import('../../../../utils/queue.js').Stage, count: number }} Heading */
+/** @typedef {{ id: string, stage: import('../../../../utils/orders/queue.js').Stage, count: number }} Heading */
 /** @typedef {Order | Heading} Line */
 
 /** @param {Order[]} orders @param {number} now @returns {Line[]} */

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { CourierDialog } from '@shop/orders/CourierDialog';
 import { PaidDialog } from '@shop/orders/PaidDialog';
 import { ReasonDialog } from '@shop/orders/ReasonDialog';
-import { canTakeStep } from '../../../../utils/queue.js';
+import { canTakeStep } from '../../../../utils/orders/queue.js';
 import { useWords } from '../../../i18n/useWords';
 import { useOnline } from '../../../state/hooks';
 import { useCachedOrder } from '../../../state/views/orders';

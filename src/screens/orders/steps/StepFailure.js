@@ -21,7 +21,7 @@ const useStyles = themed((colors) => ({
 
 /**
  * Why a step that was taken from a row failed, under its order's number.
- * @param {{ id: string, attempt: import('../../useAttempt').Attempt<import('../../../../utils/queue.js').Step>, onDismiss: () => void }} props
+ * @param {{ id: string, attempt: import('../../useAttempt').Attempt<import('../../../../utils/orders/queue.js').Step>, onDismiss: () => void }} props
  */
 export function StepFailure({ id, attempt, onDismiss }) {
   const { t } = useWords();

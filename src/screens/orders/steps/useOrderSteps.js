@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useConfirm } from '@kit/overlays/Confirm';
 import { handOverQuestion } from '@shop/orders/handOverQuestion';
 import { otherPayment, stepText } from '@shop/orders/stepText';
-import { canTakeStep } from '../../../../utils/queue.js';
+import { canTakeStep } from '../../../../utils/orders/queue.js';
 import { useWords } from '../../../i18n/useWords';
 import { call } from '../../../platform/dial';
 import { useAppDispatch } from '../../../state/hooks';
@@ -12,7 +12,7 @@ import { useCouriers } from '../../../state/views/store';
 import { useAttempts } from '../../useAttempt';
 
 /** @import { Failure } from '../../../../utils/failure.js' */
-/** @import { Step } from '../../../../utils/queue.js' */
+/** @import { Step } from '../../../../utils/orders/queue.js' */
 /** @import { Order } from '../../../../utils/types.js' */
 
 /** @typedef {Exclude<Step, 'call'>} Write */

@@ -1,12 +1,12 @@
 // Couriers, as the owner manages them.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readInviteCode } from '../../utils/couriers/inviteCode.js';
-import { STORE, line } from '../support/client.js';
-import { SHOP_NETWORK_NAME } from '../support/browser/device.js';
-import { switchOf, withCourier } from '../support/browser/jobs/couriers.js';
-import { setUpShops } from '../support/browser/shop.js';
-import { until, untilEqual } from '../support/until.js';
+import { readInviteCode } from '../../../utils/couriers/inviteCode.js';
+import { STORE, line } from '../../support/client.js';
+import { SHOP_NETWORK_NAME } from '../../support/browser/device.js';
+import { switchOf, withCourier } from '../../support/browser/jobs/couriers.js';
+import { setUpShops } from '../../support/browser/shop.js';
+import { until, untilEqual } from '../../support/until.js';
 
 const { shared, newShop } = setUpShops();
 

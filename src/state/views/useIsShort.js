@@ -1,13 +1,13 @@
 import { shallowEqual } from 'react-redux';
-import { quantitiesByProduct } from '../../utils/stock.js';
-import { productCache } from './cache/productCache';
-import { useAppSelector } from './hooks';
-import { AS_KEPT } from './requests/api';
-import { useProductsByIdQuery } from './requests/productsApi';
+import { quantitiesByProduct } from '../../../utils/stock.js';
+import { productCache } from '../cache/productCache';
+import { useAppSelector } from '../hooks';
+import { AS_KEPT } from '../requests/api';
+import { useProductsByIdQuery } from '../requests/productsApi';
 
 /**
  * Whether a New order asks for more than is in stock. Products that are in no cached list are fetched.
- * @param {import('../../utils/types.js').Order} order
+ * @param {import('../../../utils/types.js').Order} order
  */
 export function useIsShort({ status, items }) {
   const wanted = status === 'new' ? [...quantitiesByProduct(items)] : [];

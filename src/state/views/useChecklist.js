@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { hideChecklist, isChecklistHidden } from './device';
-import { useAppSelector, useProfile } from './hooks';
-import { accountApi } from './requests/accountApi';
-import { couriersApi } from './requests/couriersApi';
-import { OPEN_ORDERS, ordersApi } from './requests/ordersApi';
-import { productsApi } from './requests/productsApi';
-import { termsApi } from './requests/termsApi';
+import { hideChecklist, isChecklistHidden } from '../device';
+import { useAppSelector, useProfile } from '../hooks';
+import { accountApi } from '../requests/accountApi';
+import { couriersApi } from '../requests/couriersApi';
+import { OPEN_ORDERS, ordersApi } from '../requests/ordersApi';
+import { productsApi } from '../requests/productsApi';
+import { termsApi } from '../requests/termsApi';
 
 const selectStore = accountApi.endpoints.store.select();
 const selectProducts = productsApi.endpoints.products.select({});
@@ -17,7 +17,7 @@ const selectOpenOrders = ordersApi.endpoints.orders.select(OPEN_ORDERS);
 /** @param {{ items: unknown[] } | undefined} page */
 const hasAny = (page) => page && page.items.length > 0;
 
-/** Read from what the device keeps anyway. A step is undefined until its part has come. @param {import('./store').RootState} state */
+/** Read from what the device keeps anyway. A step is undefined until its part has come. @param {import('../store').RootState} state */
 function selectDone(state) {
   const store = selectStore(state).data;
   return {

@@ -1,7 +1,7 @@
 // What is worked out from a name, to sort it and to search it.
 // The server stores it beside the name, so a change here needs a migration.
 import { fold } from './spelling.js';
-import { singleSpaced } from './text.js';
+import { singleSpaced } from '../text.js';
 
 /**
  * For "Coca-Cola 1,5 L":

@@ -1,4 +1,4 @@
-/** @import { Order, OrderAction, OrderStatus, Role } from './types.js' */
+/** @import { Order, OrderAction, OrderStatus, Role } from '../types.js' */
 
 /** The statuses of an order that still needs work. */
 export const OPEN_STATUSES = /** @type {const} */ ([

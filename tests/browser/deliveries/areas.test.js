@@ -1,7 +1,7 @@
 // Service areas, drawn on a map that has no tiles.
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { distanceKm } from '../../utils/places/geometry.js';
+import { distanceKm } from '../../../utils/places/geometry.js';
 import {
   dragAcross,
   dragPoint,
@@ -10,10 +10,10 @@ import {
   tapMap,
   typePoint,
   viewOf,
-} from '../support/browser/map.js';
-import { setUpShops } from '../support/browser/shop.js';
-import { CENTRE } from '../support/client.js';
-import { until, untilEqual } from '../support/until.js';
+} from '../../support/browser/map.js';
+import { setUpShops } from '../../support/browser/shop.js';
+import { CENTRE } from '../../support/client.js';
+import { until, untilEqual } from '../../support/until.js';
 
 const { newShop } = setUpShops();
 

@@ -1,7 +1,7 @@
 // Searching and sorting on the device, with the same results as the server's lists.
 import { nameKeys } from './nameKeys.js';
 import { searchPlan } from './searchPlan.js';
-import { compareKeys } from './text.js';
+import { compareKeys } from '../text.js';
 
 export { categoryKey } from './spelling.js';
 

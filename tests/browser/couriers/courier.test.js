@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { inDays, line } from '../support/client.js';
-import { setUpShops } from '../support/browser/shop.js';
-import { until, untilEqual } from '../support/until.js';
+import { inDays, line } from '../../support/client.js';
+import { setUpShops } from '../../support/browser/shop.js';
+import { until, untilEqual } from '../../support/until.js';
 
 const { open, newShop } = setUpShops();
 

@@ -1,6 +1,6 @@
 // The forms in which names are compared, so that the keyboard makes no difference.
 // The server stores them, so a change here needs a migration.
-import { plainText } from './text.js';
+import { plainText } from '../text.js';
 
 /** What keyboards spell differently, and the one spelling that is kept. */
 const SPELLINGS = {

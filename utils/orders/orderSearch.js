@@ -1,5 +1,5 @@
-import { phoneSearchDigits } from './phone.js';
-import { plainText } from './text.js';
+import { phoneSearchDigits } from '../phone.js';
+import { plainText } from '../text.js';
 
 const MARKED_NUMBER = /^(?:#|n ?[°o]\.?|رقم) ?(\d{1,15})$/i;
 const BARE_NUMBER = /^[1-9]\d{0,14}$/;

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { weekdayOf } from '../../utils/hours/week.js';
-import { addDays, formatDay } from '../../utils/time.js';
-import { DAY, chooseDay, daily, scheduling, slotAt } from '../support/browser/jobs/hours.js';
-import { setUpShops } from '../support/browser/shop.js';
-import { assertInvalid } from '../support/client.js';
-import { untilEqual } from '../support/until.js';
+import { weekdayOf } from '../../../utils/hours/week.js';
+import { addDays, formatDay } from '../../../utils/time.js';
+import { DAY, chooseDay, daily, scheduling, slotAt } from '../../support/browser/jobs/hours.js';
+import { setUpShops } from '../../support/browser/shop.js';
+import { assertInvalid } from '../../support/client.js';
+import { untilEqual } from '../../support/until.js';
 
 const { newShop } = setUpShops();
 

@@ -1,9 +1,9 @@
 import { useCallback, useMemo } from 'react';
-import { pinIn } from '../../utils/pairs.js';
-import { useStoreQuery } from './requests/accountApi';
-import { AS_KEPT, failureIn } from './requests/api';
-import { useAppDispatch, useOnline, useProfile } from './hooks';
-import { placesApi, useConfigQuery } from './requests/placesApi';
+import { pinIn } from '../../../utils/pairs.js';
+import { useStoreQuery } from '../requests/accountApi';
+import { AS_KEPT, failureIn } from '../requests/api';
+import { useAppDispatch, useOnline, useProfile } from '../hooks';
+import { placesApi, useConfigQuery } from '../requests/placesApi';
 
 /** @typedef {ReturnType<typeof useMapSetting>} MapSetting */
 

@@ -1,16 +1,16 @@
 // What a courier's screens read.
 import sumBy from 'lodash/sumBy';
-import { deliveryCache } from './cache/deliveryCache';
-import { useAppSelector } from './hooks';
-import { AS_KEPT, failureIn } from './requests/api';
+import { deliveryCache } from '../cache/deliveryCache';
+import { useAppSelector } from '../hooks';
+import { AS_KEPT, failureIn } from '../requests/api';
 import {
   useCourierStoresQuery,
   useDeliveriesInfiniteQuery,
   useDeliveryQuery,
-} from './requests/deliveriesApi';
-import { useList } from './views/list';
+} from '../requests/deliveriesApi';
+import { useList } from './list';
 
-/** @param {import('./requests/deliveriesApi').DeliveryFilter} filter One that is kept. */
+/** @param {import('../requests/deliveriesApi').DeliveryFilter} filter One that is kept. */
 export const useDeliveries = (filter) => useList(useDeliveriesInfiniteQuery(filter, AS_KEPT));
 
 /** Nothing once it has been taken away. The caller draws again only when this delivery changes. @param {string} id */

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { nextRamadan } from '../../src/components/hours/ramadan.js';
-import { usualHours } from '../../utils/hours/usual.js';
-import { weekdayOf } from '../../utils/hours/week.js';
-import { addDays, dayOf, formatDay } from '../../utils/time.js';
-import { DAY, daily } from '../support/browser/jobs/hours.js';
-import { setUpShops } from '../support/browser/shop.js';
+import { nextRamadan } from '../../../src/components/hours/ramadan.js';
+import { usualHours } from '../../../utils/hours/usual.js';
+import { weekdayOf } from '../../../utils/hours/week.js';
+import { addDays, dayOf, formatDay } from '../../../utils/time.js';
+import { DAY, daily } from '../../support/browser/jobs/hours.js';
+import { setUpShops } from '../../support/browser/shop.js';
 
 const { newShop } = setUpShops();
 

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { fellBehind } from './connection';
-import { useAppDispatch } from './hooks';
-import { listen } from './listen';
-import { productsChanged } from './news';
-import { refetchProduct } from './cache/productCache';
+import { fellBehind } from '../connection';
+import { useAppDispatch } from '../hooks';
+import { listen } from '../listen';
+import { productsChanged } from '../news';
+import { refetchProduct } from '../cache/productCache';
 
 /** @typedef {ReturnType<typeof productsChanged>['payload']} ProductNews */
 

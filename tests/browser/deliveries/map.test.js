@@ -1,12 +1,12 @@
 // The map itself: its tiles and their failures, its download, the device's position, and the search for a place.
 import assert from 'node:assert/strict';
 import { afterEach, describe, test } from 'node:test';
-import { distanceKm } from '../../utils/places/geometry.js';
-import { SHOP_NETWORK_NAME } from '../support/browser/device.js';
-import { dragPoint, mapOf, tapMap, typePoint, viewOf } from '../support/browser/map.js';
-import { setUpShops } from '../support/browser/shop.js';
-import { CENTRE, delivery, line } from '../support/client.js';
-import { until } from '../support/until.js';
+import { distanceKm } from '../../../utils/places/geometry.js';
+import { SHOP_NETWORK_NAME } from '../../support/browser/device.js';
+import { dragPoint, mapOf, tapMap, typePoint, viewOf } from '../../support/browser/map.js';
+import { setUpShops } from '../../support/browser/shop.js';
+import { CENTRE, delivery, line } from '../../support/client.js';
+import { until } from '../../support/until.js';
 
 const UNAVAILABLE = 'Map unavailable';
 const SEARCH = 'Town, postal code, coordinates or link';

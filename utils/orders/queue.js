@@ -1,9 +1,9 @@
 // The order in which a shop works through its open orders, and what each needs next.
 import { OPEN_STATUSES, canTakeAction, isOpen } from './orderStatus.js';
-import { compareKeys } from './text.js';
-import { MINUTE_MS, dayOf, endOfDay } from './time.js';
+import { compareKeys } from '../text.js';
+import { MINUTE_MS, dayOf, endOfDay } from '../time.js';
 
-/** @import { ActionOf, Courier, Order } from './types.js' */
+/** @import { ActionOf, Courier, Order } from '../types.js' */
 
 const STAGES = /** @type {const} */ ([...OPEN_STATUSES, 'later']);
 

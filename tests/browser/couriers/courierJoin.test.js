@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PASSWORD, STORE, newEmail, openStore, signUp } from '../support/client.js';
-import { fillStoreSetup } from '../support/browser/jobs/store.js';
-import { setUpShops } from '../support/browser/shop.js';
-import { startServerProcess } from '../support/serverProcess.js';
-import { until } from '../support/until.js';
+import { PASSWORD, STORE, newEmail, openStore, signUp } from '../../support/client.js';
+import { fillStoreSetup } from '../../support/browser/jobs/store.js';
+import { setUpShops } from '../../support/browser/shop.js';
+import { startServerProcess } from '../../support/serverProcess.js';
+import { until } from '../../support/until.js';
 
 const { shared, open, newShop } = setUpShops();
 

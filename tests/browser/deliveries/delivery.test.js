@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CUSTOMER, line } from '../support/client.js';
-import { addCustomer, startDelivery } from '../support/browser/delivery.js';
-import { tapMap } from '../support/browser/map.js';
-import { setUpShops } from '../support/browser/shop.js';
+import { CUSTOMER, line } from '../../support/client.js';
+import { addCustomer, startDelivery } from '../../support/browser/delivery.js';
+import { tapMap } from '../../support/browser/map.js';
+import { setUpShops } from '../../support/browser/shop.js';
 
 const { newShop } = setUpShops();
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '../../utils/limits.js';
+import { LIMITS } from '../../../utils/limits.js';
 
 export const JPEG_QUALITY = 0.85;
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { Icon } from './Icon';
-import { Row, Stack } from './Stack';
-import { Tap } from './Tap';
-import { Text } from './Text';
-import { height, space, themed } from './theme';
+import { Icon } from '../Icon';
+import { Row, Stack } from '../Stack';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { height, space, themed } from '../theme';
 
 const useStyles = themed((colors) => ({
   row: {
@@ -38,7 +38,7 @@ export function ListRow({ onPress, current, children }) {
 
 /**
  * @typedef {object} MenuRowProps
- * @property {import('./Icon').IconName} icon
+ * @property {import('../Icon').IconName} icon
  * @property {string} label
  * @property {string} [value] What it is set to. A row with one leads somewhere, and has an arrow.
  * @property {boolean} [danger]

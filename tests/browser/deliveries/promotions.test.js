@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays, dayOf, endOfDay, startOfDay } from '../../utils/time.js';
-import { CENTRE, discount, line } from '../support/client.js';
-import { setUpShops } from '../support/browser/shop.js';
-import { until, untilEqual } from '../support/until.js';
+import { addDays, dayOf, endOfDay, startOfDay } from '../../../utils/time.js';
+import { CENTRE, discount, line } from '../../support/client.js';
+import { setUpShops } from '../../support/browser/shop.js';
+import { until, untilEqual } from '../../support/until.js';
 
 const { newShop } = setUpShops();
 

@@ -9,7 +9,7 @@ import {
 /** @typedef {{ uri: string, mimeType?: string, file?: File }} PickedPhoto */
 /**
  * A product's form as it stood when the picker opened.
- * @typedef {{ product?: import('../../utils/types.js').Product, values: import('../../utils/forms/productForm.js').ProductValues }} Draft
+ * @typedef {{ product?: import('../../../utils/types.js').Product, values: import('../../../utils/forms/productForm.js').ProductValues }} Draft
  */
 
 /** Android may kill the app to make room for the camera, so the form waits on the disk. */

@@ -12,9 +12,9 @@ const en = {
     cancelled: 'Cancelled',
     broughtBack: 'Not delivered',
   },
-    source: { online: 'Online order', manual: 'Entered at the store' },
-    fulfilment: { pickup: 'Pickup', delivery: 'Delivery' },
-    payment: { cash: 'Cash', card_on_delivery: 'Card' },
+  source: { online: 'Online order', manual: 'Entered at the store' },
+  fulfilment: { pickup: 'Pickup', delivery: 'Delivery' },
+  payment: { cash: 'Cash', card_on_delivery: 'Card' },
 };
 
 /** @type {typeof en} */
@@ -30,9 +30,9 @@ const fr = {
     cancelled: 'Annulée',
     broughtBack: 'Non livrée',
   },
-    source: { online: 'Commande en ligne', manual: 'Saisie en boutique' },
-    fulfilment: { pickup: 'À emporter', delivery: 'Livraison' },
-    payment: { cash: 'Espèces', card_on_delivery: 'Carte' },
+  source: { online: 'Commande en ligne', manual: 'Saisie en boutique' },
+  fulfilment: { pickup: 'À emporter', delivery: 'Livraison' },
+  payment: { cash: 'Espèces', card_on_delivery: 'Carte' },
 };
 
 /** @type {typeof en} */
@@ -48,9 +48,9 @@ const ar = {
     cancelled: 'ملغى',
     broughtBack: 'لم يُسلَّم',
   },
-    source: { online: 'طلب عبر الإنترنت', manual: 'مسجَّل في المتجر' },
-    fulfilment: { pickup: 'استلام', delivery: 'توصيل' },
-    payment: { cash: 'نقدًا', card_on_delivery: 'بالبطاقة' },
+  source: { online: 'طلب عبر الإنترنت', manual: 'مسجَّل في المتجر' },
+  fulfilment: { pickup: 'استلام', delivery: 'توصيل' },
+  payment: { cash: 'نقدًا', card_on_delivery: 'بالبطاقة' },
 };
 
 export const ORDER_WORDS = { en, fr, ar };
