@@ -71,7 +71,8 @@ export class ShopReader {
 /**
  * The same view inside a transaction, where it can also write. To rule out deadlocks, a command takes its locks
  * in this order: idempotency key, profile, roster, orders, courier's link, customer, products by id, category, images
- * by id, the store's row, promotion. The lock on the store's row also guards the terms of its areas and promotions.
+ * by id, the store's row, promotion, inbox, messages. The lock on the store's row also guards the terms of its areas
+ * and promotions.
  */
 export class ShopWriter extends ShopReader {
   #db;

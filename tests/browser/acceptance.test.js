@@ -217,22 +217,25 @@ test('check 9: a promotion takes 12.00 off 120.00 in its area, and nothing in an
 
 test('check 10: a courier joins by code, is assigned a Ready order, picks it up and delivers it', async (t) => {
   const { owner, start } = await newShop(t);
-  const { id } = await owner.deliver([line(await owner.addProduct())]);
-  for (const step of ['prepare', 'ready']) await owner.post(`/orders/${id}/${step}`);
+  const pushesTo = (phone) =>
+    shared.fcm.messages.filter(({ token }) => token === phone).map(({ data }) => data);
+  await owner.must('PUT', '/device', { token: 'in-the-shop', platform: 'android' });
+  const { id } = await owner.orderOnline([line(await owner.addProduct())]);
+  await untilEqual(() => pushesTo('in-the-shop'), [{ type: 'new_order', orderId: id }]);
+  for (const step of ['accept', 'prepare', 'ready']) await owner.post(`/orders/${id}/${step}`);
   const shop = await start({ path: '/more/couriers' });
   await shop.tap('Make a code');
   const code = await shop.text(/^[A-Z0-9]{6}$/).innerText();
 
   const courier = await signUp(shared.server.url, { displayName: 'Youssef', locale: 'en' });
-  const road = await open(t, { account: await courier.signInAgain() });
+  const { token } = await courier.signInAgain();
+  const road = await open(t, { account: { token, profile: await courier.get('/profile') } });
   await road.tap(/^Courier/);
   await road.fill({ 'Invite code': code.toLowerCase(), 'Your phone': '06 00 00 00 09' });
   await road.tap('Join the store');
   await road.see('Nothing to deliver');
   await shop.see('Youssef');
 
-  const pushesTo = (phone) =>
-    shared.fcm.messages.filter(({ token }) => token === phone).map(({ data }) => data);
   await courier.must('PUT', '/device', { token: 'on-the-road', platform: 'android' });
   const first = await owner.hireCourier({ displayName: 'Samira' });
   await first.must('PUT', '/device', { token: 'relieved', platform: 'android' });
